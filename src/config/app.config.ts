@@ -1,0 +1,4 @@
+export interface ClientConfig {
+  /** Origin of the Selvary server, with no trailing slash. */
+  serverUrl: string;
+}

@@ -1,0 +1,14 @@
+import type { ComponentType } from 'react';
+
+export interface DatePickerProps {
+  accessibilityLabel: string;
+  value: Date;
+  minimumDate: Date;
+  onChange(value: Date): void;
+}
+
+/** Platform views that screens render. The entry point supplies them. */
+export interface DeviceViews {
+  /** A compact control that shows `value` and opens the system's calendar. */
+  DatePicker: ComponentType<DatePickerProps>;
+}
