@@ -1,0 +1,93 @@
+import {
+  getCountryCallingCode,
+  parseIncompletePhoneNumber,
+  parsePhoneNumberFromString,
+} from 'libphonenumber-js/max';
+import { AppError } from './errors';
+
+export const COUNTRIES = ['US', 'CA', 'GB', 'FR'] as const;
+
+export type Country = (typeof COUNTRIES)[number];
+
+export type DialledNumber =
+  | { kind: 'number'; e164: string }
+  | { kind: 'emergency' | 'short-code' | 'invalid' };
+
+const UNIVERSAL_EMERGENCY_NUMBER = /^(112|999|\d11)$/;
+
+/** Emergency services and crisis lines beyond the universal ones. */
+const NATIONAL_EMERGENCY_NUMBERS: Record<Country, string[]> = {
+  US: ['988'],
+  CA: ['988'],
+  GB: ['101', '18000'],
+  FR: ['15', '17', '18', '114', '115', '119', '191', '196', '197', '3114'],
+};
+
+const ERROR_CODE_BY_KIND = {
+  emergency: 'EMERGENCY_NUMBER',
+  'short-code': 'SHORT_CODE',
+  invalid: 'INVALID_NUMBER',
+} as const;
+
+/** Folds full-width forms and drops the direction marks that contact apps add on copy. */
+const normaliseInput = (input: string): string =>
+  input
+    .normalize('NFKC')
+    .replace(/\p{Cf}/gu, '')
+    .trim();
+
+const isNationalEmergencyNumber = (digits: string, country: Country): boolean =>
+  UNIVERSAL_EMERGENCY_NUMBER.test(digits) ||
+  NATIONAL_EMERGENCY_NUMBERS[country].includes(digits);
+
+function isEmergencyNumber(digits: string, personaCountry: Country): boolean {
+  const isAfterPrefix = (prefix: string, country: Country): boolean =>
+    digits.startsWith(prefix) &&
+    isNationalEmergencyNumber(digits.slice(prefix.length), country);
+
+  return (
+    isNationalEmergencyNumber(digits, personaCountry) ||
+    (getCountryCallingCode(personaCountry) === '1' &&
+      isAfterPrefix('1', personaCountry)) ||
+    COUNTRIES.some(country =>
+      isAfterPrefix(`+${getCountryCallingCode(country)}`, country),
+    )
+  );
+}
+
+/** Reads a typed or pasted number. National formats are read in the persona's `country`. */
+export function parseDialledNumber(
+  input: string,
+  country: Country,
+): DialledNumber {
+  const text = normaliseInput(input);
+  const subscriberPart = text.replace(/^tel:/i, '').replace(/;.*/, '');
+  if (/[a-z@]/i.test(subscriberPart)) {
+    return { kind: 'invalid' };
+  }
+  const digits = parseIncompletePhoneNumber(subscriberPart);
+  if (isEmergencyNumber(digits, country)) {
+    return { kind: 'emergency' };
+  }
+  if (/^[1-9]\d{2,5}$/.test(digits)) {
+    return { kind: 'short-code' };
+  }
+  const number = parsePhoneNumberFromString(text, country);
+  return number?.isPossible()
+    ? { kind: 'number', e164: number.number }
+    : { kind: 'invalid' };
+}
+
+/** Like `parseDialledNumber`, but throws the matching `AppError` unless `input` is a full number. */
+export function requireDialledNumber(input: string, country: Country): string {
+  const dialled = parseDialledNumber(input, country);
+  if (dialled.kind !== 'number') {
+    throw new AppError(ERROR_CODE_BY_KIND[dialled.kind]);
+  }
+  return dialled.e164;
+}
+
+/** International format for display. Short codes and sender names are returned unchanged. */
+export function formatNumber(party: string): string {
+  return parsePhoneNumberFromString(party)?.formatInternational() ?? party;
+}

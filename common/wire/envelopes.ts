@@ -1,0 +1,70 @@
+import { z } from 'zod';
+import { MAX_ENVELOPE_BYTES, MAX_ENVELOPES_PER_BATCH } from '../limits';
+import {
+  createBytesSchema,
+  e164Schema,
+  emptySchema,
+  idSchema,
+  timestampSchema,
+} from './primitives';
+import type { SocketRequest } from './socket';
+
+/** The events that carry envelopes, in both directions. */
+export const ENVELOPE_EVENT_NAMES = [
+  'message.new',
+  'message.replace',
+  'message.delete',
+  'status',
+] as const;
+
+export type EnvelopeEventName = (typeof ENVELOPE_EVENT_NAMES)[number];
+
+/** A sealed item is this byte, then `crypto_box_seal(addPadding(plaintext), inboxPublicKey)`. */
+export const SEALED_ITEM_VERSION = 1;
+
+export const outgoingEnvelopeSchema = z.object({
+  /** Chosen by the sender and kept on a retry, so that duplicates are dropped. */
+  id: idSchema,
+  senderLineId: idSchema,
+  recipientLineId: idSchema,
+  body: createBytesSchema(MAX_ENVELOPE_BYTES),
+});
+
+export const incomingEnvelopeSchema = z.object({
+  id: idSchema,
+  /** The server's order of acceptance. */
+  sequence: z.int(),
+  acceptedAt: timestampSchema,
+  recipientLineId: idSchema,
+  /** Null when `body` is JSON that the server sealed to the line's inbox key. */
+  sender: z.object({ lineId: idSchema, e164: e164Schema }).nullable(),
+  body: z.string(),
+});
+
+export type OutgoingEnvelope = z.infer<typeof outgoingEnvelopeSchema>;
+export type IncomingEnvelope = z.infer<typeof incomingEnvelopeSchema>;
+
+/** A screened envelope is reported as `accepted`, so that blocking is silent. */
+export const envelopeResultSchema = z.enum([
+  'accepted',
+  'RECIPIENT_UNAVAILABLE',
+  'RECIPIENT_QUEUE_FULL',
+]);
+
+export type EnvelopeResult = z.infer<typeof envelopeResultSchema>;
+
+/** Client to server under each envelope event name. Answered after the commit, one result an envelope. */
+export const sendEnvelopesSchemas = {
+  payload: z.array(outgoingEnvelopeSchema).min(1).max(MAX_ENVELOPES_PER_BATCH),
+  response: z.array(envelopeResultSchema),
+} as const;
+
+/** Server to client under each envelope event name, in sequence order. */
+export const incomingEnvelopesSchema = z.array(incomingEnvelopeSchema);
+
+/** Sent after the phone's commit. Unacknowledged envelopes are redelivered on the next connection. */
+export const acknowledgeEnvelopesRequest = {
+  name: 'envelope.ack',
+  payload: z.array(z.int()).min(1).max(MAX_ENVELOPES_PER_BATCH),
+  response: emptySchema,
+} as const satisfies SocketRequest;
