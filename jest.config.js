@@ -1,3 +1,52 @@
-module.exports = {
+const TEST_TIMEOUT_MS = 120_000;
+
+/** Packages that ship only ES modules, which Jest must compile to CommonJS. */
+const ESM_PACKAGES = ['@evolu/sqlite-wasm', '@exodus/bytes', '@noble'];
+
+/** Packages that ship JSX, Flow or ES modules for Metro to compile. */
+const REACT_NATIVE_PACKAGES = [
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'lucide-react-native',
+  'react-native[^/]*',
+  'standard-navigation',
+];
+
+const ignorePackagesExcept = packages => [
+  `/node_modules/(?!(${packages.join('|')})/)`,
+];
+
+const createNodeProject = name => ({
+  displayName: name,
+  testEnvironment: 'node',
+  testMatch: [`<rootDir>/test/${name}/**/*.test.ts`],
+  transform: {
+    '\\.(m?[jt]s|tsx)$': ['@swc/jest', { jsc: { target: 'es2022' } }],
+  },
+  transformIgnorePatterns: ignorePackagesExcept(ESM_PACKAGES),
+});
+
+const screensProject = {
+  displayName: 'screens',
   preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver',
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '@shopify/flash-list/jestSetup',
+  ],
+  testMatch: ['<rootDir>/test/screens/**/*.test.{ts,tsx}'],
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: ignorePackagesExcept([
+    ...ESM_PACKAGES,
+    ...REACT_NATIVE_PACKAGES,
+  ]),
+};
+
+module.exports = {
+  projects: [
+    ...['unit', 'integration', 'browser', 'interop'].map(createNodeProject),
+    screensProject,
+  ],
+  testTimeout: TEST_TIMEOUT_MS,
 };
