@@ -6,6 +6,11 @@ export interface KeyPair {
 /**
  * The libsodium functions that exist in the phone build. The web build has
  * more, so code written against it could pass in a browser and fail on a phone.
+ *
+ * On a phone, use the module's named exports: its default export omits
+ * `crypto_sign_seed_keypair`. The native code does not check the length of
+ * seeds, signing keys, signatures or ciphertexts, so pass untrusted input only
+ * through services/crypto, which does. Subarray views are copied correctly.
  */
 export interface Sodium {
   randombytes_buf(length: number): Uint8Array;
