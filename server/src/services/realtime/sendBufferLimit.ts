@@ -1,0 +1,20 @@
+import type { Socket } from 'socket.io';
+
+/** Above a full delivery window of envelopes of the maximum size. */
+const MAX_BUFFERED_BYTES = 24 * 2 ** 20;
+/** The approximate heap cost of a queued packet, apart from its data. */
+const PACKET_OVERHEAD_BYTES = 512;
+
+/** Closes the connection of a client that stops reading, since socket.io buffers without limit. */
+export function limitSendBuffer({ conn: connection }: Socket): void {
+  let bufferedBytes = 0;
+  connection.on('packetCreate', (packet: { data?: string }) => {
+    bufferedBytes += PACKET_OVERHEAD_BYTES + (packet.data?.length ?? 0);
+    if (bufferedBytes > MAX_BUFFERED_BYTES) {
+      connection.close(true);
+    }
+  });
+  connection.on('drain', () => {
+    bufferedBytes = 0;
+  });
+}
