@@ -53,3 +53,12 @@ export function isRetryableError(code: ErrorCode): boolean {
   const status: number = ERROR_STATUSES[code];
   return status === 401 || status === 429 || status >= 500;
 }
+
+/** A code that only a newer server knows becomes INTERNAL_ERROR. */
+export function parseErrorBody(body: unknown): AppError {
+  const { error, message } = body as ErrorBody;
+  return new AppError(
+    error in ERROR_STATUSES ? error : 'INTERNAL_ERROR',
+    message,
+  );
+}

@@ -1,4 +1,6 @@
+import type { Clock } from '../../common/clock';
 import type { Unsubscribe } from '../../common/subscription';
+import type { ClientConfig } from '../config/app.config';
 import type { AccountStatus } from '../modules/account/types';
 import type { Device } from '../services/device';
 import type { ChangeFeed } from '../services/events/changeFeed';
@@ -7,6 +9,9 @@ import type { Modules } from './createModules';
 /** The headless app: the same object runs on a phone, in a browser and in Node. */
 export interface Client {
   changes: ChangeFeed;
+  /** Corrected by the server's time. */
+  clock: Clock;
+  config: ClientConfig;
   device: Device;
   /** Throws unless the status is `ready`. */
   readonly modules: Modules;

@@ -24,3 +24,9 @@ export interface ClientContext {
   socket: SocketClient;
   tasks: BackgroundTasks;
 }
+
+/** The part of the context that exists before an account is open. */
+export type ClientEnvironment = Pick<
+  ClientContext,
+  'changes' | 'clock' | 'config' | 'device' | 'keyStore'
+>;

@@ -4,6 +4,8 @@ import type { ConnectionStatus } from '../../services/socket/types';
 
 export type { ConnectionStatus, ServerInfo };
 
+export const ACCOUNT_TOPIC = 'account';
+
 export type AccountStatus =
   | 'loading'
   /** No account on this phone: show Welcome. */

@@ -1,5 +1,8 @@
 import type { NumberOffer } from '../../../common/wire/numbers';
 
+/** The change topic for personas, their numbers and their addresses. */
+export const PERSONAS_TOPIC = 'personas';
+
 export interface PersonaDetails {
   name: string;
   /** `#RRGGBB`. */

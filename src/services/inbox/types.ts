@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 import type { IncomingEnvelope } from '../../../common/wire/envelopes';
 import type { LineKeys } from '../crypto/lineKeys';
-import type { Transaction } from '../database/transaction';
+import type { Database, Transaction } from '../database/transaction';
 
 /** One of this account's own lines. */
 export interface OwnLine {
@@ -19,6 +19,7 @@ export interface Delivery {
 
 /** Applies each incoming envelope exactly once, in the server's order. */
 export interface Inbox {
+  start(lineSource: LineSource): void;
   /** Handles every envelope from another user's line. */
   setPeerHandler(
     handler: (
@@ -32,4 +33,11 @@ export interface Inbox {
     schema: z.ZodType<Item>,
     handler: (delivery: Delivery, item: Item) => Promise<void>,
   ): void;
+}
+
+/** How the inbox finds the line that an envelope is for. */
+export interface LineSource {
+  findLine(database: Database, lineId: string): Promise<OwnLine | null>;
+  /** Fetches lines that went live on the server before this phone stored them. */
+  refreshLines(): Promise<void>;
 }

@@ -1,0 +1,192 @@
+import { z } from 'zod';
+import { DAY_MS, MINUTE_MS } from '../../../common/clock';
+import type { Clock } from '../../../common/clock';
+import { decodeBase64, decodeJson } from '../../../common/encoding';
+import {
+  ENVELOPE_RETENTION_MS,
+  MAX_ENVELOPES_PER_BATCH,
+} from '../../../common/limits';
+import {
+  acknowledgeEnvelopesRequest,
+  ENVELOPE_EVENT_NAMES,
+  incomingEnvelopesSchema,
+} from '../../../common/wire/envelopes';
+import type { IncomingEnvelope } from '../../../common/wire/envelopes';
+import { getBackoffDelayMs } from '../clock/backoff';
+import { openSealedItem } from '../crypto/sealedItems';
+import { isStorageFailure } from '../database/storageFailure';
+import { runInSavepoint, runTransaction } from '../database/transaction';
+import type { Database } from '../database/transaction';
+import type { Device } from '../device';
+import type { BackgroundTasks } from '../events/backgroundTasks';
+import type { SocketClient } from '../socket/types';
+import type { Delivery, Inbox, LineSource, OwnLine } from './types';
+
+interface InboxOptions {
+  clock: Clock;
+  database: Database;
+  device: Pick<Device, 'reportError' | 'sodium'>;
+  socket: SocketClient;
+  tasks: BackgroundTasks;
+}
+
+const sealedItemSchema = z.looseObject({ type: z.string() });
+
+/** Returns false if the envelope was processed before. */
+async function markProcessed({
+  transaction,
+  envelope,
+  line,
+}: Delivery): Promise<boolean> {
+  const insertedRow = await transaction
+    .insertInto('processedEnvelopes')
+    .values({
+      lineId: line.id,
+      senderLineId: envelope.sender?.lineId ?? '',
+      id: envelope.id,
+      acceptedAt: envelope.acceptedAt,
+    })
+    .onConflict(conflict => conflict.doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  return insertedRow !== undefined;
+}
+
+async function findRecipientLines(
+  database: Database,
+  lineSource: LineSource,
+  batch: IncomingEnvelope[],
+): Promise<Map<string, OwnLine | null>> {
+  const lines = new Map<string, OwnLine | null>();
+  for (const lineId of new Set(
+    batch.map(envelope => envelope.recipientLineId),
+  )) {
+    lines.set(lineId, await lineSource.findLine(database, lineId));
+  }
+  return lines;
+}
+
+export function createInbox({
+  clock,
+  database,
+  device,
+  socket,
+  tasks,
+}: InboxOptions): Inbox {
+  const sealedItemHandlers = new Map<
+    string,
+    (delivery: Delivery, item: unknown) => Promise<void>
+  >();
+  const pendingEnvelopes: IncomingEnvelope[] = [];
+  let peerHandler: Parameters<Inbox['setPeerHandler']>[0] | undefined;
+  let isDraining = false;
+  let failureCount = 0;
+
+  async function dispatchDelivery(delivery: Delivery): Promise<void> {
+    const { sender, body } = delivery.envelope;
+    if (sender) {
+      return peerHandler?.(delivery, sender);
+    }
+    const item = sealedItemSchema.parse(
+      decodeJson(
+        openSealedItem(device.sodium, decodeBase64(body), delivery.line.keys),
+      ),
+    );
+    return sealedItemHandlers.get(item.type)?.(delivery, item);
+  }
+
+  async function applyDelivery(delivery: Delivery): Promise<void> {
+    if (!(await markProcessed(delivery))) {
+      return;
+    }
+    try {
+      await runInSavepoint(delivery.transaction, () =>
+        dispatchDelivery(delivery),
+      );
+    } catch (error) {
+      // A full disk leaves the batch on the server; one malformed envelope must not block the queue.
+      if (isStorageFailure(error)) {
+        throw error;
+      }
+      device.reportError(error);
+    }
+  }
+
+  async function applyBatch(
+    lineSource: LineSource,
+    batch: IncomingEnvelope[],
+  ): Promise<void> {
+    const knownLines = await findRecipientLines(database, lineSource, batch);
+    if ([...knownLines.values()].includes(null)) {
+      await lineSource.refreshLines();
+    }
+    await runTransaction(database, async transaction => {
+      const lines = await findRecipientLines(transaction, lineSource, batch);
+      for (const envelope of batch) {
+        const line = lines.get(envelope.recipientLineId);
+        if (line) {
+          await applyDelivery({ transaction, envelope, line });
+        }
+      }
+    });
+  }
+
+  async function drainEnvelopes(lineSource: LineSource): Promise<void> {
+    if (isDraining) {
+      return;
+    }
+    isDraining = true;
+    try {
+      while (pendingEnvelopes.length > 0) {
+        const batch = pendingEnvelopes.slice(0, MAX_ENVELOPES_PER_BATCH);
+        await applyBatch(lineSource, batch);
+        pendingEnvelopes.splice(0, batch.length);
+        failureCount = 0;
+        tasks.run(() =>
+          socket.request(
+            acknowledgeEnvelopesRequest,
+            batch.map(envelope => envelope.sequence),
+          ),
+        );
+      }
+    } catch (error) {
+      tasks.runAfter(getBackoffDelayMs(failureCount++, MINUTE_MS), () =>
+        drainEnvelopes(lineSource),
+      );
+      throw error;
+    } finally {
+      isDraining = false;
+    }
+  }
+
+  async function pruneProcessedEnvelopes(): Promise<void> {
+    const cutoff = clock.now() - ENVELOPE_RETENTION_MS - DAY_MS;
+    await database
+      .deleteFrom('processedEnvelopes')
+      .where('acceptedAt', '<', cutoff)
+      .execute();
+  }
+
+  return {
+    start(lineSource) {
+      socket.onConnected(pruneProcessedEnvelopes);
+      for (const name of ENVELOPE_EVENT_NAMES) {
+        socket.subscribe(
+          { name, payload: incomingEnvelopesSchema },
+          envelopes => {
+            pendingEnvelopes.push(...envelopes);
+            tasks.run(() => drainEnvelopes(lineSource));
+          },
+        );
+      }
+    },
+    setPeerHandler(handler) {
+      peerHandler = handler;
+    },
+    onSealedItem(type, schema, handler) {
+      sealedItemHandlers.set(type, (delivery, item) =>
+        handler(delivery, schema.parse(item)),
+      );
+    },
+  };
+}
