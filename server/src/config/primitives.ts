@@ -1,0 +1,14 @@
+import { z } from 'zod';
+
+/** 0 asks the operating system for a free port. */
+export const portSchema = z.coerce.number().int().min(0).max(65535);
+
+/** A case-insensitive list separated by commas or white space. */
+export const createListSchema = <Item>(
+  itemSchema: z.ZodType<Item, string>,
+): z.ZodType<Item[], string> =>
+  z
+    .string()
+    .toLowerCase()
+    .transform(text => text.split(/[\s,]+/).filter(Boolean))
+    .pipe(z.array(itemSchema).min(1));

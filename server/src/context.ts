@@ -1,0 +1,58 @@
+import type { Logger } from 'pino';
+import type { Clock } from '../../common/clock';
+import type { Config } from './config';
+import type { Gateways } from './gateways';
+import { createAuthenticator } from './services/authenticator';
+import type { Authenticator } from './services/authenticator';
+import { createBlobs } from './services/blobs';
+import type { Blobs } from './services/blobs';
+import { createServerCrypto } from './services/crypto';
+import type { ServerCrypto } from './services/crypto';
+import type { Database, DatabaseConnection } from './services/database';
+import { createHttp } from './services/http';
+import type { Http } from './services/http/types';
+import { createJobs } from './services/jobs';
+import type { Jobs } from './services/jobs';
+import { createLifecycle } from './services/lifecycle';
+import type { Lifecycle } from './services/lifecycle';
+import { createRateLimits } from './services/rateLimits';
+import type { RateLimits } from './services/rateLimits';
+
+/** The services that every module may use. */
+export interface ServerContext {
+  config: Config;
+  gateways: Gateways;
+  clock: Clock;
+  logger: Logger;
+  database: Database;
+  lifecycle: Lifecycle;
+  crypto: ServerCrypto;
+  jobs: Jobs;
+  rateLimits: RateLimits;
+  blobs: Blobs;
+  authenticator: Authenticator;
+  http: Http;
+}
+
+export function createContext(
+  config: Config,
+  gateways: Gateways,
+  logger: Logger,
+  { database, pool }: DatabaseConnection,
+): ServerContext {
+  const base = { config, clock: gateways.clock, logger, database };
+  const crypto = createServerCrypto(config.SERVER_KEY);
+  const jobs = createJobs({ ...base, pool });
+  const authenticator = createAuthenticator({ ...base, crypto, jobs });
+  return {
+    ...base,
+    gateways,
+    crypto,
+    jobs,
+    authenticator,
+    lifecycle: createLifecycle(logger),
+    rateLimits: createRateLimits({ ...base, crypto, jobs }),
+    blobs: createBlobs({ ...base, jobs }),
+    http: createHttp({ ...base, crypto, authenticator }),
+  };
+}

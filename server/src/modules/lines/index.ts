@@ -1,0 +1,80 @@
+import { AppError } from '../../../../common/errors';
+import type { ServerContext } from '../../context';
+import type { Database } from '../../services/database';
+import { insertLine, selectLiveLines } from './repository';
+import type { LineColumn, LiveLine } from './repository';
+
+export type { LiveLine };
+
+type FindLine = (
+  value: string,
+  transaction?: Database,
+) => Promise<LiveLine | null>;
+
+type ListLines<Key> = (key: Key, transaction?: Database) => Promise<LiveLine[]>;
+
+/** Every look-up returns only lines that are live at the injected clock's current time. */
+export interface LinesModule {
+  findById: FindLine;
+  findByNumber: FindLine;
+  /** Takes a full address in any case. */
+  findByAddress: FindLine;
+  listByIds: ListLines<string[]>;
+  listByPersona: ListLines<string>;
+  listByAccount: ListLines<string>;
+  /** Throws NOT_FOUND unless the line is live and belongs to `accountId`. */
+  requireOwned(
+    accountId: string,
+    lineId: string,
+    transaction?: Database,
+  ): Promise<LiveLine>;
+  insertLine: typeof insertLine;
+}
+
+export function createLinesModule({
+  database,
+  clock,
+}: ServerContext): LinesModule {
+  const listLines = (
+    column: LineColumn,
+    values: string[],
+    transaction: Database = database,
+  ): Promise<LiveLine[]> =>
+    selectLiveLines(transaction, column, values, clock.now());
+
+  async function findLine(
+    column: LineColumn,
+    value: string,
+    transaction?: Database,
+  ): Promise<LiveLine | null> {
+    const [line] = await listLines(column, [value], transaction);
+    return line ?? null;
+  }
+
+  async function requireOwned(
+    accountId: string,
+    lineId: string,
+    transaction?: Database,
+  ): Promise<LiveLine> {
+    const line = await findLine('lines.id', lineId, transaction);
+    if (line?.accountId !== accountId) {
+      throw new AppError('NOT_FOUND', 'the account has no such live line');
+    }
+    return line;
+  }
+
+  return {
+    findById: (id, transaction) => findLine('lines.id', id, transaction),
+    findByNumber: (e164, transaction) =>
+      findLine('lines.e164', e164, transaction),
+    findByAddress: (address, transaction) =>
+      findLine('lines.address', address.toLowerCase(), transaction),
+    listByIds: (ids, transaction) => listLines('lines.id', ids, transaction),
+    listByPersona: (personaId, transaction) =>
+      listLines('lines.personaId', [personaId], transaction),
+    listByAccount: (accountId, transaction) =>
+      listLines('personas.accountId', [accountId], transaction),
+    requireOwned,
+    insertLine,
+  };
+}

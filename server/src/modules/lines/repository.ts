@@ -1,0 +1,62 @@
+import { sql } from 'kysely';
+import type { Insertable } from 'kysely';
+import { AppError } from '../../../../common/errors';
+import type { PublicLine } from '../../../../common/wire/lines';
+import type { Database } from '../../services/database';
+import { isUnexpired } from '../../services/database/expiry';
+import type { LinesTable } from './tables';
+
+export interface LiveLine extends PublicLine {
+  accountId: string;
+  personaId: string;
+  e164: string | null;
+  address: string | null;
+}
+
+export type LineColumn =
+  | 'lines.id'
+  | 'lines.e164'
+  | 'lines.address'
+  | 'lines.personaId'
+  | 'personas.accountId';
+
+/** The only definition of "live": not stopped, and neither the line nor its persona has expired. */
+export function selectLiveLines(
+  database: Database,
+  column: LineColumn,
+  values: string[],
+  now: number,
+): Promise<LiveLine[]> {
+  return database
+    .selectFrom('lines')
+    .innerJoin('personas', 'personas.id', 'lines.personaId')
+    .select([
+      'lines.id',
+      'personas.accountId',
+      'lines.personaId',
+      'lines.e164',
+      'lines.address',
+      'lines.identityPublicKey',
+      'lines.inboxPublicKey',
+      'lines.inboxKeySignature',
+    ])
+    .where(column, '=', sql<string>`any(${values})`)
+    .where('lines.isStopped', '=', false)
+    .where(isUnexpired('lines', now))
+    .where(isUnexpired('personas', now))
+    .execute();
+}
+
+export async function insertLine(
+  database: Database,
+  line: Insertable<LinesTable>,
+): Promise<void> {
+  await database
+    .insertInto('lines')
+    .values(line)
+    .onConflict(conflict => conflict.column('id').doNothing())
+    .returning('id')
+    .executeTakeFirstOrThrow(
+      () => new AppError('INVALID_REQUEST', 'line.id is already in use'),
+    );
+}

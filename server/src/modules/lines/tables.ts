@@ -1,0 +1,19 @@
+import type { Generated } from 'kysely';
+import type { NewLine } from '../../../../common/wire/lines';
+
+/** Exactly one of `e164` and `address` is set. Keys are base64, as on the wire. */
+export interface LinesTable extends NewLine {
+  sequence: Generated<number>;
+  personaId: string;
+  e164: string | null;
+  address: string | null;
+  expiresAt: Date | null;
+  /** A stopped address keeps its row, because its keys still open its mail. */
+  isStopped: Generated<boolean>;
+}
+
+declare module '../../services/database/tables' {
+  interface Tables {
+    lines: LinesTable;
+  }
+}

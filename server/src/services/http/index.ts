@@ -1,0 +1,140 @@
+import type { FastifyRequest, FastifySchema } from 'fastify';
+import { sql } from 'kysely';
+import { decodeJson } from '../../../../common/encoding';
+import { AppError } from '../../../../common/errors';
+import type {
+  Endpoint,
+  EndpointBody,
+  EndpointParams,
+} from '../../../../common/wire/endpoint';
+import type { Authenticator, Credentials } from '../authenticator';
+import { toBuffer } from '../crypto';
+import type { ServerCrypto } from '../crypto';
+import type { Database } from '../database';
+import { createApp } from './createApp';
+import type { AppDependencies } from './createApp';
+import { getNetwork } from './network';
+import type { AddRoute, Http, RouteHandler, RouteOptions } from './types';
+
+interface Dependencies extends AppDependencies {
+  database: Database;
+  crypto: ServerCrypto;
+  authenticator: Authenticator;
+}
+
+/** Who the headers name. `credentials`, if any, are verified once the body has arrived. */
+interface Claim<Caller> {
+  caller: Caller;
+  credentials?: Credentials;
+}
+
+const CLAIM_DECORATOR = 'claim';
+const EMPTY_BODY = Buffer.alloc(0);
+
+function buildSchema({ params, body, response }: Endpoint): FastifySchema {
+  return {
+    ...(params && { params }),
+    ...(body && body !== 'binary' && { body }),
+    ...(response !== 'binary' && { response: { 200: response } }),
+  };
+}
+
+function parseBody(endpoint: Endpoint, rawBody: Buffer): unknown {
+  if (!endpoint.body) {
+    return undefined;
+  }
+  try {
+    return endpoint.body === 'binary' ? rawBody : decodeJson(rawBody);
+  } catch {
+    throw new AppError('INVALID_REQUEST', 'body is not valid UTF-8 JSON');
+  }
+}
+
+export function createHttp(dependencies: Dependencies): Http {
+  const { config, logger, database, crypto, authenticator } = dependencies;
+  const app = createApp(dependencies);
+  const routeNames: string[] = [];
+  app.decorateRequest(CLAIM_DECORATOR, null);
+  app.addHook('onRoute', ({ method, url }) => {
+    routeNames.push(`${method} ${url}`);
+  });
+
+  app.get('/health', async () => ({ status: 'ok' }));
+  app.get('/ready', async () => {
+    try {
+      await sql`select 1`.execute(database);
+    } catch (error) {
+      logger.warn({ err: error }, 'readiness check failed');
+      throw new AppError('NO_CONNECTION', 'the database is unreachable');
+    }
+    return { status: 'ok' };
+  });
+
+  function createRouteAdder<Caller>(
+    readClaim: (request: FastifyRequest) => Promise<Claim<Caller>>,
+  ): AddRoute<Caller> {
+    const getClaim = (request: FastifyRequest): Claim<Caller> =>
+      request.getDecorator(CLAIM_DECORATOR);
+
+    return <E extends Endpoint>(
+      endpoint: E,
+      handler: RouteHandler<E, Caller>,
+      options: RouteOptions = {},
+    ): void => {
+      if (!config.ROLES.includes('api')) {
+        return;
+      }
+      app.route({
+        ...options,
+        method: endpoint.method,
+        url: endpoint.path,
+        schema: buildSchema(endpoint),
+        // Runs before the body is read, so an unknown device cannot upload one.
+        onRequest: async request =>
+          request.setDecorator(CLAIM_DECORATOR, await readClaim(request)),
+        preValidation: async request => {
+          const { credentials } = getClaim(request);
+          const body = (request.body as Buffer | undefined) ?? EMPTY_BODY;
+          if (credentials) {
+            const content = { method: request.method, path: request.url, body };
+            await authenticator.verifyRequest(credentials, content);
+          }
+          request.body = parseBody(endpoint, body);
+        },
+        handler: async (request, reply) => {
+          const response = await handler({
+            ...getClaim(request).caller,
+            params: request.params as EndpointParams<E>,
+            body: request.body as EndpointBody<E>,
+            networkKey: crypto
+              .computeKeyedHash('network', getNetwork(request.ip))
+              .toString('base64'),
+            reply,
+          });
+          return endpoint.response === 'binary'
+            ? toBuffer(response as Uint8Array)
+            : response;
+        },
+      });
+    };
+  }
+
+  return {
+    route: createRouteAdder(async request => {
+      const credentials = authenticator.readCredentials(request.headers);
+      const accountId = await authenticator.requireAccountId(
+        credentials.publicKey,
+      );
+      return { caller: { accountId }, credentials };
+    }),
+    selfSignedRoute: createRouteAdder(async request => {
+      const credentials = authenticator.readCredentials(request.headers);
+      return { caller: { publicKey: credentials.publicKey }, credentials };
+    }),
+    unsignedRoute: createRouteAdder(async () => ({ caller: {} })),
+    routeNames,
+    server: app.server,
+    listen: () => app.listen({ host: config.HOST, port: config.PORT }),
+    close: () => app.close(),
+  };
+}
