@@ -30,7 +30,11 @@ export function usePersonas(): UseQueryResult<Persona[]> {
  * Resolves with the persona's id. All calls from one mounted form use the same id, so a
  * retry after a lost response or a failed later step never creates a second persona.
  */
-export function useCreatePersona(): UseMutationResult<string, Error, PersonaInput> {
+export function useCreatePersona(): UseMutationResult<
+  string,
+  Error,
+  PersonaInput
+> {
   const { personas } = useModules();
   const queryClient = useQueryClient();
   const personaIdRef = useRef<string | null>(null);
@@ -46,11 +50,14 @@ export function useCreatePersona(): UseMutationResult<string, Error, PersonaInpu
       return personaId;
     },
     // The list must hold the persona before the caller opens its stack.
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: PERSONA_LIST_KEY }),
+    onSuccess: () =>
+      queryClient.invalidateQueries({ queryKey: PERSONA_LIST_KEY }),
   });
 }
 
-export function useUpdatePersona(personaId: string): UseMutationResult<void, Error, PersonaInput> {
+export function useUpdatePersona(
+  personaId: string,
+): UseMutationResult<void, Error, PersonaInput> {
   const { personas } = useModules();
   return useMutation({
     mutationFn: input => personas.updatePersona(personaId, input),

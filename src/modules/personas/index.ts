@@ -22,6 +22,8 @@ export function createPersonasModule(
   const syncMutex = new Mutex();
   let cancelStatusTimer: Unsubscribe | undefined;
 
+  const createPersonaId = (): string => generateId(device.sodium);
+
   const listPersonas = (): Promise<Persona[]> =>
     selectPersonas(database, clock.now());
 
@@ -103,8 +105,8 @@ export function createPersonasModule(
     listPersonas,
     getPersona,
     syncPersonas,
-    async createPersona({ expiresAt, ...details }) {
-      const id = generateId(device.sodium);
+    createPersonaId,
+    async createPersona({ expiresAt, ...details }, id = createPersonaId()) {
       const encryptedDetails = encryptDetails(context, id, details);
       // The server counts a persona toward the limit until it hears of its deletion.
       await syncMutex.runExclusive(sendPendingDeletions);

@@ -42,7 +42,9 @@ export interface PersonasModule {
   listPersonas(): Promise<Persona[]>;
   /** Rejects with NOT_FOUND. */
   getPersona(personaId: string): Promise<Persona>;
-  createPersona(input: PersonaInput): Promise<Persona>;
+  createPersonaId(): string;
+  /** A retry with the same `personaId` never makes a second persona. */
+  createPersona(input: PersonaInput, personaId?: string): Promise<Persona>;
   updatePersona(personaId: string, input: PersonaInput): Promise<void>;
   /** Wipes the phone at once, and the server as soon as it can be reached. */
   deletePersona(personaId: string): Promise<void>;

@@ -30,6 +30,8 @@ interface InboxOptions {
   tasks: BackgroundTasks;
 }
 
+type PendingEnvelope = IncomingEnvelope & Pick<Delivery, 'eventName'>;
+
 const sealedItemSchema = z.looseObject({ type: z.string() });
 
 /** Returns false if the envelope was processed before. */
@@ -55,7 +57,7 @@ async function markProcessed({
 async function findRecipientLines(
   database: Database,
   lineSource: LineSource,
-  batch: IncomingEnvelope[],
+  batch: PendingEnvelope[],
 ): Promise<Map<string, OwnLine | null>> {
   const lines = new Map<string, OwnLine | null>();
   for (const lineId of new Set(
@@ -77,7 +79,7 @@ export function createInbox({
     string,
     (delivery: Delivery, item: unknown) => Promise<void>
   >();
-  const pendingEnvelopes: IncomingEnvelope[] = [];
+  const pendingEnvelopes: PendingEnvelope[] = [];
   let peerHandler: Parameters<Inbox['setPeerHandler']>[0] | undefined;
   let isDraining = false;
   let failureCount = 0;
@@ -114,7 +116,7 @@ export function createInbox({
 
   async function applyBatch(
     lineSource: LineSource,
-    batch: IncomingEnvelope[],
+    batch: PendingEnvelope[],
   ): Promise<void> {
     const knownLines = await findRecipientLines(database, lineSource, batch);
     if ([...knownLines.values()].includes(null)) {
@@ -122,10 +124,10 @@ export function createInbox({
     }
     await runTransaction(database, async transaction => {
       const lines = await findRecipientLines(transaction, lineSource, batch);
-      for (const envelope of batch) {
+      for (const { eventName, ...envelope } of batch) {
         const line = lines.get(envelope.recipientLineId);
         if (line) {
-          await applyDelivery({ transaction, envelope, line });
+          await applyDelivery({ transaction, envelope, eventName, line });
         }
       }
     });
@@ -174,7 +176,9 @@ export function createInbox({
         socket.subscribe(
           { name, payload: incomingEnvelopesSchema },
           envelopes => {
-            pendingEnvelopes.push(...envelopes);
+            pendingEnvelopes.push(
+              ...envelopes.map(envelope => ({ ...envelope, eventName: name })),
+            );
             tasks.run(() => drainEnvelopes(lineSource));
           },
         );

@@ -1,5 +1,8 @@
 import type { z } from 'zod';
-import type { IncomingEnvelope } from '../../../common/wire/envelopes';
+import type {
+  EnvelopeEventName,
+  IncomingEnvelope,
+} from '../../../common/wire/envelopes';
 import type { LineKeys } from '../crypto/lineKeys';
 import type { Database, Transaction } from '../database/transaction';
 
@@ -14,6 +17,7 @@ export interface Delivery {
   /** Commits before the envelope is acknowledged. */
   transaction: Transaction;
   envelope: IncomingEnvelope;
+  eventName: EnvelopeEventName;
   line: OwnLine;
 }
 
