@@ -1,5 +1,5 @@
-import { requireDialledNumber } from '../../../common/dialling';
 import { AppError } from '../../../common/errors';
+import { requireRecipientNumber } from '../../../common/recipients';
 import type { ClientContext } from '../../app/clientContext';
 import { runTransaction } from '../../services/database/transaction';
 import type { Transaction } from '../../services/database/transaction';
@@ -83,10 +83,7 @@ export function createRouting(
       if (!number) {
         throw new AppError('PERSONA_HAS_NO_NUMBER');
       }
-      const party = requireDialledNumber(input, number.country);
-      if (party === number.e164) {
-        throw new AppError('OWN_NUMBER');
-      }
+      const party = requireRecipientNumber(input, number);
       const conversation = await runTransaction(
         database,
         async transaction =>
