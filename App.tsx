@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import type { Client } from './src/app/client';
+import { ClientProvider } from './src/app/ClientProvider';
+import { LanguageProvider } from './src/app/LanguageProvider';
+import { QueryProvider } from './src/app/QueryProvider';
+import { ThemeProvider } from './src/app/ThemeProvider';
+import { ToastHost } from './src/components';
+import { RootNavigator } from './src/navigation/RootNavigator';
+import type { DeviceViews } from './src/services/device/views';
+
+interface AppProps {
+  client: Client;
+  views: DeviceViews;
+}
+
+export function App({ client, views }: AppProps): ReactElement {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <LanguageProvider>
+          <ClientProvider client={client} views={views}>
+            <QueryProvider>
+              <ThemeProvider>
+                <RootNavigator />
+                <ToastHost />
+              </ThemeProvider>
+            </QueryProvider>
+          </ClientProvider>
+        </LanguageProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,136 @@
+import { useId } from 'react';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, {
+  Circle,
+  Defs,
+  G,
+  LinearGradient,
+  Path,
+  RadialGradient,
+  Rect,
+  Stop,
+} from 'react-native-svg';
+import { AccentProvider, PERSONA_COLOURS, useTheme } from '../../theme';
+import { AccentGradient } from './AccentGradient';
+
+const WIDTH = 375;
+const HEIGHT = 812;
+const CENTRE = { cx: WIDTH / 2, cy: 320 };
+const RING_RADII = [150, 210, 275, 345];
+const [VIOLET, , TEAL, , , ORANGE] = PERSONA_COLOURS;
+const CARDS = [
+  { colour: TEAL, transform: 'translate(160 262) rotate(-14) scale(0.84)' },
+  { colour: ORANGE, transform: 'translate(220 298) rotate(11) scale(0.9)' },
+  { colour: VIOLET, transform: 'translate(180 358) rotate(-5)' },
+];
+
+function PersonaCardArt({ transform }: { transform: string }): ReactElement {
+  const gradientId = useId();
+  const { call, text } = useTheme().colours;
+  const outline = { x: -108, y: -60, width: 216, height: 120, rx: 26 };
+  return (
+    <G transform={transform}>
+      <AccentGradient id={gradientId} />
+      <Rect
+        {...outline}
+        stroke={call.background}
+        strokeOpacity={0.25}
+        strokeWidth={10}
+      />
+      <Rect
+        {...outline}
+        fill={`url(#${gradientId})`}
+        stroke={text.onAccent}
+        strokeOpacity={0.3}
+        strokeWidth={1.5}
+      />
+      <G fill={text.onAccent}>
+        <Circle cx={-66} cy={-18} r={22} fillOpacity={0.22} />
+        <Circle cx={-66} cy={-24} r={6.5} />
+        <Path d="M-77-5a11 10 0 0 1 22 0z" />
+        <Rect x={-32} y={-31} width={74} height={10} rx={5} />
+        <Rect
+          x={-32}
+          y={-13}
+          width={106}
+          height={8}
+          rx={4}
+          fillOpacity={0.45}
+        />
+        {[-82, -70, -58, -38, -26, -14, 6, 18, 30, 42].map(offset => (
+          <Circle key={offset} cx={offset} cy={32} r={3.5} fillOpacity={0.8} />
+        ))}
+        <Rect x={70} y={28} width={18} height={13} rx={3.5} />
+      </G>
+      <Path
+        d="M74 29v-4a5 5 0 0 1 10 0v4"
+        fill="none"
+        stroke={text.onAccent}
+        strokeWidth={2}
+      />
+    </G>
+  );
+}
+
+/** Fills its parent. Dark in both schemes, so text over it uses the `onAccent` tone. */
+export function WelcomeArt(): ReactElement {
+  const glowId = useId();
+  const veilId = useId();
+  const { accent, call } = useTheme().colours;
+  const frame = { width: WIDTH, height: HEIGHT };
+  return (
+    <View style={StyleSheet.absoluteFill} aria-hidden>
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
+        preserveAspectRatio="xMidYMid slice"
+      >
+        <Defs>
+          <RadialGradient
+            id={glowId}
+            cx={40}
+            cy={90}
+            r={560}
+            gradientUnits="userSpaceOnUse"
+          >
+            <Stop
+              offset={0}
+              stopColor={accent.gradientStart}
+              stopOpacity={0.75}
+            />
+            <Stop offset={0.5} stopColor={accent.fill} stopOpacity={0.4} />
+            <Stop offset={1} stopColor={accent.fill} stopOpacity={0} />
+          </RadialGradient>
+          <LinearGradient id={veilId} x1={0} y1={0} x2={0} y2={1}>
+            <Stop offset={0.46} stopColor={call.background} stopOpacity={0} />
+            <Stop
+              offset={0.72}
+              stopColor={call.background}
+              stopOpacity={0.95}
+            />
+          </LinearGradient>
+        </Defs>
+        <Rect {...frame} fill={call.background} />
+        <Rect {...frame} fill={`url(#${glowId})`} />
+        {RING_RADII.map(radius => (
+          <Circle
+            key={radius}
+            {...CENTRE}
+            r={radius}
+            fill="none"
+            stroke={call.halo}
+            strokeWidth={1.5}
+          />
+        ))}
+        {CARDS.map(({ colour, transform }) => (
+          <AccentProvider key={colour} colour={colour}>
+            <PersonaCardArt transform={transform} />
+          </AccentProvider>
+        ))}
+        <Rect {...frame} fill={`url(#${veilId})`} />
+      </Svg>
+    </View>
+  );
+}

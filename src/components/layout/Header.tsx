@@ -1,0 +1,78 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { createStyles, MAX_BAR_FONT_SCALE } from '../../theme';
+import { IconButton } from '../controls/IconButton';
+import { Text } from '../primitives/Text';
+
+export interface HeaderProps {
+  title: string;
+  subtitle?: string;
+  onBack?(): void;
+  leading?: ReactNode;
+  actions?: ReactNode;
+  /** Rendered under the title and the subtitle. */
+  children?: ReactNode;
+}
+
+const MIN_HEIGHT = 72;
+
+export function Header({
+  title,
+  subtitle,
+  onBack,
+  leading,
+  actions,
+  children,
+}: HeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={styles.header}>
+      {onBack && (
+        <IconButton
+          icon={ChevronLeft}
+          label={t('back')}
+          onPress={() => onBack()}
+        />
+      )}
+      {leading}
+      <View style={styles.titles}>
+        <Text
+          role="heading"
+          variant={children || leading ? 'subhead' : 'heading3'}
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
+          {title}
+        </Text>
+        {/* Muted text would fall below 4.5:1 on the glow. */}
+        {subtitle ? (
+          <Text
+            variant="label"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
+            {subtitle}
+          </Text>
+        ) : null}
+        {children}
+      </View>
+      {actions ? <View style={styles.actions}>{actions}</View> : null}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  header: {
+    minHeight: MIN_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  titles: { flex: 1 },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+}));

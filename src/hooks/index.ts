@@ -1,0 +1,6 @@
+export { useClient } from './useClient';
+export { useCopyText } from './useCopyText';
+export { useDebouncedValue } from './useDebouncedValue';
+export { useDevice } from './useDevice';
+export { useDeviceViews } from './useDeviceViews';
+export { useModules } from './useModules';

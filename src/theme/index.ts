@@ -1,0 +1,10 @@
+export type { StatusTone, TextTone } from './colours';
+export { createStyles } from './createStyles';
+export { BRAND_COLOUR, PERSONA_COLOUR_NAMES, PERSONA_COLOURS } from './palette';
+export { applyOpacity } from './ramps';
+export { getTheme } from './theme';
+export type { Theme } from './theme';
+export { AccentProvider, ThemeContext, useTheme } from './ThemeContext';
+export { fonts, MAX_BAR_FONT_SCALE } from './typography';
+export type { TextVariant } from './typography';
+export { useNavigationTheme } from './useNavigationTheme';

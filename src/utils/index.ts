@@ -1,0 +1,11 @@
+export {
+  formatDate,
+  formatDateTime,
+  formatDayLabel,
+  formatListTimestamp,
+  formatRelativeTime,
+  formatTime,
+} from './dates';
+export { getErrorMessage } from './getErrorMessage';
+export { getInitials } from './getInitials';
+export { formatByteSize, formatDuration, formatMoney } from './quantities';
