@@ -45,7 +45,11 @@ const screensProject = {
 
 module.exports = {
   projects: [
-    ...['unit', 'integration', 'browser', 'interop'].map(createNodeProject),
+    ...['unit', 'integration', 'interop'].map(createNodeProject),
+    {
+      ...createNodeProject('browser'),
+      globalSetup: '<rootDir>/test/support/browser/buildStageOnce.ts',
+    },
     screensProject,
   ],
   testTimeout: TEST_TIMEOUT_MS,

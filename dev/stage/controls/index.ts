@@ -1,0 +1,10 @@
+import type { ComponentType } from 'react';
+import type { PhoneProps } from '../types';
+import { ResetButton } from './ResetButton';
+import { SwitchControls } from './SwitchControls';
+
+/** The controls under each phone, in order. */
+export const PHONE_CONTROLS: ComponentType<PhoneProps>[] = [
+  SwitchControls,
+  ResetButton,
+];

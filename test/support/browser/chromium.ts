@@ -1,0 +1,36 @@
+import { chromium } from 'playwright';
+import type { Browser } from 'playwright';
+import which from 'which';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+const LAUNCH_ARGUMENTS = [
+  '--disable-background-networking',
+  '--disable-gpu',
+  '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
+  // Calls use a generated microphone signal, and their media stays on loopback.
+  '--allow-loopback-in-peer-connection',
+  '--use-fake-device-for-media-stream',
+  '--use-fake-ui-for-media-stream',
+];
+
+function findChromium(): string {
+  const path =
+    process.env.CHROMIUM_PATH ||
+    EXECUTABLE_NAMES.map(name => which.sync(name, { nothrow: true })).find(
+      Boolean,
+    );
+  if (!path) {
+    throw new Error(
+      `None of ${EXECUTABLE_NAMES.join(', ')} is on PATH. Install Chromium or set CHROMIUM_PATH.`,
+    );
+  }
+  return path;
+}
+
+export function launchChromium(): Promise<Browser> {
+  return chromium.launch({
+    args: LAUNCH_ARGUMENTS,
+    executablePath: findChromium(),
+  });
+}
