@@ -8,6 +8,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 import type { MessageParamList } from './routes/messageRoutes';
+import type { OnboardingParamList } from './routes/onboardingRoutes';
 import type {
   PersonaCreationParamList,
   PersonaParamList,
@@ -65,3 +66,6 @@ export type HubTabScreenProps<Name extends keyof HubTabParamList> =
     BottomTabScreenProps<HubTabParamList, Name>,
     PersonaScreenProps<'Hub'>
   >;
+
+export type OnboardingScreenProps<Name extends keyof OnboardingParamList> =
+  NativeStackScreenProps<OnboardingParamList, Name>;

@@ -1,0 +1,54 @@
+import { NavigationContainer } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useAccountStatus } from '../modules/account/hooks';
+import { KeysUnavailableScreen } from '../screens/onboarding/KeysUnavailableScreen';
+import { SplashScreen } from '../screens/onboarding/SplashScreen';
+import { UpdateRequiredScreen } from '../screens/onboarding/UpdateRequiredScreen';
+import { useNavigationTheme } from '../theme';
+import { HomeTabNavigator } from './HomeTabNavigator';
+import { flushPendingNavigation, navigationRef } from './navigationRef';
+import { PersonaNavigator } from './PersonaNavigator';
+import { onboardingScreens } from './routes/onboardingRoutes';
+import { personaCreationScreens } from './routes/personaRoutes';
+import { settingsScreens } from './routes/settingsRoutes';
+import { ScreenStack } from './ScreenStack';
+import type { ScreenTable } from './ScreenStack';
+import type { RootStackParamList } from './types';
+
+const rootScreens: ScreenTable<RootStackParamList> = {
+  Home: HomeTabNavigator,
+  Persona: PersonaNavigator,
+  ...personaCreationScreens,
+  ...settingsScreens,
+};
+
+export function RootNavigator(): ReactElement {
+  const status = useAccountStatus();
+  const theme = useNavigationTheme();
+
+  switch (status) {
+    case 'loading':
+      return <SplashScreen />;
+    case 'keysUnavailable':
+      return <KeysUnavailableScreen />;
+    case 'updateRequired':
+      return <UpdateRequiredScreen />;
+    case 'absent':
+      return (
+        <NavigationContainer key={status} theme={theme}>
+          <ScreenStack screens={onboardingScreens} />
+        </NavigationContainer>
+      );
+    case 'ready':
+      return (
+        <NavigationContainer
+          key={status}
+          ref={navigationRef}
+          theme={theme}
+          onReady={flushPendingNavigation}
+        >
+          <ScreenStack screens={rootScreens} />
+        </NavigationContainer>
+      );
+  }
+}

@@ -1,0 +1,5 @@
+export { ActivePersonaHeader } from './ActivePersonaHeader';
+export { ConnectionBanner } from './ConnectionBanner';
+export { HubHeader } from './HubHeader';
+export { NoAddressState } from './NoAddressState';
+export { NoNumberState } from './NoNumberState';

@@ -1,0 +1,138 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { COUNTRIES, formatNumber } from '../../../../common/dialling';
+import type { Country } from '../../../../common/dialling';
+import {
+  Chips,
+  ConfirmationSheet,
+  Notice,
+  QueryBoundary,
+  Screen,
+  TextField,
+} from '../../../components';
+import { useDebouncedValue } from '../../../hooks';
+import {
+  useAssignNumber,
+  useNumberOffers,
+} from '../../../modules/numbers/hooks';
+import { useActivePersona } from '../../../modules/personas/hooks';
+import type { PersonaScreenProps } from '../../../navigation/types';
+import { getErrorMessage } from '../../../utils';
+import { ActivePersonaHeader } from '../../hub/components';
+import { NumberOfferList } from './components/NumberOfferList';
+import { useStyles } from './styles';
+
+const SEARCH_DEBOUNCE_MS = 300;
+
+const EXAMPLE_PREFIXES: Record<Country, string> = {
+  US: '212',
+  CA: '416',
+  GB: '020',
+  FR: '01',
+};
+
+export function NumberPickerScreen({
+  navigation,
+}: PersonaScreenProps<'NumberPicker'>): ReactElement {
+  const { t } = useTranslation('personas');
+  const styles = useStyles();
+  const persona = useActivePersona();
+  const [previousNumber] = useState(persona.number);
+  const [country, setCountry] = useState<Country>(
+    previousNumber?.country ?? 'US',
+  );
+  const [prefix, setPrefix] = useState('');
+  const [selectedE164, setSelectedE164] = useState('');
+  const [isConfirming, setIsConfirming] = useState(false);
+  const debouncedPrefix = useDebouncedValue(prefix, SEARCH_DEBOUNCE_MS);
+  const offers = useNumberOffers(country, prefix === '' ? '' : debouncedPrefix);
+  const assignNumber = useAssignNumber(persona.id);
+
+  function selectCountry(selectedCountry: Country): void {
+    setCountry(selectedCountry);
+    setPrefix('');
+  }
+
+  function reserveNumber(e164: string): void {
+    assignNumber.mutate(e164, { onSuccess: () => navigation.goBack() });
+  }
+
+  function selectNumber(e164: string): void {
+    if (assignNumber.isPending) {
+      return;
+    }
+    if (previousNumber) {
+      setSelectedE164(e164);
+      setIsConfirming(true);
+    } else {
+      reserveNumber(e164);
+    }
+  }
+
+  return (
+    <Screen
+      scroll
+      gutter="list"
+      header={
+        <ActivePersonaHeader
+          title={t(previousNumber ? 'number.change' : 'number.pick')}
+        />
+      }
+      footer={
+        assignNumber.error && (
+          <Notice tone="danger" message={getErrorMessage(assignNumber.error)} />
+        )
+      }
+    >
+      <View style={styles.filters}>
+        <Chips
+          label={t('number.country')}
+          options={COUNTRIES.map(value => ({
+            value,
+            label: t(`number.countries.${value}`),
+          }))}
+          value={country}
+          onChange={selectCountry}
+        />
+        <TextField
+          label={t('number.prefix')}
+          placeholder={t('number.prefixPlaceholder', {
+            example: EXAMPLE_PREFIXES[country],
+          })}
+          value={prefix}
+          onChangeText={setPrefix}
+          keyboardType="phone-pad"
+          autoComplete="off"
+          returnKeyType="done"
+        />
+      </View>
+      <QueryBoundary query={offers}>
+        {data => (
+          <NumberOfferList
+            offers={data}
+            pendingE164={assignNumber.isPending ? assignNumber.variables : null}
+            onSelect={selectNumber}
+          />
+        )}
+      </QueryBoundary>
+      {previousNumber && (
+        <ConfirmationSheet
+          visible={isConfirming}
+          icon={RefreshCw}
+          title={t('number.changeTitle')}
+          message={t('number.changeMessage', {
+            previous: formatNumber(previousNumber.e164),
+            next: formatNumber(selectedE164),
+          })}
+          confirmLabel={t('confirmChange')}
+          destructive
+          onConfirm={() => reserveNumber(selectedE164)}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </Screen>
+  );
+}

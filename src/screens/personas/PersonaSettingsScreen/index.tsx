@@ -1,0 +1,93 @@
+import AtSign from 'lucide-react-native/icons/at-sign';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Phone from 'lucide-react-native/icons/phone';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { formatNumber } from '../../../../common/dialling';
+import {
+  Avatar,
+  Icon,
+  ListCard,
+  Notice,
+  Screen,
+  SectionTitle,
+  SettingsRow,
+} from '../../../components';
+import { useActivePersona } from '../../../modules/personas/hooks';
+import type { HubTabScreenProps } from '../../../navigation/types';
+import { formatDateTime } from '../../../utils';
+import { ConnectionBanner, HubHeader } from '../../hub/components';
+import { AddressCard } from '../components/AddressCard';
+import { LineCard } from '../components/LineCard';
+import { formatCapabilities } from '../formatCapabilities';
+import { DeletePersonaRow } from './components/DeletePersonaRow';
+import { useStyles } from './styles';
+
+export function PersonaSettingsScreen({
+  navigation,
+}: HubTabScreenProps<'PersonaSettings'>): ReactElement {
+  const { t } = useTranslation('personas');
+  const styles = useStyles();
+  const { name, colour, note, number, address, expiresAt, status } =
+    useActivePersona();
+  return (
+    <Screen
+      scroll
+      gutter="list"
+      header={
+        <>
+          <HubHeader />
+          <ConnectionBanner />
+        </>
+      }
+    >
+      <View style={styles.rows}>
+        <ListCard
+          title={t('form.editTitle')}
+          subtitle={note || t('settings.editHint')}
+          leading={<Avatar name={name} colour={colour} size={44} />}
+          trailing={<Icon icon={Pencil} size={20} tone="muted" />}
+          onPress={() => navigation.navigate('EditPersona')}
+        />
+        {expiresAt !== null && (
+          <Notice
+            tone={status === 'expiring' ? 'warning' : 'accent'}
+            icon={CalendarX}
+            message={t('expiry.persona.hint', {
+              date: formatDateTime(expiresAt),
+            })}
+          />
+        )}
+
+        <SectionTitle>{t('number.title')}</SectionTitle>
+        {number && (
+          <LineCard
+            title={formatNumber(number.e164)}
+            caption={formatCapabilities(number, t)}
+            copyLabel={t('number.copy')}
+            clipboardText={number.e164}
+          />
+        )}
+        <SettingsRow
+          icon={number ? RefreshCw : Phone}
+          label={t(number ? 'number.change' : 'form.getNumber')}
+          onPress={() => navigation.navigate('NumberPicker')}
+        />
+
+        <SectionTitle>{t('address.title')}</SectionTitle>
+        {address && <AddressCard address={address} />}
+        <SettingsRow
+          icon={AtSign}
+          label={t(address ? 'address.manage' : 'address.get')}
+          onPress={() =>
+            navigation.navigate(address ? 'Address' : 'NewAddress')
+          }
+        />
+      </View>
+      <DeletePersonaRow />
+    </Screen>
+  );
+}

@@ -1,0 +1,5 @@
+import { createStyles } from '../../../theme';
+
+export const useStyles = createStyles(theme => ({
+  rows: { gap: theme.spacing.sm, marginBottom: theme.spacing.xl },
+}));

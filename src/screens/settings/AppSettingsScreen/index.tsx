@@ -1,0 +1,41 @@
+import Server from 'lucide-react-native/icons/server';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { version } from '../../../../package.json';
+import { Wordmark } from '../../../assets';
+import { Header, Screen, SettingsRow, Text } from '../../../components';
+import { useServerUrl } from '../../../modules/account/hooks';
+import type { HomeTabScreenProps } from '../../../navigation/types';
+import { useStyles } from './styles';
+
+export function AppSettingsScreen({
+  navigation,
+}: HomeTabScreenProps<'AppSettings'>): ReactElement {
+  const { t } = useTranslation('settings');
+  const styles = useStyles();
+  const serverUrl = useServerUrl();
+  return (
+    <Screen header={<Header title={t('title')} />} scroll gutter="list">
+      <View style={styles.rows}>
+        <SettingsRow
+          icon={ShieldCheck}
+          label={t('privacy.title')}
+          onPress={() => navigation.navigate('Privacy')}
+        />
+        <SettingsRow
+          icon={Server}
+          label={t('server')}
+          value={serverUrl.replace(/^https:\/\//, '')}
+        />
+      </View>
+      <View style={styles.footer}>
+        <Wordmark size={24} />
+        <Text variant="meta" tone="muted">
+          {t('version', { version })}
+        </Text>
+      </View>
+    </Screen>
+  );
+}
