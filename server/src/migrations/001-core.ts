@@ -88,6 +88,8 @@ const accountSchema = sql`
     where e164 is not null;
   create unique index lines_one_address on lines (persona_id)
     where address is not null and not is_stopped;
+
+  create table issued_addresses (address_hash bytea primary key);
 `;
 
 export const coreMigration: Migration = {

@@ -50,7 +50,10 @@ export interface Authenticator {
   /** Throws INVALID_SIGNATURE for malformed headers and CLOCK_SKEW for a stale timestamp. */
   readCredentials(headers: IncomingHttpHeaders): Credentials;
   /** Throws INVALID_SIGNATURE, or REQUEST_REPLAYED if any process has seen the nonce. */
-  verifyRequest(credentials: Credentials, content: SignedContent): Promise<void>;
+  verifyRequest(
+    credentials: Credentials,
+    content: SignedContent,
+  ): Promise<void>;
 }
 
 interface Dependencies {

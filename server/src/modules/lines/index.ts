@@ -1,8 +1,10 @@
+import type { Insertable } from 'kysely';
 import { AppError } from '../../../../common/errors';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../services/database';
 import { insertLine, selectLiveLines } from './repository';
 import type { LineColumn, LiveLine } from './repository';
+import type { LinesTable } from './tables';
 
 export type { LiveLine };
 
@@ -28,12 +30,16 @@ export interface LinesModule {
     lineId: string,
     transaction?: Database,
   ): Promise<LiveLine>;
-  insertLine: typeof insertLine;
+  createLine(
+    line: Insertable<LinesTable>,
+    transaction: Database,
+  ): Promise<void>;
 }
 
 export function createLinesModule({
   database,
   clock,
+  crypto,
 }: ServerContext): LinesModule {
   const listLines = (
     column: LineColumn,
@@ -63,6 +69,22 @@ export function createLinesModule({
     return line;
   }
 
+  async function createLine(
+    line: Insertable<LinesTable>,
+    transaction: Database,
+  ): Promise<void> {
+    // libsodium rejects low-order keys, which would fail every later delivery.
+    try {
+      crypto.sealToInbox(line.inboxPublicKey, new Uint8Array());
+    } catch {
+      throw new AppError(
+        'INVALID_REQUEST',
+        'line.inboxPublicKey is not a valid X25519 key',
+      );
+    }
+    await insertLine(transaction, line);
+  }
+
   return {
     findById: (id, transaction) => findLine('lines.id', id, transaction),
     findByNumber: (e164, transaction) =>
@@ -75,6 +97,6 @@ export function createLinesModule({
     listByAccount: (accountId, transaction) =>
       listLines('personas.accountId', [accountId], transaction),
     requireOwned,
-    insertLine,
+    createLine,
   };
 }
