@@ -3,8 +3,18 @@ import type {
   EnvelopeEventName,
   EnvelopeResult,
 } from '../../../common/wire/envelopes';
-import type { Transaction } from '../../services/database/transaction';
-import type { Delivery } from '../../services/inbox/types';
+import type {
+  Database,
+  Transaction,
+} from '../../services/database/transaction';
+import type { Delivery, OwnLine } from '../../services/inbox/types';
+
+/** What this module needs to know of the account's lines. */
+export interface OwnLines {
+  /** Rejects with NOT_FOUND if the line was deleted. */
+  getLine(database: Database, lineId: string): Promise<OwnLine>;
+  listNumberLines(database: Database): Promise<OwnLine[]>;
+}
 
 /** Another user's line. */
 export interface Peer {
@@ -32,13 +42,31 @@ export interface OutgoingContent<Body extends Content = Content> {
   content: Body;
 }
 
+export interface UndecryptableDelivery extends PeerDelivery {
+  /** What the sender sent it as. A `status`, such as a receipt, leaves no gap in a thread. */
+  eventName: EnvelopeEventName;
+}
+
+export type ResendRequester = Pick<
+  PeerDelivery,
+  'transaction' | 'line' | 'peer'
+>;
+
 /** The decisions about failed decryption that need conversation state. */
 export interface ResendPolicy {
-  /** Records a gap for `delivery.contentId`. Returns whether a resend may be requested now. */
-  handleUndecryptable(delivery: PeerDelivery): Promise<boolean>;
-  /** Returns what was sent to `delivery.peer` as `contentId`, or null if it must not be resent. */
+  /**
+   * Records a gap for `delivery.contentId`, unless that content has already
+   * arrived: a replay is undecryptable too. Returns whether a resend may be
+   * requested now. The gap stays until content arrives under the same id.
+   */
+  handleUndecryptable(delivery: UndecryptableDelivery): Promise<boolean>;
+  /**
+   * Returns what was sent to `requester.peer` as `contentId`, or null if it
+   * must not be resent, in which case nothing is sent. It is asked when the
+   * request arrives and again just before the resend.
+   */
   findResendableContent(
-    delivery: PeerDelivery,
+    requester: ResendRequester,
     contentId: string,
   ): Promise<Pick<OutgoingContent, 'eventName' | 'content'> | null>;
 }
@@ -49,7 +77,8 @@ export interface SessionsModule {
   lookUpPeer(e164: string): Promise<Peer | null>;
   /**
    * Encrypts for each peer, commits the ratchet state, and then sends. Returns
-   * one result a peer. Call it from an outbox handler, outside any transaction.
+   * one result a peer: RECIPIENT_UNAVAILABLE too for one whose keys fail
+   * verification. Call it from an outbox handler, outside any transaction.
    */
   sendContent<Body extends Content>(
     outgoing: OutgoingContent<Body>,
@@ -70,4 +99,6 @@ export interface SessionsModule {
   ): Promise<void>;
   /** Resolves once the server holds prekeys for the line, so that others can write to it. */
   publishPrekeys(lineId: string): Promise<void>;
+  /** Twelve groups of five digits that both sides can compare. Null before their first message. */
+  getSafetyNumber(lineId: string, peer: Peer): Promise<string | null>;
 }

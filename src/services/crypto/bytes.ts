@@ -1,4 +1,5 @@
 import { concatBytes } from '@noble/hashes/utils.js';
+import type { Sodium } from '../device/sodium';
 
 /** The length of every symmetric key, seed and Curve25519 public key. */
 export const KEY_BYTES = 32;
@@ -47,6 +48,20 @@ export function runOrThrowCryptoError<Result>(
   }
 }
 
+/** Returns null if `operation` throws `CryptoError`, and rethrows any other error. */
+export function catchCryptoError<Result>(
+  operation: () => Result,
+): Result | null {
+  try {
+    return operation();
+  } catch (error) {
+    if (error instanceof CryptoError) {
+      return null;
+    }
+    throw error;
+  }
+}
+
 export const addVersion = (
   version: number,
   ...fields: Uint8Array[]
@@ -78,6 +93,7 @@ export function encodeUint32(value: number): Uint8Array {
 /** Reads consecutive fields as copies, and throws `CryptoError` past the end. */
 export interface ByteReader {
   readBytes(length: number): Uint8Array;
+  readUint8(): number;
   readUint32(): number;
   readRemainder(): Uint8Array;
 }
@@ -93,7 +109,11 @@ export function createByteReader(name: string, bytes: Uint8Array): ByteReader {
 
   return {
     readBytes,
+    readUint8: () => readBytes(1)[0],
     readUint32: () => new DataView(readBytes(4).buffer).getUint32(0),
     readRemainder: () => readBytes(bytes.length - offset),
   };
 }
+
+export const generateRandomUint32 = (sodium: Sodium): number =>
+  createByteReader('random bytes', sodium.randombytes_buf(4)).readUint32();
