@@ -4,17 +4,18 @@ import { directoryEndpoints } from '../../../common/wire/prekeys';
 import type { ClientContext } from '../../app/clientContext';
 import { verifyPublicLine } from '../../services/crypto/lineKeys';
 import { computeSafetyNumber } from '../../services/crypto/safetyNumber';
+import type { LinesModule } from '../lines/types';
 import { findPeerRecord, toChannel } from './peerRepository';
 import { createPrekeyPublisher } from './prekeyPublisher';
 import { createReceiver } from './receiver';
 import { createResends } from './resends';
 import { createTransmitter } from './transmitter';
-import type { OwnLines, SessionsModule } from './types';
+import type { SessionsModule } from './types';
 import './tables';
 
 export function createSessionsModule(
   context: ClientContext,
-  { lines }: { lines: OwnLines },
+  { lines }: { lines: LinesModule },
 ): SessionsModule {
   const { api, database, inbox, socket } = context;
   const { sodium } = context.device;

@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
-import { DAY_MS } from '../../../common/clock';
-import { getErrorCode } from '../../../common/errors';
+import { DAY_MS, MINUTE_MS } from '../../../common/clock';
+import { getErrorCode, isRetryableError } from '../../../common/errors';
 import {
   ENVELOPE_RETENTION_MS,
   OUTBOX_TIMEOUT_MS,
@@ -18,7 +18,9 @@ import type { Prekey } from '../../services/crypto/sessions/prekeys';
 import { runTransaction } from '../../services/database/transaction';
 import type { Transaction } from '../../services/database/transaction';
 import type { OwnLine } from '../../services/inbox/types';
+import type { LinesModule } from '../lines/types';
 import {
+  countCurrentPrekeys,
   deleteReplacedPrekeys,
   findPublication,
   insertPrekeys,
@@ -26,7 +28,6 @@ import {
   savePublication,
 } from './prekeyRepository';
 import type { PrekeyPublication } from './prekeyRepository';
-import type { OwnLines } from './types';
 
 export const MIN_ONE_TIME_PREKEYS = 30;
 export const MIN_ROTATION_INTERVAL_MS = 4 * DAY_MS;
@@ -39,6 +40,9 @@ export const REPLACED_PREKEY_RETENTION_MS =
 /** ML-KEM key generation blocks the JavaScript thread, so each upload makes only a few keys. */
 const PREKEYS_PER_UPLOAD = 6;
 const UPLOAD_INTERVAL_MS = 300;
+const RETRY_INTERVAL_MS = MINUTE_MS;
+/** Bounds the storage and work that draining a line's prekeys can cause between rotations. */
+const MAX_CURRENT_PREKEYS = 1000;
 
 export interface PrekeyPublisher {
   publishPrekeys(lineId: string): Promise<void>;
@@ -48,8 +52,8 @@ export interface PrekeyPublisher {
 }
 
 export function createPrekeyPublisher(
-  { api, clock, database, device: { sodium }, tasks }: ClientContext,
-  lines: OwnLines,
+  { api, clock, database, device: { sodium }, socket, tasks }: ClientContext,
+  lines: LinesModule,
 ): PrekeyPublisher {
   const uploadMutex = new Mutex();
   const scheduledLineIds = new Set<string>();
@@ -134,6 +138,9 @@ export function createPrekeyPublisher(
       scheduleRefresh(lineId);
       return;
     }
+    if ((await countCurrentPrekeys(database, lineId)) >= MAX_CURRENT_PREKEYS) {
+      return;
+    }
     const { oneTimePrekeyCount, oneTimeKemPrekeyCount } = await api.request(
       prekeyEndpoints.count,
       { params: { lineId } },
@@ -146,27 +153,43 @@ export function createPrekeyPublisher(
     }
   }
 
-  const publishPrekeys = (lineId: string): Promise<void> =>
-    uploadMutex.runExclusive(() => refreshPrekeys(lineId));
+  async function publishPrekeys(lineId: string): Promise<void> {
+    try {
+      await uploadMutex.runExclusive(() => refreshPrekeys(lineId));
+    } catch (error) {
+      // Without a connection, the next one triggers the retry.
+      if (
+        isRetryableError(getErrorCode(error)) &&
+        socket.getStatus() === 'connected'
+      ) {
+        scheduleRefresh(lineId, RETRY_INTERVAL_MS);
+      }
+      throw error;
+    }
+  }
 
-  async function refreshUnlessDeleted(lineId: string): Promise<void> {
+  async function refreshInBackground(lineId: string): Promise<void> {
     try {
       await publishPrekeys(lineId);
     } catch (error) {
+      // NOT_FOUND means that the line was deleted meanwhile.
       if (getErrorCode(error) !== 'NOT_FOUND') {
         throw error;
       }
     }
   }
 
-  function scheduleRefresh(lineId: string): void {
+  function scheduleRefresh(
+    lineId: string,
+    delayMs: number = UPLOAD_INTERVAL_MS,
+  ): void {
     if (scheduledLineIds.has(lineId)) {
       return;
     }
     scheduledLineIds.add(lineId);
-    tasks.runAfter(UPLOAD_INTERVAL_MS, () => {
+    tasks.runAfter(delayMs, () => {
       scheduledLineIds.delete(lineId);
-      return refreshUnlessDeleted(lineId);
+      return refreshInBackground(lineId);
     });
   }
 
@@ -179,7 +202,7 @@ export function createPrekeyPublisher(
         clock.now() - REPLACED_PREKEY_RETENTION_MS,
       );
       for (const line of await lines.listNumberLines(database)) {
-        tasks.run(() => refreshUnlessDeleted(line.id));
+        tasks.run(() => refreshInBackground(line.id));
       }
     },
   };

@@ -83,6 +83,19 @@ export async function deleteOneTimePrekeys(
     .execute();
 }
 
+export async function countCurrentPrekeys(
+  database: Database,
+  lineId: string,
+): Promise<number> {
+  const { prekeyCount } = await database
+    .selectFrom('prekeys')
+    .select(({ fn }) => fn.countAll<number>().as('prekeyCount'))
+    .where('lineId', '=', lineId)
+    .where('replacedAt', 'is', null)
+    .executeTakeFirstOrThrow();
+  return prekeyCount;
+}
+
 export async function deleteReplacedPrekeys(
   database: Database,
   replacedBefore: number,

@@ -5,13 +5,13 @@ import type { ClientContext } from '../../app/clientContext';
 import type { ContentDescriptor } from '../../services/crypto/sessions/messageFormat';
 import { runTransaction } from '../../services/database/transaction';
 import { generateId } from '../../services/keys/generateId';
+import type { LinesModule } from '../lines/types';
 import type { Transmitter } from './transmitter';
 import type {
-  OwnLines,
   Peer,
   ResendPolicy,
   ResendRequester,
-  UndecryptableDelivery,
+  PeerDelivery,
 } from './types';
 
 /** A resend that fails is requested again until this count, so no exchange can loop. */
@@ -32,7 +32,7 @@ export interface Resends {
   setPolicy(policy: ResendPolicy): void;
   /** `resendCount` is null if the label is not authentic, so there is no content id to request. */
   handleUndecryptable(
-    delivery: UndecryptableDelivery,
+    delivery: PeerDelivery,
     resendCount: number | null,
   ): Promise<void>;
   enqueueRequest: EnqueueJob;
@@ -41,7 +41,7 @@ export interface Resends {
 
 export function createResends(
   { database, device, outbox }: ClientContext,
-  lines: OwnLines,
+  lines: LinesModule,
   transmitter: Transmitter,
 ): Resends {
   let policy: ResendPolicy | undefined;

@@ -17,8 +17,8 @@ import type { Channel } from '../../services/crypto/sessions/sessionCipher';
 import { runTransaction } from '../../services/database/transaction';
 import type { Transaction } from '../../services/database/transaction';
 import { generateId } from '../../services/keys/generateId';
+import type { LinesModule } from '../lines/types';
 import { findPeerRecord, savePeerRecord, toChannel } from './peerRepository';
-import type { OwnLines } from './types';
 
 /** Leaves room for the header, a handshake, the nonce, the tag and padding. */
 export const MAX_PLAINTEXT_BYTES = MAX_ENVELOPE_BYTES - 2048;
@@ -43,7 +43,7 @@ const getTransmissionId = ({ descriptor }: Transmission): string =>
 
 export function createTransmitter(
   { api, clock, database, device: { sodium }, socket }: ClientContext,
-  lines: OwnLines,
+  lines: LinesModule,
 ): Transmitter {
   async function claimBundle(lineId: string): Promise<PrekeyBundle | null> {
     try {

@@ -3,18 +3,8 @@ import type {
   EnvelopeEventName,
   EnvelopeResult,
 } from '../../../common/wire/envelopes';
-import type {
-  Database,
-  Transaction,
-} from '../../services/database/transaction';
-import type { Delivery, OwnLine } from '../../services/inbox/types';
-
-/** What this module needs to know of the account's lines. */
-export interface OwnLines {
-  /** Rejects with NOT_FOUND if the line was deleted. */
-  getLine(database: Database, lineId: string): Promise<OwnLine>;
-  listNumberLines(database: Database): Promise<OwnLine[]>;
-}
+import type { Transaction } from '../../services/database/transaction';
+import type { Delivery } from '../../services/inbox/types';
 
 /** Another user's line. */
 export interface Peer {
@@ -42,11 +32,6 @@ export interface OutgoingContent<Body extends Content = Content> {
   content: Body;
 }
 
-export interface UndecryptableDelivery extends PeerDelivery {
-  /** What the sender sent it as. A `status`, such as a receipt, leaves no gap in a thread. */
-  eventName: EnvelopeEventName;
-}
-
 export type ResendRequester = Pick<
   PeerDelivery,
   'transaction' | 'line' | 'peer'
@@ -58,8 +43,9 @@ export interface ResendPolicy {
    * Records a gap for `delivery.contentId`, unless that content has already
    * arrived: a replay is undecryptable too. Returns whether a resend may be
    * requested now. The gap stays until content arrives under the same id.
+   * `delivery.eventName` tells a message from a receipt, which leaves no gap.
    */
-  handleUndecryptable(delivery: UndecryptableDelivery): Promise<boolean>;
+  handleUndecryptable(delivery: PeerDelivery): Promise<boolean>;
   /**
    * Returns what was sent to `requester.peer` as `contentId`, or null if it
    * must not be resent, in which case nothing is sent. It is asked when the
