@@ -18,8 +18,13 @@ export async function listPersonaMessages(
   for (const conversation of await messages.listConversations(personaId)) {
     let cursor: number | null = null;
     do {
-      const page: MessagePage = await messages.listMessages(conversation.id, cursor);
-      listed.push(...page.messages.map(message => ({ ...message, conversation })));
+      const page: MessagePage = await messages.listMessages(
+        conversation.id,
+        cursor,
+      );
+      listed.push(
+        ...page.messages.map(message => ({ ...message, conversation })),
+      );
       cursor = page.nextCursor;
     } while (cursor !== null);
   }

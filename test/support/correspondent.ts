@@ -4,7 +4,8 @@ import { waitUntil } from './waitUntil';
 /** A new persona with a number on `phone`, with shorthands for messaging. */
 export async function createCorrespondent(phone, personaOptions = {}) {
   const persona = await phone.createPersona(personaOptions);
-  const listMessages = () => listPersonaMessages(phone.modules.messages, persona.id);
+  const listMessages = () =>
+    listPersonaMessages(phone.modules.messages, persona.id);
 
   return {
     phone,
@@ -13,7 +14,8 @@ export async function createCorrespondent(phone, personaOptions = {}) {
     lineId: persona.number.lineId,
     listMessages,
     listTexts: async () => (await listMessages()).map(({ text }) => text),
-    listConversations: () => phone.modules.messages.listConversations(persona.id),
+    listConversations: () =>
+      phone.modules.messages.listConversations(persona.id),
     async sendText({ e164 }, text) {
       const { messages } = phone.modules;
       const { id } = await messages.startConversation(persona.id, e164);

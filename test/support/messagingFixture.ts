@@ -12,7 +12,10 @@ export function setUpMessagingFixture() {
       resources.push(resource);
       return resource;
     },
-    async startCorrespondent({ serverUrl = fixture.server.url, ...personaOptions } = {}) {
+    async startCorrespondent({
+      serverUrl = fixture.server.url,
+      ...personaOptions
+    } = {}) {
       const phone = await startTestPhone(serverUrl);
       phones.push(phone);
       return createCorrespondent(phone, personaOptions);
@@ -25,7 +28,8 @@ export function setUpMessagingFixture() {
         .execute();
       return rows.length;
     },
-    startPair: () => Promise.all([fixture.startCorrespondent(), fixture.startCorrespondent()]),
+    startPair: () =>
+      Promise.all([fixture.startCorrespondent(), fixture.startCorrespondent()]),
   };
 
   beforeAll(async () => {

@@ -1,5 +1,6 @@
 import { commonStrings } from './common';
 import { errorsStrings } from './errors';
+import { messagesStrings } from './messages';
 import { hubStrings } from './hub';
 import { onboardingStrings } from './onboarding';
 import { personasStrings } from './personas';
@@ -9,6 +10,7 @@ import { settingsStrings } from './settings';
 export const STRING_GROUPS = {
   common: commonStrings,
   errors: errorsStrings,
+  messages: messagesStrings,
   hub: hubStrings,
   onboarding: onboardingStrings,
   personas: personasStrings,

@@ -19,13 +19,15 @@ export const messagesStrings = defineStrings({
     conversation: {
       emptyTitle: 'No messages yet',
       emptyMessage: 'Write the first message below.',
-      emptyEncryptedMessage: 'Messages here are end-to-end encrypted. Only the two of you can read them.',
+      emptyEncryptedMessage:
+        'Messages here are end-to-end encrypted. Only the two of you can read them.',
       options: 'Conversation options',
     },
     deletion: {
       action: 'Delete conversation',
       title: 'Delete this conversation?',
-      message: 'Its messages are removed from this phone for good. The other person keeps their copy.',
+      message:
+        'Its messages are removed from this phone for good. The other person keeps their copy.',
     },
     bubble: {
       encrypted: 'Encrypted',
@@ -44,12 +46,15 @@ export const messagesStrings = defineStrings({
       tooLong_other: 'This message is {{count}} characters too long.',
     },
     request: {
-      message: 'New sender. They won’t know their messages arrived until you accept or reply.',
+      message:
+        'New sender. They won’t know their messages arrived until you accept or reply.',
       accept: 'Accept',
     },
     closed: {
-      peerUnavailable: 'This person no longer has this number on Selvary, so nothing more can be sent here.',
-      ownNumberChanged: 'This conversation used a number that you no longer have. A new one would show them your current number.',
+      peerUnavailable:
+        'This person no longer has this number on Selvary, so nothing more can be sent here.',
+      ownNumberChanged:
+        'This conversation used a number that you no longer have. A new one would show them your current number.',
       restart: 'Start a new conversation',
     },
   },
@@ -71,13 +76,15 @@ export const messagesStrings = defineStrings({
     conversation: {
       emptyTitle: 'Aucun message',
       emptyMessage: 'Écrivez le premier message ci-dessous.',
-      emptyEncryptedMessage: 'Ici, les messages sont chiffrés de bout en bout. Vous deux seuls pouvez les lire.',
+      emptyEncryptedMessage:
+        'Ici, les messages sont chiffrés de bout en bout. Vous deux seuls pouvez les lire.',
       options: 'Options de la conversation',
     },
     deletion: {
       action: 'Supprimer la conversation',
       title: 'Supprimer cette conversation ?',
-      message: 'Ses messages seront définitivement effacés de ce téléphone. Votre correspondant garde sa copie.',
+      message:
+        'Ses messages seront définitivement effacés de ce téléphone. Votre correspondant garde sa copie.',
     },
     bubble: {
       encrypted: 'Chiffré',
@@ -96,12 +103,15 @@ export const messagesStrings = defineStrings({
       tooLong_other: 'Ce message a {{count}} caractères de trop.',
     },
     request: {
-      message: 'Nouvel expéditeur. Il ne saura que ses messages sont arrivés que si vous acceptez ou répondez.',
+      message:
+        'Nouvel expéditeur. Il ne saura que ses messages sont arrivés que si vous acceptez ou répondez.',
       accept: 'Accepter',
     },
     closed: {
-      peerUnavailable: 'Cette personne n’a plus ce numéro sur Selvary : plus rien ne peut être envoyé ici.',
-      ownNumberChanged: 'Cette conversation utilisait un numéro que vous n’avez plus. Une nouvelle lui montrerait votre numéro actuel.',
+      peerUnavailable:
+        'Cette personne n’a plus ce numéro sur Selvary : plus rien ne peut être envoyé ici.',
+      ownNumberChanged:
+        'Cette conversation utilisait un numéro que vous n’avez plus. Une nouvelle lui montrerait votre numéro actuel.',
       restart: 'Démarrer une nouvelle conversation',
     },
   },

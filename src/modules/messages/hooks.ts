@@ -14,7 +14,9 @@ import type {
   MessagePage,
 } from './types';
 
-export function useUnreadMessageCounts(): UseQueryResult<Record<string, number>> {
+export function useUnreadMessageCounts(): UseQueryResult<
+  Record<string, number>
+> {
   const { messages } = useModules();
   return useQuery({
     queryKey: [MESSAGES_TOPIC, 'unreadCounts'],
@@ -22,7 +24,9 @@ export function useUnreadMessageCounts(): UseQueryResult<Record<string, number>>
   });
 }
 
-export function useConversations(personaId: string): UseQueryResult<ConversationSummary[]> {
+export function useConversations(
+  personaId: string,
+): UseQueryResult<ConversationSummary[]> {
   const { messages } = useModules();
   return useQuery({
     queryKey: [MESSAGES_TOPIC, 'conversations', personaId],
@@ -30,7 +34,9 @@ export function useConversations(personaId: string): UseQueryResult<Conversation
   });
 }
 
-export function useConversation(conversationId: string): UseQueryResult<Conversation> {
+export function useConversation(
+  conversationId: string,
+): UseQueryResult<Conversation> {
   const { messages } = useModules();
   return useQuery({
     queryKey: [MESSAGES_TOPIC, 'conversation', conversationId],
@@ -42,11 +48,14 @@ const flattenPages = ({ pages }: InfiniteData<MessagePage>): Message[] =>
   pages.flatMap(page => page.messages).reverse();
 
 /** The loaded messages, oldest first. `fetchNextPage` loads older ones. */
-export function useMessages(conversationId: string): UseInfiniteQueryResult<Message[]> {
+export function useMessages(
+  conversationId: string,
+): UseInfiniteQueryResult<Message[]> {
   const { messages } = useModules();
   return useInfiniteQuery({
     queryKey: [MESSAGES_TOPIC, 'pages', conversationId],
-    queryFn: ({ pageParam }) => messages.listMessages(conversationId, pageParam),
+    queryFn: ({ pageParam }) =>
+      messages.listMessages(conversationId, pageParam),
     initialPageParam: null as MessagePage['nextCursor'],
     getNextPageParam: page => page.nextCursor,
     select: flattenPages,
@@ -56,40 +65,52 @@ export function useMessages(conversationId: string): UseInfiniteQueryResult<Mess
 }
 
 /** Takes the number as typed. */
-export function useStartConversation(personaId: string): UseMutationResult<Conversation, Error, string> {
+export function useStartConversation(
+  personaId: string,
+): UseMutationResult<Conversation, Error, string> {
   const { messages } = useModules();
   return useMutation({
     mutationFn: input => messages.startConversation(personaId, input),
   });
 }
 
-export function useSendText(conversationId: string): UseMutationResult<Message, Error, string> {
+export function useSendText(
+  conversationId: string,
+): UseMutationResult<Message, Error, string> {
   const { messages } = useModules();
   return useMutation({
     mutationFn: text => messages.sendText(conversationId, text),
   });
 }
 
-export function useRetryMessage(messageId: string): UseMutationResult<void, Error, void> {
+export function useRetryMessage(
+  messageId: string,
+): UseMutationResult<void, Error, void> {
   const { messages } = useModules();
   return useMutation({ mutationFn: () => messages.retryMessage(messageId) });
 }
 
-export function useAcceptConversation(conversationId: string): UseMutationResult<void, Error, void> {
+export function useAcceptConversation(
+  conversationId: string,
+): UseMutationResult<void, Error, void> {
   const { messages } = useModules();
   return useMutation({
     mutationFn: () => messages.acceptConversation(conversationId),
   });
 }
 
-export function useMarkConversationRead(conversationId: string): UseMutationResult<void, Error, void> {
+export function useMarkConversationRead(
+  conversationId: string,
+): UseMutationResult<void, Error, void> {
   const { messages } = useModules();
   return useMutation({
     mutationFn: () => messages.markConversationRead(conversationId),
   });
 }
 
-export function useDeleteConversation(conversationId: string): UseMutationResult<void, Error, void> {
+export function useDeleteConversation(
+  conversationId: string,
+): UseMutationResult<void, Error, void> {
   const { messages } = useModules();
   return useMutation({
     mutationFn: () => messages.deleteConversation(conversationId),

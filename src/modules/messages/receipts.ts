@@ -84,7 +84,11 @@ export function createReceipts(
     });
     await database
       .deleteFrom('pendingReceipts')
-      .where('messageId', 'in', batch.map(receipt => receipt.id))
+      .where(
+        'messageId',
+        'in',
+        batch.map(receipt => receipt.id),
+      )
       .execute();
     await sendPendingReceipts(payload);
   }

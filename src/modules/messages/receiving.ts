@@ -16,7 +16,10 @@ import type { Conversation, Message, MessageBody } from './types';
 
 /** Stores what peers send. Both methods ignore a message that is already stored. */
 export interface Receiving {
-  receiveMessage(delivery: PeerDelivery, content: MessageContent): Promise<void>;
+  receiveMessage(
+    delivery: PeerDelivery,
+    content: MessageContent,
+  ): Promise<void>;
   /** Reserves the position of an undecryptable message, which its resend fills. */
   recordGap(delivery: PeerDelivery): Promise<void>;
 }

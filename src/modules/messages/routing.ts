@@ -42,7 +42,10 @@ export function createRouting(
     { transport, threadKey, members }: Route,
   ): Promise<void> {
     // A line that was reported unavailable can answer again; it keeps one thread.
-    const earlier = await findConversation(transaction, { ownLineId, threadKey });
+    const earlier = await findConversation(transaction, {
+      ownLineId,
+      threadKey,
+    });
     if (earlier) {
       await mergeConversations(transaction, earlier.id, id);
     }
@@ -61,14 +64,18 @@ export function createRouting(
     return null;
   }
 
-  async function resolveConversation(conversation: Conversation): Promise<void> {
+  async function resolveConversation(
+    conversation: Conversation,
+  ): Promise<void> {
     const route = conversation.transport ? null : await findRoute(conversation);
     if (!route) {
       return;
     }
     await runTransaction(database, async transaction => {
       // It may have been resolved or deleted during the look-up.
-      const current = await findConversation(transaction, { id: conversation.id });
+      const current = await findConversation(transaction, {
+        id: conversation.id,
+      });
       if (current?.transport === null) {
         await applyRoute(transaction, current, route);
       }
@@ -106,7 +113,10 @@ export function createRouting(
     async openIncomingConversation({ transaction, line }, route) {
       const { transport, threadKey, members } = route;
       const ownLineId = line.id;
-      const existing = await findConversation(transaction, { ownLineId, threadKey });
+      const existing = await findConversation(transaction, {
+        ownLineId,
+        threadKey,
+      });
       if (existing) {
         return existing;
       }

@@ -77,7 +77,10 @@ export function createSending(
   { acceptance, routing, transports }: SendingDependencies,
 ): Sending {
   async function transmitMessage(message: Message): Promise<void> {
-    let conversation = await getWritableConversation(database, message.conversationId);
+    let conversation = await getWritableConversation(
+      database,
+      message.conversationId,
+    );
     if (!conversation.transport) {
       await routing.resolveConversation(conversation);
       conversation = await getWritableConversation(database, conversation.id);
@@ -98,8 +101,15 @@ export function createSending(
         await transmitMessage(message);
       }
     },
-    async markFailed(transaction, { id, queueKey: conversationId }, failureCode) {
-      await recordSendOutcome(transaction, id, { status: 'failed', failureCode });
+    async markFailed(
+      transaction,
+      { id, queueKey: conversationId },
+      failureCode,
+    ) {
+      await recordSendOutcome(transaction, id, {
+        status: 'failed',
+        failureCode,
+      });
       if (failureCode === 'RECIPIENT_UNAVAILABLE') {
         await updateConversation(transaction, conversationId, {
           closedReason: 'peerUnavailable',
@@ -127,7 +137,10 @@ export function createSending(
     conversationId: string,
     body: MessageBody,
   ): Promise<Message> {
-    const conversation = await getWritableConversation(transaction, conversationId);
+    const conversation = await getWritableConversation(
+      transaction,
+      conversationId,
+    );
     const ownNumber = await transaction
       .selectFrom('numbers')
       .select('e164')
@@ -167,7 +180,10 @@ export function createSending(
           return;
         }
         await getWritableConversation(transaction, message.conversationId);
-        await updateMessage(transaction, id, { status: 'sending', failureCode: null });
+        await updateMessage(transaction, id, {
+          status: 'sending',
+          failureCode: null,
+        });
         await enqueueMessage(transaction, message);
       }),
   };

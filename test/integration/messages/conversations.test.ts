@@ -1,5 +1,9 @@
 import { MAX_MESSAGE_LENGTH } from '../../../common/limits';
-import { createCorrespondent, exchangeGreetings, waitForEmptyOutbox } from '../../support/correspondent';
+import {
+  createCorrespondent,
+  exchangeGreetings,
+  waitForEmptyOutbox,
+} from '../../support/correspondent';
 import { assignAnyNumber } from '../../../dev/phone/assignAnyNumber';
 import { setUpMessagingFixture } from '../../support/messagingFixture';
 import { waitUntil } from '../../support/waitUntil';
@@ -12,7 +16,10 @@ describe('starting a conversation', () => {
   it('reads a national format in the country of the persona', async () => {
     const seller = await fixture.startCorrespondent({ country: 'FR' });
 
-    const { members } = await seller.phone.modules.messages.startConversation(seller.persona.id, '06 39 98 12 34');
+    const { members } = await seller.phone.modules.messages.startConversation(
+      seller.persona.id,
+      '06 39 98 12 34',
+    );
 
     expect(members).toEqual([{ party: '+33639981234', lineId: null }]);
   });
@@ -30,17 +37,26 @@ describe('starting a conversation', () => {
     const seller = await fixture.startCorrespondent();
 
     const codes = await Promise.all(
-      ['911', '8080', 'bike', seller.e164].map(e164 => seller.sendText({ e164 }, 'Hello').catch(error => error.code)),
+      ['911', '8080', 'bike', seller.e164].map(e164 =>
+        seller.sendText({ e164 }, 'Hello').catch(error => error.code),
+      ),
     );
 
-    expect(codes).toEqual(['EMERGENCY_NUMBER', 'SHORT_CODE', 'INVALID_NUMBER', 'OWN_NUMBER']);
+    expect(codes).toEqual([
+      'EMERGENCY_NUMBER',
+      'SHORT_CODE',
+      'INVALID_NUMBER',
+      'OWN_NUMBER',
+    ]);
   });
 
   it('refuses blank and oversized text', async () => {
     const seller = await fixture.startCorrespondent();
 
     const codes = await Promise.all(
-      [' \n', 'a'.repeat(MAX_MESSAGE_LENGTH + 1)].map(text => seller.sendText(OUTSIDE_PARTY, text).catch(error => error.code)),
+      [' \n', 'a'.repeat(MAX_MESSAGE_LENGTH + 1)].map(text =>
+        seller.sendText(OUTSIDE_PARTY, text).catch(error => error.code),
+      ),
     );
 
     expect(codes).toEqual(['INVALID_REQUEST', 'PAYLOAD_TOO_LARGE']);
@@ -80,11 +96,15 @@ describe('the conversation list', () => {
     await buyer.sendText(seller, 'First');
     await buyer.sendText(seller, 'Second');
     const { conversationId } = await seller.waitForMessage({ text: 'Second' });
-    expect(await messages.getUnreadCounts()).toEqual({ [seller.persona.id]: 2 });
+    expect(await messages.getUnreadCounts()).toEqual({
+      [seller.persona.id]: 2,
+    });
 
     await messages.markConversationRead(conversationId);
 
-    expect(await messages.getUnreadCounts()).toEqual({ [seller.persona.id]: 0 });
+    expect(await messages.getUnreadCounts()).toEqual({
+      [seller.persona.id]: 0,
+    });
   });
 
   it('never sends the queued messages of a deleted conversation', async () => {
@@ -172,21 +192,29 @@ describe('a line that is gone', () => {
     const [seller, buyer] = await fixture.startPair();
     await exchangeGreetings(buyer, seller);
     await seller.phone.modules.personas.deletePersona(seller.persona.id);
-    await waitUntil(async () => !(await buyer.phone.modules.sessions.lookUpPeer(seller.e164)));
+    await waitUntil(
+      async () => !(await buyer.phone.modules.sessions.lookUpPeer(seller.e164)),
+    );
 
     const { conversationId } = await buyer.sendText(seller, 'Still there?');
 
     expect(await buyer.waitForMessage({ status: 'failed' })).toMatchObject({
       conversation: { closedReason: 'peerUnavailable', transport: 'encrypted' },
     });
-    await expect(buyer.phone.modules.messages.sendText(conversationId, 'Hello?')).rejects.toMatchObject({ code: 'RECIPIENT_UNAVAILABLE' });
+    await expect(
+      buyer.phone.modules.messages.sendText(conversationId, 'Hello?'),
+    ).rejects.toMatchObject({ code: 'RECIPIENT_UNAVAILABLE' });
   });
 
   it('keeps history, read-only, after the persona changes its number', async () => {
     const [seller, buyer] = await fixture.startPair();
     await exchangeGreetings(buyer, seller);
 
-    await assignAnyNumber(seller.phone.modules.numbers, seller.persona.id, 'GB');
+    await assignAnyNumber(
+      seller.phone.modules.numbers,
+      seller.persona.id,
+      'GB',
+    );
     await seller.sendText(buyer, 'New number');
     await buyer.waitForMessage({ text: 'New number' });
 

@@ -1,7 +1,10 @@
 import { DAY_MS, HOUR_MS } from '../../../common/clock';
 import { OUTBOX_TIMEOUT_MS } from '../../../common/limits';
 import { MESSAGE_PAGE_SIZE } from '../../../src/modules/messages/repositories/messages';
-import { exchangeGreetings, waitForEmptyOutbox } from '../../support/correspondent';
+import {
+  exchangeGreetings,
+  waitForEmptyOutbox,
+} from '../../support/correspondent';
 import { startLossyProxy } from '../../support/lossyProxy';
 import { setUpMessagingFixture } from '../../support/messagingFixture';
 import { startTestServer } from '../../support/testServer';
@@ -26,9 +29,13 @@ describe('delivery', () => {
 
   it('reaches a phone on another server instance', async () => {
     const { databaseUrl, clock } = fixture.server;
-    const secondServer = fixture.closeAfterTest(await startTestServer({ databaseUrl, gateways: { clock } }));
+    const secondServer = fixture.closeAfterTest(
+      await startTestServer({ databaseUrl, gateways: { clock } }),
+    );
     const seller = await fixture.startCorrespondent();
-    const buyer = await fixture.startCorrespondent({ serverUrl: secondServer.url });
+    const buyer = await fixture.startCorrespondent({
+      serverUrl: secondServer.url,
+    });
 
     await exchangeGreetings(buyer, seller);
 
@@ -53,7 +60,9 @@ describe('delivery', () => {
   });
 
   it('shows one message when an acknowledgement is lost', async () => {
-    const proxy = fixture.closeAfterTest(await startLossyProxy(fixture.server.url));
+    const proxy = fixture.closeAfterTest(
+      await startLossyProxy(fixture.server.url),
+    );
     const seller = await fixture.startCorrespondent();
     const buyer = await fixture.startCorrespondent({ serverUrl: proxy.url });
     await exchangeGreetings(buyer, seller);
@@ -67,7 +76,12 @@ describe('delivery', () => {
     await buyer.sendText(seller, 'Thanks');
     await seller.waitForMessage({ text: 'Thanks' });
 
-    expect(await seller.listTexts()).toEqual(['Hello', 'Hi', 'Still available?', 'Thanks']);
+    expect(await seller.listTexts()).toEqual([
+      'Hello',
+      'Hi',
+      'Still available?',
+      'Thanks',
+    ]);
   });
 });
 
@@ -106,13 +120,19 @@ describe('offline', () => {
     const { id } = await buyer.sendText(seller, 'Late');
     buyer.phone.device.clock.offsetMs = OUTBOX_TIMEOUT_MS + HOUR_MS;
     await buyer.phone.restart();
-    await buyer.waitForMessage({ status: 'failed', failureCode: 'NO_CONNECTION' });
+    await buyer.waitForMessage({
+      status: 'failed',
+      failureCode: 'NO_CONNECTION',
+    });
 
     buyer.phone.device.network.setOnline(true);
     await buyer.phone.modules.messages.retryMessage(id);
     await seller.waitForMessage({ text: 'Late' });
 
-    expect(await buyer.waitForMessage({ status: 'sent' })).toMatchObject({ id, failureCode: null });
+    expect(await buyer.waitForMessage({ status: 'sent' })).toMatchObject({
+      id,
+      failureCode: null,
+    });
   });
 });
 
@@ -135,8 +155,14 @@ describe('order', () => {
     const buyer = await fixture.startCorrespondent();
     const { messages } = buyer.phone.modules;
     buyer.phone.device.network.setOnline(false);
-    const { id } = await messages.startConversation(buyer.persona.id, '+13055550123');
-    const texts = Array.from({ length: MESSAGE_PAGE_SIZE + 1 }, (_, index) => `Message ${index}`);
+    const { id } = await messages.startConversation(
+      buyer.persona.id,
+      '+13055550123',
+    );
+    const texts = Array.from(
+      { length: MESSAGE_PAGE_SIZE + 1 },
+      (_, index) => `Message ${index}`,
+    );
     for (const text of texts) {
       await messages.sendText(id, text);
     }
@@ -176,7 +202,12 @@ describe('an undecryptable message', () => {
     await buyer.waitForMessage({ text: 'First', status: 'delivered' });
     await buyer.waitForMessage({ text: 'Second', status: 'delivered' });
 
-    expect(await seller.listTexts()).toEqual(['Hello', 'Hi', 'First', 'Second']);
+    expect(await seller.listTexts()).toEqual([
+      'Hello',
+      'Hi',
+      'First',
+      'Second',
+    ]);
   });
 
   it('is not requested again from a stranger', async () => {
@@ -198,20 +229,32 @@ describe('an undecryptable message', () => {
 
     await seller.phone.modules.messages.acceptConversation(gap.conversationId);
 
-    expect(await seller.waitForMessage({ text: 'Lost' })).toMatchObject({ id: gap.id, position: gap.position, kind: 'text' });
+    expect(await seller.waitForMessage({ text: 'Lost' })).toMatchObject({
+      id: gap.id,
+      position: gap.position,
+      kind: 'text',
+    });
   });
 
   it.each([
-    ['is 30 days old', `update messages set sent_at = sent_at - ${30 * DAY_MS + HOUR_MS}`],
+    [
+      'is 30 days old',
+      `update messages set sent_at = sent_at - ${30 * DAY_MS + HOUR_MS}`,
+    ],
     ['was deleted', 'update messages set deleted_at = sent_at'],
-    ['was sent to another line', "update message_recipients set line_id = 'another'"],
+    [
+      'was sent to another line',
+      "update message_recipients set line_id = 'another'",
+    ],
   ])('is not resent if it %s', async (_description, statement) => {
     const { seller, buyer, gap } = await createGapFromStranger();
     await buyer.phone.query(statement);
 
     await seller.phone.modules.messages.acceptConversation(gap.conversationId);
     await waitForEmptyOutbox(seller.phone);
-    await waitUntil(async () => (await fixture.countQueuedEnvelopes(buyer)) === 0);
+    await waitUntil(
+      async () => (await fixture.countQueuedEnvelopes(buyer)) === 0,
+    );
     await waitForEmptyOutbox(buyer.phone);
     await buyer.sendText(seller, 'After');
     await seller.waitForMessage({ text: 'After' });

@@ -1,6 +1,9 @@
 import { buildTimeline } from '../../../src/screens/messages/ConversationScreen/buildTimeline';
 
-const createMessage = (id, localTime) => ({ id, sentAt: new Date(localTime).getTime() });
+const createMessage = (id, localTime) => ({
+  id,
+  sentAt: new Date(localTime).getTime(),
+});
 
 describe('buildTimeline', () => {
   it('puts a date before the first message of each local day', () => {
@@ -10,7 +13,13 @@ describe('buildTimeline', () => {
       createMessage('c', '2026-03-02T00:00'),
     ]);
 
-    expect(timeline.map(item => item.type)).toEqual(['date', 'message', 'message', 'date', 'message']);
+    expect(timeline.map(item => item.type)).toEqual([
+      'date',
+      'message',
+      'message',
+      'date',
+      'message',
+    ]);
   });
 
   it('keeps keys unique when a corrected clock repeats a day', () => {

@@ -55,7 +55,10 @@ async function selectConversations(
   const rows = await database
     .selectFrom('conversations')
     .selectAll()
-    .select([membersJson.as('membersJson'), isOwnLineCurrent.as('isOwnLineCurrent')])
+    .select([
+      membersJson.as('membersJson'),
+      isOwnLineCurrent.as('isOwnLineCurrent'),
+    ])
     .where(builder => builder.and(filter))
     .orderBy('lastPosition', 'desc')
     .execute();

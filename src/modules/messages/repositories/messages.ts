@@ -14,7 +14,11 @@ export type MessageIdentity = Pick<
 >;
 
 export function toMessage(row: Selectable<MessagesTable>): Message {
-  return { ...row, isOutgoing: row.isOutgoing === 1, isUnread: row.isUnread === 1 };
+  return {
+    ...row,
+    isOutgoing: row.isOutgoing === 1,
+    isUnread: row.isUnread === 1,
+  };
 }
 
 export async function findMessage(

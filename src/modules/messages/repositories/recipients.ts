@@ -50,7 +50,11 @@ export async function recordDeliveries(
   await database
     .updateTable('messages')
     .set({ status: 'delivered', failureCode: null })
-    .where('id', 'in', confirmed.map(row => row.messageId))
+    .where(
+      'id',
+      'in',
+      confirmed.map(row => row.messageId),
+    )
     .where(({ not, exists, selectFrom }) =>
       not(
         exists(

@@ -49,7 +49,11 @@ export function createEncryptedTransport(
     async sendMessage(conversation, message) {
       const peers = getPeers(conversation);
       // Stored first, because a receipt can overtake the server's acknowledgement.
-      await addRecipients(database, message.id, peers.map(peer => peer.lineId));
+      await addRecipients(
+        database,
+        message.id,
+        peers.map(peer => peer.lineId),
+      );
       await sendContentOrThrow(sessions, {
         id: message.contentId,
         eventName: 'message.new',

@@ -2,16 +2,28 @@ import { FlashList } from '@shopify/flash-list';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, IconButton, ListSeparator, QueryBoundary, Screen } from '../../../components';
+import {
+  EmptyState,
+  IconButton,
+  ListSeparator,
+  QueryBoundary,
+  Screen,
+} from '../../../components';
 import { useConversations } from '../../../modules/messages/hooks';
 import type { ConversationSummary } from '../../../modules/messages/types';
 import { useActivePersona } from '../../../modules/personas/hooks';
 import type { HubTabScreenProps } from '../../../navigation/types';
-import { ConnectionBanner, HubHeader, NoNumberState } from '../../hub/components';
+import {
+  ConnectionBanner,
+  HubHeader,
+  NoNumberState,
+} from '../../hub/components';
 import { ConversationCard } from './components/ConversationCard';
 import { useStyles } from './styles';
 
-export function ConversationListScreen({ navigation }: HubTabScreenProps<'Messages'>): ReactElement {
+export function ConversationListScreen({
+  navigation,
+}: HubTabScreenProps<'Messages'>): ReactElement {
   const { t } = useTranslation('messages');
   const styles = useStyles();
   const persona = useActivePersona();
@@ -21,7 +33,9 @@ export function ConversationListScreen({ navigation }: HubTabScreenProps<'Messag
     onPress: () => navigation.navigate('NewConversation'),
   };
 
-  function renderConversations(conversations: ConversationSummary[]): ReactElement {
+  function renderConversations(
+    conversations: ConversationSummary[],
+  ): ReactElement {
     if (conversations.length > 0) {
       return (
         <FlashList
@@ -30,7 +44,9 @@ export function ConversationListScreen({ navigation }: HubTabScreenProps<'Messag
           renderItem={({ item }) => (
             <ConversationCard
               conversation={item}
-              onPress={() => navigation.navigate('Conversation', { conversationId: item.id })}
+              onPress={() =>
+                navigation.navigate('Conversation', { conversationId: item.id })
+              }
             />
           )}
           ItemSeparatorComponent={ListSeparator}
@@ -57,12 +73,22 @@ export function ConversationListScreen({ navigation }: HubTabScreenProps<'Messag
     <Screen
       header={
         <HubHeader
-          actions={persona.number && <IconButton icon={SquarePen} variant="accent" {...newConversationAction} />}
+          actions={
+            persona.number && (
+              <IconButton
+                icon={SquarePen}
+                variant="accent"
+                {...newConversationAction}
+              />
+            )
+          }
         />
       }
     >
       <ConnectionBanner />
-      <QueryBoundary query={conversationsQuery}>{renderConversations}</QueryBoundary>
+      <QueryBoundary query={conversationsQuery}>
+        {renderConversations}
+      </QueryBoundary>
     </Screen>
   );
 }

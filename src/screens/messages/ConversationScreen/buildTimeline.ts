@@ -9,9 +9,18 @@ export type TimelineItem =
 export function buildTimeline(messages: Message[]): TimelineItem[] {
   return messages.flatMap((message, index): TimelineItem[] => {
     const item: TimelineItem = { type: 'message', key: message.id, message };
-    const continuesDay = index > 0 && moment(message.sentAt).isSame(messages[index - 1].sentAt, 'day');
+    const continuesDay =
+      index > 0 &&
+      moment(message.sentAt).isSame(messages[index - 1].sentAt, 'day');
     return continuesDay
       ? [item]
-      : [{ type: 'date', key: `date:${message.id}`, timestamp: message.sentAt }, item];
+      : [
+          {
+            type: 'date',
+            key: `date:${message.id}`,
+            timestamp: message.sentAt,
+          },
+          item,
+        ];
   });
 }

@@ -13,7 +13,9 @@ import { MessagesSkeleton } from './components/MessagesSkeleton';
 import { useMarkReadWhileVisible } from './hooks/useMarkReadWhileVisible';
 import { useStyles } from './styles';
 
-export function ConversationScreen({ route }: PersonaScreenProps<'Conversation'>): ReactElement {
+export function ConversationScreen({
+  route,
+}: PersonaScreenProps<'Conversation'>): ReactElement {
   const { conversationId } = route.params;
   const styles = useStyles();
   const conversationQuery = useConversation(conversationId);
@@ -47,7 +49,13 @@ export function ConversationScreen({ route }: PersonaScreenProps<'Conversation'>
       <QueryBoundary query={conversationQuery} skeleton={<MessagesSkeleton />}>
         {loadedConversation => (
           <QueryBoundary query={messagesQuery} skeleton={<MessagesSkeleton />}>
-            {() => <MessageList conversation={loadedConversation} messages={messages} onStartReached={loadOlderMessages} />}
+            {() => (
+              <MessageList
+                conversation={loadedConversation}
+                messages={messages}
+                onStartReached={loadOlderMessages}
+              />
+            )}
           </QueryBoundary>
         )}
       </QueryBoundary>

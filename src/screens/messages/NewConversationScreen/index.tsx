@@ -5,7 +5,13 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatNumber } from '../../../../common/dialling';
-import { Button, PersonaHeader, Screen, Text, TextField } from '../../../components';
+import {
+  Button,
+  PersonaHeader,
+  Screen,
+  Text,
+  TextField,
+} from '../../../components';
 import { useDebouncedValue } from '../../../hooks';
 import { useStartConversation } from '../../../modules/messages/hooks';
 import { useActivePersona } from '../../../modules/personas/hooks';
@@ -16,25 +22,34 @@ import { useStyles } from './styles';
 /** Every number starts out as a short code, so errors wait for a pause in typing. */
 const ERROR_DELAY_MS = 1200;
 
-export function NewConversationScreen({ navigation }: PersonaScreenProps<'NewConversation'>): ReactElement {
+export function NewConversationScreen({
+  navigation,
+}: PersonaScreenProps<'NewConversation'>): ReactElement {
   const { t } = useTranslation(['messages', 'common']);
   const styles = useStyles();
   const persona = useActivePersona();
-  const ownNumber = persona.number ? formatNumber(persona.number.e164) : undefined;
+  const ownNumber = persona.number
+    ? formatNumber(persona.number.e164)
+    : undefined;
   const startConversation = useStartConversation(persona.id);
-  const schema = useMemo(() => createRecipientSchema(persona.number), [persona.number]);
+  const schema = useMemo(
+    () => createRecipientSchema(persona.number),
+    [persona.number],
+  );
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(schema),
     mode: 'onChange',
     defaultValues: { number: '' },
   });
   const { field, fieldState } = useController({ control, name: 'number' });
-  const isTyping = useDebouncedValue(field.value, ERROR_DELAY_MS) !== field.value;
+  const isTyping =
+    useDebouncedValue(field.value, ERROR_DELAY_MS) !== field.value;
   const recipient = schema.safeParse({ number: field.value }).data;
 
   const submitForm = handleSubmit(({ number }) =>
     startConversation.mutate(number, {
-      onSuccess: ({ id }) => navigation.replace('Conversation', { conversationId: id }),
+      onSuccess: ({ id }) =>
+        navigation.replace('Conversation', { conversationId: id }),
     }),
   );
 
@@ -64,7 +79,9 @@ export function NewConversationScreen({ navigation }: PersonaScreenProps<'NewCon
         <TextField
           label={t('newConversation.numberLabel')}
           hint={t('newConversation.numberHint')}
-          error={isTyping || !field.value ? undefined : fieldState.error?.message}
+          error={
+            isTyping || !field.value ? undefined : fieldState.error?.message
+          }
           value={field.value}
           onChangeText={field.onChange}
           onSubmitEditing={submitForm}
@@ -75,8 +92,12 @@ export function NewConversationScreen({ navigation }: PersonaScreenProps<'NewCon
         {recipient && (
           <View style={styles.preview} aria-live="polite">
             <Text variant="label">{t('newConversation.recipient')}</Text>
-            <Text variant="heading3" tabular>{formatNumber(recipient.number)}</Text>
-            <Text variant="label">{t('newConversation.sender', { number: ownNumber })}</Text>
+            <Text variant="heading3" tabular>
+              {formatNumber(recipient.number)}
+            </Text>
+            <Text variant="label">
+              {t('newConversation.sender', { number: ownNumber })}
+            </Text>
           </View>
         )}
       </View>

@@ -9,7 +9,9 @@ export interface RecipientForm {
 }
 
 /** Turns `number` as typed into E.164. */
-export function createRecipientSchema(ownNumber: PersonaNumber | null): z.ZodType<RecipientForm, RecipientForm> {
+export function createRecipientSchema(
+  ownNumber: PersonaNumber | null,
+): z.ZodType<RecipientForm, RecipientForm> {
   return z.object({
     number: z.string().transform((input, context) => {
       try {

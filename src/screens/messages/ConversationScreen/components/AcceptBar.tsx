@@ -9,7 +9,9 @@ interface AcceptBarProps {
   conversation: Conversation;
 }
 
-export function AcceptBar({ conversation }: AcceptBarProps): ReactElement | null {
+export function AcceptBar({
+  conversation,
+}: AcceptBarProps): ReactElement | null {
   const { t } = useTranslation('messages');
   const acceptConversation = useAcceptConversation(conversation.id);
   if (conversation.isAccepted || conversation.closedReason) {
@@ -20,7 +22,10 @@ export function AcceptBar({ conversation }: AcceptBarProps): ReactElement | null
       tone="accent"
       icon={UserRoundPlus}
       message={t('request.message')}
-      action={{ label: t('request.accept'), onPress: () => acceptConversation.mutate() }}
+      action={{
+        label: t('request.accept'),
+        onPress: () => acceptConversation.mutate(),
+      }}
     />
   );
 }

@@ -9,9 +9,23 @@ interface BubbleProps {
   children?: ReactNode;
 }
 
-export function Bubble({ isOutgoing, style, children }: BubbleProps): ReactElement {
+export function Bubble({
+  isOutgoing,
+  style,
+  children,
+}: BubbleProps): ReactElement {
   const styles = useStyles();
-  return <View style={[styles.bubble, isOutgoing ? styles.outgoing : styles.incoming, style]}>{children}</View>;
+  return (
+    <View
+      style={[
+        styles.bubble,
+        isOutgoing ? styles.outgoing : styles.incoming,
+        style,
+      ]}
+    >
+      {children}
+    </View>
+  );
 }
 
 const useStyles = createStyles(theme => ({

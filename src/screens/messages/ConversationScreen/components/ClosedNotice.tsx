@@ -10,7 +10,9 @@ interface ClosedNoticeProps {
   conversation: Conversation;
 }
 
-export function ClosedNotice({ conversation }: ClosedNoticeProps): ReactElement | null {
+export function ClosedNotice({
+  conversation,
+}: ClosedNoticeProps): ReactElement | null {
   const { t } = useTranslation('messages');
   const navigation = useNavigation<PersonaNavigation>();
   const startConversation = useStartConversation(conversation.personaId);
@@ -20,7 +22,8 @@ export function ClosedNotice({ conversation }: ClosedNoticeProps): ReactElement 
 
   function restartConversation(): void {
     startConversation.mutate(conversation.members[0].party, {
-      onSuccess: ({ id }) => navigation.replace('Conversation', { conversationId: id }),
+      onSuccess: ({ id }) =>
+        navigation.replace('Conversation', { conversationId: id }),
     });
   }
 

@@ -38,7 +38,9 @@ export function Composer({ conversation }: ComposerProps): ReactElement | null {
 
   function sendDraft(): void {
     setDraft('');
-    sendText.mutateAsync(draft).catch(() => setDraft(typedSince => draft + typedSince));
+    sendText
+      .mutateAsync(draft)
+      .catch(() => setDraft(typedSince => draft + typedSince));
   }
 
   return (
@@ -51,7 +53,9 @@ export function Composer({ conversation }: ComposerProps): ReactElement | null {
       <View style={styles.row}>
         <View
           style={[styles.pill, isExpanded && styles.expandedPill]}
-          onLayout={({ nativeEvent }) => setIsExpanded(Math.round(nativeEvent.layout.height) > MIN_HEIGHT)}
+          onLayout={({ nativeEvent }) =>
+            setIsExpanded(Math.round(nativeEvent.layout.height) > MIN_HEIGHT)
+          }
         >
           <TextInput
             accessibilityLabel={t('composer.label')}
@@ -98,5 +102,9 @@ const useStyles = createStyles(theme => ({
     paddingBottom: theme.spacing.md,
     color: theme.colours.text.primary,
   },
-  sendButton: { height: MIN_HEIGHT, justifyContent: 'center', marginStart: theme.spacing.sm },
+  sendButton: {
+    height: MIN_HEIGHT,
+    justifyContent: 'center',
+    marginStart: theme.spacing.sm,
+  },
 }));

@@ -11,7 +11,9 @@ interface ConversationHeaderProps {
   conversation: Conversation | undefined;
 }
 
-export function ConversationHeader({ conversation }: ConversationHeaderProps): ReactElement {
+export function ConversationHeader({
+  conversation,
+}: ConversationHeaderProps): ReactElement {
   const navigation = useNavigation();
   const { name, number } = useActivePersona();
   return (

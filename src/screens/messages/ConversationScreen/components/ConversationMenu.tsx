@@ -6,7 +6,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ConfirmationSheet, ContextMenu, IconButton } from '../../../../components';
+import {
+  ConfirmationSheet,
+  ContextMenu,
+  IconButton,
+} from '../../../../components';
 import { useDeleteConversation } from '../../../../modules/messages/hooks';
 import type { Conversation } from '../../../../modules/messages/types';
 
@@ -16,7 +20,9 @@ interface ConversationMenuProps {
 
 const MENU_TOP_OFFSET = 56;
 
-export function ConversationMenu({ conversation }: ConversationMenuProps): ReactElement {
+export function ConversationMenu({
+  conversation,
+}: ConversationMenuProps): ReactElement {
   const { t } = useTranslation(['messages', 'common']);
   const navigation = useNavigation();
   const { width } = useWindowDimensions();
@@ -27,12 +33,22 @@ export function ConversationMenu({ conversation }: ConversationMenuProps): React
 
   return (
     <>
-      <IconButton icon={EllipsisVertical} label={t('conversation.options')} variant="plain" onPress={() => setIsMenuOpen(true)} />
+      <IconButton
+        icon={EllipsisVertical}
+        label={t('conversation.options')}
+        variant="plain"
+        onPress={() => setIsMenuOpen(true)}
+      />
       <ContextMenu
         visible={isMenuOpen}
         anchor={{ x: width, y: insets.top + MENU_TOP_OFFSET }}
         items={[
-          { label: t('deletion.action'), icon: Trash, destructive: true, onPress: () => setIsConfirmingDeletion(true) },
+          {
+            label: t('deletion.action'),
+            icon: Trash,
+            destructive: true,
+            onPress: () => setIsConfirmingDeletion(true),
+          },
         ]}
         onClose={() => setIsMenuOpen(false)}
       />
@@ -43,7 +59,11 @@ export function ConversationMenu({ conversation }: ConversationMenuProps): React
         message={t('deletion.message')}
         confirmLabel={t('common:delete')}
         destructive
-        onConfirm={() => deleteConversation.mutate(undefined, { onSuccess: () => navigation.goBack() })}
+        onConfirm={() =>
+          deleteConversation.mutate(undefined, {
+            onSuccess: () => navigation.goBack(),
+          })
+        }
         onClose={() => setIsConfirmingDeletion(false)}
       />
     </>

@@ -12,7 +12,9 @@ export function DatePill({ timestamp }: DatePillProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.pill}>
-      <Text variant="meta" tone="muted">{formatDayLabel(timestamp)}</Text>
+      <Text variant="meta" tone="muted">
+        {formatDayLabel(timestamp)}
+      </Text>
     </View>
   );
 }

@@ -9,7 +9,9 @@ export function GapBubble(): ReactElement {
   const styles = useStyles();
   return (
     <Bubble isOutgoing={false} style={styles.outline}>
-      <Text variant="label" tone="muted">{t('bubble.gap')}</Text>
+      <Text variant="label" tone="muted">
+        {t('bubble.gap')}
+      </Text>
     </Bubble>
   );
 }

@@ -17,7 +17,11 @@ interface MessageListProps {
   onStartReached(): void;
 }
 
-export function MessageList({ conversation, messages, onStartReached }: MessageListProps): ReactElement {
+export function MessageList({
+  conversation,
+  messages,
+  onStartReached,
+}: MessageListProps): ReactElement {
   const { t } = useTranslation('messages');
   const styles = useStyles();
   const timeline = useMemo(() => buildTimeline(messages), [messages]);
@@ -28,7 +32,11 @@ export function MessageList({ conversation, messages, onStartReached }: MessageL
       <EmptyState
         illustration="messages"
         title={t('conversation.emptyTitle')}
-        message={t(conversation.transport === 'encrypted' ? 'conversation.emptyEncryptedMessage' : 'conversation.emptyMessage')}
+        message={t(
+          conversation.transport === 'encrypted'
+            ? 'conversation.emptyEncryptedMessage'
+            : 'conversation.emptyMessage',
+        )}
       />
     );
   }
@@ -39,7 +47,11 @@ export function MessageList({ conversation, messages, onStartReached }: MessageL
       keyExtractor={item => item.key}
       getItemType={item => item.type}
       renderItem={({ item }) =>
-        item.type === 'date' ? <DatePill timestamp={item.timestamp} /> : <MessageRow conversation={conversation} message={item.message} />
+        item.type === 'date' ? (
+          <DatePill timestamp={item.timestamp} />
+        ) : (
+          <MessageRow conversation={conversation} message={item.message} />
+        )
       }
       maintainVisibleContentPosition={{ startRenderingFromBottom: true }}
       onStartReached={onStartReached}

@@ -8,7 +8,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, Text } from '../../../../components';
 import type { IconComponent } from '../../../../components';
-import type { Message, MessageStatus, TransportName } from '../../../../modules/messages/types';
+import type {
+  Message,
+  MessageStatus,
+  TransportName,
+} from '../../../../modules/messages/types';
 import { createStyles } from '../../../../theme';
 import { formatTime } from '../../../../utils';
 
@@ -25,7 +29,9 @@ interface MarkProps {
 
 const ICON_SIZE = 13;
 
-const ICON_BY_TRANSPORT: Record<TransportName, IconComponent> = { encrypted: Lock };
+const ICON_BY_TRANSPORT: Record<TransportName, IconComponent> = {
+  encrypted: Lock,
+};
 
 const ICON_BY_STATUS: Record<MessageStatus, IconComponent> = {
   sending: Clock,
@@ -39,21 +45,37 @@ function Mark({ icon, label, tone = 'muted' }: MarkProps): ReactElement {
   return (
     <View style={styles.mark}>
       <Icon icon={icon} size={ICON_SIZE} tone={tone} />
-      <Text variant="meta" tone={tone}>{label}</Text>
+      <Text variant="meta" tone={tone}>
+        {label}
+      </Text>
     </View>
   );
 }
 
-export function MessageMarks({ message, transport }: MessageMarksProps): ReactElement {
+export function MessageMarks({
+  message,
+  transport,
+}: MessageMarksProps): ReactElement {
   const { t } = useTranslation('messages');
   const styles = useStyles();
   const { isOutgoing, sentAt, status } = message;
   return (
     <View accessible style={[styles.marks, isOutgoing && styles.outgoing]}>
-      <Text variant="meta" tone="muted" tabular>{formatTime(sentAt)}</Text>
-      {transport && <Mark icon={ICON_BY_TRANSPORT[transport]} label={t(`bubble.${transport}`)} />}
+      <Text variant="meta" tone="muted" tabular>
+        {formatTime(sentAt)}
+      </Text>
+      {transport && (
+        <Mark
+          icon={ICON_BY_TRANSPORT[transport]}
+          label={t(`bubble.${transport}`)}
+        />
+      )}
       {isOutgoing && (
-        <Mark icon={ICON_BY_STATUS[status]} label={t(`status.${status}`)} tone={status === 'failed' ? 'danger' : 'muted'} />
+        <Mark
+          icon={ICON_BY_STATUS[status]}
+          label={t(`status.${status}`)}
+          tone={status === 'failed' ? 'danger' : 'muted'}
+        />
       )}
     </View>
   );

@@ -1,6 +1,10 @@
 import type { ComponentType, ReactElement } from 'react';
 import { View } from 'react-native';
-import type { Conversation, Message, MessageKind } from '../../../../modules/messages/types';
+import type {
+  Conversation,
+  Message,
+  MessageKind,
+} from '../../../../modules/messages/types';
 import { createStyles } from '../../../../theme';
 import { GapBubble } from './GapBubble';
 import { MessageMarks } from './MessageMarks';
@@ -12,12 +16,18 @@ interface MessageRowProps {
   message: Message;
 }
 
-const BUBBLE_BY_KIND: Record<MessageKind, ComponentType<{ message: Message }>> = {
+const BUBBLE_BY_KIND: Record<
+  MessageKind,
+  ComponentType<{ message: Message }>
+> = {
   text: TextBubble,
   gap: GapBubble,
 };
 
-export function MessageRow({ conversation, message }: MessageRowProps): ReactElement {
+export function MessageRow({
+  conversation,
+  message,
+}: MessageRowProps): ReactElement {
   const styles = useStyles();
   const KindBubble = BUBBLE_BY_KIND[message.kind];
   return (

@@ -10,9 +10,18 @@ export function MessagesSkeleton(): ReactElement {
   const { t } = useTranslation('common');
   const styles = useStyles();
   return (
-    <View accessible role="progressbar" aria-label={t('loading')} style={styles.container}>
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t('loading')}
+      style={styles.container}
+    >
       {BUBBLE_WIDTHS.map((width, index) => (
-        <Bubble key={width} isOutgoing={index % 2 === 1} style={[styles.bubble, { width }]} />
+        <Bubble
+          key={width}
+          isOutgoing={index % 2 === 1}
+          style={[styles.bubble, { width }]}
+        />
       ))}
     </View>
   );

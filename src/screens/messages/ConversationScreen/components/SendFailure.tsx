@@ -13,7 +13,10 @@ interface SendFailureProps {
   failureCode: ErrorCode;
 }
 
-export function SendFailure({ messageId, failureCode }: SendFailureProps): ReactElement {
+export function SendFailure({
+  messageId,
+  failureCode,
+}: SendFailureProps): ReactElement {
   const { t } = useTranslation('common');
   const styles = useStyles();
   const retryMessage = useRetryMessage(messageId);
@@ -22,8 +25,14 @@ export function SendFailure({ messageId, failureCode }: SendFailureProps): React
       <Text variant="meta" tone="danger" align="right" style={styles.reason}>
         {getErrorMessage(new AppError(failureCode))}
       </Text>
-      <Touchable accessibilityLabel={t('retry')} onPress={() => retryMessage.mutate()} style={styles.button}>
-        <Text variant="labelStrong" tone="danger">{t('retry')}</Text>
+      <Touchable
+        accessibilityLabel={t('retry')}
+        onPress={() => retryMessage.mutate()}
+        style={styles.button}
+      >
+        <Text variant="labelStrong" tone="danger">
+          {t('retry')}
+        </Text>
       </Touchable>
     </View>
   );

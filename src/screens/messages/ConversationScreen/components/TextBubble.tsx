@@ -12,7 +12,11 @@ export function TextBubble({ message }: TextBubbleProps): ReactElement {
   const styles = useStyles();
   return (
     <Bubble isOutgoing={message.isOutgoing}>
-      <Text variant="body" selectable style={message.isOutgoing ? styles.outgoing : styles.incoming}>
+      <Text
+        variant="body"
+        selectable
+        style={message.isOutgoing ? styles.outgoing : styles.incoming}
+      >
         {message.text}
       </Text>
     </Bubble>

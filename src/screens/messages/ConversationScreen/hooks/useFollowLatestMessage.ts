@@ -7,7 +7,10 @@ import type { TimelineItem } from '../buildTimeline';
 
 const FOLLOW_DISTANCE = 48;
 
-interface ScrollProps extends Pick<ScrollViewProps, 'onContentSizeChange' | 'onLayout' | 'onScroll'> {
+interface ScrollProps extends Pick<
+  ScrollViewProps,
+  'onContentSizeChange' | 'onLayout' | 'onScroll'
+> {
   ref: RefObject<FlashListRef<TimelineItem> | null>;
 }
 
@@ -16,7 +19,9 @@ interface ScrollProps extends Pick<ScrollViewProps, 'onContentSizeChange' | 'onL
  * FlashList's own autoscroll reacts to new data only, not to the keyboard or
  * the composer shrinking the viewport.
  */
-export function useFollowLatestMessage(latestMessage: Message | undefined): ScrollProps {
+export function useFollowLatestMessage(
+  latestMessage: Message | undefined,
+): ScrollProps {
   const listRef = useRef<FlashListRef<TimelineItem>>(null);
   const isFollowing = useRef(true);
   const previousOffset = useRef(0);
@@ -44,8 +49,11 @@ export function useFollowLatestMessage(latestMessage: Message | undefined): Scro
     ref: listRef,
     onContentSizeChange: scrollToEndIfFollowing,
     onLayout: scrollToEndIfFollowing,
-    onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
-      const distanceToEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
+    onScroll({
+      nativeEvent: { contentOffset, contentSize, layoutMeasurement },
+    }) {
+      const distanceToEnd =
+        contentSize.height - layoutMeasurement.height - contentOffset.y;
       if (distanceToEnd <= FOLLOW_DISTANCE) {
         isFollowing.current = true;
       } else if (contentOffset.y < previousOffset.current) {

@@ -4,9 +4,15 @@ import { useDevice } from '../../../../hooks';
 import { useMarkConversationRead } from '../../../../modules/messages/hooks';
 
 /** Marks the conversation read after each load. `loadedAt` is 0 before the first. */
-export function useMarkReadWhileVisible(conversationId: string, loadedAt: number): void {
+export function useMarkReadWhileVisible(
+  conversationId: string,
+  loadedAt: number,
+): void {
   const { appState } = useDevice();
-  const isForeground = useSyncExternalStore(appState.onChange, appState.isForeground);
+  const isForeground = useSyncExternalStore(
+    appState.onChange,
+    appState.isForeground,
+  );
   const isFocused = useIsFocused();
   const { mutate: markRead } = useMarkConversationRead(conversationId);
 
