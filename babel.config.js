@@ -3,6 +3,10 @@ module.exports = {
   plugins: [
     // zod uses `export * as`, which the preset does not compile.
     '@babel/plugin-transform-export-namespace-from',
+    [
+      'module:react-native-dotenv',
+      { allowlist: ['SERVER_URL'], allowUndefined: false, quiet: true },
+    ],
     // Must be last.
     'react-native-worklets/plugin',
   ],

@@ -1,0 +1,4 @@
+/** react-native-dotenv inlines these at build time, and fails the build if one is unset. */
+declare module '@env' {
+  export const SERVER_URL: string;
+}

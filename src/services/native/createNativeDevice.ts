@@ -1,0 +1,29 @@
+import { systemClock } from '../../../common/clock';
+import type { ClientConfig } from '../../config/app.config';
+import type { Device } from '../device';
+import { nativeAppState } from './appState';
+import { asyncStoragePreferences } from './asyncStorage';
+import { nativeClipboard } from './clipboard';
+import { logError } from './errorLog';
+import { keychainSecrets } from './keychain';
+import { nativeUrlOpener } from './linking';
+import { createNetworkMonitor } from './netinfo';
+import { nativePermissions } from './permissions';
+import { nativeSodium } from './sodium';
+import { sqlCipherDatabaseFile } from './sqlite';
+
+export function createNativeDevice(config: ClientConfig): Device {
+  return {
+    appState: nativeAppState,
+    clipboard: nativeClipboard,
+    clock: systemClock,
+    databaseFile: sqlCipherDatabaseFile,
+    network: createNetworkMonitor(config.serverUrl),
+    permissions: nativePermissions,
+    preferences: asyncStoragePreferences,
+    secrets: keychainSecrets,
+    sodium: nativeSodium,
+    urlOpener: nativeUrlOpener,
+    reportError: logError,
+  };
+}
