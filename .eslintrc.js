@@ -1,7 +1,42 @@
 module.exports = {
   root: true,
-  extends: '@react-native',
-  ignorePatterns: ['build/', 'coverage/', 'server/dist/', 'vendor/'],
-  rules: { 'no-bitwise': 'off', 'no-void': 'off' },
-  overrides: [{ files: ['*.mts'], parser: '@typescript-eslint/parser' }],
+  extends: [
+    '@react-native',
+    './scripts/eslint/boundaries.js',
+    './scripts/eslint/source.js',
+  ],
+  ignorePatterns: [
+    '/android/',
+    '/build/',
+    '/coverage/',
+    '/ios/',
+    '/server/dist/',
+    '/vendor/',
+  ],
+  rules: {
+    'no-bitwise': 'off',
+    'no-empty': 'error',
+    // `void promise` marks a promise that is deliberately not awaited.
+    'no-void': 'off',
+  },
+  overrides: [
+    {
+      files: ['*.ts', '*.tsx', '*.mts'],
+      parser: '@typescript-eslint/parser',
+      plugins: ['@typescript-eslint'],
+      rules: {
+        // import/no-cycle ignores an import only if it is marked as a type.
+        '@typescript-eslint/consistent-type-imports': [
+          'error',
+          { disallowTypeAnnotations: false },
+        ],
+        'no-undef': 'off',
+      },
+    },
+    {
+      files: ['./*.config.js', 'scripts/**/*.js', 'test/**/*.js'],
+      env: { node: true },
+    },
+    { files: ['test/**'], env: { jest: true } },
+  ],
 };
