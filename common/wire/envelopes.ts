@@ -19,6 +19,13 @@ export const ENVELOPE_EVENT_NAMES = [
 
 export type EnvelopeEventName = (typeof ENVELOPE_EVENT_NAMES)[number];
 
+/** The server sends no more until some of these are acknowledged. */
+export const MAX_UNACKNOWLEDGED_ENVELOPES = 2 * MAX_ENVELOPES_PER_BATCH;
+
+/** What one sending line may have waiting for one recipient line. */
+export const MAX_QUEUED_ENVELOPES = 10_000;
+export const MAX_QUEUED_BYTES = 32 * 2 ** 20;
+
 /** A sealed item is this byte, then `crypto_box_seal(addPadding(plaintext), inboxPublicKey)`. */
 export const SEALED_ITEM_VERSION = 1;
 

@@ -7,6 +7,12 @@ import {
   timestampSchema,
 } from './primitives';
 
+/** Fits a full batch of envelopes of the maximum size. A larger message closes the socket. */
+export const MAX_SOCKET_MESSAGE_BYTES = 9 * 2 ** 20;
+
+/** Further requests are answered RATE_LIMITED until earlier ones finish. */
+export const MAX_PENDING_SOCKET_REQUESTS = 256;
+
 /** A server-to-client socket event. */
 export interface SocketEvent {
   name: string;

@@ -1,4 +1,4 @@
-import pg from 'pg';
+import { Client, escapeIdentifier } from 'pg';
 import type { Logger } from 'pino';
 import { SECOND_MS } from '../../../../common/clock';
 
@@ -17,25 +17,27 @@ interface NotificationListenerOptions {
 }
 
 export interface NotificationListener {
+  start(): Promise<void>;
   isListening(): boolean;
   close(): Promise<void>;
 }
 
 /** Holds one LISTEN connection and replaces it when it fails or stops answering. */
-export async function createNotificationListener(
+export function createNotificationListener(
   options: NotificationListenerOptions,
-): Promise<NotificationListener> {
+): NotificationListener {
   const { databaseUrl, channels, logger } = options;
   const listenStatements = channels
-    .map(channel => `listen ${pg.escapeIdentifier(channel)}`)
+    .map(channel => `listen ${escapeIdentifier(channel)}`)
     .join(';');
-  let activeClient: pg.Client | undefined;
+  let activeClient: Client | undefined;
   let reconnectTimer: NodeJS.Timeout | undefined;
   let reconnection: Promise<void> | undefined;
+  let heartbeatTimer: NodeJS.Timeout | undefined;
   let isClosed = false;
 
   async function connectClient(): Promise<void> {
-    const client = new pg.Client({
+    const client = new Client({
       connectionString: databaseUrl,
       application_name: LISTENER_APPLICATION_NAME,
       connectionTimeoutMillis: QUERY_TIMEOUT_MS,
@@ -55,10 +57,7 @@ export async function createNotificationListener(
     activeClient = client;
   }
 
-  async function discardClient(
-    client: pg.Client,
-    error: unknown,
-  ): Promise<void> {
+  async function discardClient(client: Client, error: unknown): Promise<void> {
     if (client === activeClient) {
       activeClient = undefined;
       scheduleReconnect(error);
@@ -79,13 +78,16 @@ export async function createNotificationListener(
     }, RECONNECT_DELAY_MS);
   }
 
-  await connectClient();
-  const heartbeatTimer = setInterval(() => {
+  function sendHeartbeat(): void {
     const client = activeClient;
     client?.query('select 1').catch(error => discardClient(client, error));
-  }, HEARTBEAT_INTERVAL_MS);
+  }
 
   return {
+    async start() {
+      await connectClient();
+      heartbeatTimer = setInterval(sendHeartbeat, HEARTBEAT_INTERVAL_MS);
+    },
     isListening: () => activeClient !== undefined,
     async close() {
       isClosed = true;

@@ -1,0 +1,58 @@
+import { hmac } from '@noble/hashes/hmac.js';
+import { sha256 } from '@noble/hashes/sha2.js';
+import { encodeBase64, encodeUtf8 } from './encoding';
+
+export const SCREENING_KEY_BYTES = 32;
+export const PARTY_HASH_BYTES = 32;
+
+/** One identifier of a sender or caller. */
+export interface ScreenedParty {
+  /** `number` is E.164; `senderName` is a short code or a name such as `MyBank`. */
+  kind: 'number' | 'senderName' | 'line' | 'mailAddress' | 'mailDomain';
+  value: string;
+}
+
+export interface ScreeningSwitches {
+  doNotDisturb: boolean;
+  contactsOnly: boolean;
+}
+
+/** `silent` and `held` items are stored without waking the phone; `blocked` ones never reach it. */
+export type ScreeningVerdict = 'allow' | 'silent' | 'held' | 'blocked';
+
+/** HMAC-SHA-256 under the persona's screening key, in base64. Case and Unicode form are ignored. */
+export function hashParty(key: Uint8Array, party: ScreenedParty): string {
+  const value = party.value.normalize('NFKC').trim().toLowerCase();
+  const input = encodeUtf8(`selvary-screening-v1\n${party.kind}\n${value}`);
+  return encodeBase64(hmac(sha256, key, input));
+}
+
+/** A mail sender is blocked by its address or by its domain. */
+export function listMailParties(address: string): ScreenedParty[] {
+  return [
+    { kind: 'mailAddress', value: address },
+    { kind: 'mailDomain', value: address.slice(address.lastIndexOf('@') + 1) },
+  ];
+}
+
+export interface ScreeningFacts extends ScreeningSwitches {
+  /** Every identifier of the one sender. */
+  parties: ScreenedParty[];
+  isBlocked: boolean;
+  isContact: boolean;
+}
+
+export function decideVerdict(facts: ScreeningFacts): ScreeningVerdict {
+  if (facts.isBlocked) {
+    return 'blocked';
+  }
+  // Contacts-only covers calls and texts; verification codes from named senders still pass.
+  const isDiallable = facts.parties.some(
+    ({ kind }) => kind === 'number' || kind === 'line',
+  );
+  const isAnonymous = facts.parties.length === 0;
+  if (facts.contactsOnly && !facts.isContact && (isDiallable || isAnonymous)) {
+    return 'held';
+  }
+  return facts.doNotDisturb ? 'silent' : 'allow';
+}

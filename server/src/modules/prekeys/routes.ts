@@ -1,0 +1,122 @@
+import { HOUR_MS } from '../../../../common/clock';
+import { AppError } from '../../../../common/errors';
+import {
+  MAX_ONE_TIME_PREKEYS,
+  prekeyEndpoints,
+} from '../../../../common/wire/prekeys';
+import type { PrekeyBundle } from '../../../../common/wire/prekeys';
+import type { EndpointBody } from '../../../../common/wire/endpoint';
+import type { ServerContext } from '../../context';
+import type { Database, Transaction } from '../../services/database';
+import type { RateLimit } from '../../services/rateLimits';
+import type { LinesModule, LiveLine } from '../lines';
+import {
+  claimOneTimePrekey,
+  countUnclaimedPrekeys,
+  findSignedPrekeys,
+  storeOneTimePrekeys,
+  upsertSignedPrekeys,
+} from './repository';
+
+const UPLOAD_BODY_LIMIT_BYTES = 256 * 2 ** 10;
+const MAX_STORED_PREKEYS = 2 * MAX_ONE_TIME_PREKEYS;
+
+const CLAIM_LIMIT: RateLimit = {
+  name: 'prekeyClaims',
+  maxCount: 500,
+  windowMs: HOUR_MS,
+};
+
+/** Keeps one account from draining a line's one-time keys. */
+export const CLAIMS_PER_LINE_LIMIT: RateLimit = {
+  name: 'prekeyClaimsPerLine',
+  maxCount: 20,
+  windowMs: HOUR_MS,
+};
+
+async function storeUpload(
+  transaction: Transaction,
+  lineId: string,
+  upload: EndpointBody<typeof prekeyEndpoints.upload>,
+): Promise<void> {
+  await upsertSignedPrekeys(transaction, lineId, upload);
+  for (const [kind, prekeys] of [
+    ['curve', upload.oneTimePrekeys],
+    ['kem', upload.oneTimeKemPrekeys],
+  ] as const) {
+    const pool = { lineId, kind };
+    await storeOneTimePrekeys(
+      transaction,
+      pool,
+      prekeys,
+      upload.replaceExisting,
+    );
+    if ((await countUnclaimedPrekeys(transaction, pool)) > MAX_STORED_PREKEYS) {
+      throw new AppError(
+        'PAYLOAD_TOO_LARGE',
+        `the line would hold more than ${MAX_STORED_PREKEYS} ${kind} prekeys`,
+      );
+    }
+  }
+}
+
+async function claimBundle(
+  database: Database,
+  { id: lineId, identityPublicKey }: LiveLine,
+): Promise<PrekeyBundle> {
+  const signed = await findSignedPrekeys(database, lineId);
+  if (!signed) {
+    throw new AppError('RECIPIENT_NOT_READY', 'the line has no prekeys yet');
+  }
+  const curve = await claimOneTimePrekey(database, { lineId, kind: 'curve' });
+  const kem = await claimOneTimePrekey(database, { lineId, kind: 'kem' });
+  return {
+    identityPublicKey,
+    signedPrekey: signed.signedPrekey,
+    kemPrekey: kem?.signature
+      ? { ...kem, signature: kem.signature }
+      : signed.lastResortKemPrekey,
+    oneTimePrekey: curve ? { id: curve.id, publicKey: curve.publicKey } : null,
+  };
+}
+
+export function registerPrekeyRoutes(
+  { database, http, rateLimits }: ServerContext,
+  lines: LinesModule,
+): void {
+  http.route(
+    prekeyEndpoints.upload,
+    ({ accountId, params: { lineId }, body }) =>
+      database.transaction().execute(async transaction => {
+        await lines.requireOwned(accountId, lineId, transaction);
+        await storeUpload(transaction, lineId, body);
+        return {};
+      }),
+    { bodyLimit: UPLOAD_BODY_LIMIT_BYTES },
+  );
+
+  http.route(
+    prekeyEndpoints.count,
+    async ({ accountId, params: { lineId } }) => {
+      await lines.requireOwned(accountId, lineId);
+      const [oneTimePrekeyCount, oneTimeKemPrekeyCount] = await Promise.all([
+        countUnclaimedPrekeys(database, { lineId, kind: 'curve' }),
+        countUnclaimedPrekeys(database, { lineId, kind: 'kem' }),
+      ]);
+      return { oneTimePrekeyCount, oneTimeKemPrekeyCount };
+    },
+  );
+
+  http.route(
+    prekeyEndpoints.claimBundle,
+    async ({ accountId, params: { lineId } }) => {
+      await rateLimits.consume(CLAIM_LIMIT, accountId);
+      await rateLimits.consume(CLAIMS_PER_LINE_LIMIT, `${accountId}:${lineId}`);
+      const line = await lines.findById(lineId);
+      if (!line) {
+        throw new AppError('RECIPIENT_UNAVAILABLE', 'lineId is not live');
+      }
+      return claimBundle(database, line);
+    },
+  );
+}

@@ -1,0 +1,11 @@
+export interface PushTokensTable {
+  accountId: string;
+  /** Under the server key. */
+  encryptedToken: Buffer;
+}
+
+declare module '../../services/database/tables' {
+  interface Tables {
+    pushTokens: PushTokensTable;
+  }
+}

@@ -1,0 +1,79 @@
+import { ENVELOPE_RETENTION_MS } from '../../../../common/limits';
+import {
+  acknowledgeEnvelopesRequest,
+  ENVELOPE_EVENT_NAMES,
+  sendEnvelopesSchemas,
+} from '../../../../common/wire/envelopes';
+import type { ServerContext } from '../../context';
+import { EVERY_HOUR } from '../../services/jobs';
+import type { LinesModule } from '../lines';
+import type { PushModule } from '../push';
+import type { ScreeningModule } from '../screening';
+import { createDelivery } from './delivery';
+import { createGroupCommit } from './groupCommit';
+import { deleteEnvelopesBefore } from './repository';
+import { createSealedItemEnqueuer } from './sealedItems';
+import type { EnqueueSealedItem } from './sealedItems';
+import { createWakeScheduler } from './wakeScheduler';
+
+export interface RelayModule {
+  enqueueSealedItem: EnqueueSealedItem;
+}
+
+interface Dependencies {
+  lines: LinesModule;
+  push: PushModule;
+  screening: ScreeningModule;
+}
+
+export function createRelayModule(
+  context: ServerContext,
+  { lines, push, screening }: Dependencies,
+): RelayModule {
+  const { clock, database, jobs, lifecycle, realtime } = context;
+  const delivery = createDelivery(context);
+  const wakeScheduler = createWakeScheduler(context, push);
+  const groupCommit = createGroupCommit(context, {
+    delivery,
+    lines,
+    screening,
+    wakeScheduler,
+  });
+
+  for (const eventName of ENVELOPE_EVENT_NAMES) {
+    realtime.handleRequest(
+      { name: eventName, ...sendEnvelopesSchemas },
+      (envelopes, connection) =>
+        groupCommit.submit(
+          connection.accountId,
+          envelopes.map(envelope => ({ connection, eventName, envelope })),
+        ),
+    );
+  }
+  realtime.handleRequest(
+    acknowledgeEnvelopesRequest,
+    async (sequences, connection) => {
+      await delivery.acknowledge(connection, sequences);
+      return {};
+    },
+  );
+
+  jobs.schedule('deleteExpiredEnvelopes', EVERY_HOUR, () =>
+    deleteEnvelopesBefore(
+      database,
+      new Date(clock.now() - ENVELOPE_RETENTION_MS),
+    ),
+  );
+
+  lifecycle.onStop(async () => {
+    // Open sockets would keep adding batches.
+    await realtime.close();
+    await groupCommit.waitUntilIdle();
+    await delivery.waitUntilIdle();
+    await wakeScheduler.flush();
+  });
+
+  return {
+    enqueueSealedItem: createSealedItemEnqueuer(context, lines, wakeScheduler),
+  };
+}

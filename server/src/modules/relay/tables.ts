@@ -1,0 +1,21 @@
+import type { Generated } from 'kysely';
+import type { EnvelopeEventName } from '../../../../common/wire/envelopes';
+import type { LinePair } from './types';
+
+export interface EnvelopesTable extends LinePair {
+  sequence: Generated<number>;
+  acceptedAt: Date;
+  recipientAccountId: string;
+  id: string;
+  /** Null for a sealed item, whose `senderLineId` is the nil UUID. */
+  senderE164: string | null;
+  eventName: EnvelopeEventName;
+  body: Buffer;
+}
+
+declare module '../../services/database/tables' {
+  interface Tables {
+    envelopes: EnvelopesTable;
+    closedQueues: LinePair & { expiresAt: Date };
+  }
+}
