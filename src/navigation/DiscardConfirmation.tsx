@@ -8,7 +8,9 @@ interface DiscardConfirmationProps {
   guard: DiscardGuard;
 }
 
-export function DiscardConfirmation({ guard }: DiscardConfirmationProps): ReactElement {
+export function DiscardConfirmation({
+  guard,
+}: DiscardConfirmationProps): ReactElement {
   const { t } = useTranslation('hub');
   return (
     <ConfirmationSheet

@@ -24,7 +24,7 @@ export function PersonaNavigator({
   const { personaId } = route.params;
   const personas = usePersonas();
   const persona = personas.data?.find(({ id }) => id === personaId);
-  const isMissing = !persona && !personas.isFetching;
+  const isMissing = !persona && !personas.isPending && !personas.isFetching;
 
   useFocusEffect(
     useCallback(() => {

@@ -96,10 +96,9 @@ export const personasStrings = defineStrings({
       stopMessage:
         '{{address}} stops receiving mail at once and can never be used again. The mail you already have stays.',
       availability: {
-        available: 'Available',
-        checking: 'Checking…',
-        taken: 'Can’t be used',
-        unknown: 'Couldn’t check whether it’s free',
+        available: '{{address}} is available.',
+        checking: 'Checking {{address}}…',
+        unknown: 'Couldn’t check {{address}}.',
       },
       problems: {
         length: 'Use 3 to 64 characters.',
@@ -215,10 +214,9 @@ export const personasStrings = defineStrings({
       stopMessage:
         '{{address}} cesse aussitôt de recevoir des e-mails et ne pourra plus jamais servir. Les e-mails déjà reçus sont conservés.',
       availability: {
-        available: 'Disponible',
-        checking: 'Vérification…',
-        taken: 'Inutilisable',
-        unknown: 'Disponibilité non vérifiée',
+        available: '{{address}} est disponible.',
+        checking: 'Vérification de {{address}}…',
+        unknown: 'Impossible de vérifier {{address}}.',
       },
       problems: {
         length: 'Utilisez de 3 à 64 caractères.',

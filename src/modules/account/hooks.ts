@@ -35,7 +35,11 @@ export function useCreateAccount(): UseMutationResult<void, Error, void> {
 }
 
 /** Tries to open the stored account again, and resolves with the resulting status. */
-export function useReloadAccount(): UseMutationResult<AccountStatus, Error, void> {
+export function useReloadAccount(): UseMutationResult<
+  AccountStatus,
+  Error,
+  void
+> {
   const client = useClient();
   return useMutation({
     mutationFn: async () => {

@@ -1,20 +1,33 @@
-import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
+import {
+  skipToken,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 import type { UseMutationResult } from '@tanstack/react-query';
 import { localPartSchema } from '../../../common/addresses';
+import { getErrorCode } from '../../../common/errors';
 import { useDebouncedValue, useModules } from '../../hooks';
 import type { AddressInput } from './types';
 
+const AVAILABILITY_KEY = 'addressAvailability';
 const AVAILABILITY_DEBOUNCE_MS = 350;
 
 /** `unknown` when the local part is invalid or the server could not be reached. */
-export type AddressAvailability = 'available' | 'checking' | 'taken' | 'unknown';
+export type AddressAvailability =
+  'available' | 'checking' | 'taken' | 'unknown';
 
-export function useAddressAvailability(typedLocalPart: string): AddressAvailability {
+export function useAddressAvailability(
+  typedLocalPart: string,
+): AddressAvailability {
   const { addresses } = useModules();
   const localPart = localPartSchema.safeParse(typedLocalPart).data;
-  const debouncedLocalPart = useDebouncedValue(localPart, AVAILABILITY_DEBOUNCE_MS);
+  const debouncedLocalPart = useDebouncedValue(
+    localPart,
+    AVAILABILITY_DEBOUNCE_MS,
+  );
   const query = useQuery({
-    queryKey: ['addressAvailability', debouncedLocalPart],
+    queryKey: [AVAILABILITY_KEY, debouncedLocalPart],
     queryFn: debouncedLocalPart
       ? () => addresses.checkAvailability(debouncedLocalPart)
       : skipToken,
@@ -42,20 +55,33 @@ export function useAssignAddress(): UseMutationResult<
   AddressInput & { personaId: string }
 > {
   const { addresses } = useModules();
+  const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: ({ personaId, ...input }) => addresses.assignAddress(personaId, input),
+    mutationFn: ({ personaId, ...input }) =>
+      addresses.assignAddress(personaId, input),
+    onError: async error => {
+      if (getErrorCode(error) === 'ADDRESS_TAKEN') {
+        await queryClient.invalidateQueries({ queryKey: [AVAILABILITY_KEY] });
+      }
+    },
   });
 }
 
 /** The variable is the expiry time, or null for a permanent address. */
-export function useSetAddressExpiry(personaId: string): UseMutationResult<void, Error, number | null> {
+export function useSetAddressExpiry(
+  personaId: string,
+): UseMutationResult<void, Error, number | null> {
   const { addresses } = useModules();
   return useMutation({
     mutationFn: expiresAt => addresses.setAddressExpiry(personaId, expiresAt),
+    // Serialises rapid changes, so that the last one is the one stored.
+    scope: { id: `addressExpiry:${personaId}` },
   });
 }
 
-export function useDeleteAddress(personaId: string): UseMutationResult<void, Error, void> {
+export function useDeleteAddress(
+  personaId: string,
+): UseMutationResult<void, Error, void> {
   const { addresses } = useModules();
   return useMutation({ mutationFn: () => addresses.deleteAddress(personaId) });
 }

@@ -7,7 +7,10 @@ import type { NumberOffer } from './types';
 
 const NUMBER_OFFERS_KEY = 'numberOffers';
 
-export function useNumberOffers(country: Country, prefix: string): UseQueryResult<NumberOffer[]> {
+export function useNumberOffers(
+  country: Country,
+  prefix: string,
+): UseQueryResult<NumberOffer[]> {
   const { numbers } = useModules();
   return useQuery({
     queryKey: [NUMBER_OFFERS_KEY, country, prefix],
@@ -19,7 +22,9 @@ export function useNumberOffers(country: Country, prefix: string): UseQueryResul
 }
 
 /** The variable is the E.164 number. The caller displays the error. */
-export function useAssignNumber(personaId: string): UseMutationResult<void, Error, string> {
+export function useAssignNumber(
+  personaId: string,
+): UseMutationResult<void, Error, string> {
   const { numbers } = useModules();
   const queryClient = useQueryClient();
   return useMutation({

@@ -50,8 +50,8 @@ export function useCreatePersona(): UseMutationResult<
       return personaId;
     },
     // The list must hold the persona before the caller opens its stack.
-    onSuccess: () =>
-      queryClient.invalidateQueries({ queryKey: PERSONA_LIST_KEY }),
+    onSuccess: async () =>
+      queryClient.setQueryData(PERSONA_LIST_KEY, await personas.listPersonas()),
   });
 }
 

@@ -105,7 +105,6 @@ export function NumberPickerScreen({
           value={prefix}
           onChangeText={setPrefix}
           keyboardType="phone-pad"
-          autoComplete="off"
           returnKeyType="done"
         />
       </View>

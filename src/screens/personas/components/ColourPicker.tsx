@@ -25,7 +25,9 @@ export function ColourPicker({
   const styles = useStyles();
   return (
     <View style={styles.field}>
-      <Text variant="labelStrong">{t('form.colour')}</Text>
+      <Text variant="labelStrong" style={styles.label}>
+        {t('form.colour')}
+      </Text>
       <View
         role="radiogroup"
         aria-label={t('form.colour')}
@@ -62,6 +64,7 @@ export function ColourPicker({
 
 const useStyles = createStyles(theme => ({
   field: { gap: theme.spacing.sm },
+  label: { paddingHorizontal: theme.spacing.xs },
   options: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DateField, SwitchRow } from '../../../components';
 import type { IconComponent } from '../../../components';
-import { useDevice } from '../../../hooks';
+import { useClient } from '../../../hooks';
 import { formatDateTime } from '../../../utils';
 
 interface ExpiryFieldProps {
@@ -25,7 +25,7 @@ export function ExpiryField({
   onChange,
 }: ExpiryFieldProps): ReactElement {
   const { t } = useTranslation('personas');
-  const now = useDevice().clock.now();
+  const now = useClient().clock.now();
   const selectDay = (day: moment.MomentInput): void =>
     onChange(moment(day).endOf('day').valueOf());
   return (

@@ -31,7 +31,6 @@ export function PersonaFields({ children }: PropsWithChildren): ReactElement {
         placeholder={t('form.namePlaceholder')}
         hint={t('form.nameHint')}
         error={errors.name && nameError}
-        autoComplete="off"
         returnKeyType="done"
       />
       <ColourPicker value={colour.value} onChange={colour.onChange} />
@@ -43,7 +42,6 @@ export function PersonaFields({ children }: PropsWithChildren): ReactElement {
         error={
           errors.note && t('form.tooLong', { max: MAX_PERSONA_NOTE_LENGTH })
         }
-        autoComplete="off"
         multiline
       />
       {children}
