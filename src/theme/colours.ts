@@ -24,7 +24,10 @@ interface StatusColours {
 
 export interface Colours extends Record<StatusTone, StatusColours> {
   accent: StatusColours & { gradientStart: string; soft: string; glow: string };
-  background: Record<'ground' | 'surface' | 'muted' | 'inverse', string>;
+  background: Record<
+    'ground' | 'surface' | 'muted' | 'disabled' | 'inverse',
+    string
+  >;
   text: Record<TextTone, string>;
   border: Record<'subtle' | 'strong', string>;
   bubble: Record<'sent' | 'sentText' | 'received' | 'receivedText', string>;
@@ -79,6 +82,7 @@ export function createColours(
       ground: selectColour(NEUTRAL[50], NEUTRAL[900]),
       surface: selectColour(WHITE, NEUTRAL[800]),
       muted: selectColour(NEUTRAL[100], NEUTRAL[700]),
+      disabled: selectColour('#E5E3EB', NEUTRAL[700]),
       inverse: primaryText,
     },
     text: {

@@ -87,7 +87,7 @@ const useStyles = createStyles(({ colours, sizes, spacing }) => ({
   },
   danger: { backgroundColor: colours.danger.fill },
   plain: { minHeight: sizes.target, paddingHorizontal: spacing.md },
-  disabled: { backgroundColor: colours.border.subtle },
+  disabled: { backgroundColor: colours.background.disabled },
   rim: {
     position: 'absolute',
     inset: 0,

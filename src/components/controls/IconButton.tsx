@@ -72,5 +72,5 @@ const useStyles = createStyles(({ colours, radii, sizes }) => ({
   },
   accent: { backgroundColor: colours.accent.fill },
   inverse: { backgroundColor: colours.background.inverse },
-  disabled: { backgroundColor: colours.background.muted },
+  disabled: { backgroundColor: colours.background.disabled },
 }));
