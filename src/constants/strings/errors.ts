@@ -23,6 +23,8 @@ export const errorsStrings = defineStrings<Record<ErrorCode, string>>({
     PERSONA_HAS_NO_NUMBER: 'Get a number for this persona first.',
     PERSONA_LIMIT_REACHED: `You can have up to ${MAX_PERSONAS} personas. Delete one to add another.`,
     RATE_LIMITED: 'Too many attempts. Wait a moment and try again.',
+    RECIPIENT_NOT_READY:
+      'That number is still being set up. Try again in a moment.',
     RECIPIENT_QUEUE_FULL:
       'That number can’t receive more messages right now. Try again later.',
     RECIPIENT_UNAVAILABLE: 'That number can no longer be reached on Selvary.',
@@ -51,6 +53,8 @@ export const errorsStrings = defineStrings<Record<ErrorCode, string>>({
     PERSONA_HAS_NO_NUMBER: 'Obtenez d’abord un numéro pour ce persona.',
     PERSONA_LIMIT_REACHED: `Vous pouvez avoir jusqu’à ${MAX_PERSONAS} personas. Supprimez-en un pour en ajouter un autre.`,
     RATE_LIMITED: 'Trop de tentatives. Patientez un instant et réessayez.',
+    RECIPIENT_NOT_READY:
+      'Ce numéro est en cours de configuration. Réessayez dans un instant.',
     RECIPIENT_QUEUE_FULL:
       'Ce numéro ne peut plus recevoir de messages pour le moment. Réessayez plus tard.',
     RECIPIENT_UNAVAILABLE: 'Ce numéro n’est plus joignable sur Selvary.',
