@@ -39,17 +39,15 @@ export function NumberPickerScreen({
 }: PersonaScreenProps<'NumberPicker'>): ReactElement {
   const { t } = useTranslation('personas');
   const styles = useStyles();
-  const persona = useActivePersona();
-  const [previousNumber] = useState(persona.number);
-  const [country, setCountry] = useState<Country>(
-    previousNumber?.country ?? 'US',
-  );
+  const { id, number } = useActivePersona();
+  const [isChangingNumber] = useState(number !== null);
+  const [country, setCountry] = useState<Country>(number?.country ?? 'US');
   const [prefix, setPrefix] = useState('');
   const [selectedE164, setSelectedE164] = useState('');
   const [isConfirming, setIsConfirming] = useState(false);
   const debouncedPrefix = useDebouncedValue(prefix, SEARCH_DEBOUNCE_MS);
   const offers = useNumberOffers(country, prefix === '' ? '' : debouncedPrefix);
-  const assignNumber = useAssignNumber(persona.id);
+  const assignNumber = useAssignNumber(id);
 
   function selectCountry(selectedCountry: Country): void {
     setCountry(selectedCountry);
@@ -64,7 +62,7 @@ export function NumberPickerScreen({
     if (assignNumber.isPending) {
       return;
     }
-    if (previousNumber) {
+    if (number) {
       setSelectedE164(e164);
       setIsConfirming(true);
     } else {
@@ -78,7 +76,7 @@ export function NumberPickerScreen({
       gutter="list"
       header={
         <ActivePersonaHeader
-          title={t(previousNumber ? 'number.change' : 'number.pick')}
+          title={t(isChangingNumber ? 'number.change' : 'number.pick')}
         />
       }
       footer={
@@ -117,13 +115,13 @@ export function NumberPickerScreen({
           />
         )}
       </QueryBoundary>
-      {previousNumber && (
+      {number && (
         <ConfirmationSheet
           visible={isConfirming}
           icon={RefreshCw}
           title={t('number.changeTitle')}
           message={t('number.changeMessage', {
-            previous: formatNumber(previousNumber.e164),
+            previous: formatNumber(number.e164),
             next: formatNumber(selectedE164),
           })}
           confirmLabel={t('confirmChange')}

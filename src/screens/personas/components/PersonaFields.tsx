@@ -2,6 +2,7 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useController, useFormContext, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import {
   MAX_PERSONA_NAME_LENGTH,
   MAX_PERSONA_NOTE_LENGTH,
@@ -43,6 +44,7 @@ export function PersonaFields({ children }: PropsWithChildren): ReactElement {
           errors.note && t('form.tooLong', { max: MAX_PERSONA_NOTE_LENGTH })
         }
         multiline
+        style={styles.note}
       />
       {children}
       <ExpiryField
@@ -55,3 +57,8 @@ export function PersonaFields({ children }: PropsWithChildren): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Starts as one line, which keeps the toggles on the first screenful.
+  note: { minHeight: 0 },
+});
