@@ -1,6 +1,7 @@
 import { addressEndpoints } from '../../../common/wire/addresses';
 import type { ClientContext } from '../../app/clientContext';
 import type { LinesModule } from '../lines/types';
+import { assignLine } from '../personas/assignLine';
 import type { PersonasModule } from '../personas/types';
 import { suggestLocalPart } from './suggestLocalPart';
 import type { AddressesModule } from './types';
@@ -23,13 +24,18 @@ export function createAddressesModule(
       );
       return isAvailable;
     },
-    async assignAddress(personaId, { localPart, expiresAt }) {
-      await api.request(addressEndpoints.assign, {
-        params: { personaId },
-        body: { localPart, expiresAt, line: lines.generateLine() },
-      });
-      await personas.syncPersonas();
-    },
+    assignAddress: (personaId, { localPart, expiresAt }) =>
+      assignLine(personas, {
+        personaId,
+        sendRequest: () =>
+          api.request(addressEndpoints.assign, {
+            params: { personaId },
+            body: { localPart, expiresAt, line: lines.generateLine() },
+          }),
+        isAssigned: ({ address }) =>
+          address?.address.split('@')[0] === localPart &&
+          address.expiresAt === expiresAt,
+      }),
     async setAddressExpiry(personaId, expiresAt) {
       await api.request(addressEndpoints.setExpiry, {
         params: { personaId },
