@@ -72,7 +72,7 @@ export function createColours(
     accent: {
       ...accentColours,
       gradientStart: getGradientStart(accentColour),
-      soft: selectColour(accent[200], accent[300]),
+      soft: selectColour(accent[200], accent[700]),
       glow: selectColour(accent[400], accent[500]),
     },
     danger: createStatusColours(RED),

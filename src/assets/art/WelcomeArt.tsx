@@ -24,6 +24,21 @@ const CARDS = [
   { colour: ORANGE, transform: 'translate(220 298) rotate(11) scale(0.9)' },
   { colour: VIOLET, transform: 'translate(180 358) rotate(-5)' },
 ];
+/** A speech bubble, a handset and an envelope, each centred on the origin. */
+const CHANNEL_GLYPHS = [
+  {
+    x: -17,
+    path: 'M-3-6h6a4 4 0 0 1 4 4v2a4 4 0 0 1-4 4h-6l-4 3v-9a4 4 0 0 1 4-4z',
+  },
+  {
+    x: 21,
+    path: 'M-5-7h2.5l2 4-2 2a9 9 0 0 0 4 4l2-2 4 2v2.5L6 7A13 13 0 0 1-6.5-5.5z',
+  },
+  {
+    x: 59,
+    path: 'M-5-5h10a2 2 0 0 1 2 2v6a2 2 0 0 1-2 2H-5a2 2 0 0 1-2-2v-6a2 2 0 0 1 2-2zM-7-3l7 4 7-4',
+  },
+];
 
 function PersonaCardArt({ transform }: { transform: string }): ReactElement {
   const gradientId = useId();
@@ -58,17 +73,20 @@ function PersonaCardArt({ transform }: { transform: string }): ReactElement {
           rx={4}
           fillOpacity={0.45}
         />
-        {[-82, -70, -58, -38, -26, -14, 6, 18, 30, 42].map(offset => (
-          <Circle key={offset} cx={offset} cy={32} r={3.5} fillOpacity={0.8} />
+        {CHANNEL_GLYPHS.map(({ x }) => (
+          <Circle key={x} cx={x} cy={30} r={15} fillOpacity={0.18} />
         ))}
-        <Rect x={70} y={28} width={18} height={13} rx={3.5} />
       </G>
-      <Path
-        d="M74 29v-4a5 5 0 0 1 10 0v4"
+      <G
         fill="none"
         stroke={text.onAccent}
-        strokeWidth={2}
-      />
+        strokeWidth={1.5}
+        strokeLinejoin="round"
+      >
+        {CHANNEL_GLYPHS.map(({ x, path }) => (
+          <Path key={x} d={path} transform={`translate(${x} 30)`} />
+        ))}
+      </G>
     </G>
   );
 }
