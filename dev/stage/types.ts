@@ -1,4 +1,5 @@
 import type { Client } from '../../src/app/client';
+import type { openPersonaScreen } from '../../src/navigation/navigationRef';
 import type { BrowserDevice } from '../standIns/browser/createBrowserDevice';
 
 /** A running phone page, as the stage, tests and benchmarks see it. */
@@ -6,6 +7,7 @@ export interface StagePhone {
   name: string;
   client: Client;
   device: BrowserDevice;
+  openPersonaScreen: typeof openPersonaScreen;
   /** Erases the phone and reloads it as a fresh install. */
   reset(): Promise<void>;
 }

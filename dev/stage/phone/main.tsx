@@ -1,6 +1,7 @@
 import { createRoot } from 'react-dom/client';
 import { App } from '../../../App';
 import { createClient } from '../../../src/app/createClient';
+import { openPersonaScreen } from '../../../src/navigation/navigationRef';
 import { createBrowserDevice } from '../../standIns/browser/createBrowserDevice';
 import { erasePhoneStorage } from '../../standIns/browser/phoneStorage';
 import { browserViews } from '../../standIns/browser/views';
@@ -29,6 +30,7 @@ const phone: StagePhone = {
   name,
   client,
   device,
+  openPersonaScreen,
   async reset() {
     root.unmount();
     await client.close();
