@@ -10,7 +10,7 @@ import { PHONE_OVERLAYS } from '../overlays';
 import { PHONE_READY_EVENT } from '../types';
 import type { StagePhone } from '../types';
 import { acquirePhoneLock } from './phoneLock';
-import { SystemBars } from './SystemBars';
+import { SystemBars } from './systemBars/SystemBars';
 
 const query = new URLSearchParams(window.location.search);
 const name = query.get('device') ?? 'A';

@@ -51,43 +51,6 @@ textarea {
   padding: 0 12px;
 }
 
-/* A page cannot set env(safe-area-inset-*), so elements padded by it get the bars' sizes. */
-body:has(.system-bars) [style*='safe-area-inset-top'] {
-  padding-block: 50px 28px !important;
-}
-
-.system-bars {
-  color: #fff;
-  inset: 0;
-  mix-blend-mode: difference;
-  pointer-events: none;
-  position: fixed;
-  z-index: 30000;
-}
-
-.system-bars svg {
-  position: absolute;
-  right: 28px;
-  top: 20px;
-}
-
-.system-bars::before {
-  content: '9:41';
-  font: 16px/20px BricolageGrotesque-SemiBold;
-  left: 46px;
-  position: absolute;
-  top: 17px;
-}
-
-.system-bars::after {
-  background: currentColor;
-  border-radius: 3px;
-  content: '';
-  height: 5px;
-  inset: auto calc(50% - 67px) 8px;
-  position: absolute;
-}
-
 /* Drawn above the app's modals, which react-native-web puts at z-index 9999. */
 .system-overlay {
   background: rgb(0 0 0 / 40%);

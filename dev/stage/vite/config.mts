@@ -15,6 +15,8 @@ const extensions = [
   '.json',
 ];
 
+// Vite's default adds `jsnext:main`, which gives moment and its locales separate copies.
+const mainFields = ['browser', 'module', 'main'];
 const moduleTypes = { '.js': 'jsx' } as const;
 const workletsCache = resolveFromProject('node_modules/.cache/worklets');
 
@@ -28,6 +30,7 @@ export default defineConfig(({ command }) => ({
   resolve: {
     alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
     extensions,
+    mainFields,
   },
   optimizeDeps: {
     // Workers are scanned too: a dependency found late reloads every page.
@@ -36,7 +39,7 @@ export default defineConfig(({ command }) => ({
     rolldownOptions: {
       moduleTypes,
       plugins: [createWorkletsPlugin(workletsCache)],
-      resolve: { extensions },
+      resolve: { extensions, mainFields },
     },
   },
   worker: { format: 'es' },
