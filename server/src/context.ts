@@ -17,6 +17,10 @@ import { createLifecycle } from './services/lifecycle';
 import type { Lifecycle } from './services/lifecycle';
 import { createRateLimits } from './services/rateLimits';
 import type { RateLimits } from './services/rateLimits';
+import { createRealtime } from './services/realtime';
+import { createBus } from './services/realtime/bus';
+import type { Bus } from './services/realtime/bus';
+import type { Realtime } from './services/realtime/types';
 
 /** The services that every module may use. */
 export interface ServerContext {
@@ -32,6 +36,8 @@ export interface ServerContext {
   blobs: Blobs;
   authenticator: Authenticator;
   http: Http;
+  bus: Bus;
+  realtime: Realtime;
 }
 
 export function createContext(
@@ -44,15 +50,25 @@ export function createContext(
   const crypto = createServerCrypto(config.SERVER_KEY);
   const jobs = createJobs({ ...base, pool });
   const authenticator = createAuthenticator({ ...base, crypto, jobs });
+  const lifecycle = createLifecycle(logger);
+  const http = createHttp({ ...base, crypto, authenticator });
+  const bus = createBus({ ...base, lifecycle });
   return {
     ...base,
     gateways,
     crypto,
     jobs,
     authenticator,
-    lifecycle: createLifecycle(logger),
+    lifecycle,
+    http,
+    bus,
     rateLimits: createRateLimits({ ...base, crypto, jobs }),
     blobs: createBlobs({ ...base, jobs }),
-    http: createHttp({ ...base, crypto, authenticator }),
+    realtime: createRealtime({
+      ...base,
+      bus,
+      lifecycle,
+      httpServer: http.server,
+    }),
   };
 }

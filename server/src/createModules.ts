@@ -9,6 +9,13 @@ import { createNumbersModule } from './modules/numbers';
 import type { NumbersModule } from './modules/numbers';
 import { createPersonasModule } from './modules/personas';
 import type { PersonasModule } from './modules/personas';
+import { registerPrekeysModule } from './modules/prekeys';
+import { createPushModule } from './modules/push';
+import type { PushModule } from './modules/push';
+import { createRelayModule } from './modules/relay';
+import type { RelayModule } from './modules/relay';
+import { createScreeningModule } from './modules/screening';
+import type { ScreeningModule } from './modules/screening';
 
 export interface Modules {
   accounts: AccountsModule;
@@ -16,6 +23,9 @@ export interface Modules {
   personas: PersonasModule;
   numbers: NumbersModule;
   addresses: AddressesModule;
+  screening: ScreeningModule;
+  push: PushModule;
+  relay: RelayModule;
 }
 
 export function createModules(context: ServerContext): Modules {
@@ -24,11 +34,18 @@ export function createModules(context: ServerContext): Modules {
   const personas = createPersonasModule(context, { accounts });
   const numbers = createNumbersModule(context, { personas, lines });
   const addresses = createAddressesModule(context, { personas, lines });
+  const screening = createScreeningModule(context, { personas });
+  const push = createPushModule(context);
+  const relay = createRelayModule(context, { lines, push, screening });
+  registerPrekeysModule(context, { lines });
   return {
     accounts,
     lines,
     personas,
     numbers,
     addresses,
+    screening,
+    push,
+    relay,
   };
 }
