@@ -113,9 +113,9 @@ export const personasStrings = defineStrings({
     delete: {
       action: 'Delete persona',
       title: 'Delete “{{name}}”?',
-      number: '{{number}} is released.',
-      address: '{{address}} stops receiving mail.',
-      data: 'This persona’s messages, calls, mail and cards are erased. This can’t be undone.',
+      number: '{{number}} will be released.',
+      address: '{{address}} will close.',
+      data: 'This persona’s messages, calls, mail and cards will be erased. This can’t be undone.',
       done: 'Persona deleted',
     },
   },

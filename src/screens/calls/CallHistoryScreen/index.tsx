@@ -12,8 +12,15 @@ export function CallHistoryScreen(): ReactElement {
   const { t } = useTranslation('hub');
   const { number } = useActivePersona();
   return (
-    <Screen header={<HubHeader />} scroll>
-      <ConnectionBanner />
+    <Screen
+      header={
+        <>
+          <HubHeader />
+          <ConnectionBanner />
+        </>
+      }
+      scroll
+    >
       {number ? (
         <EmptyState
           illustration="calls"

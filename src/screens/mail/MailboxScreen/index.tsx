@@ -14,8 +14,15 @@ export function MailboxScreen(): ReactElement {
   const address = useActivePersona().address?.address;
   const copyText = useCopyText();
   return (
-    <Screen header={<HubHeader />} scroll>
-      <ConnectionBanner />
+    <Screen
+      header={
+        <>
+          <HubHeader />
+          <ConnectionBanner />
+        </>
+      }
+      scroll
+    >
       {address ? (
         <EmptyState
           illustration="mail"

@@ -52,6 +52,9 @@ export function NumberPickerScreen({
   function selectCountry(selectedCountry: Country): void {
     setCountry(selectedCountry);
     setPrefix('');
+    if (assignNumber.isError) {
+      assignNumber.reset();
+    }
   }
 
   function reserveNumber(e164: string): void {

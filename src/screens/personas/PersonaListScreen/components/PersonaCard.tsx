@@ -28,7 +28,7 @@ interface DetailRowProps {
 function DetailRow({ icon, text, tone }: DetailRowProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={styles.detail}>
+    <View style={[styles.detail, tone === 'warning' && styles.warning]}>
       <Icon icon={icon} size={16} tone={tone === 'primary' ? 'accent' : tone} />
       <Text
         variant={tone === 'warning' ? 'labelStrong' : 'label'}
@@ -50,7 +50,6 @@ export function PersonaCard({
   const { t } = useTranslation('personas');
   const styles = useStyles();
   const { name, note, colour, number, address, expiresAt, status } = persona;
-  const isExpiring = status === 'expiring';
   return (
     <Card onPress={onPress} style={styles.card}>
       <View style={styles.heading}>
@@ -82,27 +81,30 @@ export function PersonaCard({
           text={address?.address ?? t('list.noAddress')}
           tone={address ? 'primary' : 'muted'}
         />
-        {address?.status === 'expiring' && address.expiresAt !== null && (
-          <DetailRow
-            icon={Hourglass}
-            tone="warning"
-            text={t('list.addressExpiring', {
-              date: formatDateTime(address.expiresAt),
-            })}
-          />
-        )}
-        {expiresAt !== null && (
+        {status === 'active' && expiresAt !== null && (
           <DetailRow
             icon={CalendarX}
-            tone={isExpiring ? 'warning' : 'muted'}
-            text={
-              isExpiring
-                ? t('list.personaExpiring', { date: formatDateTime(expiresAt) })
-                : t('until', { date: formatDate(expiresAt) })
-            }
+            tone="primary"
+            text={t('until', { date: formatDate(expiresAt) })}
           />
         )}
       </View>
+      {address?.status === 'expiring' && address.expiresAt !== null && (
+        <DetailRow
+          icon={Hourglass}
+          tone="warning"
+          text={t('list.addressExpiring', {
+            date: formatDateTime(address.expiresAt),
+          })}
+        />
+      )}
+      {status === 'expiring' && expiresAt !== null && (
+        <DetailRow
+          icon={CalendarX}
+          tone="warning"
+          text={t('list.personaExpiring', { date: formatDateTime(expiresAt) })}
+        />
+      )}
     </Card>
   );
 }
@@ -118,4 +120,9 @@ const useStyles = createStyles(theme => ({
     backgroundColor: theme.colours.accent.tint,
   },
   detail: { flexDirection: 'row', alignItems: 'center', gap: theme.spacing.sm },
+  warning: {
+    paddingHorizontal: 12,
+    paddingTop: theme.spacing.sm,
+    paddingBottom: 2,
+  },
 }));

@@ -32,7 +32,7 @@ export function DeletePersonaRow(): ReactElement {
         visible={isConfirming}
         icon={Trash}
         title={t('delete.title', { name })}
-        message={consequences.filter(Boolean).join(' ')}
+        message={consequences.filter(Boolean).join('\n')}
         confirmLabel={t('common:delete')}
         destructive
         onConfirm={() => deletePersona.mutate()}
