@@ -136,6 +136,10 @@ export function startSocketSession(
       pendingCount -= 1;
     }
   });
-  socket.on('disconnect', () => clearTimeout(authenticationTimer));
+  socket.on('disconnect', () => {
+    clearTimeout(authenticationTimer);
+    // A client that left only the namespace would keep its transport past the timeout.
+    socket.conn.close(true);
+  });
   socket.emit(challengeEvent.name, { challenge, serverTime: clock.now() });
 }
