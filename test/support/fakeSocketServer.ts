@@ -148,7 +148,9 @@ export async function startFakeSocketServer(
         throw new AppError('NOT_FOUND');
       }
       const sent = parsePayload({ name, ...sendEnvelopesSchemas }, payload);
-      if (sent.some(item => lines.get(item.senderLineId)?.account !== account)) {
+      if (
+        sent.some(item => lines.get(item.senderLineId)?.account !== account)
+      ) {
         throw new AppError('NOT_FOUND');
       }
       return sent.map(envelope => enqueueEnvelope(eventName, envelope));
@@ -197,7 +199,9 @@ export async function startFakeSocketServer(
     addAccount(publicKey: string, accountLines: FakeLine[]) {
       const account = { publicKey, queue: [] };
       accounts.set(publicKey, account);
-      accountLines.forEach(line => lines.set(line.lineId, { ...line, account }));
+      accountLines.forEach(line =>
+        lines.set(line.lineId, { ...line, account }),
+      );
     },
     /** Applies to the next request named `name`. Several faults apply in turn. */
     injectFault(name: string, fault: SocketFault) {

@@ -14,7 +14,10 @@ const buildKemPrekey = (id: number) => buildSignedPrekey(id, 1184);
 
 /** Keys are random bytes, since the server holds them opaquely. */
 export function buildPrekeyUpload(oneTimeCount: number, firstId = 1) {
-  const ids = Array.from({ length: oneTimeCount }, (_, index) => firstId + index);
+  const ids = Array.from(
+    { length: oneTimeCount },
+    (_, index) => firstId + index,
+  );
   return {
     replaceExisting: false,
     signedPrekey: buildSignedPrekey(firstId),

@@ -66,11 +66,14 @@ const listWakeUps = () =>
     .filter(([sentToken]) => sentToken === token)
     .map(([, wakeUp]) => wakeUp);
 
-/** Runs `operation` on another server, whose shutdown sends every pending wake-up. */
+/** Runs `operation` on a server with a stopped clock, whose shutdown sends every pending wake-up. */
 async function collectWakeUps(operation) {
-  const { databaseUrl } = server;
-  const env = { ROLES: 'api' };
-  const other = await startTestServer({ databaseUrl, gateways, env });
+  const now = server.clock.now();
+  const other = await startTestServer({
+    databaseUrl: server.databaseUrl,
+    env: { ROLES: 'api' },
+    gateways: { ...gateways, clock: { now: () => now } },
+  });
   try {
     senderSocket = await connectSocket(other.url, sender);
     await operation(other);
@@ -222,7 +225,6 @@ describe('push', () => {
     const wakeUps = await collectWakeUps(async other => {
       const socket = await connectSocket(other.url, recipient);
       await sendText('hello');
-      other.clock.advance(-100 * ACKNOWLEDGEMENT_TIMEOUT_MS);
       await socket.waitForTexts(1);
       await socket.acknowledgeEnvelopes(socket.received);
     });

@@ -8,12 +8,12 @@ import type { Database } from '../database';
 import type { Lifecycle } from '../lifecycle';
 import type { Bus, BusTopic } from './bus';
 import { createConnectionRegistry } from './connectionRegistry';
-import { limitSendBuffer } from './sendBufferLimit';
 import {
   parsePayload,
   startSocketSession,
   type UntypedRequestHandler,
 } from './socketSession';
+import { destroyOnClose, limitSendBuffer } from './transportLimits';
 import type { Realtime } from './types';
 
 const AUTHENTICATION_TIMEOUT_MS = 20 * SECOND_MS;
@@ -56,10 +56,9 @@ export function createRealtime(options: RealtimeOptions): Realtime {
     maxHttpBufferSize: MAX_SOCKET_MESSAGE_BYTES,
     allowRequest: (_request, decide) => decide(null, !isClosed),
   });
-  io.on('connection', socket => {
-    limitSendBuffer(socket);
-    startSocketSession(socket, sessionOptions);
-  });
+  io.engine.on('connection', limitSendBuffer);
+  io.engine.on('connection', destroyOnClose);
+  io.on('connection', socket => startSocketSession(socket, sessionOptions));
 
   bus.subscribe(emitTopic, ({ accountId, name, payload }) => {
     const event = { name, payload: emitTopic.payload.shape.payload };

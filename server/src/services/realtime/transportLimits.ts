@@ -6,7 +6,7 @@ const MAX_BUFFERED_BYTES = 24 * 2 ** 20;
 const PACKET_OVERHEAD_BYTES = 512;
 
 /** Closes the connection of a client that stops reading, since socket.io buffers without limit. */
-export function limitSendBuffer({ conn: connection }: Socket): void {
+export function limitSendBuffer(connection: Socket['conn']): void {
   let bufferedBytes = 0;
   connection.on('packetCreate', (packet: { data?: string }) => {
     bufferedBytes += PACKET_OVERHEAD_BYTES + (packet.data?.length ?? 0);
@@ -17,4 +17,10 @@ export function limitSendBuffer({ conn: connection }: Socket): void {
   connection.on('drain', () => {
     bufferedBytes = 0;
   });
+}
+
+/** A suspended phone never answers the closing handshake, for which `ws` would wait 30 seconds. */
+export function destroyOnClose(connection: Socket['conn']): void {
+  const { socket: tcpSocket } = connection.request;
+  connection.once('close', () => tcpSocket.destroy());
 }
