@@ -6,7 +6,6 @@ import { Server } from 'socket.io';
 import type { Socket } from 'socket.io';
 import { AppError, getErrorCode } from '../../common/errors';
 import type { ErrorCode } from '../../common/errors';
-import { buildChallengeSigningInput } from '../../common/requestSigning';
 import {
   acknowledgeEnvelopesRequest,
   ENVELOPE_EVENT_NAMES,
