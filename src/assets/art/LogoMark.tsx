@@ -4,7 +4,7 @@ import Svg, { G, Path, Rect } from 'react-native-svg';
 import { AccentProvider, BRAND_COLOUR, useTheme } from '../../theme';
 import { AccentGradient } from './AccentGradient';
 
-/** An S of four separate shapes. The app icon, images/logo-mark.svg, has the same geometry. */
+/** An S of two separate halves. The app icon, images/logo-mark.svg, has the same geometry. */
 export function LogoMark({ size = 48 }: { size?: number }): ReactElement {
   const gradientId = useId();
   const { colours } = useTheme();
@@ -15,11 +15,11 @@ export function LogoMark({ size = 48 }: { size?: number }): ReactElement {
       </AccentProvider>
       <Rect width={96} height={96} rx={30} fill={`url(#${gradientId})`} />
       <G fill={colours.text.onAccent}>
-        <Path d="M46 20a18 18 0 0 0 0 36zM50 40a18 18 0 0 1 0 36z" />
         <Path
-          d="M50 20a16 16 0 0 1 16 16H50zM46 76a16 16 0 0 1-16-16h16z"
+          d="M33 75h21a16.5 16.5 0 0 0 0-33h-6v12h6a4.5 4.5 0 0 1 0 9H33a6 6 0 0 0 0 12z"
           fillOpacity={0.6}
         />
+        <Path d="M63 21H42a16.5 16.5 0 0 0 0 33h6a6 6 0 0 0 0-12h-6a4.5 4.5 0 0 1 0-9h21a6 6 0 0 0 0-12z" />
       </G>
     </Svg>
   );

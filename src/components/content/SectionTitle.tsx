@@ -5,12 +5,7 @@ import { Text } from '../primitives/Text';
 export function SectionTitle({ children }: PropsWithChildren): ReactElement {
   const styles = useStyles();
   return (
-    <Text
-      role="heading"
-      variant="labelStrong"
-      tone="muted"
-      style={styles.title}
-    >
+    <Text role="heading" variant="labelStrong" style={styles.title}>
       {children}
     </Text>
   );

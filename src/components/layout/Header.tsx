@@ -28,6 +28,7 @@ export function Header({
 }: HeaderProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const hasDetails = Boolean(subtitle || children);
   return (
     <View style={styles.header}>
       {onBack && (
@@ -41,8 +42,8 @@ export function Header({
       <View style={styles.titles}>
         <Text
           role="heading"
-          variant={children || leading ? 'subhead' : 'heading3'}
-          numberOfLines={1}
+          variant={onBack && hasDetails ? 'subhead' : 'heading3'}
+          numberOfLines={hasDetails ? 1 : 2}
           maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         >
           {title}
