@@ -1,0 +1,345 @@
+import { DAY_MS } from '../../../common/clock';
+import { formatNumber } from '../../../common/dialling';
+import {
+  createAccount,
+  createPersona,
+  createPersonaWithNumber,
+} from '../../support/browser/clientSteps';
+import { setUpBrowserRig } from '../../support/browser/setUpBrowserRig';
+import { startTestPhone } from '../../support/testPhone';
+
+const rig = setUpBrowserRig();
+let phone;
+let otherPhone;
+
+const listPersonas = () =>
+  phone.evaluate(({ client }) => client.modules.personas.listPersonas());
+
+const assignAddress = (personaId, localPart, expiresAt = null) =>
+  phone.evaluate(
+    ({ client }, input) =>
+      client.modules.addresses.assignAddress(input.personaId, input),
+    { personaId, localPart, expiresAt },
+  );
+
+const openScreen = (personaId, screen) =>
+  phone.evaluate(
+    ({ openPersonaScreen }, target) =>
+      openPersonaScreen(target.personaId, target.screen, undefined),
+    { personaId, screen },
+  );
+
+const getFieldValue = label => phone.getByRole('textbox', label).inputValue();
+
+async function openSettings(name) {
+  await phone.tap(new RegExp(name));
+  await phone.getByRole('tab', 'Email').waitFor();
+  await phone.tap('Settings', 'tab');
+}
+
+async function fillNewPersonaForm(name) {
+  await phone.tap('Create your first persona');
+  await phone.fillField('Name', name);
+  await phone.tap('Get a number', 'switch');
+}
+
+beforeAll(async () => {
+  phone = await rig.openPhone('owner');
+  await createAccount(phone);
+  otherPhone = await startTestPhone(rig.serverUrl);
+});
+
+// Deleting every persona also returns the app to the empty list.
+afterEach(() =>
+  phone.evaluate(async ({ client }) => {
+    const { personas } = client.modules;
+    for (const { id } of await personas.listPersonas()) {
+      await personas.deletePersona(id);
+    }
+  }),
+);
+
+afterAll(() => otherPhone.close());
+
+describe('creating a persona', () => {
+  test('a retry after a failed address request keeps the input and makes one persona', async () => {
+    await fillNewPersonaForm('Selling');
+    await phone.tap('Get an email address', 'switch');
+    await phone.fillField('Address', ' Bike.Sale ');
+    await phone.page.route('**/v1/personas/*/address', route => route.abort(), {
+      times: 1,
+    });
+    await phone.tap('Save');
+    await phone.waitForText(/its address isn’t/);
+
+    await phone.tap('Save');
+
+    await phone.waitForText('1 of 9 personas');
+    expect(await listPersonas()).toMatchObject([
+      {
+        name: 'Selling',
+        address: { address: expect.stringMatching(/^bike\.sale@/) },
+      },
+    ]);
+  });
+
+  test('a retry after a lost response makes one persona with the latest name', async () => {
+    await fillNewPersonaForm('Selling');
+    await phone.page.route(
+      '**/v1/personas',
+      async route => {
+        await route.fetch();
+        await route.abort();
+      },
+      { times: 1 },
+    );
+    await phone.tap('Save');
+    await phone.waitForText(/No connection/);
+
+    await phone.fillField('Name', 'Market');
+    await phone.tap('Save');
+
+    await phone.waitForText('1 of 9 personas');
+    expect(await listPersonas()).toMatchObject([{ name: 'Market' }]);
+  });
+});
+
+describe('editing a persona', () => {
+  beforeEach(async () => {
+    await createPersona(phone, 'Selling');
+    await openSettings('Selling');
+    await phone.tap(/Edit persona/);
+  });
+
+  test('Save stores the name, colour, note and end date', async () => {
+    await phone.fillField('Name', ' Flat hunt ');
+    await phone.tap('Green', 'radio');
+    await phone.fillField('Note (optional)', 'For agents');
+    await phone.tap('Set an end date', 'switch');
+    await phone.tap('Save');
+
+    await phone.getByRole('heading', 'Flat hunt').waitFor();
+    expect(await listPersonas()).toMatchObject([
+      {
+        name: 'Flat hunt',
+        colour: '#1B7F4B',
+        note: 'For agents',
+        expiresAt: expect.any(Number),
+      },
+    ]);
+  });
+
+  test('a 31-character name disables Save', async () => {
+    await phone.fillField('Name', 'x'.repeat(31));
+
+    await phone.waitForText('Use 30 characters or fewer.');
+    expect(await phone.getByRole('button', 'Save').isDisabled()).toBe(true);
+  });
+
+  test('Keep editing preserves the typed text', async () => {
+    await phone.fillField('Name', 'Flat hunt');
+    await phone.tap('Back');
+    await phone.tap('Keep editing');
+
+    expect(await getFieldValue('Name')).toBe('Flat hunt');
+  });
+
+  test('Discard leaves without saving', async () => {
+    await phone.fillField('Name', 'Flat hunt');
+    await phone.tap('Back');
+    await phone.tap('Discard');
+
+    await phone.getByRole('heading', 'Selling').waitFor();
+    expect(await listPersonas()).toMatchObject([{ name: 'Selling' }]);
+  });
+});
+
+describe('numbers', () => {
+  const getFirstOffer = async () =>
+    (await phone.getByRole('button', /^\+1 /).first().innerText())
+      .split('\n')[0]
+      .replaceAll(' ', '');
+
+  const getOfferButton = e164 =>
+    phone.getByRole('button').filter({ hasText: formatNumber(e164) });
+
+  test('a number taken by another account is refused and leaves the list', async () => {
+    await createPersona(phone, 'Selling');
+    await openSettings('Selling');
+    await phone.tap('Get a number');
+    const e164 = await getFirstOffer();
+    const otherPersona = await otherPhone.createPersona({ country: null });
+    await otherPhone.modules.numbers.assignNumber(otherPersona.id, e164);
+
+    await getOfferButton(e164).click();
+
+    await phone.waitForText(/^Number just taken, pick another/);
+    expect(await getOfferButton(e164).count()).toBe(0);
+    expect(await listPersonas()).toMatchObject([{ number: null }]);
+  });
+
+  test('a prefix without stock shows "No numbers available"', async () => {
+    await createPersona(phone, 'Selling');
+    await openSettings('Selling');
+    await phone.tap('Get a number');
+
+    await phone.fillField('Area code or prefix (optional)', '999');
+
+    await phone.waitForText('No numbers available');
+    expect(await phone.getByRole('button', /^\+1 /).count()).toBe(0);
+  });
+
+  test('Change number replaces the number only after confirmation', async () => {
+    const { e164: previousE164 } = await createPersonaWithNumber(
+      phone,
+      'Selling',
+    );
+    await openSettings('Selling');
+    await phone.tap('Change number');
+    const e164 = await getFirstOffer();
+    await getOfferButton(e164).click();
+    await phone.waitForText('Change your number?');
+    expect(await listPersonas()).toMatchObject([
+      { number: { e164: previousE164 } },
+    ]);
+
+    await phone.tap('Change');
+
+    await phone.waitForText('Phone number');
+    expect(await listPersonas()).toMatchObject([{ number: { e164 } }]);
+  });
+});
+
+describe('addresses', () => {
+  let personaId;
+
+  beforeEach(async () => {
+    personaId = (await createPersona(phone, 'Selling')).id;
+    await openSettings('Selling');
+  });
+
+  test('the suggested address is created in one tap', async () => {
+    await phone.tap('Get an address');
+    const localPart = await getFieldValue('Address');
+
+    await phone.tap('Create address');
+
+    await phone.waitForText('Permanent');
+    const [{ address }] = await listPersonas();
+    expect(address.address.split('@')[0]).toBe(localPart);
+  });
+
+  test('an address of another account is reported while typing', async () => {
+    await otherPhone.createPersona({
+      country: null,
+      localPart: 'already.mine',
+    });
+    await phone.tap('Get an address');
+
+    await phone.fillField('Address', 'Already.Mine');
+
+    await phone.waitForText('That address is taken. Try another.');
+    expect(await phone.getByRole('button', 'Create address').isDisabled()).toBe(
+      true,
+    );
+  });
+
+  test('a confirmed change stops the previous address', async () => {
+    await assignAddress(personaId, 'first.choice');
+    await phone.tap('Manage address');
+    await phone.tap('Change address');
+    await phone.fillField('Address', 'second.choice');
+    await phone.tap('Change address');
+    await phone.tap('Change');
+
+    await phone.waitForText('Permanent');
+    const [{ address, formerAddresses }] = await listPersonas();
+    expect(address.address).toMatch(/^second\.choice@/);
+    expect(formerAddresses).toMatchObject([{ status: 'deleted' }]);
+  });
+
+  test('a permanent address becomes temporary', async () => {
+    await assignAddress(personaId, 'short.stay');
+    await phone.tap('Manage address');
+
+    await phone.tap('Temporary address', 'switch');
+
+    await phone.waitForText(/^Until /);
+    const [{ address }] = await listPersonas();
+    expect(address.expiresAt).toBeGreaterThan(rig.clock.now());
+  });
+
+  test('a temporary address becomes permanent', async () => {
+    await assignAddress(personaId, 'long.stay', rig.clock.now() + DAY_MS);
+    await phone.tap('Manage address');
+
+    await phone.tap('Temporary address', 'switch');
+
+    await phone.waitForText('Permanent');
+    expect(await listPersonas()).toMatchObject([
+      { address: { expiresAt: null } },
+    ]);
+  });
+
+  test('deleting the address keeps the persona', async () => {
+    await assignAddress(personaId, 'one.off');
+    await phone.tap('Manage address');
+    await phone.tap('Delete address');
+    await phone.tap('Delete');
+
+    await phone.waitForText('No address yet');
+    expect(await listPersonas()).toMatchObject([{ address: null }]);
+  });
+});
+
+describe('deleting a persona', () => {
+  test('a confirmed deletion returns to the list of the remaining personas', async () => {
+    await createPersona(phone, 'Dating');
+    await createPersonaWithNumber(phone, 'Selling');
+    await openSettings('Selling');
+    await phone.tap('Delete persona');
+    await phone.waitForText(/will be released\..*can’t be undone/s);
+
+    await phone.tap('Delete');
+
+    await phone.waitForText('1 of 9 personas');
+    expect(await listPersonas()).toMatchObject([{ name: 'Dating' }]);
+  });
+});
+
+describe('opening a screen from outside the navigator', () => {
+  test('another persona opens above, and the covered screen keeps its persona', async () => {
+    const selling = await createPersona(phone, 'Selling');
+    const dating = await createPersona(phone, 'Dating');
+    await openScreen(selling.id, 'EditPersona');
+    await phone.fillField('Note (optional)', 'Bike');
+
+    await openScreen(dating.id, 'NumberPicker');
+    await phone.waitForText('Pick a number');
+    await phone.tap('Back');
+    await phone.getByRole('heading', 'Dating').waitFor();
+    await phone.tap('Back');
+    await phone.tap('Save');
+
+    await phone.getByRole('heading', 'Selling').waitFor();
+    expect(await listPersonas()).toEqual(
+      expect.arrayContaining([
+        expect.objectContaining({ name: 'Selling', note: 'Bike' }),
+        expect.objectContaining({ name: 'Dating', note: '' }),
+      ]),
+    );
+  });
+
+  test('the persona on screen reuses its stack', async () => {
+    const { id } = await createPersona(phone, 'Selling');
+    await openSettings('Selling');
+
+    await openScreen(id, 'NumberPicker');
+    await phone.waitForText('Pick a number');
+    await phone.tap('Back');
+
+    expect(
+      await phone.getByRole('tab', 'Settings').getAttribute('aria-selected'),
+    ).toBe('true');
+  });
+});
