@@ -23,10 +23,11 @@ import { deleteOneTimePrekeys, findPrekeySecrets } from './prekeyRepository';
 import type { Resends } from './resends';
 import type { Content, Peer, PeerDelivery, SessionsModule } from './types';
 
+/** Returns false if `content` does not match the handler's schema. */
 type ContentHandler = (
   delivery: PeerDelivery,
   content: Content,
-) => Promise<void>;
+) => Promise<boolean>;
 
 export interface Receiver extends Pick<SessionsModule, 'onContent'> {
   receiveEnvelope(delivery: Delivery, peer: Peer): Promise<void>;
@@ -88,8 +89,11 @@ export function createReceiver(
     plaintext: Uint8Array,
   ): Promise<void> {
     const content = parseContent(plaintext);
-    if (content) {
-      await handlersByType.get(content.type)?.(delivery, content);
+    const isHandled =
+      content && (await handlersByType.get(content.type)?.(delivery, content));
+    // It may be from a newer version, so it leaves a gap instead of vanishing.
+    if (!isHandled) {
+      await resends.recordGap(delivery);
     }
   }
 
@@ -100,6 +104,7 @@ export function createReceiver(
         if (result.success) {
           await handler(delivery, result.data);
         }
+        return result.success;
       });
     },
     async receiveEnvelope(delivery, peer) {
@@ -110,16 +115,7 @@ export function createReceiver(
         authenticateLabel(sodium, channel, record, decodeBase64(envelope.body)),
       );
       if (!labelled) {
-        // It may have been a message, so it leaves a gap.
-        await resends.handleUndecryptable(
-          {
-            ...delivery,
-            peer,
-            contentId: envelope.id,
-            eventName: 'message.new',
-          },
-          null,
-        );
+        await resends.recordGap({ ...delivery, peer, contentId: envelope.id });
         return;
       }
       const { kind, contentId, resendCount } = labelled.message.label;

@@ -30,10 +30,11 @@ interface ResendJob extends ResendTarget {
 
 export interface Resends {
   setPolicy(policy: ResendPolicy): void;
-  /** `resendCount` is null if the label is not authentic, so there is no content id to request. */
+  /** For an envelope that a resend cannot repair. */
+  recordGap(delivery: PeerDelivery): Promise<void>;
   handleUndecryptable(
     delivery: PeerDelivery,
-    resendCount: number | null,
+    resendCount: number,
   ): Promise<void>;
   enqueueRequest: EnqueueJob;
   handleRequest: EnqueueJob;
@@ -102,13 +103,12 @@ export function createResends(
       policy = newPolicy;
     },
     enqueueRequest,
+    async recordGap(delivery) {
+      await policy?.handleUndecryptable(delivery);
+    },
     async handleUndecryptable(delivery, resendCount) {
       const mayRequest = await policy?.handleUndecryptable(delivery);
-      if (
-        mayRequest &&
-        resendCount !== null &&
-        resendCount < MAX_RESEND_COUNT
-      ) {
+      if (mayRequest && resendCount < MAX_RESEND_COUNT) {
         await enqueueRequest(delivery, {
           contentId: delivery.contentId,
           resendCount: resendCount + 1,

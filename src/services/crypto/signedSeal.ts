@@ -12,6 +12,7 @@ import {
   createByteReader,
   CryptoError,
   KEY_BYTES,
+  removeVersion,
   requireLength,
   runOrThrowCryptoError,
 } from './bytes';
