@@ -15,7 +15,6 @@ function createLogDestination(dataDirectory: string): DestinationStream {
     {
       level: 'info',
       stream: pino.destination({
-        append: false,
         dest,
         mkdir: true,
         sync: true,

@@ -1,0 +1,23 @@
+/** `text` as UTF-8, UTF-16 and base64 at each of its three alignments, each also as hex. */
+function listEncodings(text: string): Buffer[] {
+  const utf8 = Buffer.from(text);
+  const base64Forms = [0, 1, 2].map(start => {
+    const end = utf8.length - ((utf8.length - start) % 3);
+    return Buffer.from(utf8.toString('base64', start, end));
+  });
+  return [utf8, Buffer.from(text, 'utf16le'), ...base64Forms].flatMap(bytes => [
+    bytes,
+    Buffer.from(bytes.toString('hex')),
+  ]);
+}
+
+/** Returns the `texts` that occur in `data`. Short texts can match ciphertext by chance. */
+export function findPlaintexts(
+  data: string | Buffer,
+  texts: string[],
+): string[] {
+  const bytes = Buffer.from(data);
+  return texts.filter(text =>
+    listEncodings(text).some(encoded => bytes.includes(encoded)),
+  );
+}
