@@ -40,7 +40,7 @@ export async function createServer(
     await migrateDatabase(connection, logger);
     const modules = createModules(context);
     await context.lifecycle.start();
-    await context.jobs.start();
+    context.jobs.start();
     const url = await context.http.listen();
     return { url, context, modules, close };
   } catch (error) {

@@ -1,6 +1,8 @@
 import { SECOND_MS, systemClock } from '../../common/clock';
 import { ConfigError, loadConfig } from './config';
 import { createServer } from './createServer';
+import { createLogger } from './services/logger';
+import { verifyServerKey } from './services/serverKey';
 
 const SHUTDOWN_TIMEOUT_MS = 25 * SECOND_MS;
 
@@ -13,11 +15,12 @@ function describeStartFailure(error: NodeJS.ErrnoException): string {
 
 async function runServer(): Promise<void> {
   const config = loadConfig(process.env);
+  const logger = createLogger(process.stdout);
+  await verifyServerKey(config, logger);
   const server = await createServer(config, {
     clock: systemClock,
     logDestination: process.stdout,
   });
-  const { logger } = server.context;
 
   // Node's default handler would print the error's unredacted properties.
   process.on('uncaughtException', error => {

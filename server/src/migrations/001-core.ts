@@ -2,6 +2,14 @@ import { sql } from 'kysely';
 import type { Kysely, Migration } from 'kysely';
 
 const serviceSchema = sql`
+  create table server_key (fingerprint bytea not null);
+  create unique index server_key_single_row on server_key ((true));
+
+  create table job_heartbeats (
+    worker_pool_id text primary key,
+    expires_at timestamptz not null
+  );
+
   create table request_nonces (
     nonce_hash bytea primary key,
     expires_at timestamptz not null

@@ -11,7 +11,7 @@ const CASES_DIRECTORY = join(__dirname, 'cases');
 
 /** Rows that belong to no account: service bookkeeping, the job queue and unassigned numbers. */
 const UNOWNED_ROW =
-  /^(request_nonces|rate_limit_windows|jobs|_private_\w+): |^numbers: .*"available_at":"/;
+  /^(request_nonces|rate_limit_windows|jobs|job_heartbeats|_private_\w+): |^numbers: .*"available_at":"/;
 
 const cases: AuthorisationCase[] = readdirSync(CASES_DIRECTORY).flatMap(
   fileName => jest.requireActual(join(CASES_DIRECTORY, fileName)).cases,

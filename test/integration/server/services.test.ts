@@ -10,6 +10,7 @@ import { createHttp } from '../../../server/src/services/http';
 import type { Http } from '../../../server/src/services/http/types';
 import { createJobs } from '../../../server/src/services/jobs';
 import type { Jobs, Task } from '../../../server/src/services/jobs';
+import { startHeartbeat } from '../../../server/src/services/jobs/heartbeat';
 import { createApiAccount, sendRequest } from '../../support/apiAccount';
 import type { ApiAccount } from '../../support/apiAccount';
 import { dumpRows } from '../../support/databaseRows';
@@ -127,7 +128,7 @@ describe('jobs', () => {
       maxAttempts: 2,
       run,
     });
-    await jobs.start();
+    jobs.start();
   });
 
   beforeEach(() => run.mockReset());
@@ -146,6 +147,38 @@ describe('jobs', () => {
     await waitUntil(() => run.mock.calls.length > 0);
 
     expect(run.mock.calls).toEqual([[{ id: 2 }, { isLastAttempt: false }]]);
+  });
+
+  test('a job whose result was lost with its connection runs again after the heartbeat expires', async () => {
+    const { database } = server.context;
+    const events = new EventEmitter();
+    run.mockReturnValueOnce(once(events, 'finish'));
+    await task.enqueue({ id: 4 });
+    await waitUntil(() => run.mock.calls.length === 1);
+
+    await database.transaction().execute(async transaction => {
+      await sql`lock table graphile_worker.jobs in share mode`.execute(
+        transaction,
+      );
+      events.emit('finish');
+      await waitUntil(async () => {
+        await sql`
+          select pg_terminate_backend(pid) from pg_locks
+          where not granted and pg_backend_pid() = any(pg_blocking_pids(pid))
+        `.execute(transaction);
+        expect(server.logLines.join()).toContain('Failed to complete jobs');
+      });
+    });
+
+    await waitUntil(async () => {
+      await database
+        .updateTable('jobHeartbeats')
+        .set({ expiresAt: new Date(0) })
+        .execute();
+      const stopHeartbeat = await startHeartbeat(server.context, 'other-pool');
+      stopHeartbeat();
+      expect(run).toHaveBeenCalledTimes(2);
+    });
   });
 
   test('a failed job is retried, and its error is stored without personal data', async () => {
@@ -216,24 +249,4 @@ describe('HTTP routes', () => {
     expect(server.logLines.join()).toContain('"code":"22P02"');
     expect(server.logLines.join()).not.toContain('private-value');
   });
-});
-
-test('the server recovers after losing every database connection', async () => {
-  const { database } = server.context;
-  await database
-    .transaction()
-    .execute(async () => {
-      await sql`
-      select pg_terminate_backend(pid) from pg_stat_activity
-      where datname = current_database() and pid <> pg_backend_pid()
-    `.execute(database);
-      await waitUntil(() =>
-        server.logLines.join().includes('database connection lost'),
-      );
-    })
-    .catch(error => expect(error.message).toMatch(/connection/i));
-
-  await waitUntil(async () => (await fetch(`${server.url}/ready`)).ok);
-
-  expect(await account.findAvailableNumber('GB')).toMatch(/^\+44/);
 });

@@ -1,12 +1,13 @@
-import { parseCronItems, run } from 'graphile-worker';
-import type { Runner, TaskList } from 'graphile-worker';
+import { parseCronItems } from 'graphile-worker';
+import type { TaskList } from 'graphile-worker';
 import { sql } from 'kysely';
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 import { z } from 'zod';
-import type { Config } from '../config';
-import type { Database } from './database';
-import { createWorkerLogger } from './logger';
+import type { Config } from '../../config';
+import type { Role } from '../../config/core';
+import type { Database } from '../database';
+import { superviseRunner } from './runner';
 
 export const EVERY_MINUTE = '* * * * *';
 export const EVERY_HOUR = '0 * * * *';
@@ -20,7 +21,7 @@ export interface TaskDefinition<Payload> {
   payload: z.ZodType<Payload>;
   maxAttempts?: number;
   /** The process role that runs the task; `jobs` by default. */
-  role?: Config['ROLES'][number];
+  role?: Role;
   /** Runs at least once. Throwing schedules a retry. */
   run(payload: Payload, attempt: { isLastAttempt: boolean }): Promise<unknown>;
 }
@@ -47,7 +48,7 @@ export interface Jobs {
   ): void;
   /** Runs a scheduled task in this process and waits for it. */
   runNow(name: string): Promise<void>;
-  start(): Promise<void>;
+  start(): void;
   stop(): Promise<void>;
 }
 
@@ -67,7 +68,7 @@ export function createJobs(dependencies: Dependencies): Jobs {
   const { config, logger, database, pool } = dependencies;
   const taskList: TaskList = {};
   const schedules = new Map<string, Schedule>();
-  let runner: Runner | undefined;
+  let stopRunner: (() => Promise<void>) | undefined;
 
   function defineTask<Payload>(
     definition: TaskDefinition<Payload>,
@@ -119,7 +120,7 @@ export function createJobs(dependencies: Dependencies): Jobs {
     await scheduled.handler();
   }
 
-  async function start(): Promise<void> {
+  function start(): void {
     if (Object.keys(taskList).length === 0) {
       return;
     }
@@ -130,18 +131,16 @@ export function createJobs(dependencies: Dependencies): Jobs {
         match: cronPattern,
         options: { jobKey: name },
       }));
-    runner = await run({
+    stopRunner = superviseRunner(dependencies, {
       pgPool: pool,
       taskList,
       parsedCronItems: parseCronItems(cronItems),
       concurrency: Math.floor(config.DATABASE_POOL_SIZE / 2),
-      noHandleSignals: true,
-      logger: createWorkerLogger(logger),
     });
   }
 
   async function stop(): Promise<void> {
-    await runner?.stop();
+    await stopRunner?.();
   }
 
   return { defineTask, schedule, runNow, start, stop };

@@ -1,0 +1,67 @@
+import { EventEmitter, once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { run } from 'graphile-worker';
+import type { RunnerOptions } from 'graphile-worker';
+import { SECOND_MS } from '../../../../common/clock';
+import { createWorkerLogger } from '../logger';
+import { startHeartbeat } from './heartbeat';
+import type { HeartbeatDependencies } from './heartbeat';
+
+const RESTART_DELAY_MS = SECOND_MS;
+
+/**
+ * Keeps a graphile-worker runner alive: one shuts itself down when it loses its
+ * connection while recording a result. Returns a function that drains and stops it.
+ */
+export function superviseRunner(
+  dependencies: HeartbeatDependencies,
+  options: RunnerOptions,
+): () => Promise<void> {
+  const { logger } = dependencies;
+  const shutdown = new AbortController();
+  const shutdownRequest = once(shutdown.signal, 'abort');
+
+  async function runUntilStopped(): Promise<void> {
+    const events = new EventEmitter();
+    const poolCreation = once(events, 'pool:create');
+    let isRunning = true;
+    events.once('stop', () => {
+      isRunning = false;
+    });
+    const runner = await run({
+      ...options,
+      events,
+      noHandleSignals: true,
+      logger: createWorkerLogger(logger),
+      // Without batching, a failure to record a result is an unhandled rejection.
+      preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+    });
+    const [{ workerPool }] = await poolCreation;
+    const stopHeartbeat = await startHeartbeat(dependencies, workerPool.id);
+    try {
+      await Promise.race([runner.promise, shutdownRequest]);
+      await (isRunning ? runner.stop() : runner.promise);
+    } finally {
+      stopHeartbeat();
+    }
+  }
+
+  async function runUntilShutdown(): Promise<void> {
+    while (!shutdown.signal.aborted) {
+      try {
+        await runUntilStopped();
+      } catch (error) {
+        logger.warn({ err: error }, 'job runner failed');
+      }
+      if (!shutdown.signal.aborted) {
+        await sleep(RESTART_DELAY_MS);
+      }
+    }
+  }
+
+  const completion = runUntilShutdown();
+  return () => {
+    shutdown.abort();
+    return completion;
+  };
+}
