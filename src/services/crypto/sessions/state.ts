@@ -1,18 +1,9 @@
 import { z } from 'zod';
-import {
-  decodeBase64,
-  decodeJson,
-  encodeBase64,
-  encodeJson,
-} from '../../../../common/encoding';
+import { decodeJson, encodeJson } from '../../../../common/encoding';
 import { addVersion, removeVersion } from '../bytes';
+import { bytesCodec } from '../bytesCodec';
 
 const PEER_RECORD_VERSION = 1;
-
-const bytesCodec = z.codec(z.string(), z.custom<Uint8Array>(), {
-  decode: decodeBase64,
-  encode: encodeBase64,
-});
 
 const chainSchema = z.object({
   key: bytesCodec,
