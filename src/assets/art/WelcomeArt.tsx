@@ -10,7 +10,6 @@ import Svg, {
   Stop,
 } from 'react-native-svg';
 import { useTheme } from '../../theme';
-import { AccentGradient } from './AccentGradient';
 
 const WIDTH = 375;
 const HEIGHT = 812;
