@@ -6,6 +6,7 @@ import { z } from 'zod';
 import { MAX_PENDING_SOCKET_REQUESTS } from '../../../common/wire/socket';
 import { createRealtime } from '../../../server/src/services/realtime';
 import { LISTENER_APPLICATION_NAME } from '../../../server/src/services/realtime/notificationListener';
+import { spawnServerProcess } from '../../support/serverProcess';
 import {
   buildEnvelope,
   connectSocket,
@@ -88,6 +89,19 @@ describe('envelopes between two servers', () => {
     await socket.waitForTexts(2);
     const [early, late] = socket.received;
     expect(late.sequence).toBeLessThan(early.sequence);
+  });
+
+  test("survive the killing of the sender's server process", async () => {
+    const serverProcess = await spawnServerProcess(first.databaseUrl);
+    try {
+      const senderSocket = await connectSocket(serverProcess.url, sender);
+      const envelope = buildEnvelope(sender, recipient, 'durable');
+      await senderSocket.sendEnvelopes([envelope]);
+    } finally {
+      await serverProcess.kill('SIGKILL');
+    }
+    const socket = await connectSocket(second.url, recipient);
+    expect(await socket.waitForTexts(1)).toEqual(['durable']);
   });
 
   test('arrive after a gap in the bus', async () => {

@@ -130,8 +130,9 @@ describe('the queue limit', () => {
       .execute();
 
   test('refuses the first envelope beyond the count', async () => {
-    const results = await sendCopies('text', MAX_QUEUED_ENVELOPES + 1);
-    expect(results.indexOf('RECIPIENT_QUEUE_FULL')).toBe(MAX_QUEUED_ENVELOPES);
+    await sendText('first');
+    const results = await sendCopies('text', MAX_QUEUED_ENVELOPES);
+    expect(results.indexOf('RECIPIENT_QUEUE_FULL')).toBe(results.length - 1);
   });
 
   test('does not count envelopes that were delivered', async () => {

@@ -118,8 +118,12 @@ export function createQueueLimits(context: ServerContext): QueueLimits {
       return refused;
     }
     const measured = await measureUsage(unreserved.map(item => item.envelope));
-    for (const submission of unreserved) {
-      const usage = measured.get(getPairKey(submission.envelope))!;
+    // A measurement includes none of this batch, so reserved submissions are counted again.
+    for (const submission of submissions) {
+      const usage = measured.get(getPairKey(submission.envelope));
+      if (!usage) {
+        continue;
+      }
       saveEstimate(submission.connection, usage);
       if (!addToUsage(usage, submission)) {
         refused.add(submission);

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { RawBuilder, Selectable } from 'kysely';
+import { MAX_UNACKNOWLEDGED_ENVELOPES } from '../../../../common/wire/envelopes';
 import type { Database } from '../../services/database';
 import type { EnvelopesTable } from './tables';
 import type { EnvelopeKey, NewEnvelope, QueuedEnvelope } from './types';
@@ -133,6 +134,7 @@ export async function readBacklogs(
   database: Database,
   queries: BacklogQuery[],
 ): Promise<Backlog[]> {
+  // A constant LIMIT keeps the planner's estimate low enough not to trigger JIT compilation.
   const { rows } = await sql<BacklogRow>`
     select ordinal, page.*,
       row_count = max_count or byte_count >= ${MAX_READ_BYTES} as is_at_limit
@@ -147,9 +149,9 @@ export async function readBacklogs(
       from envelopes
       where recipient_account_id = account_id and sequence <> all(excluded_sequences)
       window running as (order by sequence rows unbounded preceding)
-      order by sequence limit max_count
+      order by sequence limit ${MAX_UNACKNOWLEDGED_ENVELOPES}
     ) as page
-    where byte_count - octet_length(body) < ${MAX_READ_BYTES}
+    where row_count <= max_count and byte_count - octet_length(body) < ${MAX_READ_BYTES}
     order by sequence
   `.execute(database);
 
