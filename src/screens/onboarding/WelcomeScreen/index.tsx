@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StatusBar, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { WelcomeArt, Wordmark } from '../../../assets';
+import { WelcomeArt, WelcomeCards, Wordmark } from '../../../assets';
 import { Button, Text, Touchable } from '../../../components';
 import { useCreateAccount } from '../../../modules/account/hooks';
 import type { OnboardingScreenProps } from '../../../navigation/types';
@@ -30,6 +30,7 @@ export function WelcomeScreen({
           <View style={styles.wordmark}>
             <Wordmark size={32} colour={theme.colours.text.onAccent} />
           </View>
+          <WelcomeCards />
           <View style={styles.statement}>
             <Text
               variant="heading2"

@@ -8,11 +8,7 @@ export const useStyles = createStyles(theme => ({
     paddingBottom: theme.spacing.sm,
     gap: theme.spacing.sm,
   },
-  wordmark: {
-    flexGrow: 1,
-    alignItems: 'center',
-    paddingVertical: theme.spacing.xl,
-  },
+  wordmark: { alignItems: 'center', paddingTop: theme.spacing.lg },
   statement: { gap: theme.spacing.sm, marginBottom: theme.spacing.md },
   link: { minHeight: theme.sizes.target, justifyContent: 'center' },
   linkLabel: { textDecorationLine: 'underline' },

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PersonaAddress } from '../../../modules/personas/types';
 import { formatDateTime } from '../../../utils';
+import { formatAddress } from '../formatAddress';
 import { LineCard } from './LineCard';
 
 interface AddressCardProps {
@@ -14,7 +15,7 @@ export function AddressCard({
   const { t } = useTranslation('personas');
   return (
     <LineCard
-      title={address}
+      title={formatAddress(address)}
       caption={
         expiresAt === null
           ? t('address.permanent')

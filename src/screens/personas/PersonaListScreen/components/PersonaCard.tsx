@@ -12,6 +12,7 @@ import type { IconComponent } from '../../../../components';
 import type { Persona } from '../../../../modules/personas/types';
 import { createStyles } from '../../../../theme';
 import { formatDate, formatDateTime } from '../../../../utils';
+import { formatAddress } from '../../formatAddress';
 
 interface PersonaCardProps {
   persona: Persona;
@@ -78,7 +79,7 @@ export function PersonaCard({
         />
         <DetailRow
           icon={AtSign}
-          text={address?.address ?? t('list.noAddress')}
+          text={address ? formatAddress(address.address) : t('list.noAddress')}
           tone={address ? 'primary' : 'muted'}
         />
         {status === 'active' && expiresAt !== null && (
