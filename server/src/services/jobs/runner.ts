@@ -24,6 +24,8 @@ export function superviseRunner(
   async function runUntilStopped(): Promise<void> {
     const events = new EventEmitter();
     const poolCreation = once(events, 'pool:create');
+    // After a fatal error, graphile-worker 0.17's shutdown promises may never settle.
+    const fatalError = once(events, 'pool:fatalError');
     let isRunning = true;
     events.once('stop', () => {
       isRunning = false;
@@ -39,8 +41,9 @@ export function superviseRunner(
     const [{ workerPool }] = await poolCreation;
     const stopHeartbeat = await startHeartbeat(dependencies, workerPool.id);
     try {
-      await Promise.race([runner.promise, shutdownRequest]);
-      await (isRunning ? runner.stop() : runner.promise);
+      await Promise.race([runner.promise, shutdownRequest, fatalError]);
+      const runnerExit = isRunning ? runner.stop() : runner.promise;
+      await Promise.race([runnerExit, fatalError]);
     } finally {
       stopHeartbeat();
     }
