@@ -54,8 +54,18 @@ export function useMessages(
   const { messages } = useModules();
   return useInfiniteQuery({
     queryKey: [MESSAGES_TOPIC, 'pages', conversationId],
-    queryFn: ({ pageParam }) =>
-      messages.listMessages(conversationId, pageParam),
+    async queryFn({ client, queryKey, pageParam }): Promise<MessagePage> {
+      const loaded = client.getQueryData<InfiniteData<MessagePage>>(queryKey);
+      if (pageParam !== null || !loaded) {
+        return messages.listMessages(conversationId, pageParam);
+      }
+      // The newest page keeps its lower bound, so that an arrival pushes no row out of the list.
+      const { nextCursor } = loaded.pages[0];
+      return {
+        messages: await messages.listMessagesSince(conversationId, nextCursor ?? 0),
+        nextCursor,
+      };
+    },
     initialPageParam: null as MessagePage['nextCursor'],
     getNextPageParam: page => page.nextCursor,
     select: flattenPages,

@@ -12,7 +12,7 @@ import {
   getConversation,
   listConversationSummaries,
 } from './repositories/conversations';
-import { listMessages, markMessagesRead } from './repositories/messages';
+import { listMessages, listMessagesSince, markMessagesRead } from './repositories/messages';
 import { createResendPolicy } from './resendPolicy';
 import { createRouting } from './routing';
 import { createSending } from './sending';
@@ -54,6 +54,7 @@ export function createMessagesModule(
     getUnreadCounts: () => countUnreadByPersona(database),
     listMessages: (conversationId, beforePosition) =>
       listMessages(database, conversationId, beforePosition),
+    listMessagesSince: (conversationId, fromPosition) => listMessagesSince(database, conversationId, fromPosition),
     acceptConversation: conversationId =>
       runTransaction(database, async transaction =>
         acceptance.acceptConversation(

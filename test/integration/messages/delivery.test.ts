@@ -7,7 +7,7 @@ import {
 } from '../../support/correspondent';
 import { startLossyProxy } from '../../support/lossyProxy';
 import { setUpMessagingFixture } from '../../support/messagingFixture';
-import { startTestServer } from '../../support/testServer';
+import { startServerProcess } from '../../support/serverProcess';
 import { waitUntil } from '../../support/waitUntil';
 
 const fixture = setUpMessagingFixture();
@@ -27,10 +27,9 @@ describe('delivery', () => {
     expect(await buyer.listMessages()).toMatchObject(expected);
   });
 
-  it('reaches a phone on another server instance', async () => {
-    const { databaseUrl, clock } = fixture.server;
+  it('reaches a phone on another server process', async () => {
     const secondServer = fixture.closeAfterTest(
-      await startTestServer({ databaseUrl, gateways: { clock } }),
+      await startServerProcess(fixture.server.databaseUrl),
     );
     const seller = await fixture.startCorrespondent();
     const buyer = await fixture.startCorrespondent({

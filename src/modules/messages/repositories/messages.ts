@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
-import type { Insertable, Selectable, Updateable } from 'kysely';
+import type { Insertable, Selectable, SelectQueryBuilder, Updateable } from 'kysely';
 import type { ErrorCode } from '../../../../common/errors';
+import type { Tables } from '../../../services/database/tables';
 import type { Database } from '../../../services/database/transaction';
 import type { MessagesTable } from '../tables';
 import type { Message, MessagePage } from '../types';
@@ -77,17 +78,24 @@ export async function recordSendOutcome(
     .execute();
 }
 
+function selectNewestFirst(
+  database: Database,
+  conversationId: string,
+): SelectQueryBuilder<Tables, 'messages', Selectable<MessagesTable>> {
+  return database
+    .selectFrom('messages')
+    .selectAll()
+    .where('conversationId', '=', conversationId)
+    .orderBy('position', 'desc');
+}
+
 export async function listMessages(
   database: Database,
   conversationId: string,
   beforePosition?: number | null,
 ): Promise<MessagePage> {
-  const rows = await database
-    .selectFrom('messages')
-    .selectAll()
-    .where('conversationId', '=', conversationId)
+  const rows = await selectNewestFirst(database, conversationId)
     .where('position', '<', beforePosition ?? Number.MAX_SAFE_INTEGER)
-    .orderBy('position', 'desc')
     .limit(MESSAGE_PAGE_SIZE + 1)
     .execute();
   const hasOlderPage = rows.length > MESSAGE_PAGE_SIZE;
@@ -97,18 +105,26 @@ export async function listMessages(
   };
 }
 
+export async function listMessagesSince(
+  database: Database,
+  conversationId: string,
+  fromPosition: number,
+): Promise<Message[]> {
+  const rows = await selectNewestFirst(database, conversationId)
+    .where('position', '>=', fromPosition)
+    .execute();
+  return rows.map(toMessage);
+}
+
+/** Oldest first. */
 export async function listGaps(
   database: Database,
   conversationId: string,
 ): Promise<Message[]> {
-  const rows = await database
-    .selectFrom('messages')
-    .selectAll()
-    .where('conversationId', '=', conversationId)
+  const rows = await selectNewestFirst(database, conversationId)
     .where('kind', '=', 'gap')
-    .orderBy('position')
     .execute();
-  return rows.map(toMessage);
+  return rows.map(toMessage).reverse();
 }
 
 /** Returns whether any message was unread. */

@@ -39,12 +39,6 @@ export function useFollowLatestMessage(
     }
   }
 
-  // A full page drops its oldest message as it gains one, so its size may not change.
-  useLayoutEffect(() => {
-    const frame = requestAnimationFrame(scrollToEndIfFollowing);
-    return () => cancelAnimationFrame(frame);
-  }, [latestMessage?.id]);
-
   return {
     ref: listRef,
     onContentSizeChange: scrollToEndIfFollowing,
