@@ -12,7 +12,11 @@ import {
   getConversation,
   listConversationSummaries,
 } from './repositories/conversations';
-import { listMessages, listMessagesSince, markMessagesRead } from './repositories/messages';
+import {
+  listMessages,
+  listMessagesSince,
+  markMessagesRead,
+} from './repositories/messages';
 import { createResendPolicy } from './resendPolicy';
 import { createRouting } from './routing';
 import { createSending } from './sending';
@@ -54,7 +58,8 @@ export function createMessagesModule(
     getUnreadCounts: () => countUnreadByPersona(database),
     listMessages: (conversationId, beforePosition) =>
       listMessages(database, conversationId, beforePosition),
-    listMessagesSince: (conversationId, fromPosition) => listMessagesSince(database, conversationId, fromPosition),
+    listMessagesSince: (conversationId, fromPosition) =>
+      listMessagesSince(database, conversationId, fromPosition),
     acceptConversation: conversationId =>
       runTransaction(database, async transaction =>
         acceptance.acceptConversation(

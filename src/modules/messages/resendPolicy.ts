@@ -5,7 +5,7 @@ import { buildMessageContent } from './content';
 import type { Receiving } from './receiving';
 import { findConversation } from './repositories/conversations';
 import { findMessage } from './repositories/messages';
-import { isRecipient } from './repositories/recipients';
+import { isUnconfirmedRecipient } from './repositories/recipients';
 import { getPeerThreadKey } from './threadKeys';
 
 const RESEND_WINDOW_MS = 30 * DAY_MS;
@@ -33,11 +33,12 @@ export function createResendPolicy(
         authorId: line.id,
         contentId,
       });
+      // A confirmed message is never resent, or a stolen identity key could fetch old history.
       const isResendable =
         message !== null &&
         message.deletedAt === null &&
         clock.now() - message.sentAt < RESEND_WINDOW_MS &&
-        (await isRecipient(transaction, message.id, peer.lineId));
+        (await isUnconfirmedRecipient(transaction, message.id, peer.lineId));
       return isResendable
         ? { eventName: 'message.new', content: buildMessageContent(message) }
         : null;

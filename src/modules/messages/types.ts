@@ -101,7 +101,10 @@ export interface MessagesModule {
     beforePosition?: number | null,
   ): Promise<MessagePage>;
   /** Every message from `fromPosition` on, newest first. For refreshing a page that is on screen. */
-  listMessagesSince(conversationId: string, fromPosition: number): Promise<Message[]>;
+  listMessagesSince(
+    conversationId: string,
+    fromPosition: number,
+  ): Promise<Message[]>;
   /** Resolves once the message is stored as `sending`. Accepts the conversation. */
   sendText(conversationId: string, text: string): Promise<Message>;
   /** Queues a failed message again. Does nothing for any other status. */

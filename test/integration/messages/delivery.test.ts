@@ -7,7 +7,7 @@ import {
 } from '../../support/correspondent';
 import { startLossyProxy } from '../../support/lossyProxy';
 import { setUpMessagingFixture } from '../../support/messagingFixture';
-import { startServerProcess } from '../../support/serverProcess';
+import { spawnServerProcess } from '../../support/serverProcess';
 import { waitUntil } from '../../support/waitUntil';
 
 const fixture = setUpMessagingFixture();
@@ -28,9 +28,8 @@ describe('delivery', () => {
   });
 
   it('reaches a phone on another server process', async () => {
-    const secondServer = fixture.closeAfterTest(
-      await startServerProcess(fixture.server.databaseUrl),
-    );
+    const secondServer = await spawnServerProcess(fixture.server.databaseUrl);
+    fixture.closeAfterTest({ close: () => secondServer.kill('SIGTERM') });
     const seller = await fixture.startCorrespondent();
     const buyer = await fixture.startCorrespondent({
       serverUrl: secondServer.url,
@@ -240,6 +239,7 @@ describe('an undecryptable message', () => {
       'is 30 days old',
       `update messages set sent_at = sent_at - ${30 * DAY_MS + HOUR_MS}`,
     ],
+    ['was already confirmed', 'update message_recipients set is_delivered = 1'],
     ['was deleted', 'update messages set deleted_at = sent_at'],
     [
       'was sent to another line',

@@ -1,5 +1,10 @@
 import { sql } from 'kysely';
-import type { Insertable, Selectable, SelectQueryBuilder, Updateable } from 'kysely';
+import type {
+  Insertable,
+  Selectable,
+  SelectQueryBuilder,
+  Updateable,
+} from 'kysely';
 import type { ErrorCode } from '../../../../common/errors';
 import type { Tables } from '../../../services/database/tables';
 import type { Database } from '../../../services/database/transaction';

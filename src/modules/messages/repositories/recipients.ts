@@ -13,7 +13,7 @@ export async function addRecipients(
     .execute();
 }
 
-export async function isRecipient(
+export async function isUnconfirmedRecipient(
   database: Database,
   messageId: string,
   lineId: string,
@@ -21,7 +21,7 @@ export async function isRecipient(
   const row = await database
     .selectFrom('messageRecipients')
     .select('lineId')
-    .where(builder => builder.and({ messageId, lineId }))
+    .where(builder => builder.and({ messageId, lineId, isDelivered: 0 }))
     .executeTakeFirst();
   return row !== undefined;
 }

@@ -10,7 +10,9 @@ interface AcceptBarProps {
   conversation: Conversation;
 }
 
-export function AcceptBar({ conversation }: AcceptBarProps): ReactElement | null {
+export function AcceptBar({
+  conversation,
+}: AcceptBarProps): ReactElement | null {
   const { t } = useTranslation('messages');
   const styles = useStyles();
   const acceptConversation = useAcceptConversation(conversation.id);
@@ -22,7 +24,11 @@ export function AcceptBar({ conversation }: AcceptBarProps): ReactElement | null
       <Text variant="label" tone="muted" style={styles.message}>
         {t('request.message')}
       </Text>
-      <Button label={t('request.accept')} loading={acceptConversation.isPending} onPress={() => acceptConversation.mutate()} />
+      <Button
+        label={t('request.accept')}
+        loading={acceptConversation.isPending}
+        onPress={() => acceptConversation.mutate()}
+      />
     </View>
   );
 }
