@@ -33,18 +33,34 @@ function createQueryClient(): QueryClient {
   });
 }
 
+/** Returns a change listener. Changes that arrive during a topic's refetch share one more refetch. */
+function createTopicInvalidator(
+  queryClient: QueryClient,
+): (topic: string) => Promise<void> {
+  const dirtyTopics = new Set<string>();
+  const refetchingTopics = new Set<string>();
+  return async topic => {
+    dirtyTopics.add(topic);
+    if (refetchingTopics.has(topic)) {
+      return;
+    }
+    refetchingTopics.add(topic);
+    // Neither call rejects: a query's error is stored in its own state.
+    while (dirtyTopics.delete(topic)) {
+      // Invalidation alone reuses an initial fetch in flight, which may predate the change.
+      await queryClient.cancelQueries({ queryKey: [topic] });
+      await queryClient.invalidateQueries({ queryKey: [topic] });
+    }
+    refetchingTopics.delete(topic);
+  };
+}
+
 export function QueryProvider({ children }: PropsWithChildren): ReactElement {
   const client = useClient();
   const [queryClient] = useState(createQueryClient);
 
   useEffect(
-    () =>
-      client.changes.subscribe(async topic => {
-        const filters = { queryKey: [topic] };
-        // Invalidation alone reuses an initial fetch in flight, which may predate the change.
-        await queryClient.cancelQueries(filters);
-        await queryClient.invalidateQueries(filters);
-      }),
+    () => client.changes.subscribe(createTopicInvalidator(queryClient)),
     [client, queryClient],
   );
 

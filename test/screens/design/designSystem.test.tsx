@@ -97,6 +97,26 @@ describe('queries', () => {
     expect(await screen.findByText('Dating')).toBeOnTheScreen();
   });
 
+  test('changes published during a refetch share one more refetch', async () => {
+    const loadName = jest
+      .fn()
+      .mockResolvedValueOnce('Selling')
+      .mockImplementationOnce(
+        () => new Promise(resolve => setTimeout(() => resolve('Work'), 500)),
+      )
+      .mockResolvedValue('Dating');
+    render(<PersonaName loadName={loadName} />, OPTIONS);
+    await screen.findByText('Selling');
+
+    for (let changeIndex = 0; changeIndex < 10; changeIndex += 1) {
+      changes.publish('personas');
+      await act(() => jest.advanceTimersByTimeAsync(1));
+    }
+    await screen.findByText('Dating');
+
+    expect(loadName).toHaveBeenCalledTimes(3);
+  });
+
   test('a failed query can be retried', async () => {
     const loadName = jest
       .fn()
