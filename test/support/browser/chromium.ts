@@ -4,8 +4,25 @@ import which from 'which';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+// Chromium reads only the last --disable-features, so this list replaces Playwright's.
+const DISABLED_FEATURES = [
+  // Background traffic.
+  'AutofillServerCommunication',
+  'MediaRouter',
+  'OptimizationHints',
+  'Translate',
+  // Behaviour that Playwright also turns off.
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'PaintHolding',
+  // The address bar's renderer costs as much CPU time as opening a phone.
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+];
+
 const LAUNCH_ARGUMENTS = [
   '--disable-background-networking',
+  `--disable-features=${DISABLED_FEATURES.join(',')}`,
   '--disable-gpu',
   '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
   // Calls use a generated microphone signal, and their media stays on loopback.
