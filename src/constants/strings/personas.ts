@@ -74,7 +74,7 @@ export const personasStrings = defineStrings({
       noneAvailableMessage: 'Try another area code or country.',
       changeTitle: 'Change your number?',
       changeMessage:
-        '{{next}} replaces {{previous}}. The old number stops working at once and you can’t get it back. Nobody is told the new one.',
+        'New: {{next}}\nOld: {{previous}}\nThe old number stops working at once and you can’t get it back. Nobody is told the new one.',
     },
     address: {
       title: 'Email address',
@@ -168,7 +168,7 @@ export const personasStrings = defineStrings({
       address: {
         toggle: 'Adresse temporaire',
         description: 'S’arrête à la date choisie',
-        date: 'Date d’expiration',
+        date: 'Expire le',
         hint: 'Cesse de recevoir des e-mails le {{date}}.',
       },
     },
@@ -192,7 +192,7 @@ export const personasStrings = defineStrings({
       noneAvailableMessage: 'Essayez un autre indicatif ou un autre pays.',
       changeTitle: 'Changer de numéro ?',
       changeMessage:
-        'Le {{next}} remplace le {{previous}}. L’ancien numéro cesse aussitôt de fonctionner, définitivement. Personne n’est informé du nouveau.',
+        'Nouveau : {{next}}\nAncien : {{previous}}\nL’ancien numéro cesse aussitôt de fonctionner, définitivement. Personne n’est informé du nouveau.',
     },
     address: {
       title: 'Adresse e-mail',
