@@ -10,8 +10,8 @@ import type { HeartbeatDependencies } from './heartbeat';
 const RESTART_DELAY_MS = SECOND_MS;
 
 /**
- * Keeps a graphile-worker runner alive: one shuts itself down when it loses its
- * connection while recording a result. Returns a function that drains and stops it.
+ * Runs graphile-worker, replacing the runner after a database error, from which
+ * it does not always recover. Returns a function that drains and stops it.
  */
 export function superviseRunner(
   dependencies: HeartbeatDependencies,
@@ -26,6 +26,8 @@ export function superviseRunner(
     const poolCreation = once(events, 'pool:create');
     // After a fatal error, graphile-worker 0.17's shutdown promises may never settle.
     const fatalError = once(events, 'pool:fatalError');
+    // A failed claim may have locked a job, and a runner caches a failed task look-up.
+    const claimError = once(events, 'worker:getJob:error');
     let isRunning = true;
     events.once('stop', () => {
       isRunning = false;
@@ -41,7 +43,12 @@ export function superviseRunner(
     const [{ workerPool }] = await poolCreation;
     const stopHeartbeat = await startHeartbeat(dependencies, workerPool.id);
     try {
-      await Promise.race([runner.promise, shutdownRequest, fatalError]);
+      await Promise.race([
+        runner.promise,
+        shutdownRequest,
+        fatalError,
+        claimError,
+      ]);
       const runnerExit = isRunning ? runner.stop() : runner.promise;
       await Promise.race([runnerExit, fatalError]);
     } finally {
