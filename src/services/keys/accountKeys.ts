@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { decodeBase64, encodeBase64 } from '../../../common/encoding';
 import { generateBackupKeyring } from '../crypto/backupKeyring';
 import type { BackupKeyring } from '../crypto/backupKeyring';
+import { bytesCodec } from '../crypto/bytesCodec';
 import { generateRecoveryKey } from '../crypto/recoveryKey';
 import { generateSigningKeyPair } from '../crypto/signing';
 import type { KeyPair, Sodium } from '../device/sodium';
@@ -14,11 +14,6 @@ export interface AccountKeys {
   recoveryKey: Uint8Array;
   backupKeyring: BackupKeyring;
 }
-
-const bytesCodec = z.codec(z.base64(), z.custom<Uint8Array>(), {
-  decode: decodeBase64,
-  encode: encodeBase64,
-});
 
 const storedKeysSchema = z.object({
   version: z.literal(1),
