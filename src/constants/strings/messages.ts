@@ -31,6 +31,7 @@ export const messagesStrings = defineStrings({
     },
     bubble: {
       encrypted: 'Encrypted',
+      retry: 'Retry',
       gap: 'This message couldn’t be decrypted. It will appear here if the sender’s phone can send it again.',
     },
     status: {
@@ -88,6 +89,7 @@ export const messagesStrings = defineStrings({
     },
     bubble: {
       encrypted: 'Chiffré',
+      retry: 'Réessayer',
       gap: 'Ce message n’a pas pu être déchiffré. Il s’affichera ici si le téléphone de l’expéditeur peut le renvoyer.',
     },
     status: {

@@ -11,6 +11,7 @@ import { ConversationHeader } from './components/ConversationHeader';
 import { MessageList } from './components/MessageList';
 import { MessagesSkeleton } from './components/MessagesSkeleton';
 import { useMarkReadWhileVisible } from './hooks/useMarkReadWhileVisible';
+import { useOlderMessages } from './hooks/useOlderMessages';
 import { useStyles } from './styles';
 
 export function ConversationScreen({
@@ -23,12 +24,7 @@ export function ConversationScreen({
   const conversation = conversationQuery.data;
   const messages = messagesQuery.data ?? [];
   useMarkReadWhileVisible(conversationId, messagesQuery.dataUpdatedAt);
-
-  function loadOlderMessages(): void {
-    if (messagesQuery.hasNextPage) {
-      messagesQuery.fetchNextPage({ cancelRefetch: false });
-    }
-  }
+  const loadOlderMessages = useOlderMessages(messagesQuery);
 
   return (
     <Screen

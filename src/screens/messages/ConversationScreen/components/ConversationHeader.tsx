@@ -16,11 +16,13 @@ export function ConversationHeader({
 }: ConversationHeaderProps): ReactElement {
   const navigation = useNavigation();
   const { name, number } = useActivePersona();
+  const usesCurrentNumber =
+    number !== null && number.lineId === conversation?.ownLineId;
   return (
     <PersonaHeader
       title={conversation ? getConversationTitle(conversation) : ''}
       personaName={name}
-      personaNumber={number ? formatNumber(number.e164) : undefined}
+      personaNumber={usesCurrentNumber ? formatNumber(number.e164) : undefined}
       onBack={navigation.goBack}
       actions={conversation && <ConversationMenu conversation={conversation} />}
     />

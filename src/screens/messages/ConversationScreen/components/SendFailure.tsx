@@ -17,7 +17,7 @@ export function SendFailure({
   messageId,
   failureCode,
 }: SendFailureProps): ReactElement {
-  const { t } = useTranslation('common');
+  const { t } = useTranslation('messages');
   const styles = useStyles();
   const retryMessage = useRetryMessage(messageId);
   return (
@@ -26,12 +26,12 @@ export function SendFailure({
         {getErrorMessage(new AppError(failureCode))}
       </Text>
       <Touchable
-        accessibilityLabel={t('retry')}
+        accessibilityLabel={t('bubble.retry')}
         onPress={() => retryMessage.mutate()}
         style={styles.button}
       >
         <Text variant="labelStrong" tone="danger">
-          {t('retry')}
+          {t('bubble.retry')}
         </Text>
       </Touchable>
     </View>
