@@ -1,0 +1,3 @@
+// Deliberately empty. The typings of @exodus/bytes reference "node", which would
+// make Node's globals type-check in the app. `typeRoots` resolves it here instead.
+export {};
