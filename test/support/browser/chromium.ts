@@ -7,9 +7,12 @@ const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 // Chromium reads only the last --disable-features, so this list replaces Playwright's.
 const DISABLED_FEATURES = [
   // Background traffic.
+  'AimEnabled',
   'AutofillServerCommunication',
   'MediaRouter',
+  'NetworkTimeServiceQuerying',
   'OptimizationHints',
+  'PreconnectToSearch',
   'Translate',
   // Behaviour that Playwright also turns off.
   'AvoidUnnecessaryBeforeUnloadCheckSync',
