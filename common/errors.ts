@@ -1,30 +1,26 @@
-/** The HTTP status for each error code that every feature shares. */
-export const CORE_ERROR_STATUSES = {
-  ADDRESS_TAKEN: 409,
-  CLOCK_SKEW: 401,
-  INTERNAL_ERROR: 500,
-  INVALID_REQUEST: 400,
-  INVALID_SIGNATURE: 401,
-  NOT_FOUND: 404,
-  NUMBER_TAKEN: 409,
-  PAYLOAD_TOO_LARGE: 413,
-  PERSONA_LIMIT_REACHED: 409,
-  RATE_LIMITED: 429,
-  RECIPIENT_NOT_READY: 503,
-  RECIPIENT_QUEUE_FULL: 429,
-  RECIPIENT_UNAVAILABLE: 410,
-  REQUEST_REPLAYED: 401,
-  UNKNOWN_DEVICE: 401,
-  EMERGENCY_NUMBER: 422,
-  INVALID_NUMBER: 422,
-  SHORT_CODE: 422,
-  NOT_AN_APP_USER: 422,
-  OWN_NUMBER: 422,
-  PERSONA_HAS_NO_NUMBER: 409,
-  NO_CONNECTION: 503,
-} as const;
+import { CALLS_ERROR_STATUSES } from './errorStatuses/calls';
+import { CARDS_ERROR_STATUSES } from './errorStatuses/cards';
+import { CONTACTS_ERROR_STATUSES } from './errorStatuses/contacts';
+import { CORE_ERROR_STATUSES } from './errorStatuses/core';
+import { CREDIT_ERROR_STATUSES } from './errorStatuses/credit';
+import { MAIL_ERROR_STATUSES } from './errorStatuses/mail';
+import { MEDIA_ERROR_STATUSES } from './errorStatuses/media';
+import { MESSAGES_ERROR_STATUSES } from './errorStatuses/messages';
+import { RECOVERY_ERROR_STATUSES } from './errorStatuses/recovery';
+import { TEXTS_ERROR_STATUSES } from './errorStatuses/texts';
 
-export const ERROR_STATUSES = { ...CORE_ERROR_STATUSES } as const;
+export const ERROR_STATUSES = {
+  ...CORE_ERROR_STATUSES,
+  ...MESSAGES_ERROR_STATUSES,
+  ...CONTACTS_ERROR_STATUSES,
+  ...MEDIA_ERROR_STATUSES,
+  ...TEXTS_ERROR_STATUSES,
+  ...CREDIT_ERROR_STATUSES,
+  ...MAIL_ERROR_STATUSES,
+  ...CALLS_ERROR_STATUSES,
+  ...RECOVERY_ERROR_STATUSES,
+  ...CARDS_ERROR_STATUSES,
+} as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUSES;
 

@@ -2,7 +2,17 @@ import { z } from 'zod';
 import type { Endpoint } from './endpoint';
 import { createBytesSchema, emptySchema, publicKeySchema } from './primitives';
 
-export const serverInfoSchema = z.object({ mailDomain: z.string() });
+export const serverInfoSchema = z.object({
+  mailDomain: z.string(),
+  /** What the operator has configured. */
+  features: z.object({
+    appCalls: z.boolean(),
+    outsideTexts: z.boolean(),
+    outsideCalls: z.boolean(),
+    outgoingMail: z.boolean(),
+    topUps: z.boolean(),
+  }),
+});
 
 export type ServerInfo = z.infer<typeof serverInfoSchema>;
 

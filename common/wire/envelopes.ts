@@ -17,7 +17,13 @@ export const ENVELOPE_EVENT_NAMES = [
   'status',
 ] as const;
 
-export type EnvelopeEventName = (typeof ENVELOPE_EVENT_NAMES)[number];
+/** Adds the events that only the server sends. */
+export const INCOMING_EVENT_NAMES = [
+  ...ENVELOPE_EVENT_NAMES,
+  'mail.new',
+] as const;
+
+export type EnvelopeEventName = (typeof INCOMING_EVENT_NAMES)[number];
 
 /** The server sends no more until some of these are acknowledged. */
 export const MAX_UNACKNOWLEDGED_ENVELOPES = 2 * MAX_ENVELOPES_PER_BATCH;

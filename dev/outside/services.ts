@@ -1,9 +1,19 @@
 import { startNumberSupplier } from './numberSupplier';
 import type { StartOutsideService } from './types';
+import { startPushNetwork } from './push';
+import { startBillingStore } from './billing';
+import { startTextCarrier } from './texts';
+import { startMailNetwork } from './mail';
+import { startVoiceCarrier } from './calls';
 
 /** Started in this order. Tests reach each running service as `backend.outside.<name>`. */
 export const OUTSIDE_SERVICES = {
   numbers: startNumberSupplier,
+  push: startPushNetwork,
+  billing: startBillingStore,
+  texts: startTextCarrier,
+  mail: startMailNetwork,
+  calls: startVoiceCarrier,
 } satisfies Record<string, StartOutsideService>;
 
 export type OutsideServiceName = keyof typeof OUTSIDE_SERVICES;

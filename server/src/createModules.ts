@@ -16,6 +16,18 @@ import { createRelayModule } from './modules/relay';
 import type { RelayModule } from './modules/relay';
 import { createScreeningModule } from './modules/screening';
 import type { ScreeningModule } from './modules/screening';
+import { createMediaModule } from './modules/media';
+import type { MediaModule } from './modules/media';
+import { createCreditModule } from './modules/credit';
+import type { CreditModule } from './modules/credit';
+import { createTextsModule } from './modules/texts';
+import type { TextsModule } from './modules/texts';
+import { createMailModule } from './modules/mail';
+import type { MailModule } from './modules/mail';
+import { createCallsModule } from './modules/calls';
+import type { CallsModule } from './modules/calls';
+import { createRecoveryModule } from './modules/recovery';
+import type { RecoveryModule } from './modules/recovery';
 
 export interface Modules {
   accounts: AccountsModule;
@@ -26,6 +38,12 @@ export interface Modules {
   screening: ScreeningModule;
   push: PushModule;
   relay: RelayModule;
+  media: MediaModule;
+  credit: CreditModule;
+  texts: TextsModule;
+  mail: MailModule;
+  calls: CallsModule;
+  recovery: RecoveryModule;
 }
 
 export function createModules(context: ServerContext): Modules {
@@ -38,6 +56,33 @@ export function createModules(context: ServerContext): Modules {
   const push = createPushModule(context);
   const relay = createRelayModule(context, { lines, push, screening });
   registerPrekeysModule(context, { lines });
+  const media = createMediaModule(context, { personas });
+  const credit = createCreditModule(context, { accounts });
+  const texts = createTextsModule(context, {
+    credit,
+    lines,
+    personas,
+    push,
+    relay,
+    screening,
+  });
+  const mail = createMailModule(context, {
+    accounts,
+    lines,
+    personas,
+    push,
+    relay,
+    screening,
+  });
+  const calls = createCallsModule(context, {
+    credit,
+    lines,
+    personas,
+    push,
+    relay,
+    screening,
+  });
+  const recovery = createRecoveryModule(context, { accounts, personas, push });
   return {
     accounts,
     lines,
@@ -47,5 +92,11 @@ export function createModules(context: ServerContext): Modules {
     screening,
     push,
     relay,
+    media,
+    credit,
+    texts,
+    mail,
+    calls,
+    recovery,
   };
 }

@@ -10,11 +10,21 @@ import { personaScreens } from './routes/personaRoutes';
 import { ScreenStack } from './ScreenStack';
 import type { ScreenTable } from './ScreenStack';
 import type { PersonaStackParamList, RootScreenProps } from './types';
+import { contactScreens } from './routes/contactRoutes';
+import { mediaScreens } from './routes/mediaRoutes';
+import { mailScreens } from './routes/mailRoutes';
+import { callScreens } from './routes/callRoutes';
+import { cardScreens } from './routes/cardRoutes';
 
 const screens: ScreenTable<PersonaStackParamList> = {
   Hub: HubTabNavigator,
   ...personaScreens,
   ...messageScreens,
+  ...contactScreens,
+  ...mediaScreens,
+  ...mailScreens,
+  ...callScreens,
+  ...cardScreens,
 };
 
 export function PersonaNavigator({

@@ -14,11 +14,13 @@ import { settingsScreens } from './routes/settingsRoutes';
 import { ScreenStack } from './ScreenStack';
 import type { ScreenTable } from './ScreenStack';
 import type { RootStackParamList } from './types';
+import { creditScreens } from './routes/creditRoutes';
 
 const rootScreens: ScreenTable<RootStackParamList> = {
   Home: HomeTabNavigator,
   Persona: PersonaNavigator,
   ...personaCreationScreens,
+  ...creditScreens,
   ...settingsScreens,
 };
 

@@ -14,6 +14,12 @@ import type {
   PersonaParamList,
 } from './routes/personaRoutes';
 import type { SettingsParamList } from './routes/settingsRoutes';
+import type { ContactParamList } from './routes/contactRoutes';
+import type { MediaParamList } from './routes/mediaRoutes';
+import type { MailParamList } from './routes/mailRoutes';
+import type { CallParamList } from './routes/callRoutes';
+import type { CardParamList } from './routes/cardRoutes';
+import type { CreditParamList } from './routes/creditRoutes';
 
 export type HomeTabParamList = {
   Personas: undefined;
@@ -32,12 +38,18 @@ export type HubTabParamList = {
 export type PersonaStackParamList = {
   Hub: NavigatorScreenParams<HubTabParamList> | undefined;
 } & PersonaParamList &
-  MessageParamList;
+  MessageParamList &
+  ContactParamList &
+  MediaParamList &
+  MailParamList &
+  CallParamList &
+  CardParamList;
 
 export type RootStackParamList = {
   Home: NavigatorScreenParams<HomeTabParamList> | undefined;
   Persona: { personaId: string } & NavigatorScreenParams<PersonaStackParamList>;
 } & PersonaCreationParamList &
+  CreditParamList &
   SettingsParamList;
 
 export type RootNavigation = NativeStackNavigationProp<RootStackParamList>;

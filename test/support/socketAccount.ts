@@ -5,7 +5,7 @@ import { AppError } from '../../common/errors';
 import { buildChallengeSigningInput } from '../../common/requestSigning';
 import {
   acknowledgeEnvelopesRequest,
-  ENVELOPE_EVENT_NAMES,
+  INCOMING_EVENT_NAMES,
   sendEnvelopesSchemas,
 } from '../../common/wire/envelopes';
 import type {
@@ -69,7 +69,7 @@ export async function openSocket(url: string, options: SocketOptions = {}) {
     return acknowledgement.ok;
   }
 
-  for (const eventName of ENVELOPE_EVENT_NAMES) {
+  for (const eventName of INCOMING_EVENT_NAMES) {
     socket.on(eventName, (envelopes: IncomingEnvelope[]) => {
       if (options.onEnvelopes) {
         options.onEnvelopes(envelopes);

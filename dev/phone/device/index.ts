@@ -21,17 +21,32 @@ import type {
   RecordingUrlOpener,
   SwitchablePermissions,
 } from './systemStandIns';
+import { createNodeNotificationsDevice } from './notifications';
+import type { NodeNotificationsDevice } from './notifications';
+import { createNodeMediaDevice } from './media';
+import type { NodeMediaDevice } from './media';
+import { createNodeCallsDevice } from './calls';
+import type { NodeCallsDevice } from './calls';
+import { createNodeLockDevice } from './lock';
+import type { NodeLockDevice } from './lock';
+import { createNodeBillingDevice } from './billing';
+import type { NodeBillingDevice } from './billing';
 
 /** An in-memory phone, with the controls that scripts and tests use. */
-export interface NodeDevice extends Device {
-  appState: SwitchableAppState;
-  clock: OffsetClock;
-  network: SwitchableNetwork;
-  permissions: SwitchablePermissions;
-  preferences: MemoryStore;
-  secrets: MemoryStore;
-  urlOpener: RecordingUrlOpener;
-}
+export type NodeDevice = Device &
+  NodeNotificationsDevice &
+  NodeMediaDevice &
+  NodeCallsDevice &
+  NodeLockDevice &
+  NodeBillingDevice & {
+    appState: SwitchableAppState;
+    clock: OffsetClock;
+    network: SwitchableNetwork;
+    permissions: SwitchablePermissions;
+    preferences: MemoryStore;
+    secrets: MemoryStore;
+    urlOpener: RecordingUrlOpener;
+  };
 
 export async function createNodeDevice(
   reportError: Device['reportError'],
@@ -39,6 +54,11 @@ export async function createNodeDevice(
   await sodium.ready;
   const urlOpener = createRecordingUrlOpener();
   return {
+    ...createNodeNotificationsDevice(),
+    ...createNodeMediaDevice(),
+    ...createNodeCallsDevice(),
+    ...createNodeLockDevice(),
+    ...createNodeBillingDevice(),
     appState: createSwitchableAppState(),
     clipboard: createMemoryClipboard(),
     clock: createOffsetClock(),

@@ -14,13 +14,28 @@ import {
 } from './system';
 import { createSystemDialogs } from './systemDialogs';
 import type { SystemDialogs } from './systemDialogs';
+import { createBrowserNotificationsDevice } from './notifications';
+import type { BrowserNotificationsDevice } from './notifications';
+import { createBrowserMediaDevice } from './media';
+import type { BrowserMediaDevice } from './media';
+import { createBrowserCallsDevice } from './calls';
+import type { BrowserCallsDevice } from './calls';
+import { createBrowserLockDevice } from './lock';
+import type { BrowserLockDevice } from './lock';
+import { createBrowserBillingDevice } from './billing';
+import type { BrowserBillingDevice } from './billing';
 
 /** A `Device`, plus the state that the stage's controls, overlays and tests use. */
-export interface BrowserDevice extends Device {
-  databaseFile: BrowserDatabaseFile;
-  dialogs: SystemDialogs;
-  switches: SwitchStore;
-}
+export type BrowserDevice = Device &
+  BrowserNotificationsDevice &
+  BrowserMediaDevice &
+  BrowserCallsDevice &
+  BrowserLockDevice &
+  BrowserBillingDevice & {
+    databaseFile: BrowserDatabaseFile;
+    dialogs: SystemDialogs;
+    switches: SwitchStore;
+  };
 
 export async function createBrowserDevice(
   phoneName: string,
@@ -31,8 +46,14 @@ export async function createBrowserDevice(
   ]);
   const dialogs = createSystemDialogs();
   const switches = createSwitchStore(getStorageKey(phoneName, 'switches'));
+  const context = { phoneName, dialogs, switches };
 
   return {
+    ...createBrowserNotificationsDevice(context),
+    ...createBrowserMediaDevice(context),
+    ...createBrowserCallsDevice(context),
+    ...createBrowserLockDevice(context),
+    ...createBrowserBillingDevice(context),
     appState: createBrowserAppState(switches),
     clipboard: navigator.clipboard,
     clock: systemClock,

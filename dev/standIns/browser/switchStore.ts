@@ -26,6 +26,16 @@ export const SWITCH_DEFINITIONS = {
     label: 'App',
     options: { foreground: 'Foreground', background: 'Background' },
   },
+  biometrics: {
+    group: 'phone',
+    label: 'Biometrics',
+    options: { pass: 'Pass', fail: 'Fail', unavailable: 'None' },
+  },
+  billing: {
+    group: 'phone',
+    label: 'Purchases',
+    options: { pay: 'Pay', slow: 'Slow', cancel: 'Cancel', refuse: 'Refuse' },
+  },
   camera: { ...PERMISSION, label: 'Camera' },
   contacts: { ...PERMISSION, label: 'Contacts' },
   location: { ...PERMISSION, label: 'Location' },

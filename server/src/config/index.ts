@@ -1,14 +1,30 @@
 import { z } from 'zod';
 import { blobSettings, findBlobProblems } from './blobs';
 import { coreSettings } from './core';
+import { mediaSettings } from './media';
+import { creditSettings, findCreditProblems } from './credit';
+import { textsSettings, findTextsProblems } from './texts';
+import { mailSettings, findMailProblems } from './mail';
+import { callsSettings, findCallsProblems } from './calls';
 
 const configSchema = z.object({
   ...coreSettings,
   ...blobSettings,
+  ...mediaSettings,
+  ...creditSettings,
+  ...textsSettings,
+  ...mailSettings,
+  ...callsSettings,
 });
 
 /** Rules that span several settings. Each returns one line for each problem. */
-const CROSS_SETTING_CHECKS = [findBlobProblems];
+const CROSS_SETTING_CHECKS = [
+  findBlobProblems,
+  findCreditProblems,
+  findTextsProblems,
+  findMailProblems,
+  findCallsProblems,
+];
 
 export type Config = z.output<typeof configSchema>;
 export type Environment = Record<string, string | undefined>;

@@ -24,8 +24,14 @@ import { createEncryptedTransport } from './transports/encryptedTransport';
 import type { MessageTransports } from './transports/types';
 import { MESSAGES_TOPIC } from './types';
 import type { MessagesModule } from './types';
+import type { ContactsModule } from '../contacts/types';
+import type { MediaModule } from '../media/types';
+import type { NotificationsModule } from '../notifications/types';
 
 interface MessagesDependencies {
+  contacts: ContactsModule;
+  media: MediaModule;
+  notifications: NotificationsModule;
   personas: PersonasModule;
   sessions: SessionsModule;
 }

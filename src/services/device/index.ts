@@ -8,9 +8,20 @@ import type {
   Permissions,
   UrlOpener,
 } from './system';
+import type { NotificationsDevice } from './notifications';
+import type { MediaDevice } from './media';
+import type { CallsDevice } from './calls';
+import type { LockDevice } from './lock';
+import type { BillingDevice } from './billing';
 
 /** Everything the headless client needs from its platform. The entry point supplies it. */
-export interface Device {
+export interface Device
+  extends
+    NotificationsDevice,
+    MediaDevice,
+    CallsDevice,
+    LockDevice,
+    BillingDevice {
   appState: AppStateMonitor;
   clipboard: Clipboard;
   /** The phone's own clock, which may be wrong. Modules read `context.clock`. */

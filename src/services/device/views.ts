@@ -1,4 +1,6 @@
 import type { ComponentType } from 'react';
+import type { MediaViews } from './mediaViews';
+import type { MailViews } from './mailViews';
 
 export interface DatePickerProps {
   accessibilityLabel: string;
@@ -8,7 +10,7 @@ export interface DatePickerProps {
 }
 
 /** Platform views that screens render. The entry point supplies them. */
-export interface DeviceViews {
+export interface DeviceViews extends MediaViews, MailViews {
   /** A compact control that shows `value` and opens the system's calendar. */
   DatePicker: ComponentType<DatePickerProps>;
 }

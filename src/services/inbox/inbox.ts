@@ -8,7 +8,7 @@ import {
 } from '../../../common/limits';
 import {
   acknowledgeEnvelopesRequest,
-  ENVELOPE_EVENT_NAMES,
+  INCOMING_EVENT_NAMES,
   incomingEnvelopesSchema,
 } from '../../../common/wire/envelopes';
 import type { IncomingEnvelope } from '../../../common/wire/envelopes';
@@ -172,7 +172,7 @@ export function createInbox({
   return {
     start(lineSource) {
       socket.onConnected(pruneProcessedEnvelopes);
-      for (const name of ENVELOPE_EVENT_NAMES) {
+      for (const name of INCOMING_EVENT_NAMES) {
         socket.subscribe(
           { name, payload: incomingEnvelopesSchema },
           envelopes => {

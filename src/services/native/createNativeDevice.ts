@@ -11,9 +11,17 @@ import { createNetworkMonitor } from './netinfo';
 import { nativePermissions } from './permissions';
 import { nativeSodium } from './sodium';
 import { sqlCipherDatabaseFile } from './sqlite';
+import { createNativeNotificationsDevice } from './notifications';
+import { createNativeMediaDevice } from './media';
+import { createNativeCallsDevice } from './calls';
+import { createNativeLockDevice } from './lock';
 
 export function createNativeDevice(config: ClientConfig): Device {
   return {
+    ...createNativeNotificationsDevice(),
+    ...createNativeMediaDevice(),
+    ...createNativeCallsDevice(),
+    ...createNativeLockDevice(),
     appState: nativeAppState,
     clipboard: nativeClipboard,
     clock: systemClock,

@@ -1,6 +1,13 @@
 import { accountEndpoints } from '../../../../common/wire/accounts';
 import type { ServerContext } from '../../context';
 import type { AccountsModule } from './service';
+import { isTextingEnabled } from '../../config/texts';
+import {
+  isOutsideCallingEnabled,
+  isAppCallingEnabled,
+} from '../../config/calls';
+import { isOutgoingMailEnabled } from '../../config/mail';
+import { isTopUpEnabled } from '../../config/credit';
 
 export function registerAccountsRoutes(
   { http, config }: ServerContext,
@@ -19,5 +26,12 @@ export function registerAccountsRoutes(
 
   http.unsignedRoute(accountEndpoints.getServerInfo, () => ({
     mailDomain: config.MAIL_DOMAIN,
+    features: {
+      appCalls: isAppCallingEnabled(config),
+      outsideTexts: isTextingEnabled(config),
+      outsideCalls: isOutsideCallingEnabled(config),
+      outgoingMail: isOutgoingMailEnabled(config),
+      topUps: isTopUpEnabled(config),
+    },
   }));
 }

@@ -1,8 +1,10 @@
-import type { ErrorCode } from '../../../common/errors';
-import { MAX_PERSONAS } from '../../../common/limits';
-import { defineStrings } from './defineStrings';
+import type { CORE_ERROR_STATUSES } from '../../../../common/errorStatuses/core';
+import { MAX_PERSONAS } from '../../../../common/limits';
+import { defineStrings } from '../defineStrings';
 
-export const errorsStrings = defineStrings<Record<ErrorCode, string>>({
+export const coreErrorStrings = defineStrings<
+  Record<keyof typeof CORE_ERROR_STATUSES, string>
+>({
   en: {
     ADDRESS_TAKEN: 'That address is taken. Try another.',
     CLOCK_SKEW: 'Check your phone’s date and time, then try again.',

@@ -1,0 +1,1 @@
+export const CALLS_ERROR_STATUSES = {} as const;

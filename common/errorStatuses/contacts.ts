@@ -1,0 +1,1 @@
+export const CONTACTS_ERROR_STATUSES = {} as const;

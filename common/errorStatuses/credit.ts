@@ -1,0 +1,1 @@
+export const CREDIT_ERROR_STATUSES = {} as const;

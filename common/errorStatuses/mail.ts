@@ -1,0 +1,1 @@
+export const MAIL_ERROR_STATUSES = {} as const;

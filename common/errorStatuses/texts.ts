@@ -1,0 +1,1 @@
+export const TEXTS_ERROR_STATUSES = {} as const;

@@ -1,0 +1,3 @@
+import type { MailViews } from '../../../../src/services/device/mailViews';
+
+export const browserMailViews: MailViews = {};

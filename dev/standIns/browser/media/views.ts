@@ -1,0 +1,3 @@
+import type { MediaViews } from '../../../../src/services/device/mediaViews';
+
+export const browserMediaViews: MediaViews = {};

@@ -1,0 +1,3 @@
+import type { Migration } from 'kysely';
+
+export const mailMigration: Migration = { up: () => Promise.resolve() };

@@ -1,0 +1,6 @@
+import type { ClientContext } from '../../app/clientContext';
+import type { CardsModule } from './types';
+
+export function createCardsModule(_context: ClientContext): CardsModule {
+  return {};
+}

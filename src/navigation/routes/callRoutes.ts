@@ -1,0 +1,3 @@
+export type CallParamList = {};
+
+export const callScreens = {};

@@ -1,0 +1,3 @@
+export type CardParamList = {};
+
+export const cardScreens = {};

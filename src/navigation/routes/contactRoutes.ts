@@ -1,0 +1,3 @@
+export type ContactParamList = {};
+
+export const contactScreens = {};

@@ -1,0 +1,3 @@
+export type CreditParamList = {};
+
+export const creditScreens = {};

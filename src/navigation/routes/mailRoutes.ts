@@ -1,0 +1,3 @@
+export type MailParamList = {};
+
+export const mailScreens = {};

@@ -1,0 +1,3 @@
+export type MediaParamList = {};
+
+export const mediaScreens = {};

@@ -1,0 +1,5 @@
+import type { CallsDevice } from '../../device/calls';
+
+export function createNativeCallsDevice(): CallsDevice {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { LockDevice } from '../../device/lock';
+
+export function createNativeLockDevice(): LockDevice {
+  return {};
+}

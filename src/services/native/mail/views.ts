@@ -1,0 +1,3 @@
+import type { MailViews } from '../../device/mailViews';
+
+export const nativeMailViews: MailViews = {};

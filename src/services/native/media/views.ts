@@ -1,0 +1,3 @@
+import type { MediaViews } from '../../device/mediaViews';
+
+export const nativeMediaViews: MediaViews = {};
