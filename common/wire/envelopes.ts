@@ -23,7 +23,8 @@ export const INCOMING_EVENT_NAMES = [
   'mail.new',
 ] as const;
 
-export type EnvelopeEventName = (typeof INCOMING_EVENT_NAMES)[number];
+export type EnvelopeEventName = (typeof ENVELOPE_EVENT_NAMES)[number];
+export type IncomingEventName = (typeof INCOMING_EVENT_NAMES)[number];
 
 /** The server sends no more until some of these are acknowledged. */
 export const MAX_UNACKNOWLEDGED_ENVELOPES = 2 * MAX_ENVELOPES_PER_BATCH;

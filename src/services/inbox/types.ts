@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 import type {
-  EnvelopeEventName,
+  IncomingEventName,
   IncomingEnvelope,
 } from '../../../common/wire/envelopes';
 import type { LineKeys } from '../crypto/lineKeys';
@@ -17,7 +17,7 @@ export interface Delivery {
   /** Commits before the envelope is acknowledged. */
   transaction: Transaction;
   envelope: IncomingEnvelope;
-  eventName: EnvelopeEventName;
+  eventName: IncomingEventName;
   line: OwnLine;
 }
 

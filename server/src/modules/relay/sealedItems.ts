@@ -1,5 +1,5 @@
 import { encodeJson } from '../../../../common/encoding';
-import type { EnvelopeEventName } from '../../../../common/wire/envelopes';
+import type { IncomingEventName } from '../../../../common/wire/envelopes';
 import type { ServerContext } from '../../context';
 import type { Transaction } from '../../services/database';
 import type { LinesModule } from '../lines';
@@ -9,7 +9,7 @@ import type { WakeScheduler } from './wakeScheduler';
 
 export interface SealedItem {
   lineId: string;
-  eventName: EnvelopeEventName;
+  eventName: IncomingEventName;
   /** A UUID. A repeat is ignored while the first is queued. */
   id: string;
   /** Any JSON value. Large content belongs in a blob. */

@@ -1,5 +1,5 @@
 import type { Generated } from 'kysely';
-import type { EnvelopeEventName } from '../../../../common/wire/envelopes';
+import type { IncomingEventName } from '../../../../common/wire/envelopes';
 import type { LinePair } from './types';
 
 export interface EnvelopesTable extends LinePair {
@@ -9,7 +9,7 @@ export interface EnvelopesTable extends LinePair {
   id: string;
   /** Null for a sealed item, whose `senderLineId` is the nil UUID. */
   senderE164: string | null;
-  eventName: EnvelopeEventName;
+  eventName: IncomingEventName;
   body: Buffer;
 }
 

@@ -1,5 +1,5 @@
 import type {
-  EnvelopeEventName,
+  IncomingEventName,
   IncomingEnvelope,
   OutgoingEnvelope,
 } from '../../../../common/wire/envelopes';
@@ -7,7 +7,7 @@ import type { Connection } from '../../services/realtime/types';
 
 export interface QueuedEnvelope {
   recipientAccountId: string;
-  eventName: EnvelopeEventName;
+  eventName: IncomingEventName;
   envelope: IncomingEnvelope;
 }
 
@@ -19,7 +19,7 @@ export interface EnvelopeKey {
 
 export interface NewEnvelope {
   id: string;
-  eventName: EnvelopeEventName;
+  eventName: IncomingEventName;
   recipientAccountId: string;
   recipientLineId: string;
   sender: IncomingEnvelope['sender'];
@@ -35,6 +35,6 @@ export interface LinePair {
 /** An envelope as a phone sent it, before any check. */
 export interface Submission {
   connection: Connection;
-  eventName: EnvelopeEventName;
+  eventName: IncomingEventName;
   envelope: OutgoingEnvelope;
 }
