@@ -1,15 +1,30 @@
+import { getAllowancePeriod } from '../../../../common/charging';
+import type { Usage } from '../../../../common/wire/credit';
 import type { ServerContext } from '../../context';
-import type { AccountsModule } from '../accounts';
+import { createCharging } from './charging';
+import { createFreeTraffic } from './freeTraffic';
+import { getFunds } from './ledger';
+import { createNotifier } from './notifier';
+import type { CreditModule } from './types';
 
-export interface CreditModule {}
+export type { CallAuthorisation, CallCharge, CreditModule } from './types';
 
-interface Dependencies {
-  accounts: AccountsModule;
-}
+export function createCreditModule(context: ServerContext): CreditModule {
+  const { config, clock, database } = context;
+  const notifyChange = createNotifier(context);
+  const freeTraffic = createFreeTraffic(context);
 
-export function createCreditModule(
-  _context: ServerContext,
-  _dependencies: Dependencies,
-): CreditModule {
-  return {};
+  async function getUsage(accountId: string): Promise<Usage> {
+    const now = clock.now();
+    return {
+      ...(await getFunds(database, accountId, now)),
+      currency: config.CREDIT_CURRENCY,
+      resetsAt: getAllowancePeriod(now).resetsAt,
+    };
+  }
+
+  return {
+    ...createCharging(context, { freeTraffic, notifyChange }),
+    getUsage,
+  };
 }
