@@ -1,16 +1,122 @@
+import { Mutex } from 'async-mutex';
+import type { WakeUp } from '../../../common/wire/push';
 import type { ClientContext } from '../../app/clientContext';
+import { defineSetting } from '../../services/database/settings';
+import type { LocalNotification } from '../../services/device/notifications';
+import { createBufferedEmitter } from '../../services/events/createBufferedEmitter';
 import type { ContactsModule } from '../contacts/types';
+import { PERSONAS_TOPIC } from '../personas/types';
 import type { PersonasModule } from '../personas/types';
-import type { NotificationsModule } from './types';
+import { buildContent } from './content';
+import { registerPushToken } from './pushRegistration';
+import { getTargetKey, listSenderParties } from './targets';
+import { NOTIFICATIONS_TOPIC } from './types';
+import type { NotificationRequest, NotificationSettings, NotificationsModule } from './types';
 
 interface Dependencies {
   contacts: ContactsModule;
   personas: PersonasModule;
 }
 
+const contentSetting = defineSetting<NotificationSettings>('notifications.content', {
+  showsPersona: false,
+  showsSender: false,
+  showsText: false,
+});
+
+/** A preference and not a setting, because a restored phone has to ask again. */
+const PERMISSION_REQUESTED_KEY = 'notifications.permissionRequested';
+
 export function createNotificationsModule(
-  _context: ClientContext,
-  _dependencies: Dependencies,
+  context: ClientContext,
+  { contacts, personas }: Dependencies,
 ): NotificationsModule {
-  return {};
+  const { changes, database, device, socket, tasks } = context;
+  const { notifier, pushGateway } = device;
+  // A withdrawal must never overtake the display that it undoes.
+  const mutex = new Mutex();
+  const visibleTargets = new Set<{ key: string }>();
+  const wakeUps = createBufferedEmitter<WakeUp>();
+
+  const enqueueTask = (task: () => Promise<void>): void => tasks.run(() => mutex.runExclusive(task));
+
+  const isOnScreen = (targetKey: string): boolean =>
+    device.appState.isForeground() && [...visibleTargets].some(({ key }) => key === targetKey);
+
+  async function displayNotification({ id: itemId, target, sender, text }: NotificationRequest): Promise<void> {
+    const { kind, personaId } = target;
+    const targetKey = getTargetKey(target);
+    if (
+      isOnScreen(targetKey) ||
+      (await device.permissions.check('notifications')) !== 'granted' ||
+      (await contacts.screenParties(database, personaId, listSenderParties(kind, sender))) !== 'allow'
+    ) {
+      return;
+    }
+    const persona = (await personas.listPersonas()).find(({ id }) => id === personaId);
+    if (persona) {
+      const senderName = await contacts.getDisplayName(personaId, sender);
+      const content = buildContent(
+        { kind, personaName: persona.name, senderName, text },
+        await contentSetting.read(database),
+      );
+      await notifier.display({ id: targetKey, itemId, target, ...content });
+    }
+  }
+
+  async function cancelMatching(
+    isMatch: (notification: Pick<LocalNotification, 'itemId' | 'target'>) => boolean,
+  ): Promise<void> {
+    const matches = (await notifier.listDisplayed()).filter(isMatch);
+    if (matches.length > 0) {
+      await notifier.cancel(matches.map(({ id }) => id));
+    }
+  }
+
+  async function cancelForDeletedPersonas(): Promise<void> {
+    const personaIds = (await personas.listPersonas()).map(({ id }) => id);
+    await cancelMatching(({ target }) => !personaIds.includes(target.personaId));
+  }
+
+  tasks.onStop(changes.subscribe(topic => topic === PERSONAS_TOPIC && enqueueTask(cancelForDeletedPersonas)));
+
+  if (pushGateway) {
+    socket.onConnected(() => registerPushToken(context, pushGateway));
+    tasks.onStop(
+      pushGateway.onWake(wakeUp => {
+        socket.connect();
+        wakeUps.emit(wakeUp);
+      }),
+    );
+  }
+
+  return {
+    showNotification: request => enqueueTask(() => displayNotification(request)),
+    withdrawNotifications: ids => enqueueTask(() => cancelMatching(({ itemId }) => ids.includes(itemId))),
+    withdrawTarget: target => enqueueTask(() => notifier.cancel([getTargetKey(target)])),
+    registerVisibleTarget(target) {
+      const registration = { key: getTargetKey(target) };
+      visibleTargets.add(registration);
+      return () => {
+        visibleTargets.delete(registration);
+      };
+    },
+    onOpen: listener => notifier.onPress(listener),
+    onWake: wakeUps.subscribe,
+    getSettings: () => contentSetting.read(database),
+    updateSettings: settings =>
+      mutex.runExclusive(async () => {
+        await contentSetting.write(database, { ...(await contentSetting.read(database)), ...settings });
+        changes.publish(NOTIFICATIONS_TOPIC);
+        if (Object.values(settings).includes(false)) {
+          await notifier.cancelAll();
+        }
+      }),
+    async requestPermissionOnce() {
+      if (!(await device.preferences.getItem(PERMISSION_REQUESTED_KEY))) {
+        await device.preferences.setItem(PERMISSION_REQUESTED_KEY, 'true');
+        await device.permissions.request('notifications');
+      }
+    },
+  };
 }

@@ -1,5 +1,77 @@
-import type { NotificationsDevice } from '../../device/notifications';
+import { Platform } from 'react-native';
+import notifee, { AndroidImportance, AndroidVisibility, EventType } from 'react-native-notify-kit';
+import type { Event, Notification } from 'react-native-notify-kit';
+import type { LocalNotification, NotificationsDevice, NotificationTarget, Notifier } from '../../device/notifications';
+import { createBufferedEmitter } from '../../events/createBufferedEmitter';
+
+type Payload = Pick<LocalNotification, 'id' | 'itemId' | 'target'>;
+
+function parsePayload(notification?: Notification): Payload | null {
+  const json = notification?.data?.payloadV1;
+  return typeof json === 'string' ? (JSON.parse(json) as Payload) : null;
+}
+
+async function displayNotification({ channelName, title, body, ...payload }: LocalNotification): Promise<void> {
+  // Channels are by kind, because one for each persona would name it in the system's settings.
+  const channelId = payload.target.kind;
+  await notifee.createChannel({
+    id: channelId,
+    name: channelName,
+    importance: AndroidImportance.HIGH,
+    sound: 'default',
+  });
+  await notifee.displayNotification({
+    id: payload.id,
+    title: escapeAndroidMarkup(title),
+    body: escapeAndroidMarkup(body),
+    data: { payloadV1: JSON.stringify(payload) },
+    android: {
+      channelId,
+      pressAction: { id: 'default' },
+      smallIcon: 'ic_notification',
+      visibility: AndroidVisibility.PRIVATE,
+    },
+    ios: { sound: 'default' },
+  });
+}
+
+/** The library renders titles and bodies as HTML on Android. */
+function escapeAndroidMarkup(text: string): string {
+  return Platform.OS === 'android' ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;') : text;
+}
 
 export function createNativeNotificationsDevice(): NotificationsDevice {
-  return {};
+  const presses = createBufferedEmitter<NotificationTarget>();
+
+  function emitPress(notification?: Notification): void {
+    const payload = parsePayload(notification);
+    if (payload) {
+      presses.emit(payload.target);
+    }
+  }
+
+  async function handleEvent({ type, detail }: Event): Promise<void> {
+    if (type === EventType.PRESS) {
+      emitPress(detail.notification);
+    }
+  }
+
+  notifee.onForegroundEvent(handleEvent);
+  notifee.onBackgroundEvent(handleEvent);
+
+  const notifier: Notifier = {
+    display: displayNotification,
+    listDisplayed: async () =>
+      (await notifee.getDisplayedNotifications()).flatMap(({ notification }) => parsePayload(notification) ?? []),
+    cancel: ids => notifee.cancelDisplayedNotifications(ids),
+    cancelAll: () => notifee.cancelDisplayedNotifications(),
+    onPress(listener) {
+      // iOS reports the press that launched the app as an event; Android may not.
+      if (Platform.OS === 'android' && !presses.hasBufferedValue()) {
+        void notifee.getInitialNotification().then(initial => emitPress(initial?.notification));
+      }
+      return presses.subscribe(listener);
+    },
+  };
+  return { notifier };
 }

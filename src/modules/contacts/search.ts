@@ -1,0 +1,24 @@
+import { listContactParties } from './parsing';
+import type { Contact } from './types';
+
+const foldText = (text: string): string =>
+  text.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase();
+
+/** Contacts by E.164 number and by mail address. */
+export function indexContacts(contacts: Contact[]): Map<string, Contact> {
+  return new Map(
+    contacts.flatMap(contact =>
+      listContactParties(contact).map(({ value }) => [value, contact] as const),
+    ),
+  );
+}
+
+/** Ignores case, accents, word order, and a number's separators and leading zeros. */
+export function searchContacts(contacts: Contact[], query: string): Contact[] {
+  const terms = foldText(query).split(/\s+/);
+  const digits = /\p{L}/u.test(query) ? '' : query.replace(/\D/g, '').replace(/^0+(?=\d)/, '');
+  return contacts.filter(({ name, e164, email }) => {
+    const text = foldText(`${name} ${email ?? ''} ${e164 ?? ''}`);
+    return terms.every(term => text.includes(term)) || (digits !== '' && e164?.includes(digits));
+  });
+}

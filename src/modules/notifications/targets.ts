@@ -1,0 +1,15 @@
+import { listMailParties } from '../../../common/screening';
+import type { ScreenedParty } from '../../../common/screening';
+import type { NotificationTarget } from './types';
+
+/** A target has one notification, for its newest item, and this is its id. */
+export function getTargetKey(target: NotificationTarget): string {
+  return `${target.kind}:${target.kind === 'message' ? target.conversationId : target.personaId}`;
+}
+
+export function listSenderParties(kind: NotificationTarget['kind'], sender: string): ScreenedParty[] {
+  if (kind === 'mail') {
+    return listMailParties(sender);
+  }
+  return sender ? [{ kind: sender.startsWith('+') ? 'number' : 'senderName', value: sender }] : [];
+}
