@@ -57,7 +57,7 @@ export function createModules(context: ServerContext): Modules {
   const relay = createRelayModule(context, { lines, push, screening });
   registerPrekeysModule(context, { lines });
   const media = createMediaModule(context, { personas });
-  const credit = createCreditModule(context, { accounts });
+  const credit = createCreditModule(context);
   const texts = createTextsModule(context, {
     credit,
     lines,
