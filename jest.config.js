@@ -1,7 +1,28 @@
 const TEST_TIMEOUT_MS = 120_000;
 
 /** Packages that ship only ES modules, which Jest must compile to CommonJS. */
-const ESM_PACKAGES = ['@evolu/sqlite-wasm', '@exodus/bytes', '@noble'];
+const ESM_PACKAGES = [
+  '@evolu/sqlite-wasm',
+  '@exodus/bytes',
+  '@noble',
+  '@csstools',
+  '@ungap/structured-clone',
+  'ccount',
+  'character-entities[^/]*',
+  '(comma|space)-separated-tokens',
+  'devlop',
+  'entities',
+  'hast[^/]*',
+  'html-void-elements',
+  'jose',
+  'parse5',
+  'property-information',
+  'stringify-entities',
+  'unist-util-[^/]*',
+  'vfile[^/]*',
+  'web-namespaces',
+  'zwitch',
+];
 
 /** Packages that ship JSX, Flow or ES modules for Metro to compile. */
 const REACT_NATIVE_PACKAGES = [

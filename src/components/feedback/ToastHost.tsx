@@ -5,20 +5,23 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import type { ToastConfig } from 'react-native-toast-message';
-import type { ToastType } from '../../services/toast';
+import type { ToastAction, ToastType } from '../../services/toast';
 import { createStyles, useTheme } from '../../theme';
 import { Icon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
+import { Touchable } from '../primitives/Touchable';
 
 interface ToastContentProps {
   type: ToastType;
   text?: string;
+  action?: ToastAction;
   isVisible: boolean;
 }
 
 function ToastContent({
   type,
   text,
+  action,
   isVisible,
 }: ToastContentProps): ReactElement {
   const styles = useStyles();
@@ -36,13 +39,36 @@ function ToastContent({
       <Text variant="labelStrong" tone="onAccent" style={styles.text}>
         {text}
       </Text>
+      {action && (
+        <Touchable
+          style={styles.action}
+          disabled={!isVisible}
+          onPress={() => {
+            Toast.hide();
+            action.onPress();
+          }}
+        >
+          <Text
+            variant="labelStrong"
+            tone="onAccent"
+            style={styles.actionLabel}
+          >
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
     </View>
   );
 }
 
 const TOAST_CONFIG: ToastConfig = {
-  info: ({ text1, isVisible }) => (
-    <ToastContent type="info" text={text1} isVisible={isVisible} />
+  info: ({ text1, isVisible, props }) => (
+    <ToastContent
+      type="info"
+      text={text1}
+      action={props.action}
+      isVisible={isVisible}
+    />
   ),
   error: ({ text1, isVisible }) => (
     <ToastContent type="error" text={text1} isVisible={isVisible} />
@@ -73,4 +99,12 @@ const useStyles = createStyles(({ radii, shadows, spacing }) => ({
     borderRadius: radii.menu,
   },
   text: { flexShrink: 1 },
+  action: {
+    minHeight: 44,
+    minWidth: 44,
+    marginVertical: -12,
+    paddingHorizontal: spacing.sm,
+    justifyContent: 'center',
+  },
+  actionLabel: { textDecorationLine: 'underline' },
 }));

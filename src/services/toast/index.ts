@@ -2,6 +2,7 @@ import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 const VISIBILITY_MS = { info: 2500, error: 5000 };
+const ACTION_VISIBILITY_MS = 5000;
 
 export type ToastType = keyof typeof VISIBILITY_MS;
 
@@ -12,4 +13,20 @@ export function showToast(text: string, type: ToastType = 'info'): void {
 
 export function showErrorToast(text: string): void {
   showToast(text, 'error');
+}
+
+export interface ToastAction {
+  label: string;
+  onPress(): void;
+}
+
+/** A toast with one button, such as Undo. */
+export function showActionToast(text: string, action: ToastAction): void {
+  Toast.show({
+    type: 'info',
+    text1: text,
+    props: { action },
+    visibilityTime: ACTION_VISIBILITY_MS,
+  });
+  AccessibilityInfo.announceForAccessibility(text);
 }

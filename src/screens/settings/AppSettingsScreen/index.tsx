@@ -3,7 +3,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { version } from '../../../../package.json';
+import { version } from '../../../../app.json';
 import { Wordmark } from '../../../assets';
 import { Header, Screen, SettingsRow, Text } from '../../../components';
 import { useServerUrl } from '../../../modules/account/hooks';
