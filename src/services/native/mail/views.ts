@@ -1,3 +1,5 @@
 import type { MailViews } from '../../device/mailViews';
+import { MailEditorView } from './MailEditorView';
+import { MailReaderView } from './MailReaderView';
 
-export const nativeMailViews: MailViews = {};
+export const nativeMailViews: MailViews = { MailEditorView, MailReaderView };
