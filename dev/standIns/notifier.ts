@@ -1,5 +1,9 @@
 import type { StoreApi } from 'zustand/vanilla';
-import type { LocalNotification, NotificationTarget, Notifier } from '../../src/services/device/notifications';
+import type {
+  LocalNotification,
+  NotificationTarget,
+  Notifier,
+} from '../../src/services/device/notifications';
 import { createBufferedEmitter } from '../../src/services/events/createBufferedEmitter';
 
 export interface NotificationTray {
@@ -16,7 +20,9 @@ export interface TrayNotifier extends Notifier {
 
 export const createEmptyTray = (): NotificationTray => ({ notifications: [] });
 
-export function createTrayNotifier(tray: StoreApi<NotificationTray>): TrayNotifier {
+export function createTrayNotifier(
+  tray: StoreApi<NotificationTray>,
+): TrayNotifier {
   const presses = createBufferedEmitter<NotificationTarget>();
   const listExcept = (ids: string[]): LocalNotification[] =>
     tray.getState().notifications.filter(({ id }) => !ids.includes(id));
@@ -24,7 +30,9 @@ export function createTrayNotifier(tray: StoreApi<NotificationTray>): TrayNotifi
     tray,
     listDisplayed: async () => tray.getState().notifications,
     async display(notification) {
-      tray.setState({ notifications: [notification, ...listExcept([notification.id])] });
+      tray.setState({
+        notifications: [notification, ...listExcept([notification.id])],
+      });
     },
     async cancel(ids) {
       tray.setState({ notifications: listExcept(ids) });

@@ -62,10 +62,19 @@ export async function startPushNetwork(): Promise<PushNetwork> {
     },
     registerRoutes(app) {
       app.get('/push/:token', (request, reply) => {
-        const channel = getChannel(tokenParamsSchema.parse(request.params).token);
+        const channel = getChannel(
+          tokenParamsSchema.parse(request.params).token,
+        );
         const { raw: response } = reply.hijack();
-        response.writeHead(200, { 'content-type': 'text/event-stream' }).write(':\n\n');
-        response.once('close', channel.subscribe(wakeUp => response.write(`data: ${JSON.stringify(wakeUp)}\n\n`)));
+        response
+          .writeHead(200, { 'content-type': 'text/event-stream' })
+          .write(':\n\n');
+        response.once(
+          'close',
+          channel.subscribe(wakeUp =>
+            response.write(`data: ${JSON.stringify(wakeUp)}\n\n`),
+          ),
+        );
       });
     },
   };

@@ -3,16 +3,28 @@ import type { Database } from '../../services/database/transaction';
 import { MAX_LIST_ENTRIES } from './types';
 import type { Contact } from './types';
 
-export function selectContacts(database: Database, personaId: string): Promise<Contact[]> {
-  return database.selectFrom('contacts').selectAll().where('personaId', '=', personaId).execute();
+export function selectContacts(
+  database: Database,
+  personaId: string,
+): Promise<Contact[]> {
+  return database
+    .selectFrom('contacts')
+    .selectAll()
+    .where('personaId', '=', personaId)
+    .execute();
 }
 
-export function getContact(database: Database, contactId: string): Promise<Contact> {
+export function getContact(
+  database: Database,
+  contactId: string,
+): Promise<Contact> {
   return database
     .selectFrom('contacts')
     .selectAll()
     .where('id', '=', contactId)
-    .executeTakeFirstOrThrow(() => new AppError('NOT_FOUND', 'contactId is not a contact'));
+    .executeTakeFirstOrThrow(
+      () => new AppError('NOT_FOUND', 'contactId is not a contact'),
+    );
 }
 
 export async function findContact(
@@ -42,9 +54,13 @@ export async function isOverListLimit(
   return rowCount > MAX_LIST_ENTRIES;
 }
 
-export async function upsertContact(transaction: Database, contact: Contact): Promise<void> {
+export async function upsertContact(
+  transaction: Database,
+  contact: Contact,
+): Promise<void> {
   for (const party of [contact.e164, contact.email]) {
-    const existing = party && (await findContact(transaction, contact.personaId, party));
+    const existing =
+      party && (await findContact(transaction, contact.personaId, party));
     if (existing && existing.id !== contact.id) {
       throw new AppError('CONTACT_EXISTS');
     }

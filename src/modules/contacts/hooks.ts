@@ -6,35 +6,54 @@ import type { ScreeningSwitches } from '../../../common/screening';
 import { useModules } from '../../hooks';
 import { getErrorMessage } from '../../utils';
 import type { PersonaNumber } from '../personas/types';
-import { formatParty, parseContactName, parseMailAddress, parseNumber } from './parsing';
+import {
+  formatParty,
+  parseContactName,
+  parseMailAddress,
+  parseNumber,
+} from './parsing';
 import { indexContacts, searchContacts } from './search';
 import { CONTACTS_TOPIC } from './types';
 import type { BlockedParty, Contact, ContactInput } from './types';
 
-export function useContacts(personaId: string, query = ''): UseQueryResult<Contact[]> {
+export function useContacts(
+  personaId: string,
+  query = '',
+): UseQueryResult<Contact[]> {
   const { contacts } = useModules();
   return useQuery({
     queryKey: [CONTACTS_TOPIC, 'list', personaId],
     queryFn: () => contacts.listContacts(personaId),
-    select: useCallback((list: Contact[]) => searchContacts(list, query), [query]),
+    select: useCallback(
+      (list: Contact[]) => searchContacts(list, query),
+      [query],
+    ),
   });
 }
 
 /** `party` is an E.164 number or a mail address. All callers share one index. */
-export function useContactLookup(personaId: string): (party: string) => Contact | undefined {
+export function useContactLookup(
+  personaId: string,
+): (party: string) => Contact | undefined {
   const { contacts } = useModules();
   const { data: contactsByParty } = useQuery({
     queryKey: [CONTACTS_TOPIC, 'index', personaId],
     queryFn: async () => indexContacts(await contacts.listContacts(personaId)),
     staleTime: Infinity,
   });
-  return useCallback(party => contactsByParty?.get(party.toLowerCase()), [contactsByParty]);
+  return useCallback(
+    party => contactsByParty?.get(party.toLowerCase()),
+    [contactsByParty],
+  );
 }
 
 /** Gives a party's contact name, or else its formatted number. */
 export function useDisplayNames(personaId: string): (party: string) => string {
   const findContact = useContactLookup(personaId);
-  return useCallback(party => findContact(party)?.name ?? formatParty(party), [findContact]);
+  return useCallback(
+    party => findContact(party)?.name ?? formatParty(party),
+    [findContact],
+  );
 }
 
 function createFieldSchema(parse: (input: string) => unknown): z.ZodString {
@@ -47,14 +66,20 @@ function createFieldSchema(parse: (input: string) => unknown): z.ZodString {
   });
 }
 
-export function useContactSchema(ownNumber: PersonaNumber | null): z.ZodType<ContactInput, ContactInput> {
+export function useContactSchema(
+  ownNumber: PersonaNumber | null,
+): z.ZodType<ContactInput, ContactInput> {
   return useMemo(
     () =>
       z
         .object({
           name: createFieldSchema(parseContactName),
-          number: createFieldSchema(input => input.trim() && parseNumber(input, ownNumber)),
-          email: createFieldSchema(input => input.trim() && parseMailAddress(input)),
+          number: createFieldSchema(
+            input => input.trim() && parseNumber(input, ownNumber),
+          ),
+          email: createFieldSchema(
+            input => input.trim() && parseMailAddress(input),
+          ),
         })
         .refine(({ number, email }) => number.trim() || email.trim()),
     [ownNumber],
@@ -62,20 +87,33 @@ export function useContactSchema(ownNumber: PersonaNumber | null): z.ZodType<Con
 }
 
 /** Adds a contact unless `contactId` is given. */
-export function useSaveContact(personaId: string, contactId?: string): UseMutationResult<Contact, Error, ContactInput> {
+export function useSaveContact(
+  personaId: string,
+  contactId?: string,
+): UseMutationResult<Contact, Error, ContactInput> {
   const { contacts } = useModules();
   return useMutation({
-    mutationFn: input => (contactId ? contacts.updateContact(contactId, input) : contacts.addContact(personaId, input)),
+    mutationFn: input =>
+      contactId
+        ? contacts.updateContact(contactId, input)
+        : contacts.addContact(personaId, input),
   });
 }
 
 /** Deletion can unmount the caller, so a callback passed to `mutate` might not run; `onDeleted` does. */
-export function useDeleteContact(onDeleted: () => void): UseMutationResult<void, Error, string> {
+export function useDeleteContact(
+  onDeleted: () => void,
+): UseMutationResult<void, Error, string> {
   const { contacts } = useModules();
-  return useMutation({ mutationFn: contactId => contacts.deleteContact(contactId), onSuccess: onDeleted });
+  return useMutation({
+    mutationFn: contactId => contacts.deleteContact(contactId),
+    onSuccess: onDeleted,
+  });
 }
 
-export function useBlockedParties(personaId: string): UseQueryResult<BlockedParty[]> {
+export function useBlockedParties(
+  personaId: string,
+): UseQueryResult<BlockedParty[]> {
   const { contacts } = useModules();
   return useQuery({
     queryKey: [CONTACTS_TOPIC, 'blocked', personaId],
@@ -87,7 +125,9 @@ export function useBlockedParties(personaId: string): UseQueryResult<BlockedPart
 export function useIsBlocked(personaId: string, party: string): boolean {
   const { data: entries = [] } = useBlockedParties(personaId);
   return entries.some(({ value, contact }) =>
-    [value.toLowerCase(), contact?.e164, contact?.email].includes(party.toLowerCase()),
+    [value.toLowerCase(), contact?.e164, contact?.email].includes(
+      party.toLowerCase(),
+    ),
   );
 }
 
@@ -96,15 +136,25 @@ export function useBlockParty(
   meta?: { suppressErrorToast: boolean },
 ): UseMutationResult<void, Error, { party: string; lineId?: string | null }> {
   const { contacts } = useModules();
-  return useMutation({ mutationFn: ({ party, lineId }) => contacts.blockParty(personaId, party, lineId), meta });
+  return useMutation({
+    mutationFn: ({ party, lineId }) =>
+      contacts.blockParty(personaId, party, lineId),
+    meta,
+  });
 }
 
-export function useUnblockParty(personaId: string): UseMutationResult<void, Error, string> {
+export function useUnblockParty(
+  personaId: string,
+): UseMutationResult<void, Error, string> {
   const { contacts } = useModules();
-  return useMutation({ mutationFn: party => contacts.unblockParty(personaId, party) });
+  return useMutation({
+    mutationFn: party => contacts.unblockParty(personaId, party),
+  });
 }
 
-export function useScreeningSwitches(personaId: string): UseQueryResult<ScreeningSwitches> {
+export function useScreeningSwitches(
+  personaId: string,
+): UseQueryResult<ScreeningSwitches> {
   const { contacts } = useModules();
   return useQuery({
     queryKey: [CONTACTS_TOPIC, 'switches', personaId],
@@ -112,7 +162,11 @@ export function useScreeningSwitches(personaId: string): UseQueryResult<Screenin
   });
 }
 
-export function useSetScreeningSwitches(personaId: string): UseMutationResult<void, Error, Partial<ScreeningSwitches>> {
+export function useSetScreeningSwitches(
+  personaId: string,
+): UseMutationResult<void, Error, Partial<ScreeningSwitches>> {
   const { contacts } = useModules();
-  return useMutation({ mutationFn: switches => contacts.setSwitches(personaId, switches) });
+  return useMutation({
+    mutationFn: switches => contacts.setSwitches(personaId, switches),
+  });
 }

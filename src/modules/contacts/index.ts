@@ -3,8 +3,18 @@ import { runTransaction } from '../../services/database/transaction';
 import type { Transaction } from '../../services/database/transaction';
 import { generateId } from '../../services/keys/generateId';
 import type { PersonasModule } from '../personas/types';
-import { findContact, getContact, selectContacts, upsertContact } from './contactRepository';
-import { formatParty, listContactParties, parseContactInput, parseParties } from './parsing';
+import {
+  findContact,
+  getContact,
+  selectContacts,
+  upsertContact,
+} from './contactRepository';
+import {
+  formatParty,
+  listContactParties,
+  parseContactInput,
+  parseParties,
+} from './parsing';
 import {
   deleteBlockedParty,
   insertBlockedParty,
@@ -22,12 +32,18 @@ interface Dependencies {
   personas: PersonasModule;
 }
 
-export function createContactsModule(context: ClientContext, { personas }: Dependencies): ContactsModule {
+export function createContactsModule(
+  context: ClientContext,
+  { personas }: Dependencies,
+): ContactsModule {
   const { changes, database, device } = context;
   const uploader = createScreeningUploader(context);
   const nameCollator = new Intl.Collator();
 
-  function commitChange(personaId: string, change: (transaction: Transaction) => Promise<unknown>): Promise<void> {
+  function commitChange(
+    personaId: string,
+    change: (transaction: Transaction) => Promise<unknown>,
+  ): Promise<void> {
     return runTransaction(database, async transaction => {
       await change(transaction);
       await uploader.enqueueUpload(transaction, personaId);
@@ -36,10 +52,15 @@ export function createContactsModule(context: ClientContext, { personas }: Depen
   }
 
   /** The readings of `input`, with the other identifiers of the contact that it names. */
-  async function resolveParties(personaId: string, input: string): Promise<Party[]> {
+  async function resolveParties(
+    personaId: string,
+    input: string,
+  ): Promise<Party[]> {
     const { number } = await personas.getPersona(personaId);
     const parties = parseParties(input, number);
-    const contacts = await Promise.all(parties.map(({ value }) => findContact(database, personaId, value)));
+    const contacts = await Promise.all(
+      parties.map(({ value }) => findContact(database, personaId, value)),
+    );
     return [...parties, ...contacts.flatMap(listContactParties)];
   }
 
@@ -59,15 +80,29 @@ export function createContactsModule(context: ClientContext, { personas }: Depen
     }
   }
 
-  async function saveContact(personaId: string, input: ContactInput, previous: Contact | null): Promise<Contact> {
+  async function saveContact(
+    personaId: string,
+    input: ContactInput,
+    previous: Contact | null,
+  ): Promise<Contact> {
     const { number } = await personas.getPersona(personaId);
     const id = previous?.id ?? generateId(device.sodium);
     const contact = { id, personaId, ...parseContactInput(input, number) };
     await commitChange(personaId, async transaction => {
       await upsertContact(transaction, contact);
       // A block follows the person to any number or address added later.
-      if (await isAnyPartyBlocked(transaction, personaId, [contact, previous].flatMap(listContactParties))) {
-        await insertBlockedParties(transaction, personaId, listContactParties(contact));
+      if (
+        await isAnyPartyBlocked(
+          transaction,
+          personaId,
+          [contact, previous].flatMap(listContactParties),
+        )
+      ) {
+        await insertBlockedParties(
+          transaction,
+          personaId,
+          listContactParties(contact),
+        );
       }
     });
     return contact;
@@ -77,7 +112,9 @@ export function createContactsModule(context: ClientContext, { personas }: Depen
     findContact,
     screenParties,
     listContacts: async personaId =>
-      (await selectContacts(database, personaId)).sort((left, right) => nameCollator.compare(left.name, right.name)),
+      (await selectContacts(database, personaId)).sort((left, right) =>
+        nameCollator.compare(left.name, right.name),
+      ),
     addContact: (personaId, input) => saveContact(personaId, input, null),
     async updateContact(contactId, input) {
       const previous = await getContact(database, contactId);
@@ -86,15 +123,21 @@ export function createContactsModule(context: ClientContext, { personas }: Depen
     async deleteContact(contactId) {
       const { personaId } = await getContact(database, contactId);
       await commitChange(personaId, transaction =>
-        transaction.deleteFrom('contacts').where('id', '=', contactId).execute(),
+        transaction
+          .deleteFrom('contacts')
+          .where('id', '=', contactId)
+          .execute(),
       );
     },
     getDisplayName: async (personaId, party) =>
-      (await findContact(database, personaId, party))?.name ?? formatParty(party),
+      (await findContact(database, personaId, party))?.name ??
+      formatParty(party),
     listBlockedParties: personaId => selectBlockedParties(database, personaId),
     async blockParty(personaId, input, lineId) {
       const parties = await resolveParties(personaId, input);
-      await commitChange(personaId, transaction => insertBlockedParties(transaction, personaId, parties, lineId));
+      await commitChange(personaId, transaction =>
+        insertBlockedParties(transaction, personaId, parties, lineId),
+      );
     },
     async unblockParty(personaId, input) {
       const parties = await resolveParties(personaId, input);
@@ -106,7 +149,9 @@ export function createContactsModule(context: ClientContext, { personas }: Depen
     },
     getSwitches: personaId => selectSwitches(database, personaId),
     setSwitches: (personaId, switches) =>
-      commitChange(personaId, transaction => updateSwitches(transaction, personaId, switches)),
+      commitChange(personaId, transaction =>
+        updateSwitches(transaction, personaId, switches),
+      ),
     flushScreening: uploader.flushUploads,
     async resyncScreening() {
       const allPersonas = await personas.listPersonas();

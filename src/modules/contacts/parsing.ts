@@ -1,5 +1,9 @@
 import { z } from 'zod';
-import { formatNumber, parseDialledNumber, requireDialledNumber } from '../../../common/dialling';
+import {
+  formatNumber,
+  parseDialledNumber,
+  requireDialledNumber,
+} from '../../../common/dialling';
 import { AppError } from '../../../common/errors';
 import { requireRecipientNumber } from '../../../common/recipients';
 import type { PersonaNumber } from '../personas/types';
@@ -13,7 +17,10 @@ const MAX_SENDER_NAME_LENGTH = 11;
 const MAX_ADDRESS_LENGTH = 254;
 
 const normaliseText = (input: string): string =>
-  input.normalize('NFKC').replace(/\p{Cf}/gu, '').trim();
+  input
+    .normalize('NFKC')
+    .replace(/\p{Cf}/gu, '')
+    .trim();
 
 const isDomain = (text: string): boolean =>
   text.length <= MAX_ADDRESS_LENGTH && z.regexes.domain.test(text);
@@ -55,7 +62,9 @@ export function parseContactInput(
   ownNumber: OwnNumber,
 ): Pick<Contact, 'name' | 'e164' | 'email'> {
   const name = parseContactName(input.name);
-  const e164 = input.number.trim() ? parseNumber(input.number, ownNumber) : null;
+  const e164 = input.number.trim()
+    ? parseNumber(input.number, ownNumber)
+    : null;
   const email = input.email.trim() ? parseMailAddress(input.email) : null;
   if (!e164 && !email) {
     throw new AppError('CONTACT_INCOMPLETE');
@@ -68,7 +77,9 @@ export function parseParties(input: string, ownNumber: OwnNumber): Party[] {
   const text = normaliseText(input);
   const domain = text.replace(/^\*?@/, '').toLowerCase();
   const isSenderName =
-    text.length <= MAX_SENDER_NAME_LENGTH && /\p{L}/u.test(text) && !text.includes('@');
+    text.length <= MAX_SENDER_NAME_LENGTH &&
+    /\p{L}/u.test(text) &&
+    !text.includes('@');
   const parties: Party[] = [];
   if (isDomain(domain)) {
     parties.push({ kind: 'mailDomain', value: domain });

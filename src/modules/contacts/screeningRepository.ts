@@ -1,20 +1,34 @@
 import { AppError } from '../../../common/errors';
 import { decideVerdict } from '../../../common/screening';
-import type { ScreenedParty, ScreeningSwitches, ScreeningVerdict } from '../../../common/screening';
+import type {
+  ScreenedParty,
+  ScreeningSwitches,
+  ScreeningVerdict,
+} from '../../../common/screening';
 import { toSqlBoolean } from '../../services/database/tables';
 import type { Database } from '../../services/database/transaction';
-import { findContact, isOverListLimit, selectContacts } from './contactRepository';
+import {
+  findContact,
+  isOverListLimit,
+  selectContacts,
+} from './contactRepository';
 import { indexContacts } from './search';
 import type { BlockedPartiesTable } from './tables';
 import type { BlockedParty, Party } from './types';
 
-export async function selectSwitches(database: Database, personaId: string): Promise<ScreeningSwitches> {
+export async function selectSwitches(
+  database: Database,
+  personaId: string,
+): Promise<ScreeningSwitches> {
   const row = await database
     .selectFrom('screeningSwitches')
     .selectAll()
     .where('personaId', '=', personaId)
     .executeTakeFirst();
-  return { doNotDisturb: row?.doNotDisturb === 1, contactsOnly: row?.contactsOnly === 1 };
+  return {
+    doNotDisturb: row?.doNotDisturb === 1,
+    contactsOnly: row?.contactsOnly === 1,
+  };
 }
 
 export async function updateSwitches(
@@ -22,7 +36,10 @@ export async function updateSwitches(
   personaId: string,
   changedSwitches: Partial<ScreeningSwitches>,
 ): Promise<void> {
-  const switches = { ...(await selectSwitches(transaction, personaId)), ...changedSwitches };
+  const switches = {
+    ...(await selectSwitches(transaction, personaId)),
+    ...changedSwitches,
+  };
   const columns = {
     doNotDisturb: toSqlBoolean(switches.doNotDisturb),
     contactsOnly: toSqlBoolean(switches.contactsOnly),
@@ -34,7 +51,10 @@ export async function updateSwitches(
     .execute();
 }
 
-export function selectBlockedRows(database: Database, personaId: string): Promise<BlockedPartiesTable[]> {
+export function selectBlockedRows(
+  database: Database,
+  personaId: string,
+): Promise<BlockedPartiesTable[]> {
   return database
     .selectFrom('blockedParties')
     .selectAll()
@@ -44,10 +64,18 @@ export function selectBlockedRows(database: Database, personaId: string): Promis
 }
 
 /** One entry for each contact, and one for each other party. */
-export async function selectBlockedParties(database: Database, personaId: string): Promise<BlockedParty[]> {
-  const contactsByParty = indexContacts(await selectContacts(database, personaId));
+export async function selectBlockedParties(
+  database: Database,
+  personaId: string,
+): Promise<BlockedParty[]> {
+  const contactsByParty = indexContacts(
+    await selectContacts(database, personaId),
+  );
   const entries = new Map<string, BlockedParty>();
-  for (const { id, kind, value } of await selectBlockedRows(database, personaId)) {
+  for (const { id, kind, value } of await selectBlockedRows(
+    database,
+    personaId,
+  )) {
     const contact = contactsByParty.get(value) ?? null;
     const entryId = contact?.id ?? id;
     if (!entries.has(entryId)) {
@@ -57,14 +85,19 @@ export async function selectBlockedParties(database: Database, personaId: string
   return [...entries.values()];
 }
 
-export async function insertBlockedParty(transaction: Database, row: BlockedPartiesTable): Promise<void> {
+export async function insertBlockedParty(
+  transaction: Database,
+  row: BlockedPartiesTable,
+): Promise<void> {
   const { lineId } = row;
   await transaction
     .insertInto('blockedParties')
     .values(row)
     .onConflict(conflict =>
       lineId
-        ? conflict.columns(['personaId', 'kind', 'value']).doUpdateSet({ lineId })
+        ? conflict
+            .columns(['personaId', 'kind', 'value'])
+            .doUpdateSet({ lineId })
         : conflict.doNothing(),
     )
     .execute();
@@ -95,7 +128,9 @@ export async function isAnyPartyBlocked(
     .where(({ and, or }) =>
       or(
         parties.map(({ kind, value }) =>
-          kind === 'line' ? and({ personaId, lineId: value }) : and({ personaId, kind, value }),
+          kind === 'line'
+            ? and({ personaId, lineId: value })
+            : and({ personaId, kind, value }),
         ),
       ),
     )
@@ -111,7 +146,9 @@ export async function screenParties(
   const switches = await selectSwitches(database, personaId);
   const number = parties.find(({ kind }) => kind === 'number');
   const contact =
-    switches.contactsOnly && number && (await findContact(database, personaId, number.value));
+    switches.contactsOnly &&
+    number &&
+    (await findContact(database, personaId, number.value));
   return decideVerdict({
     ...switches,
     parties,

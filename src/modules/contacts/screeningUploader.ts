@@ -6,10 +6,16 @@ import { hashParty, SCREENING_KEY_BYTES } from '../../../common/screening';
 import type { ScreenedParty } from '../../../common/screening';
 import type { Unsubscribe } from '../../../common/subscription';
 import { screeningEndpoints } from '../../../common/wire/screening';
-import type { ScreeningChange, ScreeningListChange } from '../../../common/wire/screening';
+import type {
+  ScreeningChange,
+  ScreeningListChange,
+} from '../../../common/wire/screening';
 import type { ClientContext } from '../../app/clientContext';
 import { getBackoffDelayMs } from '../../services/clock/backoff';
-import { runAfterCommit, runTransaction } from '../../services/database/transaction';
+import {
+  runAfterCommit,
+  runTransaction,
+} from '../../services/database/transaction';
 import type { Transaction } from '../../services/database/transaction';
 import { selectContacts } from './contactRepository';
 import { listContactParties } from './parsing';
@@ -34,7 +40,9 @@ async function buildScreeningChange(
   const switches = await selectSwitches(transaction, personaId);
   const blockedRows = await selectBlockedRows(transaction, personaId);
   // The server learns about contacts only while it needs them.
-  const contacts = switches.contactsOnly ? await selectContacts(transaction, personaId) : [];
+  const contacts = switches.contactsOnly
+    ? await selectContacts(transaction, personaId)
+    : [];
   return {
     key,
     ...switches,
@@ -43,24 +51,38 @@ async function buildScreeningChange(
         row.lineId ? [row, { kind: 'line', value: row.lineId }] : [row],
       ),
     ),
-    contacts: buildList(contacts.flatMap(listContactParties).filter(({ kind }) => kind === 'number')),
+    contacts: buildList(
+      contacts
+        .flatMap(listContactParties)
+        .filter(({ kind }) => kind === 'number'),
+    ),
   };
 }
 
-export function createScreeningUploader({ api, database, device, socket, tasks }: ClientContext): ScreeningUploader {
+export function createScreeningUploader({
+  api,
+  database,
+  device,
+  socket,
+  tasks,
+}: ClientContext): ScreeningUploader {
   const uploadMutex = new Mutex();
   let failureCount = 0;
   let cancelRetry: Unsubscribe | undefined;
 
   async function uploadPersona(upload: ScreeningUploadsTable): Promise<void> {
     const { personaId, revision } = upload;
-    const body = await runTransaction(database, transaction => buildScreeningChange(transaction, upload));
-    await api.request(screeningEndpoints.update, { params: { personaId }, body }).catch((error: unknown) => {
-      // An expired persona must not hold up the others.
-      if (getErrorCode(error) !== 'NOT_FOUND') {
-        throw error;
-      }
-    });
+    const body = await runTransaction(database, transaction =>
+      buildScreeningChange(transaction, upload),
+    );
+    await api
+      .request(screeningEndpoints.update, { params: { personaId }, body })
+      .catch((error: unknown) => {
+        // An expired persona must not hold up the others.
+        if (getErrorCode(error) !== 'NOT_FOUND') {
+          throw error;
+        }
+      });
     await database
       .updateTable('screeningUploads')
       .set({ uploadedRevision: revision })
@@ -83,7 +105,10 @@ export function createScreeningUploader({ api, database, device, socket, tasks }
         failureCount = 0;
       } catch (error) {
         if (device.network.isOnline()) {
-          cancelRetry = tasks.runAfter(getBackoffDelayMs(failureCount++, MINUTE_MS), flushUploads);
+          cancelRetry = tasks.runAfter(
+            getBackoffDelayMs(failureCount++, MINUTE_MS),
+            flushUploads,
+          );
         }
         throw error;
       }
@@ -97,7 +122,9 @@ export function createScreeningUploader({ api, database, device, socket, tasks }
   return {
     flushUploads,
     async enqueueUpload(transaction, personaId) {
-      const key = encodeBase64(device.sodium.randombytes_buf(SCREENING_KEY_BYTES));
+      const key = encodeBase64(
+        device.sodium.randombytes_buf(SCREENING_KEY_BYTES),
+      );
       await transaction
         .insertInto('screeningUploads')
         .values({ personaId, key, revision: 1, uploadedRevision: 0 })

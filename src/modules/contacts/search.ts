@@ -16,9 +16,14 @@ export function indexContacts(contacts: Contact[]): Map<string, Contact> {
 /** Ignores case, accents, word order, and a number's separators and leading zeros. */
 export function searchContacts(contacts: Contact[], query: string): Contact[] {
   const terms = foldText(query).split(/\s+/);
-  const digits = /\p{L}/u.test(query) ? '' : query.replace(/\D/g, '').replace(/^0+(?=\d)/, '');
+  const digits = /\p{L}/u.test(query)
+    ? ''
+    : query.replace(/\D/g, '').replace(/^0+(?=\d)/, '');
   return contacts.filter(({ name, e164, email }) => {
     const text = foldText(`${name} ${email ?? ''} ${e164 ?? ''}`);
-    return terms.every(term => text.includes(term)) || (digits !== '' && e164?.includes(digits));
+    return (
+      terms.every(term => text.includes(term)) ||
+      (digits !== '' && e164?.includes(digits))
+    );
   });
 }

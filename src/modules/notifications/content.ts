@@ -13,14 +13,17 @@ interface ContentSource {
 
 // A wake-up has no screen mounted, and so no i18next instance.
 const { locale } = new Intl.DateTimeFormat().resolvedOptions();
-const strings = notificationsStrings[locale.split('-')[0] === 'fr' ? 'fr' : 'en'];
+const strings =
+  notificationsStrings[locale.split('-')[0] === 'fr' ? 'fr' : 'en'];
 
 /** The only code that decides what a notification reveals. */
 export function buildContent(
   { kind, personaName, senderName, text = '' }: ContentSource,
   { showsPersona, showsSender, showsText }: NotificationSettings,
 ): Pick<LocalNotification, 'channelName' | 'title' | 'body'> {
-  const title = [showsSender && senderName, showsPersona && personaName].filter(Boolean).join(' · ');
+  const title = [showsSender && senderName, showsPersona && personaName]
+    .filter(Boolean)
+    .join(' · ');
   const body = showsText && [...text.trim()].slice(0, MAX_BODY_LENGTH).join('');
   return {
     channelName: strings.channels[kind],

@@ -20,12 +20,21 @@ export function useVisibleTarget(target: NotificationTarget): void {
 
 export function useNotificationSettings(): UseQueryResult<NotificationSettings> {
   const { notifications } = useModules();
-  return useQuery({ queryKey: [NOTIFICATIONS_TOPIC, 'settings'], queryFn: () => notifications.getSettings() });
+  return useQuery({
+    queryKey: [NOTIFICATIONS_TOPIC, 'settings'],
+    queryFn: () => notifications.getSettings(),
+  });
 }
 
-export function useUpdateNotificationSettings(): UseMutationResult<void, Error, Partial<NotificationSettings>> {
+export function useUpdateNotificationSettings(): UseMutationResult<
+  void,
+  Error,
+  Partial<NotificationSettings>
+> {
   const { notifications } = useModules();
-  return useMutation({ mutationFn: settings => notifications.updateSettings(settings) });
+  return useMutation({
+    mutationFn: settings => notifications.updateSettings(settings),
+  });
 }
 
 interface NotificationPermission {
@@ -49,5 +58,8 @@ export function useNotificationPermission(): NotificationPermission {
     },
   });
   useEffect(() => appState.onChange(() => refetch()), [appState, refetch]);
-  return { isMissing: status !== 'granted', requestPermission: () => request.mutate() };
+  return {
+    isMissing: status !== 'granted',
+    requestPermission: () => request.mutate(),
+  };
 }

@@ -11,18 +11,25 @@ import { buildContent } from './content';
 import { registerPushToken } from './pushRegistration';
 import { getTargetKey, listSenderParties } from './targets';
 import { NOTIFICATIONS_TOPIC } from './types';
-import type { NotificationRequest, NotificationSettings, NotificationsModule } from './types';
+import type {
+  NotificationRequest,
+  NotificationSettings,
+  NotificationsModule,
+} from './types';
 
 interface Dependencies {
   contacts: ContactsModule;
   personas: PersonasModule;
 }
 
-const contentSetting = defineSetting<NotificationSettings>('notifications.content', {
-  showsPersona: false,
-  showsSender: false,
-  showsText: false,
-});
+const contentSetting = defineSetting<NotificationSettings>(
+  'notifications.content',
+  {
+    showsPersona: false,
+    showsSender: false,
+    showsText: false,
+  },
+);
 
 /** A preference and not a setting, because a restored phone has to ask again. */
 const PERMISSION_REQUESTED_KEY = 'notifications.permissionRequested';
@@ -38,22 +45,35 @@ export function createNotificationsModule(
   const visibleTargets = new Set<{ key: string }>();
   const wakeUps = createBufferedEmitter<WakeUp>();
 
-  const enqueueTask = (task: () => Promise<void>): void => tasks.run(() => mutex.runExclusive(task));
+  const enqueueTask = (task: () => Promise<void>): void =>
+    tasks.run(() => mutex.runExclusive(task));
 
   const isOnScreen = (targetKey: string): boolean =>
-    device.appState.isForeground() && [...visibleTargets].some(({ key }) => key === targetKey);
+    device.appState.isForeground() &&
+    [...visibleTargets].some(({ key }) => key === targetKey);
 
-  async function displayNotification({ id: itemId, target, sender, text }: NotificationRequest): Promise<void> {
+  async function displayNotification({
+    id: itemId,
+    target,
+    sender,
+    text,
+  }: NotificationRequest): Promise<void> {
     const { kind, personaId } = target;
     const targetKey = getTargetKey(target);
     if (
       isOnScreen(targetKey) ||
       (await device.permissions.check('notifications')) !== 'granted' ||
-      (await contacts.screenParties(database, personaId, listSenderParties(kind, sender))) !== 'allow'
+      (await contacts.screenParties(
+        database,
+        personaId,
+        listSenderParties(kind, sender),
+      )) !== 'allow'
     ) {
       return;
     }
-    const persona = (await personas.listPersonas()).find(({ id }) => id === personaId);
+    const persona = (await personas.listPersonas()).find(
+      ({ id }) => id === personaId,
+    );
     if (persona) {
       const senderName = await contacts.getDisplayName(personaId, sender);
       const content = buildContent(
@@ -65,7 +85,9 @@ export function createNotificationsModule(
   }
 
   async function cancelMatching(
-    isMatch: (notification: Pick<LocalNotification, 'itemId' | 'target'>) => boolean,
+    isMatch: (
+      notification: Pick<LocalNotification, 'itemId' | 'target'>,
+    ) => boolean,
   ): Promise<void> {
     const matches = (await notifier.listDisplayed()).filter(isMatch);
     if (matches.length > 0) {
@@ -75,10 +97,17 @@ export function createNotificationsModule(
 
   async function cancelForDeletedPersonas(): Promise<void> {
     const personaIds = (await personas.listPersonas()).map(({ id }) => id);
-    await cancelMatching(({ target }) => !personaIds.includes(target.personaId));
+    await cancelMatching(
+      ({ target }) => !personaIds.includes(target.personaId),
+    );
   }
 
-  tasks.onStop(changes.subscribe(topic => topic === PERSONAS_TOPIC && enqueueTask(cancelForDeletedPersonas)));
+  tasks.onStop(
+    changes.subscribe(
+      topic =>
+        topic === PERSONAS_TOPIC && enqueueTask(cancelForDeletedPersonas),
+    ),
+  );
 
   if (pushGateway) {
     socket.onConnected(() => registerPushToken(context, pushGateway));
@@ -91,9 +120,12 @@ export function createNotificationsModule(
   }
 
   return {
-    showNotification: request => enqueueTask(() => displayNotification(request)),
-    withdrawNotifications: ids => enqueueTask(() => cancelMatching(({ itemId }) => ids.includes(itemId))),
-    withdrawTarget: target => enqueueTask(() => notifier.cancel([getTargetKey(target)])),
+    showNotification: request =>
+      enqueueTask(() => displayNotification(request)),
+    withdrawNotifications: ids =>
+      enqueueTask(() => cancelMatching(({ itemId }) => ids.includes(itemId))),
+    withdrawTarget: target =>
+      enqueueTask(() => notifier.cancel([getTargetKey(target)])),
     registerVisibleTarget(target) {
       const registration = { key: getTargetKey(target) };
       visibleTargets.add(registration);
@@ -106,7 +138,10 @@ export function createNotificationsModule(
     getSettings: () => contentSetting.read(database),
     updateSettings: settings =>
       mutex.runExclusive(async () => {
-        await contentSetting.write(database, { ...(await contentSetting.read(database)), ...settings });
+        await contentSetting.write(database, {
+          ...(await contentSetting.read(database)),
+          ...settings,
+        });
         changes.publish(NOTIFICATIONS_TOPIC);
         if (Object.values(settings).includes(false)) {
           await notifier.cancelAll();

@@ -12,20 +12,32 @@ declare module '../../services/database/tables' {
   }
 }
 
-function loadOrGenerateToken({ database, device }: ClientContext): Promise<string> {
+function loadOrGenerateToken({
+  database,
+  device,
+}: ClientContext): Promise<string> {
   return runTransaction(database, async transaction => {
-    const row = await transaction.selectFrom('pushRegistration').select('token').executeTakeFirst();
+    const row = await transaction
+      .selectFrom('pushRegistration')
+      .select('token')
+      .executeTakeFirst();
     if (row) {
       return row.token;
     }
     const token = generateId(device.sodium);
-    await transaction.insertInto('pushRegistration').values({ token }).execute();
+    await transaction
+      .insertInto('pushRegistration')
+      .values({ token })
+      .execute();
     return token;
   });
 }
 
 /** Idempotent. Run at each connection, it also repairs a token that the server has dropped. */
-export async function registerPushToken(context: ClientContext, gateway: PushGateway): Promise<void> {
+export async function registerPushToken(
+  context: ClientContext,
+  gateway: PushGateway,
+): Promise<void> {
   const token = await loadOrGenerateToken(context);
   await gateway.register(token).catch(() => {
     throw new AppError('NO_CONNECTION', 'PushGateway.register rejected');

@@ -7,9 +7,19 @@ export function getTargetKey(target: NotificationTarget): string {
   return `${target.kind}:${target.kind === 'message' ? target.conversationId : target.personaId}`;
 }
 
-export function listSenderParties(kind: NotificationTarget['kind'], sender: string): ScreenedParty[] {
+export function listSenderParties(
+  kind: NotificationTarget['kind'],
+  sender: string,
+): ScreenedParty[] {
   if (kind === 'mail') {
     return listMailParties(sender);
   }
-  return sender ? [{ kind: sender.startsWith('+') ? 'number' : 'senderName', value: sender }] : [];
+  return sender
+    ? [
+        {
+          kind: sender.startsWith('+') ? 'number' : 'senderName',
+          value: sender,
+        },
+      ]
+    : [];
 }

@@ -22,7 +22,9 @@ export interface Notifier {
   /** Replaces a displayed notification that has the same `id`. */
   display(notification: LocalNotification): Promise<void>;
   /** Includes notifications from earlier runs of the app. */
-  listDisplayed(): Promise<Pick<LocalNotification, 'id' | 'itemId' | 'target'>[]>;
+  listDisplayed(): Promise<
+    Pick<LocalNotification, 'id' | 'itemId' | 'target'>[]
+  >;
   cancel(ids: string[]): Promise<void>;
   cancelAll(): Promise<void>;
   /** A press that came before any listener, as on a cold start, goes to the next listener. */

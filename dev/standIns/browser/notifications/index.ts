@@ -16,10 +16,15 @@ export interface BrowserNotificationsDevice extends NotificationsDevice {
   suspension: Suspension;
 }
 
-export function createBrowserNotificationsDevice({ phoneName, switches }: StandInContext): BrowserNotificationsDevice {
+export function createBrowserNotificationsDevice({
+  phoneName,
+  switches,
+}: StandInContext): BrowserNotificationsDevice {
   // Like the system's, the tray outlives the app.
   const tray = createStore<NotificationTray>()(
-    persist(createEmptyTray, { name: getStorageKey(phoneName, 'notifications') }),
+    persist(createEmptyTray, {
+      name: getStorageKey(phoneName, 'notifications'),
+    }),
   );
   const suspension = createSuspension(switches);
   return {

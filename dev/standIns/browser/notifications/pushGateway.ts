@@ -6,7 +6,10 @@ import { watchSwitch } from '../switchStore';
 import type { SwitchStore } from '../switchStore';
 
 /** Listens only in the background, because a browser allows six streams to an origin. */
-export function createBrowserPushGateway(switches: SwitchStore, resumeApp: () => void): PushGateway {
+export function createBrowserPushGateway(
+  switches: SwitchStore,
+  resumeApp: () => void,
+): PushGateway {
   const wakeUps = createBufferedEmitter<WakeUp>();
   let registeredToken: string | null = null;
   let stream: EventSource | undefined;
@@ -33,5 +36,9 @@ export function createBrowserPushGateway(switches: SwitchStore, resumeApp: () =>
   watchSwitch(switches, 'appState', updateStream);
   watchSwitch(switches, 'network', updateStream);
 
-  return { register: setToken, onWake: wakeUps.subscribe, unregister: () => setToken(null) };
+  return {
+    register: setToken,
+    onWake: wakeUps.subscribe,
+    unregister: () => setToken(null),
+  };
 }

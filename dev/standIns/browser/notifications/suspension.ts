@@ -24,7 +24,8 @@ export function createSuspension(switches: SwitchStore): Suspension {
   let isSuspended = false;
   let timer: number | undefined;
 
-  const isOnline = (): boolean => !isSuspended && switches.getState().network === 'online';
+  const isOnline = (): boolean =>
+    !isSuspended && switches.getState().network === 'online';
 
   function resumeFor(durationMs: number): void {
     isSuspended = false;

@@ -1,7 +1,16 @@
 import { Platform } from 'react-native';
-import notifee, { AndroidImportance, AndroidVisibility, EventType } from 'react-native-notify-kit';
+import notifee, {
+  AndroidImportance,
+  AndroidVisibility,
+  EventType,
+} from 'react-native-notify-kit';
 import type { Event, Notification } from 'react-native-notify-kit';
-import type { LocalNotification, NotificationsDevice, NotificationTarget, Notifier } from '../../device/notifications';
+import type {
+  LocalNotification,
+  NotificationsDevice,
+  NotificationTarget,
+  Notifier,
+} from '../../device/notifications';
 import { createBufferedEmitter } from '../../events/createBufferedEmitter';
 
 type Payload = Pick<LocalNotification, 'id' | 'itemId' | 'target'>;
@@ -11,7 +20,12 @@ function parsePayload(notification?: Notification): Payload | null {
   return typeof json === 'string' ? (JSON.parse(json) as Payload) : null;
 }
 
-async function displayNotification({ channelName, title, body, ...payload }: LocalNotification): Promise<void> {
+async function displayNotification({
+  channelName,
+  title,
+  body,
+  ...payload
+}: LocalNotification): Promise<void> {
   // Channels are by kind, because one for each persona would name it in the system's settings.
   const channelId = payload.target.kind;
   await notifee.createChannel({
@@ -37,7 +51,9 @@ async function displayNotification({ channelName, title, body, ...payload }: Loc
 
 /** The library renders titles and bodies as HTML on Android. */
 function escapeAndroidMarkup(text: string): string {
-  return Platform.OS === 'android' ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;') : text;
+  return Platform.OS === 'android'
+    ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;')
+    : text;
 }
 
 export function createNativeNotificationsDevice(): NotificationsDevice {
@@ -62,13 +78,17 @@ export function createNativeNotificationsDevice(): NotificationsDevice {
   const notifier: Notifier = {
     display: displayNotification,
     listDisplayed: async () =>
-      (await notifee.getDisplayedNotifications()).flatMap(({ notification }) => parsePayload(notification) ?? []),
+      (await notifee.getDisplayedNotifications()).flatMap(
+        ({ notification }) => parsePayload(notification) ?? [],
+      ),
     cancel: ids => notifee.cancelDisplayedNotifications(ids),
     cancelAll: () => notifee.cancelDisplayedNotifications(),
     onPress(listener) {
       // iOS reports the press that launched the app as an event; Android may not.
       if (Platform.OS === 'android' && !presses.hasBufferedValue()) {
-        void notifee.getInitialNotification().then(initial => emitPress(initial?.notification));
+        void notifee
+          .getInitialNotification()
+          .then(initial => emitPress(initial?.notification));
       }
       return presses.subscribe(listener);
     },
