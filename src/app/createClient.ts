@@ -116,6 +116,9 @@ export function createClient(config: ClientConfig, device: Device): Client {
         await keyStore.erase();
         await device.preferences.removeItem(RETRY_SCHEDULE_KEY);
         await device.databaseFile.delete();
+        await device.notifier.cancelAll();
+        // Not awaited, so that an unreachable push network cannot delay the erase.
+        device.pushGateway?.unregister().catch(device.reportError);
         setStatus('absent');
       }),
     close: () => lifecycleMutex.runExclusive(closeAccount),

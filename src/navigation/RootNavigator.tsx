@@ -7,6 +7,7 @@ import { UpdateRequiredScreen } from '../screens/onboarding/UpdateRequiredScreen
 import { useNavigationTheme } from '../theme';
 import { HomeTabNavigator } from './HomeTabNavigator';
 import { flushPendingNavigation, navigationRef } from './navigationRef';
+import { NotificationManager } from './NotificationManager';
 import { PersonaNavigator } from './PersonaNavigator';
 import { onboardingScreens } from './routes/onboardingRoutes';
 import { personaCreationScreens } from './routes/personaRoutes';
@@ -50,6 +51,7 @@ export function RootNavigator(): ReactElement {
           onReady={flushPendingNavigation}
         >
           <ScreenStack screens={rootScreens} />
+          <NotificationManager />
         </NavigationContainer>
       );
   }

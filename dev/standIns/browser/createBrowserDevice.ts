@@ -8,7 +8,6 @@ import { createSwitchStore } from './switchStore';
 import type { SwitchStore } from './switchStore';
 import {
   createBrowserAppState,
-  createBrowserNetwork,
   createBrowserPermissions,
   createBrowserUrlOpener,
 } from './system';
@@ -59,7 +58,6 @@ export async function createBrowserDevice(
     clock: systemClock,
     databaseFile,
     dialogs,
-    network: createBrowserNetwork(switches),
     permissions: createBrowserPermissions(switches, dialogs),
     preferences: createLocalStore(phoneName, 'preferences'),
     // Raised as an uncaught error, which fails a browser test.

@@ -1,21 +1,12 @@
 import type {
   AppStateMonitor,
-  NetworkMonitor,
   Permissions,
   UrlOpener,
 } from '../../../src/services/device/system';
-import { createSwitchableAppState, createSwitchableNetwork } from '../switches';
+import { createSwitchableAppState } from '../switches';
 import { watchSwitch } from './switchStore';
 import type { SwitchStore } from './switchStore';
 import type { SystemDialogs } from './systemDialogs';
-
-export function createBrowserNetwork(switches: SwitchStore): NetworkMonitor {
-  const network = createSwitchableNetwork();
-  watchSwitch(switches, 'network', value =>
-    network.setOnline(value === 'online'),
-  );
-  return network;
-}
 
 export function createBrowserAppState(switches: SwitchStore): AppStateMonitor {
   const appState = createSwitchableAppState();

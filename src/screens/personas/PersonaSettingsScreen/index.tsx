@@ -19,6 +19,7 @@ import {
 import { useActivePersona } from '../../../modules/personas/hooks';
 import type { HubTabScreenProps } from '../../../navigation/types';
 import { formatDateTime } from '../../../utils';
+import { ScreeningRows } from '../../contacts/components/ScreeningRows';
 import { ConnectionBanner, HubHeader } from '../../hub/components';
 import { AddressCard } from '../components/AddressCard';
 import { LineCard } from '../components/LineCard';
@@ -86,6 +87,8 @@ export function PersonaSettingsScreen({
             navigation.navigate(address ? 'Address' : 'NewAddress')
           }
         />
+
+        <ScreeningRows />
       </View>
       <DeletePersonaRow />
     </Screen>

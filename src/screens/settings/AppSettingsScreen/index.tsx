@@ -1,3 +1,4 @@
+import Bell from 'lucide-react-native/icons/bell';
 import Server from 'lucide-react-native/icons/server';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
@@ -13,12 +14,17 @@ import { useStyles } from './styles';
 export function AppSettingsScreen({
   navigation,
 }: HomeTabScreenProps<'AppSettings'>): ReactElement {
-  const { t } = useTranslation('settings');
+  const { t } = useTranslation(['settings', 'notifications']);
   const styles = useStyles();
   const serverUrl = useServerUrl();
   return (
     <Screen header={<Header title={t('title')} />} scroll gutter="list">
       <View style={styles.rows}>
+        <SettingsRow
+          icon={Bell}
+          label={t('notifications:title')}
+          onPress={() => navigation.navigate('Notifications')}
+        />
         <SettingsRow
           icon={ShieldCheck}
           label={t('privacy.title')}
