@@ -82,3 +82,10 @@ export const acknowledgeEnvelopesRequest = {
   payload: z.array(z.int()).min(1).max(MAX_ENVELOPES_PER_BATCH),
   response: emptySchema,
 } as const satisfies SocketRequest;
+
+/** A number from the envelope sequence. It travels in a message's ciphertext, so that every phone orders the message alike. */
+export const reserveSequenceRequest = {
+  name: 'sequence.reserve',
+  payload: emptySchema,
+  response: z.object({ sequence: z.int() }),
+} as const satisfies SocketRequest;

@@ -10,6 +10,7 @@ import {
   acknowledgeEnvelopesRequest,
   ENVELOPE_EVENT_NAMES,
   MAX_UNACKNOWLEDGED_ENVELOPES,
+  reserveSequenceRequest,
   sendEnvelopesSchemas,
 } from '../../common/wire/envelopes';
 import type {
@@ -141,6 +142,10 @@ export async function startFakeSocketServer(
           ({ envelope }) => !sequences.includes(envelope.sequence),
         );
         return {};
+      }
+      if (name === reserveSequenceRequest.name) {
+        lastSequence += 1;
+        return { sequence: lastSequence };
       }
       const eventName = ENVELOPE_EVENT_NAMES.find(known => known === name);
       if (!eventName) {

@@ -2,6 +2,7 @@ import { ENVELOPE_RETENTION_MS } from '../../../../common/limits';
 import {
   acknowledgeEnvelopesRequest,
   ENVELOPE_EVENT_NAMES,
+  reserveSequenceRequest,
   sendEnvelopesSchemas,
 } from '../../../../common/wire/envelopes';
 import type { ServerContext } from '../../context';
@@ -11,7 +12,7 @@ import type { PushModule } from '../push';
 import type { ScreeningModule } from '../screening';
 import { createDelivery } from './delivery';
 import { createGroupCommit } from './groupCommit';
-import { deleteEnvelopesBefore } from './repository';
+import { deleteEnvelopesBefore, reserveSequence } from './repository';
 import { createSealedItemEnqueuer } from './sealedItems';
 import type { EnqueueSealedItem } from './sealedItems';
 import { createWakeScheduler } from './wakeScheduler';
@@ -57,6 +58,9 @@ export function createRelayModule(
       return {};
     },
   );
+  realtime.handleRequest(reserveSequenceRequest, async () => ({
+    sequence: await reserveSequence(database),
+  }));
 
   jobs.schedule('deleteExpiredEnvelopes', EVERY_HOUR, () =>
     deleteEnvelopesBefore(

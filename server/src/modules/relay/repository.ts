@@ -163,3 +163,10 @@ export async function readBacklogs(
   }
   return backlogs;
 }
+
+export async function reserveSequence(database: Database): Promise<number> {
+  const { rows } = await sql<{ sequence: number }>`
+    select nextval(pg_get_serial_sequence('envelopes', 'sequence')) as sequence
+  `.execute(database);
+  return rows[0].sequence;
+}
