@@ -3,4 +3,24 @@ import { defineStrings } from '../defineStrings';
 
 export const callsErrorStrings = defineStrings<
   Record<keyof typeof CALLS_ERROR_STATUSES, string>
->({ en: {}, fr: {} });
+>({
+  en: {
+    CALL_IN_PROGRESS: 'Finish your current call first.',
+    CALL_NOT_FOUND: 'That call has ended.',
+    CALLEE_IS_APP_USER:
+      'That number is now on Selvary. Call again for a free, encrypted call.',
+    CALLING_NOT_CONFIGURED: 'This server isn’t set up for this kind of call.',
+    VOICE_CARRIER_UNAVAILABLE:
+      'The phone network can’t be reached. Try again in a moment.',
+  },
+  fr: {
+    CALL_IN_PROGRESS: 'Terminez d’abord votre appel en cours.',
+    CALL_NOT_FOUND: 'Cet appel est terminé.',
+    CALLEE_IS_APP_USER:
+      'Ce numéro est désormais sur Selvary. Rappelez-le pour un appel gratuit et chiffré.',
+    CALLING_NOT_CONFIGURED:
+      'Ce serveur n’est pas configuré pour ce type d’appel.',
+    VOICE_CARRIER_UNAVAILABLE:
+      'Le réseau téléphonique est injoignable. Réessayez dans un instant.',
+  },
+});
