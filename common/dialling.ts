@@ -91,3 +91,49 @@ export function requireDialledNumber(input: string, country: Country): string {
 export function formatNumber(party: string): string {
   return parsePhoneNumberFromString(party)?.formatInternational() ?? party;
 }
+
+/** What a carrier says an address is. Carriers mislabel, so the digits decide where they can. */
+export type CarrierAddressType = 'international' | 'national' | 'unknown';
+
+/** Shorter digit strings are short codes, unless the carrier marks them international. */
+const MIN_UNMARKED_NUMBER_LENGTH = 9;
+
+/**
+ * Reads a sender or recipient as a carrier wrote it. Returns E.164 for a full
+ * number, and a short code or a name as it is. National forms are read in `country`.
+ */
+export function parseCarrierAddress(
+  address: string,
+  type: CarrierAddressType,
+  country: Country,
+): string {
+  const text = normaliseInput(address.replace(/\p{Cc}/gu, ''));
+  if (!/^\+?[\d ().-]+$/.test(text)) {
+    return text;
+  }
+  const digits = text.replace(/\D/g, '');
+  const hasPlus = text.startsWith('+');
+  const isMarkedInternational = hasPlus || type === 'international';
+  const international = parsePhoneNumberFromString(`+${digits}`);
+  if (digits.length < MIN_UNMARKED_NUMBER_LENGTH) {
+    return isMarkedInternational &&
+      digits.length > 6 &&
+      international?.isValid()
+      ? international.number
+      : digits || text;
+  }
+  const national = hasPlus
+    ? undefined
+    : parsePhoneNumberFromString(digits.replace(/^00/, '+'), country);
+  const readings = isMarkedInternational
+    ? [international, national]
+    : [national, international];
+  const number =
+    readings.find(reading => reading?.isValid()) ??
+    readings.find(reading => reading?.isPossible());
+  return number?.number ?? digits;
+}
+
+/** False for a short code or a sender name, which cannot be answered. */
+export const isFullNumber = (party: string): boolean =>
+  /^\+[1-9]\d{5,14}$/.test(party);

@@ -1,0 +1,85 @@
+import { createTransport } from 'nodemailer';
+import { SECOND_MS } from '../../../../common/clock';
+import { AppError } from '../../../../common/errors';
+import { buildMm4Message, formatMm4Address } from './messages';
+import type { Mm4Message } from './messages';
+
+const SMTP_TIMEOUT_MS = 20 * SECOND_MS;
+
+interface Options {
+  url: string;
+  domain: string;
+  peerDomain: string;
+}
+
+export interface Mm4Client {
+  /** The address at which this side takes responses. */
+  systemAddress: string;
+  /** An `AppError` is a permanent refusal; any other error is temporary. */
+  sendMessage(message: Mm4Message, recipient: string): Promise<void>;
+  /** Does nothing unless `request` asks for a response. */
+  sendResponse(request: Mm4Message): Promise<void>;
+}
+
+export function createMm4Client({
+  url,
+  domain,
+  peerDomain,
+}: Options): Mm4Client {
+  const systemAddress = `system-user@${domain}`;
+  // nodemailer reads a URL's query as its options.
+  const transportUrl = new URL(url);
+  transportUrl.searchParams.set('name', domain);
+  for (const option of [
+    'connectionTimeout',
+    'greetingTimeout',
+    'socketTimeout',
+  ]) {
+    transportUrl.searchParams.set(option, String(SMTP_TIMEOUT_MS));
+  }
+  const transport = createTransport(transportUrl.href);
+
+  async function sendMessage(
+    message: Mm4Message,
+    recipient: string,
+  ): Promise<void> {
+    const envelope = {
+      from: formatMm4Address(message.from, domain),
+      to: formatMm4Address(recipient, peerDomain),
+    };
+    try {
+      await transport.sendMail({
+        envelope,
+        raw: await buildMm4Message(message),
+      });
+    } catch (error) {
+      const { code, responseCode = 0 } = error as {
+        code?: string;
+        responseCode?: number;
+      };
+      // A refused login or greeting is the link's fault, not this message's.
+      const isMessageRefused =
+        responseCode >= 500 && (code === 'EENVELOPE' || code === 'EMESSAGE');
+      throw isMessageRefused ? new AppError('TEXT_REJECTED') : error;
+    }
+  }
+
+  return {
+    systemAddress,
+    sendMessage,
+    async sendResponse({ type, transactionId, messageId, responseAddress }) {
+      if (!responseAddress || !/\.REQ$/i.test(type)) {
+        return;
+      }
+      const response = {
+        type: type.replace(/REQ$/i, 'RES'),
+        transactionId,
+        messageId,
+        from: systemAddress,
+        to: [responseAddress],
+        status: 'Ok',
+      };
+      await sendMessage(response, responseAddress);
+    },
+  };
+}
