@@ -1,4 +1,8 @@
-import { createAccount, createPersona, createPersonaWithNumber } from '../../support/browser/clientSteps';
+import {
+  createAccount,
+  createPersona,
+  createPersonaWithNumber,
+} from '../../support/browser/clientSteps';
 import { setUpBrowserRig } from '../../support/browser/setUpBrowserRig';
 import { createCorrespondent } from '../../support/correspondent';
 import { startTestPhone } from '../../support/testPhone';
@@ -11,7 +15,8 @@ let buyer;
 
 const openScreen = (personaId, screen, params) =>
   phone.evaluate(
-    ({ openPersonaScreen }, target) => openPersonaScreen(target.personaId, target.screen, target.params),
+    ({ openPersonaScreen }, target) =>
+      openPersonaScreen(target.personaId, target.screen, target.params),
     { personaId, screen, params },
   );
 
@@ -53,7 +58,12 @@ test('a contact is added, found, renamed and deleted', async () => {
   await phone.waitForText('Delete Letting agent?');
   await phone.tap('Delete');
   await phone.waitForText('No contact matches');
-  expect(await phone.evaluate(({ client }, id) => client.modules.contacts.listContacts(id), persona.id)).toEqual([]);
+  expect(
+    await phone.evaluate(
+      ({ client }, id) => client.modules.contacts.listContacts(id),
+      persona.id,
+    ),
+  ).toEqual([]);
 });
 
 test('a mail domain is blocked and unblocked', async () => {
@@ -69,10 +79,17 @@ test('a mail domain is blocked and unblocked', async () => {
 test('a wake-up delivers a message to a suspended phone', async () => {
   await openScreen(persona.id, 'Hub', { screen: 'Messages' });
   await phone.setSwitches({ appState: 'background' });
-  await waitUntil(() => phone.evaluate(({ client }) => client.modules.account.getConnectionStatus() === 'offline'));
+  await waitUntil(() =>
+    phone.evaluate(
+      ({ client }) =>
+        client.modules.account.getConnectionStatus() === 'offline',
+    ),
+  );
   await buyer.sendText(persona, 'Is the bike sold?');
   await phone.waitForText('Is the bike sold?');
-  expect(rig.outside.push.sentWakeUps.at(-1).wakeUp).toEqual({ kind: 'message' });
+  expect(rig.outside.push.sentWakeUps.at(-1).wakeUp).toEqual({
+    kind: 'message',
+  });
 });
 
 test('a notification opens its conversation above another persona', async () => {
@@ -81,8 +98,15 @@ test('a notification opens its conversation above another persona', async () => 
   await phone.setSwitches({ appState: 'background' });
   await phone.evaluate(
     async ({ client: { modules } }, { personaId, sender }) => {
-      const { id } = await modules.messages.startConversation(personaId, sender);
-      modules.notifications.showNotification({ id, sender, target: { kind: 'message', personaId, conversationId: id } });
+      const { id } = await modules.messages.startConversation(
+        personaId,
+        sender,
+      );
+      modules.notifications.showNotification({
+        id,
+        sender,
+        target: { kind: 'message', personaId, conversationId: id },
+      });
     },
     { personaId: persona.id, sender: buyer.e164 },
   );
@@ -94,10 +118,18 @@ test('a notification opens its conversation above another persona', async () => 
 
 test('a notification tapped before the account has loaded opens its screen', async () => {
   await phone.evaluate(({ client }) => client.close());
-  await phone.page.getByText(/Selling/).first().waitFor({ state: 'detached' });
+  await phone.page
+    .getByText(/Selling/)
+    .first()
+    .waitFor({ state: 'detached' });
   await phone.evaluate(({ client, device }, personaId) => {
-    device.notifier.pressNotification({ id: 'call', target: { kind: 'call', personaId } });
+    device.notifier.pressNotification({
+      id: 'call',
+      target: { kind: 'call', personaId },
+    });
     return client.load();
   }, persona.id);
-  expect(await phone.getByRole('tab', /^Calls/).getAttribute('aria-selected')).toBe('true');
+  expect(
+    await phone.getByRole('tab', /^Calls/).getAttribute('aria-selected'),
+  ).toBe('true');
 });

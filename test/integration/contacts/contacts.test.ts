@@ -4,14 +4,20 @@ import { setUpMessagingFixture } from '../../support/messagingFixture';
 import { waitUntil } from '../../support/waitUntil';
 
 const fixture = setUpMessagingFixture();
-const LANDLORD = { name: 'Landlord', number: '(907) 555-0143', email: 'Rent@Flats.example' };
+const LANDLORD = {
+  name: 'Landlord',
+  number: '(907) 555-0143',
+  email: 'Rent@Flats.example',
+};
 const NUMBER = [{ kind: 'number', value: '+19075550143' }];
 let owner;
 let personaId;
 let contacts;
 
-const screenOnServer = parties => fixture.server.modules.screening.screenParty({ personaId, parties });
-const waitForServerBlock = () => waitUntil(async () => expect(await screenOnServer(NUMBER)).toBe('blocked'));
+const screenOnServer = parties =>
+  fixture.server.modules.screening.screenParty({ personaId, parties });
+const waitForServerBlock = () =>
+  waitUntil(async () => expect(await screenOnServer(NUMBER)).toBe('blocked'));
 
 async function flushAndScreen(parties) {
   await contacts.flushScreening();
@@ -27,19 +33,29 @@ beforeEach(async () => {
 describe('contacts', () => {
   test('stores the number and email in canonical form', async () => {
     await contacts.addContact(personaId, LANDLORD);
-    expect(await contacts.listContacts(personaId)).toMatchObject([{ e164: '+19075550143', email: 'rent@flats.example' }]);
+    expect(await contacts.listContacts(personaId)).toMatchObject([
+      { e164: '+19075550143', email: 'rent@flats.example' },
+    ]);
   });
 
   test('rejects the same number in another format', async () => {
     await contacts.addContact(personaId, LANDLORD);
-    await expect(contacts.addContact(personaId, { name: 'Agent', number: '+1 907.555.0143', email: '' })).rejects.toMatchObject({ code: 'CONTACT_EXISTS' });
+    await expect(
+      contacts.addContact(personaId, {
+        name: 'Agent',
+        number: '+1 907.555.0143',
+        email: '',
+      }),
+    ).rejects.toMatchObject({ code: 'CONTACT_EXISTS' });
   });
 
   test('shares no contact or block with another persona', async () => {
     const other = await owner.phone.createPersona({ country: null });
     await contacts.addContact(personaId, LANDLORD);
     await contacts.blockParty(personaId, LANDLORD.number);
-    expect(await contacts.getDisplayName(other.id, '+19075550143')).toBe('+1 907 555 0143');
+    expect(await contacts.getDisplayName(other.id, '+19075550143')).toBe(
+      '+1 907 555 0143',
+    );
     expect(await contacts.listBlockedParties(other.id)).toEqual([]);
   });
 });
@@ -47,7 +63,10 @@ describe('contacts', () => {
 describe('blocking', () => {
   test('a blocked sender sees "sent" and nothing is queued', async () => {
     const sender = await fixture.startCorrespondent();
-    await contactCommands.block(owner.phone.client, { persona: personaId, party: sender.e164 });
+    await contactCommands.block(owner.phone.client, {
+      persona: personaId,
+      party: sender.e164,
+    });
     owner.phone.device.network.setOnline(false);
     await sender.sendText(owner, 'Hello');
     await sender.waitForMessage({ text: 'Hello', status: 'sent' });
@@ -59,15 +78,24 @@ describe('blocking', () => {
     await contacts.blockParty(personaId, LANDLORD.number, 'line-1');
     await contacts.blockParty(personaId, '+19075550143');
     expect(await contacts.listBlockedParties(personaId)).toHaveLength(1);
-    expect(await flushAndScreen([{ kind: 'line', value: 'line-1' }])).toBe('blocked');
-    expect(await flushAndScreen(listMailParties(LANDLORD.email))).toBe('blocked');
+    expect(await flushAndScreen([{ kind: 'line', value: 'line-1' }])).toBe(
+      'blocked',
+    );
+    expect(await flushAndScreen(listMailParties(LANDLORD.email))).toBe(
+      'blocked',
+    );
   });
 
   test('a block extends to an address added later', async () => {
-    const { id } = await contacts.addContact(personaId, { ...LANDLORD, email: '' });
+    const { id } = await contacts.addContact(personaId, {
+      ...LANDLORD,
+      email: '',
+    });
     await contacts.blockParty(personaId, LANDLORD.number);
     await contacts.updateContact(id, LANDLORD);
-    expect(await flushAndScreen(listMailParties(LANDLORD.email))).toBe('blocked');
+    expect(await flushAndScreen(listMailParties(LANDLORD.email))).toBe(
+      'blocked',
+    );
   });
 
   test('a block outlives its contact', async () => {
@@ -95,7 +123,10 @@ describe('blocking', () => {
   });
 
   test('resyncScreening uploads restored rows', async () => {
-    await owner.phone.query("insert into blocked_parties values ('restored', ?, 'number', '+19075550143', null)", [personaId]);
+    await owner.phone.query(
+      "insert into blocked_parties values ('restored', ?, 'number', '+19075550143', null)",
+      [personaId],
+    );
     await contacts.resyncScreening();
     await waitForServerBlock();
   });
@@ -115,7 +146,11 @@ describe('switches', () => {
       await contacts.setSwitches(personaId, { contactsOnly });
       await contacts.flushScreening();
     }
-    const rows = await fixture.server.context.database.selectFrom('screeningHashes').selectAll().where('personaId', '=', personaId).execute();
+    const rows = await fixture.server.context.database
+      .selectFrom('screeningHashes')
+      .selectAll()
+      .where('personaId', '=', personaId)
+      .execute();
     expect(rows).toEqual([]);
   });
 

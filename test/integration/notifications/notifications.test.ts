@@ -10,7 +10,8 @@ let sender;
 let request;
 
 const listDisplayed = () => phone.device.notifier.listDisplayed();
-const waitForDisplayedCount = count => waitUntil(async () => expect(await listDisplayed()).toHaveLength(count));
+const waitForDisplayedCount = count =>
+  waitUntil(async () => expect(await listDisplayed()).toHaveLength(count));
 
 /** `updateSettings` runs after every queued display and withdrawal. */
 async function drainAndList() {
@@ -31,10 +32,21 @@ beforeAll(async () => {
 beforeEach(async () => {
   backend.outside.push.setAvailable(true);
   await backend.server.context.database.deleteFrom('pushTokens').execute();
-  phone = await startTestPhone(backend.serverUrl, { pushGateway: backend.outside.push.createGateway() });
+  phone = await startTestPhone(backend.serverUrl, {
+    pushGateway: backend.outside.push.createGateway(),
+  });
   owner = await createCorrespondent(phone);
-  const target = { kind: 'message', personaId: owner.persona.id, conversationId: 'conversation-1' };
-  request = { id: 'message-1', target, sender: 'MyBank', text: 'Door code 4321' };
+  const target = {
+    kind: 'message',
+    personaId: owner.persona.id,
+    conversationId: 'conversation-1',
+  };
+  request = {
+    id: 'message-1',
+    target,
+    sender: 'MyBank',
+    text: 'Door code 4321',
+  };
 });
 
 afterEach(async () => {
@@ -50,7 +62,9 @@ afterAll(async () => {
 describe('content', () => {
   test('holds no sender, text or persona by default', async () => {
     const displayed = await showAndList();
-    expect(displayed).toMatchObject([{ title: 'Selvary', body: 'New message' }]);
+    expect(displayed).toMatchObject([
+      { title: 'Selvary', body: 'New message' },
+    ]);
     expect(JSON.stringify(displayed)).not.toMatch(/MyBank|Door code|Selling/);
   });
 
@@ -66,7 +80,9 @@ describe('content', () => {
 
 describe('suppression', () => {
   test('shows nothing under Do not disturb', async () => {
-    await phone.modules.contacts.setSwitches(owner.persona.id, { doNotDisturb: true });
+    await phone.modules.contacts.setSwitches(owner.persona.id, {
+      doNotDisturb: true,
+    });
     expect(await showAndList()).toEqual([]);
   });
 
@@ -78,11 +94,15 @@ describe('suppression', () => {
   test('shows nothing from a blocked mail domain', async () => {
     await phone.modules.contacts.blockParty(owner.persona.id, '@shop.example');
     const target = { kind: 'mail', personaId: owner.persona.id };
-    expect(await showAndList({ target, sender: 'news@Shop.example' })).toEqual([]);
+    expect(await showAndList({ target, sender: 'news@Shop.example' })).toEqual(
+      [],
+    );
   });
 
   test('contacts-only silences a stranger but not a named sender', async () => {
-    await phone.modules.contacts.setSwitches(owner.persona.id, { contactsOnly: true });
+    await phone.modules.contacts.setSwitches(owner.persona.id, {
+      contactsOnly: true,
+    });
     expect(await showAndList({ sender: sender.e164 })).toEqual([]);
     expect(await showAndList()).toHaveLength(1);
   });
@@ -97,17 +117,32 @@ describe('suppression', () => {
 
 describe('withdrawal', () => {
   test.each([
-    ['its item is withdrawn', () => phone.modules.notifications.withdrawNotifications([request.id])],
-    ['its target is withdrawn', () => phone.modules.notifications.withdrawTarget(request.target)],
-    ['its persona is deleted', () => phone.modules.personas.deletePersona(owner.persona.id)],
-    ['the user hides content', () => phone.modules.notifications.updateSettings({ showsText: false })],
+    [
+      'its item is withdrawn',
+      () => phone.modules.notifications.withdrawNotifications([request.id]),
+    ],
+    [
+      'its target is withdrawn',
+      () => phone.modules.notifications.withdrawTarget(request.target),
+    ],
+    [
+      'its persona is deleted',
+      () => phone.modules.personas.deletePersona(owner.persona.id),
+    ],
+    [
+      'the user hides content',
+      () => phone.modules.notifications.updateSettings({ showsText: false }),
+    ],
     ['the account is erased', () => phone.client.eraseLocalData()],
-  ])('a notification from an earlier run goes when %s', async (_name, action) => {
-    expect(await showAndList()).toHaveLength(1);
-    await phone.restart();
-    await action();
-    await waitForDisplayedCount(0);
-  });
+  ])(
+    'a notification from an earlier run goes when %s',
+    async (_name, action) => {
+      expect(await showAndList()).toHaveLength(1);
+      await phone.restart();
+      await action();
+      await waitForDisplayedCount(0);
+    },
+  );
 
   test('a withdrawal does not overtake its display', async () => {
     phone.modules.notifications.showNotification(request);
@@ -118,19 +153,28 @@ describe('withdrawal', () => {
 
 describe('push', () => {
   test('a wake-up that carries only its kind connects a suspended phone', async () => {
-    await waitUntil(() => backend.server.context.database.selectFrom('pushTokens').selectAll().executeTakeFirstOrThrow());
+    await waitUntil(() =>
+      backend.server.context.database
+        .selectFrom('pushTokens')
+        .selectAll()
+        .executeTakeFirstOrThrow(),
+    );
     // The socket closes, and no network event follows to reopen it.
     phone.device.network.setOnline(false);
     jest.spyOn(phone.device.network, 'isOnline').mockReturnValue(true);
     await sender.sendText(owner, 'Hello');
     await owner.waitForMessage({ text: 'Hello' });
-    expect(backend.outside.push.sentWakeUps.at(-1).wakeUp).toEqual({ kind: 'message' });
+    expect(backend.outside.push.sentWakeUps.at(-1).wakeUp).toEqual({
+      kind: 'message',
+    });
   });
 
   test('the socket delivers while push is down', async () => {
     backend.outside.push.setAvailable(false);
     await phone.restart();
     await sender.sendText(owner, 'Hello');
-    expect(await owner.waitForMessage({ text: 'Hello' })).toMatchObject({ sender: sender.e164 });
+    expect(await owner.waitForMessage({ text: 'Hello' })).toMatchObject({
+      sender: sender.e164,
+    });
   });
 });

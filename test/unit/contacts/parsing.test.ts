@@ -1,6 +1,9 @@
 import fc from 'fast-check';
 import { AppError } from '../../../common/errors';
-import { parseContactInput, parseParties } from '../../../src/modules/contacts/parsing';
+import {
+  parseContactInput,
+  parseParties,
+} from '../../../src/modules/contacts/parsing';
 import { searchContacts } from '../../../src/modules/contacts/search';
 
 const OWN_NUMBER = { e164: '+447700900001', country: 'GB' };
@@ -19,7 +22,9 @@ describe('parseParties', () => {
   });
 
   test('reads a short dotted name as a domain and a sender name', () => {
-    expect(parseParties('ads.test', OWN_NUMBER).map(({ kind }) => kind)).toEqual(['mailDomain', 'senderName']);
+    expect(
+      parseParties('ads.test', OWN_NUMBER).map(({ kind }) => kind),
+    ).toEqual(['mailDomain', 'senderName']);
   });
 
   test.each([
@@ -32,7 +37,9 @@ describe('parseParties', () => {
   });
 
   test('requires a country code when the persona has no number', () => {
-    expect(() => parseParties('202 555 0143', null)).toThrow('COUNTRY_CODE_REQUIRED');
+    expect(() => parseParties('202 555 0143', null)).toThrow(
+      'COUNTRY_CODE_REQUIRED',
+    );
   });
 
   test('parses its own output to the same party, so every block can be removed', () => {
@@ -44,7 +51,12 @@ describe('parseParties', () => {
         return [];
       }
     };
-    const inputs = fc.oneof(fc.string(), fc.emailAddress(), fc.domain(), fc.stringMatching(/^\+?[\d ]{1,14}$/));
+    const inputs = fc.oneof(
+      fc.string(),
+      fc.emailAddress(),
+      fc.domain(),
+      fc.stringMatching(/^\+?[\d ]{1,14}$/),
+    );
     fc.assert(
       fc.property(inputs, input => {
         for (const party of parseOrReject(input)) {
@@ -57,11 +69,20 @@ describe('parseParties', () => {
 });
 
 test('a contact needs a number or an email address', () => {
-  expect(() => parseContactInput({ name: 'Landlord', number: ' ', email: '' }, OWN_NUMBER)).toThrow('CONTACT_INCOMPLETE');
+  expect(() =>
+    parseContactInput({ name: 'Landlord', number: ' ', email: '' }, OWN_NUMBER),
+  ).toThrow('CONTACT_INCOMPLETE');
 });
 
-test.each(['CAFE', 'owner caf', '07700 900', '+44 7700', 'till@'])('searchContacts matches %j', query => {
-  const expected = { name: 'Café owner', e164: '+447700900123', email: 'till@shop.example' };
-  const other = { name: 'Landlord', e164: '+12025550143', email: null };
-  expect(searchContacts([other, expected], query)).toEqual([expected]);
-});
+test.each(['CAFE', 'owner caf', '07700 900', '+44 7700', 'till@'])(
+  'searchContacts matches %j',
+  query => {
+    const expected = {
+      name: 'Café owner',
+      e164: '+447700900123',
+      email: 'till@shop.example',
+    };
+    const other = { name: 'Landlord', e164: '+12025550143', email: null };
+    expect(searchContacts([other, expected], query)).toEqual([expected]);
+  },
+);
