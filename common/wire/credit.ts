@@ -34,7 +34,6 @@ const topUpStatusSchema = z.enum(['pending', 'paid', 'failed']);
 const historyItemSchema = z.discriminatedUnion('kind', [
   z.object({
     kind: z.enum(['text', 'call']),
-    id: z.string(),
     createdAt: timestampSchema,
     /** Texts or minutes. */
     unitCount: z.int(),
@@ -42,7 +41,6 @@ const historyItemSchema = z.discriminatedUnion('kind', [
   }),
   z.object({
     kind: z.literal('topUp'),
-    id: z.string(),
     createdAt: timestampSchema,
     status: topUpStatusSchema,
     /** Null until the receipt is verified. */

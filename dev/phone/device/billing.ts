@@ -1,7 +1,9 @@
 import type { BillingDevice } from '../../../src/services/device/billing';
+import { createLocalBilling } from '../../standIns/localBilling';
+import { createMemoryStore } from './memoryStorage';
 
-export interface NodeBillingDevice extends BillingDevice {}
+export type NodeBillingDevice = Required<BillingDevice>;
 
 export function createNodeBillingDevice(): NodeBillingDevice {
-  return {};
+  return { billing: createLocalBilling(createMemoryStore(), () => 'pay') };
 }

@@ -1,10 +1,18 @@
 import type { BillingDevice } from '../../../../src/services/device/billing';
+import { createLocalBilling } from '../../localBilling';
+import { createLocalStore } from '../phoneStorage';
 import type { StandInContext } from '../standInContext';
 
-export interface BrowserBillingDevice extends BillingDevice {}
+export type BrowserBillingDevice = Required<BillingDevice>;
 
-export function createBrowserBillingDevice(
-  _context: StandInContext,
-): BrowserBillingDevice {
-  return {};
+export function createBrowserBillingDevice({
+  phoneName,
+  switches,
+}: StandInContext): BrowserBillingDevice {
+  return {
+    billing: createLocalBilling(
+      createLocalStore(phoneName, 'billing'),
+      () => switches.getState().billing,
+    ),
+  };
 }

@@ -5,6 +5,9 @@ import { createCharging } from './charging';
 import { createFreeTraffic } from './freeTraffic';
 import { getFunds } from './ledger';
 import { createNotifier } from './notifier';
+import { createReceiptVerifiers } from './receipts';
+import { registerCreditRoutes } from './routes';
+import { createReceiptSubmitter } from './topUps';
 import type { CreditModule } from './types';
 
 export type { CallAuthorisation, CallCharge, CreditModule } from './types';
@@ -13,6 +16,7 @@ export function createCreditModule(context: ServerContext): CreditModule {
   const { config, clock, database } = context;
   const notifyChange = createNotifier(context);
   const freeTraffic = createFreeTraffic(context);
+  const verifiers = createReceiptVerifiers(context);
 
   async function getUsage(accountId: string): Promise<Usage> {
     const now = clock.now();
@@ -22,6 +26,12 @@ export function createCreditModule(context: ServerContext): CreditModule {
       resetsAt: getAllowancePeriod(now).resetsAt,
     };
   }
+
+  registerCreditRoutes(context, {
+    getUsage,
+    storeNames: [...verifiers.keys()],
+    submitReceipt: createReceiptSubmitter(context, { notifyChange, verifiers }),
+  });
 
   return {
     ...createCharging(context, { freeTraffic, notifyChange }),

@@ -54,6 +54,23 @@ export async function appendEntries(
   await transaction.insertInto('ledgerEntries').values(entries).execute();
 }
 
+export function appendTopUp(
+  transaction: Transaction,
+  topUp: Pick<LedgerEntry, 'accountId' | 'referenceHash' | 'amountCents'>,
+  now: number,
+): Promise<void> {
+  return appendEntries(transaction, [
+    {
+      ...topUp,
+      kind: 'topUp',
+      unitCount: 0,
+      freeUnitCount: 0,
+      periodStartsAt: getPeriodStart(now),
+      createdAt: new Date(now),
+    },
+  ]);
+}
+
 /** One entry for each unit that is charged and not refunded, oldest first. */
 export async function listChargedUnits(
   transaction: Transaction,

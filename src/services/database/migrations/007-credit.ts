@@ -1,1 +1,6 @@
-export const creditMigration: string[] = [];
+export const creditMigration: string[] = [
+  `create table credit_cache (
+    key text primary key,
+    value text not null
+  ) strict`,
+];
