@@ -8,6 +8,7 @@ export const serverInfoSchema = z.object({
   features: z.object({
     appCalls: z.boolean(),
     outsideTexts: z.boolean(),
+    outsideMms: z.boolean(),
     outsideCalls: z.boolean(),
     outgoingMail: z.boolean(),
     topUps: z.boolean(),

@@ -61,8 +61,7 @@ export function createModules(context: ServerContext): Modules {
   const texts = createTextsModule(context, {
     credit,
     lines,
-    personas,
-    push,
+    media,
     relay,
     screening,
   });

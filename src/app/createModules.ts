@@ -76,13 +76,7 @@ export function createModules(context: ClientContext): Modules {
     personas,
     sessions,
   });
-  const texts = createTextsModule(context, {
-    contacts,
-    credit,
-    media,
-    messages,
-    personas,
-  });
+  const texts = createTextsModule(context, { media, messages });
   const mail = createMailModule(context, {
     account,
     contacts,

@@ -1,7 +1,7 @@
 import { accountEndpoints } from '../../../../common/wire/accounts';
 import type { ServerContext } from '../../context';
 import type { AccountsModule } from './service';
-import { isTextingEnabled } from '../../config/texts';
+import { isMmsEnabled, isTextingEnabled } from '../../config/texts';
 import {
   isOutsideCallingEnabled,
   isAppCallingEnabled,
@@ -28,6 +28,7 @@ export function registerAccountsRoutes(
     mailDomain: config.MAIL_DOMAIN,
     features: {
       appCalls: isAppCallingEnabled(config),
+      outsideMms: isMmsEnabled(config),
       outsideTexts: isTextingEnabled(config),
       outsideCalls: isOutsideCallingEnabled(config),
       outgoingMail: isOutgoingMailEnabled(config),
