@@ -1,15 +1,32 @@
 import type { ServerContext } from '../../context';
+import { EVERY_HOUR } from '../../services/jobs';
 import type { PersonasModule } from '../personas';
+import { registerGifRoutes } from './gifRoutes';
+import { registerUploadRoutes } from './uploadRoutes';
 
-export interface MediaModule {}
+export interface MediaModule {
+  deleteExpiredUploads(): Promise<void>;
+}
 
 interface Dependencies {
   personas: PersonasModule;
 }
 
 export function createMediaModule(
-  _context: ServerContext,
-  _dependencies: Dependencies,
+  context: ServerContext,
+  { personas }: Dependencies,
 ): MediaModule {
-  return {};
+  const { clock, database, jobs } = context;
+
+  async function deleteExpiredUploads(): Promise<void> {
+    await database
+      .deleteFrom('uploads')
+      .where('expiresAt', '<=', new Date(clock.now()))
+      .execute();
+  }
+
+  registerUploadRoutes(context, personas);
+  registerGifRoutes(context);
+  jobs.schedule('deleteExpiredUploads', EVERY_HOUR, deleteExpiredUploads);
+  return { deleteExpiredUploads };
 }

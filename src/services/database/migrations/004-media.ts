@@ -22,6 +22,7 @@ export const mediaMigration: string[] = [
     owner_count integer not null
   ) without rowid`,
   'create table media_file_deletions (file_id text not null)',
+  'create index media_file_deletions_by_file on media_file_deletions (file_id)',
   `create trigger queue_media_file_deletion after delete on media_files begin
     insert into media_file_deletions values (old.id);
   end`,
