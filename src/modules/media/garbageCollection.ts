@@ -43,7 +43,10 @@ export function startGarbageCollection(
       await stopUsingFile(fileId);
       await files.delete(getPlaintextPath(files, fileId));
       await files.delete(getStorePath(files, fileId));
-      await database.deleteFrom('mediaFileDeletions').where('fileId', '=', fileId).execute();
+      await database
+        .deleteFrom('mediaFileDeletions')
+        .where('fileId', '=', fileId)
+        .execute();
     }
   }
 

@@ -41,7 +41,10 @@ export interface Importer extends Pick<MediaModule, 'storeBytes'> {
 const keepInRange = (value: number | undefined, max: number): number | null =>
   value && value <= max ? Math.round(value) : null;
 
-const keepUnchanged = (source: ByteSource, mimeType: string): StrippedMedia => ({
+const keepUnchanged = (
+  source: ByteSource,
+  mimeType: string,
+): StrippedMedia => ({
   mimeType,
   segments: [{ start: 0, end: source.size }],
   dimensions: null,
@@ -74,7 +77,11 @@ export function createImporter(
     kind: 'photo' | 'video',
   ): Promise<string | null> {
     for (const maxSide of THUMBNAIL_SIDES) {
-      const jpeg = await device.thumbnailer.createThumbnail(path, kind, maxSide);
+      const jpeg = await device.thumbnailer.createThumbnail(
+        path,
+        kind,
+        maxSide,
+      );
       // A platform encoder may copy the source's metadata.
       const { segments } = stripJpeg(jpeg);
       if (getTotalLength(segments) <= MAX_THUMBNAIL_BYTES) {

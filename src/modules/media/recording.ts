@@ -51,7 +51,7 @@ export function createRecording(
 
       try {
         await soundRecorder.start(path, (elapsedMs, level) => {
- durationMs = Math.round(elapsedMs);
+          durationMs = Math.round(elapsedMs);
           levels.push(level);
           onChange({ durationMs, levels: levels.slice(-WAVEFORM_BAR_COUNT) });
         });
@@ -62,7 +62,11 @@ export function createRecording(
       return {
         finish: () =>
           endRecording(() =>
-            importer.importFile(personaId, { path }, { durationMs, waveform: buildWaveform(levels) }),
+            importer.importFile(
+              personaId,
+              { path },
+              { durationMs, waveform: buildWaveform(levels) },
+            ),
           ),
         async discard() {
           if (!isEnded) {

@@ -52,7 +52,9 @@ export function createBrowserFileSystem(phoneName: string): BrowserFileSystem {
     if (blobs.has(path) || !isPersistent(path)) {
       return blobs.get(path);
     }
-    const directory = await openDirectory(path.split('/')).catch(ignoreNotFound);
+    const directory = await openDirectory(path.split('/')).catch(
+      ignoreNotFound,
+    );
     if (directory) {
       const offsets = (await listEntryNames(directory)).sort(
         (first, second) => Number(first) - Number(second),
@@ -122,7 +124,8 @@ export function createBrowserFileSystem(phoneName: string): BrowserFileSystem {
       }
     },
     async getUri(path) {
-      const url = urls.get(path) ?? URL.createObjectURL(await requireBlob(path));
+      const url =
+        urls.get(path) ?? URL.createObjectURL(await requireBlob(path));
       urls.set(path, url);
       return url;
     },

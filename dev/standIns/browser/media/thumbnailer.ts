@@ -20,19 +20,26 @@ const loadFirstFrame = (uri: string): Promise<HTMLVideoElement> =>
     video.src = uri;
   });
 
-export function createBrowserThumbnailer(files: BrowserFileSystem): Thumbnailer {
+export function createBrowserThumbnailer(
+  files: BrowserFileSystem,
+): Thumbnailer {
   return {
     async createThumbnail(path, kind, maxSide) {
       const uri = await files.getUri(path);
       const bitmap = await createImageBitmap(
         await (kind === 'video' ? loadFirstFrame(uri) : loadImage(uri)),
       );
-      const scale = Math.min(1, maxSide / Math.max(bitmap.width, bitmap.height));
+      const scale = Math.min(
+        1,
+        maxSide / Math.max(bitmap.width, bitmap.height),
+      );
       const canvas = new OffscreenCanvas(
         Math.ceil(bitmap.width * scale),
         Math.ceil(bitmap.height * scale),
       );
-      canvas.getContext('2d')?.drawImage(bitmap, 0, 0, canvas.width, canvas.height);
+      canvas
+        .getContext('2d')
+        ?.drawImage(bitmap, 0, 0, canvas.width, canvas.height);
       bitmap.close();
       const jpeg = await canvas.convertToBlob({
         type: 'image/jpeg',

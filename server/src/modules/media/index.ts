@@ -2,10 +2,13 @@ import type { ServerContext } from '../../context';
 import { EVERY_HOUR } from '../../services/jobs';
 import type { PersonasModule } from '../personas';
 import { registerGifRoutes } from './gifRoutes';
+import { storeUpload } from './storeUpload';
+import type { StoredUpload } from './storeUpload';
 import { registerUploadRoutes } from './uploadRoutes';
 
 export interface MediaModule {
-  deleteExpiredUploads(): Promise<void>;
+  /** Encrypts a file from outside and stores it as a finished upload. Call it outside any transaction. */
+  storeUpload(personaId: string, plaintext: Uint8Array): Promise<StoredUpload>;
 }
 
 interface Dependencies {
@@ -28,5 +31,8 @@ export function createMediaModule(
   registerUploadRoutes(context, personas);
   registerGifRoutes(context);
   jobs.schedule('deleteExpiredUploads', EVERY_HOUR, deleteExpiredUploads);
-  return { deleteExpiredUploads };
+  return {
+    storeUpload: (personaId, plaintext) =>
+      storeUpload(context, personaId, plaintext),
+  };
 }

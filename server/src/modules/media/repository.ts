@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Database } from '../../services/database';
 import { isUnexpired } from '../../services/database/expiry';
-import type { UploadsTable } from './tables';
+import type { UploadPartsTable, UploadsTable } from './tables';
 
 /** Every upload counts as at least this, so that the quota also bounds the number of rows. */
 const MIN_COUNTED_BYTES = 64 * 2 ** 10;
@@ -56,6 +56,7 @@ export async function sumUploadBytes(
       ),
     )
     .where('personas.accountId', '=', accountId)
+    .where('isIncoming', '=', false)
     .where(isUnexpired('uploads', now))
     .executeTakeFirstOrThrow();
   return Number(totalBytes);
@@ -99,4 +100,15 @@ export async function lockUploadQuota(
   await sql`select pg_advisory_xact_lock(hashtextextended(${lockName}, 0))`.execute(
     transaction,
   );
+}
+
+export async function insertPart(
+  database: Database,
+  part: UploadPartsTable,
+): Promise<void> {
+  await database
+    .insertInto('uploadParts')
+    .values(part)
+    .onConflict(conflict => conflict.doNothing())
+    .execute();
 }

@@ -3,11 +3,19 @@ export interface UploadsTable {
   personaId: string;
   sizeBytes: number;
   expiresAt: Date;
+  /** A file from outside. It is left out of the quota, which strangers must not be able to fill. */
+  isIncoming: boolean;
+}
+
+export interface UploadPartsTable {
+  uploadId: string;
+  partIndex: number;
+  blobId: string;
 }
 
 declare module '../../services/database/tables' {
   interface Tables {
     uploads: UploadsTable;
-    uploadParts: { uploadId: string; partIndex: number; blobId: string };
+    uploadParts: UploadPartsTable;
   }
 }

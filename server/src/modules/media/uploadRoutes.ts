@@ -8,6 +8,7 @@ import {
 import type { ServerContext } from '../../context';
 import type { PersonasModule } from '../personas';
 import {
+  insertPart,
   lockUploadQuota,
   selectPartBlobId,
   selectPartIndexes,
@@ -27,7 +28,13 @@ export function registerUploadRoutes(
         await lockUploadQuota(transaction, accountId);
         const now = clock.now();
         const expiresAt = new Date(now + ENVELOPE_RETENTION_MS);
-        const upload = { id: uploadId, personaId, sizeBytes, expiresAt };
+        const upload = {
+          id: uploadId,
+          personaId,
+          sizeBytes,
+          expiresAt,
+          isIncoming: false,
+        };
         if (!(await upsertUpload(transaction, upload))) {
           throw new AppError('INVALID_REQUEST', 'uploadId is already in use');
         }
@@ -62,11 +69,7 @@ export function registerUploadRoutes(
       }
       if (!(await selectPartBlobId(database, params, clock.now()))) {
         const blobId = await blobs.put(body);
-        await database
-          .insertInto('uploadParts')
-          .values({ uploadId, partIndex, blobId })
-          .onConflict(conflict => conflict.doNothing())
-          .execute();
+        await insertPart(database, { uploadId, partIndex, blobId });
       }
       return {};
     },

@@ -66,7 +66,10 @@ export function readAssociations(
   const readNext = createUintReader(ipma, 4);
   function readAssociation(): PropertyAssociation {
     const entry = readNext(entrySize);
-    return { index: entry % essentialFlag, isEssential: entry >= essentialFlag };
+    return {
+      index: entry % essentialFlag,
+      isEssential: entry >= essentialFlag,
+    };
   }
   return new Map(
     readList(readNext(4), () => [

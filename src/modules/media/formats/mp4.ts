@@ -30,7 +30,7 @@ const CONTENT_TYPES = ['moov', 'moof', 'mdat'];
 async function listTopLevelBoxes(source: ByteSource): Promise<TopLevelBox[]> {
   const boxes: TopLevelBox[] = [];
   let keptCount = 0;
-  for (let start = 0; start < source.size; ) {
+  for (let start = 0; start < source.size;) {
     const remaining = source.size - start;
     const header = parseBoxHeader(
       await source.read(start, Math.min(LARGE_BOX_HEADER_BYTES, remaining)),
@@ -83,7 +83,10 @@ function createFragmentStripper(
   const defaultSampleSizes = new Map(
     findBoxes(moov.payload, 'mvex')
       .flatMap(mvex => findBoxes(mvex.payload, 'trex'))
-      .map(({ payload }) => [readUint(payload, 4, 4), readUint(payload, 16, 4)]),
+      .map(({ payload }) => [
+        readUint(payload, 4, 4),
+        readUint(payload, 16, 4),
+      ]),
   );
   return (moof, moofStart) => {
     stripBox(moof);

@@ -36,7 +36,11 @@ export function listChunkRanges(stbl: Uint8Array): ByteRange[] {
     }
     const start = readOffset(co64 ? 8 : 4);
     let end = start + constantSize * samplesPerChunk;
-    for (let index = 0; constantSize === 0 && index < samplesPerChunk; index++) {
+    for (
+      let index = 0;
+      constantSize === 0 && index < samplesPerChunk;
+      index++
+    ) {
       end += readSampleSize(4);
     }
     ranges.push({ start, end });
@@ -70,7 +74,9 @@ export function listRunRanges(
   const readHeaderField = createOptionalFieldReader(tfhd);
   const baseOffset =
     readHeaderField(TFHD_BASE_OFFSET, 8) ??
-    (hasFlag(readUint(tfhd, 1, 3), TFHD_BASE_IS_MOOF) ? moofStart : previousEnd);
+    (hasFlag(readUint(tfhd, 1, 3), TFHD_BASE_IS_MOOF)
+      ? moofStart
+      : previousEnd);
   readHeaderField(TFHD_DESCRIPTION_INDEX);
   readHeaderField(TFHD_DEFAULT_DURATION);
   const sampleSize = readHeaderField(TFHD_DEFAULT_SIZE) ?? defaultSampleSize;

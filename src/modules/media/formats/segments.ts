@@ -27,7 +27,7 @@ export function createBufferedSource(source: ByteSource): ByteSource {
     size: source.size,
     async read(offset, length) {
       const bytes = new Uint8Array(length);
-      for (let filled = 0; filled < length; ) {
+      for (let filled = 0; filled < length;) {
         const position = offset + filled;
         if (position < cacheStart || position >= cacheStart + cache.length) {
           cacheStart = position;
@@ -55,7 +55,7 @@ export function createSegmentReader(
   let index = 0;
   let offset = 0;
   return async target => {
-    for (let filled = 0; filled < target.length; ) {
+    for (let filled = 0; filled < target.length;) {
       const segment = segments[index];
       const remaining = getSegmentLength(segment) - offset;
       const length = Math.min(remaining, target.length - filled);

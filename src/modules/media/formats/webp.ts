@@ -93,10 +93,14 @@ function rebuildChunk(chunk: Chunk, orientation: number): Uint8Array[] {
     case 'ANMF':
       return buildChunk(type, [
         readBytes(data, 0, FRAME_HEADER_BYTES),
-        ...parseChunks(data.subarray(FRAME_HEADER_BYTES)).flatMap(keepBitstream),
+        ...parseChunks(data.subarray(FRAME_HEADER_BYTES)).flatMap(
+          keepBitstream,
+        ),
       ]);
     case 'EXIF':
-      return hasExif ? buildChunk(type, [buildOrientationExif(orientation)]) : [];
+      return hasExif
+        ? buildChunk(type, [buildOrientationExif(orientation)])
+        : [];
     default:
       return keepBitstream(chunk);
   }
