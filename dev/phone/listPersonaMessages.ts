@@ -1,32 +1,29 @@
 import type {
   Conversation,
-  Message,
-  MessagePage,
   MessagesModule,
+  TimelineMessage,
 } from '../../src/modules/messages/types';
 
-export interface ListedMessage extends Message {
+export interface ListedMessage extends TimelineMessage {
   conversation: Conversation;
 }
 
-/** Every page of every conversation of the persona, oldest message first. */
+/** Every message of every conversation of the persona, oldest first. */
 export async function listPersonaMessages(
   messages: MessagesModule,
   personaId: string,
 ): Promise<ListedMessage[]> {
-  const listed: ListedMessage[] = [];
-  for (const conversation of await messages.listConversations(personaId)) {
-    let cursor: number | null = null;
-    do {
-      const page: MessagePage = await messages.listMessages(
-        conversation.id,
-        cursor,
-      );
-      listed.push(
-        ...page.messages.map(message => ({ ...message, conversation })),
-      );
-      cursor = page.nextCursor;
-    } while (cursor !== null);
-  }
-  return listed.sort((first, second) => first.position - second.position);
+  const conversations = await messages.listConversations(personaId);
+  const timelines = await Promise.all(
+    conversations.map(async conversation => {
+      const timeline = await messages.listMessagesSince(conversation.id, null);
+      return timeline.map(message => ({ ...message, conversation }));
+    }),
+  );
+  return timelines
+    .flat()
+    .sort(
+      (first, second) =>
+        first.sequence - second.sequence || first.position - second.position,
+    );
 }

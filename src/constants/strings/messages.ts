@@ -31,6 +31,7 @@ export const messagesStrings = defineStrings({
     },
     bubble: {
       encrypted: 'Encrypted',
+      plain: 'Plain',
       retry: 'Retry',
       gap: 'This message couldn’t be decrypted. It will appear here if the sender’s phone can send it again.',
     },
@@ -89,6 +90,7 @@ export const messagesStrings = defineStrings({
     },
     bubble: {
       encrypted: 'Chiffré',
+      plain: 'En clair',
       retry: 'Réessayer',
       gap: 'Ce message n’a pas pu être déchiffré. Il s’affichera ici si le téléphone de l’expéditeur peut le renvoyer.',
     },

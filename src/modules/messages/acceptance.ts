@@ -25,7 +25,10 @@ export function createAcceptance(
       if (conversation.isAccepted || conversation.closedReason) {
         return;
       }
-      await updateConversation(transaction, conversation.id, { isAccepted: 1 });
+      await updateConversation(transaction, conversation.id, {
+        isAccepted: 1,
+        isHeld: 0,
+      });
       for (const gap of await listGaps(transaction, conversation.id)) {
         await sessions.requestResend(
           transaction,

@@ -62,10 +62,7 @@ export function useMessages(
       // The newest page keeps its lower bound, so that an arrival pushes no row out of the list.
       const { nextCursor } = loaded.pages[0];
       return {
-        messages: await messages.listMessagesSince(
-          conversationId,
-          nextCursor ?? 0,
-        ),
+        messages: await messages.listMessagesSince(conversationId, nextCursor),
         nextCursor,
       };
     },

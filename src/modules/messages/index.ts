@@ -1,32 +1,40 @@
 import type { ClientContext } from '../../app/clientContext';
-import { runTransaction } from '../../services/database/transaction';
-import type { PersonasModule } from '../personas/types';
-import type { SessionsModule } from '../sessions/types';
-import { createAcceptance } from './acceptance';
-import { messageContentSchema } from './content';
-import { createReceipts } from './receipts';
-import { createReceiving } from './receiving';
-import {
-  countUnreadByPersona,
-  deleteConversation,
-  getConversation,
-  listConversationSummaries,
-} from './repositories/conversations';
-import {
-  listMessages,
-  listMessagesSince,
-  markMessagesRead,
-} from './repositories/messages';
-import { createResendPolicy } from './resendPolicy';
-import { createRouting } from './routing';
-import { createSending } from './sending';
-import { createEncryptedTransport } from './transports/encryptedTransport';
-import type { MessageTransports } from './transports/types';
-import { MESSAGES_TOPIC } from './types';
-import type { MessagesModule } from './types';
+import type { Database } from '../../services/database/transaction';
 import type { ContactsModule } from '../contacts/types';
 import type { MediaModule } from '../media/types';
 import type { NotificationsModule } from '../notifications/types';
+import type { PersonasModule } from '../personas/types';
+import type { SessionsModule } from '../sessions/types';
+import { createAcceptance } from './acceptance';
+import { createConversationActions } from './conversationActions';
+import { parseInput } from './conversationRules';
+import { createExpiry } from './expiry';
+import { createGroupActions } from './groups/groupActions';
+import { createGroupReceiver } from './groups/groupReceiver';
+import { timerSchema } from './groups/groupState';
+import { createDispatcher } from './incoming/dispatcher';
+import { createIncomingStore } from './incoming/incomingStore';
+import { registerMessageHandler } from './incoming/receiving';
+import { registerUpdateHandlers } from './incoming/updateHandlers';
+import { createKeyChanges } from './keyChanges';
+import { createComposing } from './outgoing/composing';
+import { createContentSource } from './outgoing/contentSource';
+import { createEncryptedTransport } from './outgoing/encryptedTransport';
+import { createMessageActions } from './outgoing/messageActions';
+import { createSending } from './outgoing/sending';
+import { createPlainMessaging } from './plainMessaging';
+import { createReceipts } from './receipts';
+import {
+  countUnreadByPersona,
+  getConversation,
+  listConversationSummaries,
+} from './repositories/conversations';
+import { getMessage } from './repositories/messages';
+import { searchMessages } from './repositories/search';
+import { listMessages, listMessagesSince } from './repositories/timeline';
+import { createResendPolicy } from './resendPolicy';
+import { createRouting } from './routing';
+import type { MessageQueries, MessagesModule } from './types';
 
 interface MessagesDependencies {
   contacts: ContactsModule;
@@ -36,51 +44,105 @@ interface MessagesDependencies {
   sessions: SessionsModule;
 }
 
-export function createMessagesModule(
-  context: ClientContext,
-  { personas, sessions }: MessagesDependencies,
-): MessagesModule {
-  const { changes, database } = context;
-  const transports: MessageTransports = {
-    encrypted: createEncryptedTransport(context, sessions),
-  };
-  const routing = createRouting(context, personas, transports);
-  const receipts = createReceipts(context, sessions);
-  const acceptance = createAcceptance(context, sessions, receipts);
-  const receiving = createReceiving(context, routing, receipts);
-  const sending = createSending(context, { acceptance, routing, transports });
-
-  sessions.onContent('message', messageContentSchema, receiving.receiveMessage);
-  sessions.setResendPolicy(createResendPolicy(context, receiving));
-
+function createQueries(database: Database): MessageQueries {
   return {
-    startConversation: routing.startConversation,
-    sendText: sending.sendText,
-    retryMessage: sending.retryMessage,
     listConversations: personaId =>
       listConversationSummaries(database, personaId),
-    getConversation: conversationId =>
-      getConversation(database, conversationId),
+    getConversation: id => getConversation(database, id),
+    getMessage: id => getMessage(database, id),
     getUnreadCounts: () => countUnreadByPersona(database),
-    listMessages: (conversationId, beforePosition) =>
-      listMessages(database, conversationId, beforePosition),
-    listMessagesSince: (conversationId, fromPosition) =>
-      listMessagesSince(database, conversationId, fromPosition),
-    acceptConversation: conversationId =>
-      runTransaction(database, async transaction =>
-        acceptance.acceptConversation(
-          transaction,
-          await getConversation(transaction, conversationId),
-        ),
-      ),
-    async markConversationRead(conversationId) {
-      if (await markMessagesRead(database, conversationId)) {
-        changes.publish(MESSAGES_TOPIC);
-      }
-    },
-    async deleteConversation(conversationId) {
-      await deleteConversation(database, conversationId);
-      changes.publish(MESSAGES_TOPIC);
-    },
+    listMessages: (id, before) => listMessages(database, id, before),
+    listMessagesSince: (id, from, limit) =>
+      listMessagesSince(database, id, from, limit),
+    searchMessages: (personaId, query) =>
+      searchMessages(database, personaId, query),
+  };
+}
+
+export function createMessagesModule(
+  context: ClientContext,
+  { contacts, media, notifications, personas, sessions }: MessagesDependencies,
+): MessagesModule {
+  const expiry = createExpiry(context, notifications);
+  const keyChanges = createKeyChanges(context);
+  const routing = createRouting(context, { keyChanges, personas, sessions });
+  const receipts = createReceipts(context, contacts, sessions);
+  const acceptance = createAcceptance(context, sessions, receipts);
+
+  const dispatcher = createDispatcher(context, { contacts, expiry, sessions });
+  const incomingStore = createIncomingStore(context, notifications);
+  const groupReceiver = createGroupReceiver(context, {
+    dispatcher,
+    notifications,
+    sessions,
+  });
+  registerMessageHandler({
+    dispatcher,
+    groupReceiver,
+    incomingStore,
+    media,
+    receipts,
+    routing,
+  });
+  registerUpdateHandlers(context, dispatcher, notifications);
+
+  const contentSource = createContentSource(context, contacts, media);
+  const encryptedTransport = createEncryptedTransport(context, {
+    contentSource,
+    keyChanges,
+    sessions,
+  });
+  const { transport: plainTransport, ...plainMessaging } = createPlainMessaging(
+    context,
+    { contacts, incomingStore, routing },
+  );
+  const sending = createSending(context, {
+    encryptedTransport,
+    expiry,
+    media,
+    plainTransport,
+    routing,
+  });
+  const composing = createComposing(context, { acceptance, media, sending });
+  sessions.setResendPolicy(
+    createResendPolicy({
+      contentSource,
+      dispatcher,
+      incomingStore,
+      keyChanges,
+      routing,
+    }),
+  );
+
+  const sendMessage: MessagesModule['sendMessage'] = async (id, input) => {
+    const [message] = await composing.sendMessages(id, [input]);
+    return message;
+  };
+
+  return {
+    ...plainMessaging,
+    ...createQueries(context.database),
+    ...createConversationActions(context, {
+      acceptance,
+      expiry,
+      notifications,
+    }),
+    ...createGroupActions(context, composing, routing),
+    ...createMessageActions(context, {
+      acceptance,
+      encryptedTransport,
+      media,
+      notifications,
+    }),
+    startConversation: routing.startConversation,
+    sendMessage,
+    sendMessages: composing.sendMessages,
+    sendText: (id, text) => sendMessage(id, { text }),
+    retryMessage: composing.retryMessage,
+    setTimer: async (id, timerMs) =>
+      composing.sendNotice(id, {
+        type: 'timer',
+        timerMs: parseInput(timerSchema, timerMs),
+      }),
   };
 }

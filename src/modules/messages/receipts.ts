@@ -5,11 +5,13 @@ import type {
   Transaction,
 } from '../../services/database/transaction';
 import { generateId } from '../../services/keys/generateId';
+import type { ContactsModule } from '../contacts/types';
 import type { SessionsModule } from '../sessions/types';
 import { MAX_RECEIPTS_PER_BATCH, receiptContentSchema } from './content';
 import type { ReceiptContent } from './content';
+import { toScreenedParties } from './conversationRules';
 import { recordDeliveries } from './repositories/recipients';
-import { sendContentOrThrow } from './transports/encryptedTransport';
+import { sendContentOrThrow } from './outgoing/encryptedTransport';
 import { MESSAGES_TOPIC } from './types';
 import type { Conversation, Message } from './types';
 
@@ -18,7 +20,7 @@ export interface Receipts {
   addReceipt(
     transaction: Transaction,
     conversation: Conversation,
-    messageId: string,
+    message: Pick<Message, 'id' | 'authorId'>,
   ): Promise<void>;
   /** Queues the receipts that were withheld until `conversation` was accepted. */
   releaseReceipts(
@@ -30,58 +32,61 @@ export interface Receipts {
 interface ReceiptsPayload {
   conversationId: string;
   ownLineId: string;
+  authorId: string;
 }
-
-type PendingReceipt = Pick<Message, 'id' | 'authorId' | 'contentId' | 'sender'>;
 
 function listPendingReceipts(
   database: Database,
-  conversationId: string,
+  { conversationId, authorId }: Omit<ReceiptsPayload, 'ownLineId'>,
   limit: number,
-): Promise<PendingReceipt[]> {
+): Promise<Pick<Message, 'id' | 'contentId' | 'sender'>[]> {
   return database
     .selectFrom('pendingReceipts')
     .innerJoin('messages', 'messages.id', 'messageId')
-    .select(['id', 'authorId', 'contentId', 'sender'])
+    .select(['id', 'contentId', 'sender'])
     .where('pendingReceipts.conversationId', '=', conversationId)
+    .where('pendingReceipts.authorId', '=', authorId)
     .limit(limit)
     .execute();
-}
-
-async function hasPendingReceipts(
-  database: Database,
-  conversationId: string,
-): Promise<boolean> {
-  return (await listPendingReceipts(database, conversationId, 1)).length > 0;
 }
 
 /** Sends and applies delivery receipts. Those that fall due during one send form the next batch. */
 export function createReceipts(
   { changes, database, device, outbox }: ClientContext,
+  contacts: ContactsModule,
   sessions: SessionsModule,
 ): Receipts {
-  async function sendPendingReceipts(payload: ReceiptsPayload): Promise<void> {
-    const pending = await listPendingReceipts(
+  async function sendPendingReceipts(
+    personaId: string,
+    payload: ReceiptsPayload,
+  ): Promise<void> {
+    const batch = await listPendingReceipts(
       database,
-      payload.conversationId,
+      payload,
       MAX_RECEIPTS_PER_BATCH,
     );
-    if (pending.length === 0) {
+    if (batch.length === 0) {
       return;
     }
-    const { authorId, sender } = pending[0];
-    const batch = pending.filter(receipt => receipt.authorId === authorId);
     const content: ReceiptContent = {
       type: 'receipt',
       contentIds: batch.map(receipt => receipt.contentId),
     };
-    await sendContentOrThrow(sessions, {
-      id: generateId(device.sodium),
-      eventName: 'status',
-      senderLineId: payload.ownLineId,
-      peers: [{ lineId: authorId, e164: sender }],
-      content,
-    });
+    const peer = { lineId: payload.authorId, e164: batch[0].sender };
+    const verdict = await contacts.screenParties(
+      database,
+      personaId,
+      toScreenedParties(peer),
+    );
+    if (verdict !== 'blocked') {
+      await sendContentOrThrow(sessions, {
+        id: generateId(device.sodium),
+        eventName: 'status',
+        senderLineId: payload.ownLineId,
+        peers: [peer],
+        content,
+      });
+    }
     await database
       .deleteFrom('pendingReceipts')
       .where(
@@ -90,16 +95,17 @@ export function createReceipts(
         batch.map(receipt => receipt.id),
       )
       .execute();
-    await sendPendingReceipts(payload);
+    await sendPendingReceipts(personaId, payload);
   }
 
   const enqueueItem = outbox.register<ReceiptsPayload>('messages.receipts', {
     timeoutMs: ENVELOPE_RETENTION_MS,
-    send: ({ payload }) => sendPendingReceipts(payload),
+    send: ({ personaId, payload }) => sendPendingReceipts(personaId, payload),
     async markFailed(transaction, { payload }) {
       await transaction
         .deleteFrom('pendingReceipts')
         .where('conversationId', '=', payload.conversationId)
+        .where('authorId', '=', payload.authorId)
         .execute();
     },
   });
@@ -107,12 +113,13 @@ export function createReceipts(
   function enqueueReceipts(
     transaction: Transaction,
     { id, personaId, ownLineId }: Conversation,
+    authorId: string,
   ): Promise<void> {
     return enqueueItem(transaction, {
       id: generateId(device.sodium),
       personaId,
-      queueKey: `receipts:${id}`,
-      payload: { conversationId: id, ownLineId },
+      queueKey: `receipts:${id}:${authorId}`,
+      payload: { conversationId: id, ownLineId, authorId },
     });
   }
 
@@ -126,23 +133,29 @@ export function createReceipts(
   );
 
   return {
-    async addReceipt(transaction, conversation, messageId) {
-      const conversationId = conversation.id;
+    async addReceipt(transaction, conversation, { id, authorId }) {
+      const author = { conversationId: conversation.id, authorId };
       // Pending receipts of an accepted conversation already have an outbox item.
       if (
         conversation.isAccepted &&
-        !(await hasPendingReceipts(transaction, conversationId))
+        (await listPendingReceipts(transaction, author, 1)).length === 0
       ) {
-        await enqueueReceipts(transaction, conversation);
+        await enqueueReceipts(transaction, conversation, authorId);
       }
       await transaction
         .insertInto('pendingReceipts')
-        .values({ messageId, conversationId })
+        .values({ messageId: id, ...author })
         .execute();
     },
     async releaseReceipts(transaction, conversation) {
-      if (await hasPendingReceipts(transaction, conversation.id)) {
-        await enqueueReceipts(transaction, conversation);
+      const authors = await transaction
+        .selectFrom('pendingReceipts')
+        .select('authorId')
+        .distinct()
+        .where('conversationId', '=', conversation.id)
+        .execute();
+      for (const { authorId } of authors) {
+        await enqueueReceipts(transaction, conversation, authorId);
       }
     },
   };

@@ -1,47 +1,88 @@
-import { DAY_MS } from '../../../common/clock';
-import type { ClientContext } from '../../app/clientContext';
-import type { ResendPolicy } from '../sessions/types';
-import { buildMessageContent } from './content';
-import type { Receiving } from './receiving';
-import { findConversation } from './repositories/conversations';
+import type { PeerDelivery, ResendPolicy } from '../sessions/types';
+import { hasMemberLine } from './conversationRules';
+import type { Dispatcher } from './incoming/dispatcher';
+import type { IncomingStore } from './incoming/incomingStore';
+import { getIdentity } from './incoming/receiving';
+import type { KeyChanges } from './keyChanges';
+import type { ContentSource } from './outgoing/contentSource';
+import { listSharedConversations } from './repositories/conversations';
 import { findMessage } from './repositories/messages';
-import { isUnconfirmedRecipient } from './repositories/recipients';
-import { getPeerThreadKey } from './threadKeys';
+import { getPeerRoute } from './routing';
+import type { Routing } from './routing';
+import type { Conversation } from './types';
 
-const RESEND_WINDOW_MS = 30 * DAY_MS;
+interface ResendPolicyDependencies {
+  contentSource: ContentSource;
+  dispatcher: Dispatcher;
+  incomingStore: IncomingStore;
+  keyChanges: KeyChanges;
+  routing: Routing;
+}
 
-export function createResendPolicy(
-  { clock }: ClientContext,
-  receiving: Receiving,
-): ResendPolicy {
+async function listPeerConversations({
+  transaction,
+  line,
+  peer,
+}: PeerDelivery): Promise<Conversation[]> {
+  const shared = await listSharedConversations(transaction, line.id, peer.e164);
+  return shared.filter(conversation =>
+    hasMemberLine(conversation, peer.lineId),
+  );
+}
+
+export function createResendPolicy({
+  contentSource,
+  dispatcher,
+  incomingStore,
+  keyChanges,
+  routing,
+}: ResendPolicyDependencies): ResendPolicy {
   return {
     async handleUndecryptable(delivery) {
-      // Other events, such as receipts, have no bubble of their own.
-      if (delivery.eventName === 'message.new') {
-        await receiving.recordGap(delivery);
+      const { transaction, peer, eventName } = delivery;
+      const arrival = {
+        ...delivery,
+        verdict: await dispatcher.screenPeer(delivery),
+      };
+      if (arrival.verdict === 'blocked') {
+        return false;
       }
-      const conversation = await findConversation(delivery.transaction, {
-        ownLineId: delivery.line.id,
-        threadKey: getPeerThreadKey(delivery.peer.lineId),
-      });
-      return conversation?.isAccepted ?? false;
+      const conversations = await listPeerConversations(delivery);
+      const identity = getIdentity(arrival);
+      // Other events, such as receipts, have no bubble of their own.
+      if (
+        eventName === 'message.new' &&
+        !(await findMessage(transaction, identity))
+      ) {
+        // The group id is inside the ciphertext, so the gap goes to the likeliest conversation.
+        const conversation =
+          conversations.find(({ closedReason }) => !closedReason) ??
+          (await routing.openIncomingConversation(arrival, getPeerRoute(peer)));
+        await incomingStore.storeMessage(arrival, conversation, {
+          ...identity,
+          sender: peer.e164,
+          kind: 'gap',
+          text: '',
+        });
+      }
+      return conversations.some(({ isAccepted }) => isAccepted);
     },
 
-    async findResendableContent({ transaction, line, peer }, contentId) {
-      const message = await findMessage(transaction, {
-        personaId: line.personaId,
-        authorId: line.id,
-        contentId,
-      });
-      // A confirmed message is never resent, or a stolen identity key could fetch old history.
-      const isResendable =
-        message !== null &&
-        message.deletedAt === null &&
-        clock.now() - message.sentAt < RESEND_WINDOW_MS &&
-        (await isUnconfirmedRecipient(transaction, message.id, peer.lineId));
-      return isResendable
-        ? { eventName: 'message.new', content: buildMessageContent(message) }
-        : null;
+    async handleIdentityChange(delivery) {
+      for (const conversation of await listPeerConversations(delivery)) {
+        await keyChanges.recordKeyChange(
+          delivery.transaction,
+          conversation,
+          delivery.peer,
+        );
+      }
     },
+
+    findResendableContent: ({ transaction, line, peer }, contentId) =>
+      contentSource.findContent(
+        transaction,
+        { personaId: line.personaId, ownLineId: line.id, contentId },
+        peer,
+      ),
   };
 }

@@ -1,116 +1,226 @@
+import { isFullNumber } from '../../../common/dialling';
 import { AppError } from '../../../common/errors';
 import { requireRecipientNumber } from '../../../common/recipients';
+import type { ScreeningVerdict } from '../../../common/screening';
 import type { ClientContext } from '../../app/clientContext';
 import { runTransaction } from '../../services/database/transaction';
 import type { Transaction } from '../../services/database/transaction';
 import type { Delivery } from '../../services/inbox/types';
 import { generateId } from '../../services/keys/generateId';
 import type { PersonasModule } from '../personas/types';
+import type { Peer, SessionsModule } from '../sessions/types';
+import { getOwnNumber, toMember } from './conversationRules';
+import { saveGroup } from './groups/groupRepository';
+import { EMPTY_GROUP_STATE, toMemberRegisters } from './groups/groupState';
+import type { KeyChanges } from './keyChanges';
 import {
   findConversation,
-  findOpenConversation,
   getConversation,
   insertConversation,
+  listSharedConversations,
   mergeConversations,
   replaceMembers,
   updateConversation,
 } from './repositories/conversations';
-import { getUnresolvedThreadKey } from './threadKeys';
-import type { MessageTransports, Route } from './transports/types';
+import {
+  getGroupThreadKey,
+  getPeerThreadKey,
+  getPlainThreadKey,
+  getUnresolvedThreadKey,
+} from './threadKeys';
 import { MESSAGES_TOPIC } from './types';
-import type { Conversation, MessagesModule } from './types';
+import type {
+  Conversation,
+  ConversationMember,
+  MessagesModule,
+  TransportName,
+} from './types';
+
+interface Route {
+  transport: TransportName;
+  threadKey: string;
+  members: ConversationMember[];
+}
 
 /** Decides which conversation a typed number or an incoming item belongs to. */
 export interface Routing extends Pick<MessagesModule, 'startConversation'> {
-  /** Gives an unresolved conversation its transport. It stays unresolved if none reaches its members. */
+  /** Reads typed numbers in the persona's country, and drops repeats. */
+  parseRecipients(
+    personaId: string,
+    inputs: string[],
+  ): Promise<{ ownLineId: string; parties: string[] }>;
+  /** Null if any of `parties` is not an app user. */
+  lookUpPeers(parties: string[]): Promise<Peer[] | null>;
+  /** Gives an unresolved conversation its transport. */
   resolveConversation(conversation: Conversation): Promise<void>;
   /** Finds or creates the conversation for an item that arrived by `route`. */
   openIncomingConversation(
-    delivery: Delivery,
+    delivery: Pick<Delivery, 'transaction' | 'line'> & {
+      verdict: ScreeningVerdict;
+    },
     route: Route,
   ): Promise<Conversation>;
 }
 
+export const getPeerRoute = (peer: Peer): Route => ({
+  transport: 'encrypted',
+  threadKey: getPeerThreadKey(peer.lineId),
+  members: [toMember(peer)],
+});
+
+export const getPlainRoute = (parties: string[]): Route => ({
+  transport: 'plain',
+  threadKey: getPlainThreadKey(parties),
+  members: parties.map(party => ({ party, lineId: null })),
+});
+
+interface RoutingDependencies {
+  keyChanges: KeyChanges;
+  personas: PersonasModule;
+  sessions: SessionsModule;
+}
+
 export function createRouting(
   { changes, database, device, tasks }: ClientContext,
-  personas: PersonasModule,
-  transports: MessageTransports,
+  { keyChanges, personas, sessions }: RoutingDependencies,
 ): Routing {
   async function applyRoute(
     transaction: Transaction,
-    { id, ownLineId }: Conversation,
+    { id, ownLineId, title, draft }: Conversation,
     { transport, threadKey, members }: Route,
-  ): Promise<void> {
-    // A line that was reported unavailable can answer again; it keeps one thread.
+  ): Promise<Conversation> {
+    // A line that was reported unavailable can answer again, and a plain group can be started twice.
     const earlier = await findConversation(transaction, {
       ownLineId,
       threadKey,
     });
-    if (earlier) {
+    if (earlier && earlier.id !== id) {
       await mergeConversations(transaction, earlier.id, id);
+      await updateConversation(transaction, id, {
+        title: title ?? earlier.title,
+        draft: draft || earlier.draft,
+        timerMs: earlier.timerMs,
+      });
     }
     await updateConversation(transaction, id, { transport, threadKey });
     await replaceMembers(transaction, id, members);
+    const conversation = await getConversation(transaction, id);
+    await keyChanges.recordIfLineChanged(transaction, conversation);
     changes.publish(MESSAGES_TOPIC, transaction);
+    return conversation;
   }
 
-  async function findRoute(conversation: Conversation): Promise<Route | null> {
-    for (const transport of Object.values(transports)) {
-      const route = await transport.findRoute(conversation);
-      if (route) {
-        return route;
-      }
-    }
-    return null;
-  }
-
-  async function resolveConversation(
+  async function createEncryptedGroup(
+    transaction: Transaction,
     conversation: Conversation,
+    peers: Peer[],
   ): Promise<void> {
-    const route = conversation.transport ? null : await findRoute(conversation);
-    if (!route) {
+    const { ownLineId, title } = conversation;
+    const groupId = generateId(device.sodium);
+    const creator = {
+      lineId: ownLineId,
+      e164: await getOwnNumber(transaction, ownLineId),
+    };
+    await applyRoute(transaction, conversation, {
+      transport: 'encrypted',
+      threadKey: getGroupThreadKey(groupId),
+      members: peers.map(toMember),
+    });
+    await saveGroup(transaction, conversation, {
+      groupId,
+      state: {
+        ...EMPTY_GROUP_STATE,
+        title: { value: title, sequence: 0 },
+        members: toMemberRegisters([creator, ...peers], 0),
+      },
+    });
+  }
+
+  async function lookUpPeers(parties: string[]): Promise<Peer[] | null> {
+    const peers = await Promise.all(
+      parties.map(party => sessions.lookUpPeer(party)),
+    );
+    return peers.every(peer => peer !== null) ? peers : null;
+  }
+
+  async function resolveConversation({
+    id,
+    transport,
+    members,
+  }: Conversation): Promise<void> {
+    if (transport) {
       return;
     }
+    const parties = members.map(member => member.party);
+    const peers = await lookUpPeers(parties);
     await runTransaction(database, async transaction => {
       // It may have been resolved or deleted during the look-up.
-      const current = await findConversation(transaction, {
-        id: conversation.id,
-      });
-      if (current?.transport === null) {
-        await applyRoute(transaction, current, route);
+      const current = await findConversation(transaction, { id });
+      if (current?.transport !== null) {
+        return;
+      }
+      if (peers && current.isGroup) {
+        await createEncryptedGroup(transaction, current, peers);
+      } else {
+        await applyRoute(
+          transaction,
+          current,
+          peers ? getPeerRoute(peers[0]) : getPlainRoute(parties),
+        );
       }
     });
   }
 
+  const parseRecipients: Routing['parseRecipients'] = async (
+    personaId,
+    inputs,
+  ) => {
+    const { number } = await personas.getPersona(personaId);
+    if (!number) {
+      throw new AppError('PERSONA_HAS_NO_NUMBER');
+    }
+    const parties = inputs.map(input => requireRecipientNumber(input, number));
+    return { ownLineId: number.lineId, parties: [...new Set(parties)] };
+  };
+
   return {
+    lookUpPeers,
+    parseRecipients,
     resolveConversation,
 
     async startConversation(personaId, input) {
-      const { number } = await personas.getPersona(personaId);
-      if (!number) {
-        throw new AppError('PERSONA_HAS_NO_NUMBER');
-      }
-      const party = requireRecipientNumber(input, number);
-      const conversation = await runTransaction(
-        database,
-        async transaction =>
-          (await findOpenConversation(transaction, number.lineId, party)) ??
+      const { ownLineId, parties } = await parseRecipients(personaId, [input]);
+      const [party] = parties;
+      const conversation = await runTransaction(database, async transaction => {
+        const shared = await listSharedConversations(
+          transaction,
+          ownLineId,
+          party,
+        );
+        const open = shared.filter(
+          ({ isGroup, closedReason }) => !isGroup && !closedReason,
+        );
+        // A text with a forged sender must not draw replies out of an encrypted thread.
+        return (
+          open.find(({ transport }) => transport !== 'plain') ??
+          open[0] ??
           insertConversation(
             transaction,
             {
               id: generateId(device.sodium),
               personaId,
-              ownLineId: number.lineId,
+              ownLineId,
               threadKey: getUnresolvedThreadKey(party),
             },
             [{ party, lineId: null }],
-          ),
-      );
+          )
+        );
+      });
       tasks.run(() => resolveConversation(conversation));
       return conversation;
     },
 
-    async openIncomingConversation({ transaction, line }, route) {
+    async openIncomingConversation({ transaction, line, verdict }, route) {
       const { transport, threadKey, members } = route;
       const ownLineId = line.id;
       const existing = await findConversation(transaction, {
@@ -120,20 +230,32 @@ export function createRouting(
       if (existing) {
         return existing;
       }
-      const unresolved = await findConversation(transaction, {
-        ownLineId,
-        threadKey: getUnresolvedThreadKey(members[0].party),
-      });
-      if (unresolved) {
-        await applyRoute(transaction, unresolved, route);
-        return getConversation(transaction, unresolved.id);
-      }
-      const id = generateId(device.sodium);
-      return insertConversation(
-        transaction,
-        { id, personaId: line.personaId, ownLineId, threadKey, transport },
-        members,
-      );
+      // Only the directory may turn an unresolved conversation plain.
+      const unresolved =
+        transport === 'encrypted'
+          ? await findConversation(transaction, {
+              ownLineId,
+              threadKey: getUnresolvedThreadKey(members[0].party),
+            })
+          : null;
+      const conversation =
+        unresolved ??
+        (await insertConversation(
+          transaction,
+          {
+            id: generateId(device.sodium),
+            personaId: line.personaId,
+            ownLineId,
+            threadKey,
+            isGroup: members.length > 1 ? 1 : 0,
+            isHeld: verdict === 'held' ? 1 : 0,
+            closedReason: members.every(({ party }) => isFullNumber(party))
+              ? null
+              : 'receiveOnly',
+          },
+          [],
+        ));
+      return applyRoute(transaction, conversation, route);
     },
   };
 }

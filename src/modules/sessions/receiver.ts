@@ -8,6 +8,7 @@ import {
 import {
   authenticateLabel,
   decryptMessage,
+  hasChangedIdentity,
 } from '../../services/crypto/sessions/sessionCipher';
 import type {
   Channel,
@@ -111,11 +112,16 @@ export function createReceiver(
       const { transaction, envelope, line } = delivery;
       const channel = toChannel(line, peer.lineId);
       const record = await findPeerRecord(transaction, channel);
+      const body = decodeBase64(envelope.body);
       const labelled = catchCryptoError(() =>
-        authenticateLabel(sodium, channel, record, decodeBase64(envelope.body)),
+        authenticateLabel(sodium, channel, record, body),
       );
       if (!labelled) {
-        await resends.recordGap({ ...delivery, peer, contentId: envelope.id });
+        const rejected = { ...delivery, peer, contentId: envelope.id };
+        if (record && hasChangedIdentity(record, body)) {
+          await resends.recordIdentityChange(rejected);
+        }
+        await resends.recordGap(rejected);
         return;
       }
       const { kind, contentId, resendCount } = labelled.message.label;

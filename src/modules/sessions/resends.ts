@@ -32,6 +32,7 @@ export interface Resends {
   setPolicy(policy: ResendPolicy): void;
   /** For an envelope that a resend cannot repair. */
   recordGap(delivery: PeerDelivery): Promise<void>;
+  recordIdentityChange(delivery: PeerDelivery): Promise<void>;
   handleUndecryptable(
     delivery: PeerDelivery,
     resendCount: number,
@@ -105,6 +106,9 @@ export function createResends(
     enqueueRequest,
     async recordGap(delivery) {
       await policy?.handleUndecryptable(delivery);
+    },
+    async recordIdentityChange(delivery) {
+      await policy?.handleIdentityChange?.(delivery);
     },
     async handleUndecryptable(delivery, resendCount) {
       const mayRequest = await policy?.handleUndecryptable(delivery);

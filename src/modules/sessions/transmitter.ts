@@ -19,6 +19,7 @@ import type { Transaction } from '../../services/database/transaction';
 import { generateId } from '../../services/keys/generateId';
 import type { LinesModule } from '../lines/types';
 import { findPeerRecord, savePeerRecord, toChannel } from './peerRepository';
+import type { SendResult } from './types';
 
 /** Leaves room for the header, a handshake, the nonce, the tag and padding. */
 export const MAX_PLAINTEXT_BYTES = MAX_ENVELOPE_BYTES - 2048;
@@ -32,10 +33,18 @@ export interface Transmission {
 
 export interface Transmitter {
   /** Returns one result for each of `peerLineIds`. */
-  sendTransmission(transmission: Transmission): Promise<EnvelopeResult[]>;
+  sendTransmission(transmission: Transmission): Promise<SendResult[]>;
   deleteAbandonedEnvelopes(): Promise<void>;
 }
 
+/** The refusals of a bundle claim that leave the other peers reachable. */
+const CLAIM_REFUSALS = [
+  'RATE_LIMITED',
+  'RECIPIENT_NOT_READY',
+  'RECIPIENT_UNAVAILABLE',
+] as const;
+
+type Refusal = Exclude<SendResult, 'accepted'>;
 type EncryptedBody = Pick<OutgoingEnvelope, 'id' | 'body'>;
 
 const getTransmissionId = ({ descriptor }: Transmission): string =>
@@ -45,27 +54,28 @@ export function createTransmitter(
   { api, clock, database, device: { sodium }, socket }: ClientContext,
   lines: LinesModule,
 ): Transmitter {
-  async function claimBundle(lineId: string): Promise<PrekeyBundle | null> {
+  async function claimBundle(lineId: string): Promise<PrekeyBundle | Refusal> {
     try {
       return await api.request(prekeyEndpoints.claimBundle, {
         params: { lineId },
       });
     } catch (error) {
-      if (getErrorCode(error) === 'RECIPIENT_UNAVAILABLE') {
-        return null;
+      const refusal = CLAIM_REFUSALS.find(code => code === getErrorCode(error));
+      if (refusal) {
+        return refusal;
       }
       throw error;
     }
   }
 
-  /** Returns false if the peer line is gone or its bundle fails verification. */
+  /** Returns null once there is a session. */
   async function establishSession(
     lineId: string,
     peerLineId: string,
-  ): Promise<boolean> {
+  ): Promise<Refusal | null> {
     const bundle = await claimBundle(peerLineId);
-    if (!bundle) {
-      return false;
+    if (typeof bundle === 'string') {
+      return bundle;
     }
     return runTransaction(database, async transaction => {
       const channel = toChannel(
@@ -75,7 +85,7 @@ export function createTransmitter(
       const storedRecord = await findPeerRecord(transaction, channel);
       // A concurrent send or receive may have made one during the request.
       if (storedRecord?.activeSessionId) {
-        return true;
+        return null;
       }
       const record = catchCryptoError(() =>
         startSession(sodium, channel.identity, storedRecord, bundle),
@@ -83,7 +93,7 @@ export function createTransmitter(
       if (record) {
         await savePeerRecord(transaction, channel, record);
       }
-      return record !== null;
+      return record ? null : 'IDENTITY_MISMATCH';
     });
   }
 
@@ -152,10 +162,14 @@ export function createTransmitter(
       return envelopes;
     });
 
-  /** Returns no envelope for a peer with which no session can be established. */
+  /** Returns an envelope or, by line id, a refusal for each peer. */
   async function buildEnvelopes(
     transmission: Transmission,
-  ): Promise<OutgoingEnvelope[]> {
+  ): Promise<{
+    envelopes: OutgoingEnvelope[];
+    refusals: Map<string, Refusal>;
+  }> {
+    const refusals = new Map<string, Refusal>();
     const envelopes: OutgoingEnvelope[] = [];
     const remainingLineIds = new Set(transmission.peerLineIds);
     while (remainingLineIds.size > 0) {
@@ -166,12 +180,14 @@ export function createTransmitter(
         remainingLineIds.delete(envelope.recipientLineId);
       }
       for (const peerLineId of [...remainingLineIds]) {
-        if (!(await establishSession(transmission.lineId, peerLineId))) {
+        const refusal = await establishSession(transmission.lineId, peerLineId);
+        if (refusal) {
+          refusals.set(peerLineId, refusal);
           remainingLineIds.delete(peerLineId);
         }
       }
     }
-    return envelopes;
+    return { envelopes, refusals };
   }
 
   async function sendEnvelopes(
@@ -205,16 +221,11 @@ export function createTransmitter(
           `plaintext exceeds ${MAX_PLAINTEXT_BYTES} bytes`,
         );
       }
-      const envelopes = await buildEnvelopes(transmission);
+      const { envelopes, refusals } = await buildEnvelopes(transmission);
       const results = await sendEnvelopes(transmission, envelopes);
-      const resultsByLineId = new Map(
-        envelopes.map((envelope, index) => [
-          envelope.recipientLineId,
-          results[index],
-        ]),
-      );
+      const sentLineIds = envelopes.map(envelope => envelope.recipientLineId);
       return transmission.peerLineIds.map(
-        lineId => resultsByLineId.get(lineId) ?? 'RECIPIENT_UNAVAILABLE',
+        lineId => refusals.get(lineId) ?? results[sentLineIds.indexOf(lineId)],
       );
     },
     async deleteAbandonedEnvelopes() {

@@ -12,6 +12,10 @@ export interface Peer {
   e164: string;
 }
 
+/** IDENTITY_MISMATCH: the peer's prekeys are forged, or its identity key is not the pinned one. */
+export type SendResult =
+  EnvelopeResult | 'IDENTITY_MISMATCH' | 'RATE_LIMITED' | 'RECIPIENT_NOT_READY';
+
 /** The JSON inside an envelope's ciphertext. */
 export interface Content {
   type: string;
@@ -46,6 +50,8 @@ export interface ResendPolicy {
    * `delivery.eventName` tells a message from a receipt, which leaves no gap.
    */
   handleUndecryptable(delivery: PeerDelivery): Promise<boolean>;
+  /** An envelope named an identity key other than the one pinned for its line. It is not decrypted. */
+  handleIdentityChange?(delivery: PeerDelivery): Promise<void>;
   /**
    * Returns what was sent to `requester.peer` as `contentId`, or null if it
    * must not be resent, in which case nothing is sent. It is asked when the
@@ -63,12 +69,11 @@ export interface SessionsModule {
   lookUpPeer(e164: string): Promise<Peer | null>;
   /**
    * Encrypts for each peer, commits the ratchet state, and then sends. Returns
-   * one result a peer: RECIPIENT_UNAVAILABLE too for one whose keys fail
-   * verification. Call it from an outbox handler, outside any transaction.
+   * one result a peer. Call it from an outbox handler, outside any transaction.
    */
   sendContent<Body extends Content>(
     outgoing: OutgoingContent<Body>,
-  ): Promise<EnvelopeResult[]>;
+  ): Promise<SendResult[]>;
   /** `handler` runs in the transaction that saves the ratchet state. */
   onContent<Body extends Content>(
     type: Body['type'],

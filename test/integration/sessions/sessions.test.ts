@@ -101,7 +101,7 @@ describe('sending', () => {
 
     const { results } = await seller.sendText(buyer, 'For sale');
 
-    expect(results).toEqual(['RECIPIENT_UNAVAILABLE']);
+    expect(results).toEqual(['IDENTITY_MISMATCH']);
   });
 });
 

@@ -27,9 +27,11 @@ const unreadCount = conversationMessages
   .select(({ fn }) => fn.countAll<number>().as('count'))
   .$asScalar();
 
-const latestPosition = conversationMessages.select(({ fn }) =>
-  fn.max('message.position').as('position'),
-);
+const latestPosition = conversationMessages
+  .select('message.position')
+  .orderBy('message.sequence', 'desc')
+  .orderBy('message.position', 'desc')
+  .limit(1);
 
 const membersJson = conversationScope
   .selectFrom('conversationMembers')
@@ -71,6 +73,9 @@ async function selectConversations(
     title: row.title,
     members: JSON.parse(row.membersJson) as ConversationMember[],
     isAccepted: row.isAccepted === 1,
+    isHeld: row.isHeld === 1,
+    timerMs: row.timerMs,
+    draft: row.draft,
     closedReason: row.isOwnLineCurrent ? row.closedReason : 'ownNumberChanged',
   }));
 }
@@ -101,7 +106,9 @@ export async function listConversationSummaries(
   const listed = database
     .selectFrom('conversations')
     .where('conversations.personaId', '=', personaId)
-    .where('lastPosition', 'is not', null);
+    .where(builder =>
+      builder('lastPosition', 'is not', null).or('draft', '<>', ''),
+    );
   const [conversations, counts, lastRows] = await Promise.all([
     selectConversations(database, { personaId }),
     listed.select(['id', unreadCount.as('unreadCount')]).execute(),
@@ -131,6 +138,7 @@ export async function countUnreadByPersona(
   const rows = await database
     .selectFrom('conversations')
     .select(({ fn }) => ['personaId', fn.sum<number>(unreadCount).as('count')])
+    .where('isHeld', '=', 0)
     .groupBy('personaId')
     .execute();
   return Object.fromEntries(rows.map(row => [row.personaId, row.count]));
@@ -145,10 +153,13 @@ export async function replaceMembers(
     .deleteFrom('conversationMembers')
     .where('conversationId', '=', conversationId)
     .execute();
-  await database
-    .insertInto('conversationMembers')
-    .values(members.map(member => ({ conversationId, ...member })))
-    .execute();
+  if (members.length > 0) {
+    await database
+      .insertInto('conversationMembers')
+      .values(members.map(member => ({ conversationId, ...member })))
+      .onConflict(conflict => conflict.doNothing())
+      .execute();
+  }
 }
 
 export async function insertConversation(
@@ -173,22 +184,48 @@ export async function updateConversation(
     .execute();
 }
 
-/** The one-to-one conversation in which `ownLineId` can still write to `party`. */
-export async function findOpenConversation(
+/** The conversations of `ownLineId` that `party` is in, most recently active first. */
+export async function listSharedConversations(
   database: Database,
   ownLineId: string,
   party: string,
-): Promise<Conversation | null> {
-  const row = await database
+): Promise<Conversation[]> {
+  const rows = await database
     .selectFrom('conversations')
     .innerJoin('conversationMembers', 'conversationId', 'id')
     .select('id')
     .where('ownLineId', '=', ownLineId)
     .where('party', '=', party)
-    .where('isGroup', '=', 0)
-    .where('closedReason', 'is', null)
-    .executeTakeFirst();
-  return row ? getConversation(database, row.id) : null;
+    .orderBy('lastPosition', 'desc')
+    .execute();
+  return Promise.all(rows.map(row => getConversation(database, row.id)));
+}
+
+/** Keeps the change with the highest `sequence`, so that concurrent changes converge. */
+export async function applyTimer(
+  database: Database,
+  conversationId: string,
+  timerMs: number | null,
+  sequence: number,
+): Promise<void> {
+  await database
+    .updateTable('conversations')
+    .set({ timerMs, timerSequence: sequence })
+    .where('id', '=', conversationId)
+    .where('timerSequence', '<', sequence)
+    .execute();
+}
+
+/** Recomputes the list order after messages moved. An empty conversation leaves the list. */
+export async function refreshLastPosition(
+  database: Database,
+  conversationId: string,
+): Promise<void> {
+  await database
+    .updateTable('conversations')
+    .set({ lastPosition: latestPosition })
+    .where('id', '=', conversationId)
+    .execute();
 }
 
 export async function deleteConversation(
@@ -212,10 +249,6 @@ export async function mergeConversations(
     .set({ conversationId: targetId })
     .where('conversationId', '=', sourceId)
     .execute();
-  await database
-    .updateTable('conversations')
-    .set({ lastPosition: latestPosition })
-    .where('id', '=', targetId)
-    .execute();
+  await refreshLastPosition(database, targetId);
   await deleteConversation(database, sourceId);
 }

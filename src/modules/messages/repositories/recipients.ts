@@ -1,29 +1,45 @@
 import type { Database } from '../../../services/database/transaction';
 import type { OwnLine } from '../../../services/inbox/types';
+import type { Peer } from '../../sessions/types';
 
-export async function addRecipients(
+export async function replaceRecipients(
   database: Database,
   messageId: string,
-  lineIds: string[],
+  peers: Peer[],
 ): Promise<void> {
   await database
-    .insertInto('messageRecipients')
-    .values(lineIds.map(lineId => ({ messageId, lineId })))
-    .onConflict(conflict => conflict.doNothing())
+    .deleteFrom('messageRecipients')
+    .where('messageId', '=', messageId)
     .execute();
+  if (peers.length > 0) {
+    await database
+      .insertInto('messageRecipients')
+      .values(peers.map(peer => ({ messageId, ...peer })))
+      .onConflict(conflict => conflict.doNothing())
+      .execute();
+  }
 }
 
-export async function isUnconfirmedRecipient(
+export async function deleteRecipient(
   database: Database,
   messageId: string,
   lineId: string,
-): Promise<boolean> {
-  const row = await database
+): Promise<void> {
+  await database
+    .deleteFrom('messageRecipients')
+    .where(builder => builder.and({ messageId, lineId }))
+    .execute();
+}
+
+export function listRecipients(
+  database: Database,
+  filter: { messageId: string; isDelivered?: 0 },
+): Promise<Peer[]> {
+  return database
     .selectFrom('messageRecipients')
-    .select('lineId')
-    .where(builder => builder.and({ messageId, lineId, isDelivered: 0 }))
-    .executeTakeFirst();
-  return row !== undefined;
+    .select(['lineId', 'e164'])
+    .where(builder => builder.and(filter))
+    .execute();
 }
 
 /** Applies one recipient's receipt. A message is `delivered` once all of its recipients have confirmed it. */

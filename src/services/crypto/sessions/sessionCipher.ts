@@ -3,7 +3,7 @@ import { encodeBase64, encodeUtf8 } from '../../../../common/encoding';
 import { addPadding, removePadding } from '../../../../common/padding';
 import type { KeyPair, Sodium } from '../../device/sodium';
 import { decryptWithPrefixedNonce, encryptWithRandomNonce } from '../aead';
-import { CryptoError, runOrThrowCryptoError } from '../bytes';
+import { catchCryptoError, CryptoError, runOrThrowCryptoError } from '../bytes';
 import {
   encodeHeader,
   encodeLabel,
@@ -126,6 +126,18 @@ export function authenticateLabel(
     throw new CryptoError('label failed authentication');
   }
   return { record, message };
+}
+
+/** Whether `body` is well formed and names an identity key other than the pinned one. */
+export function hasChangedIdentity(
+  record: PeerRecord,
+  body: Uint8Array,
+): boolean {
+  const message = catchCryptoError(() => parseMessage(body));
+  return (
+    message !== null &&
+    !equalBytes(message.label.senderIdentityKey, record.identityKey)
+  );
 }
 
 function acceptSession(

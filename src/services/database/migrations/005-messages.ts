@@ -1,3 +1,13 @@
+import { createFileOwnerTriggers } from './004-media';
+
+const indexNewText = `
+  insert into message_search (rowid, text, persona_id)
+    select new.position, new.text, new.persona_id where new.text <> '';`;
+
+const unindexOldText = `
+  insert into message_search (message_search, rowid, text, persona_id)
+    select 'delete', old.position, old.text, old.persona_id where old.text <> '';`;
+
 export const messagesMigration: string[] = [
   // own_line_id has no foreign key, so that history outlives a change of number.
   `create table conversations (
@@ -9,7 +19,11 @@ export const messagesMigration: string[] = [
     is_group integer not null default 0,
     title text,
     is_accepted integer not null default 0,
+    is_held integer not null default 0,
     closed_reason text,
+    timer_ms integer,
+    timer_sequence integer not null default 0,
+    draft text not null default '',
     last_position integer,
     unique (own_line_id, thread_key)
   )`,
@@ -20,8 +34,16 @@ export const messagesMigration: string[] = [
     line_id text,
     primary key (conversation_id, party)
   ) without rowid`,
+  'create index conversation_members_by_party on conversation_members (party)',
+  `create table group_states (
+    conversation_id text primary key references conversations on delete cascade,
+    group_id text not null,
+    state text not null
+  )`,
   `create table messages (
     position integer primary key autoincrement,
+    sequence integer not null,
+    envelope_sequence integer,
     id text not null unique,
     persona_id text not null,
     conversation_id text not null references conversations on delete cascade,
@@ -31,25 +53,80 @@ export const messagesMigration: string[] = [
     is_outgoing integer not null,
     kind text not null,
     text text not null,
+    file_id text,
+    location text,
+    notice text,
+    quoted_author_id text,
+    quoted_content_id text,
+    is_incomplete integer not null default 0,
     status text not null,
     failure_code text,
     is_unread integer not null,
     sent_at integer not null,
+    revision integer not null default 0,
     edited_at integer,
     deleted_at integer,
+    timer_ms integer,
+    expires_at integer,
     unique (persona_id, author_id, content_id)
   )`,
-  'create index messages_by_conversation on messages (conversation_id, position)',
+  'create index messages_by_conversation on messages (conversation_id, sequence, position)',
   'create index unread_messages on messages (conversation_id, is_unread) where is_unread = 1',
+  "create index failed_messages on messages (conversation_id, status) where status = 'failed'",
+  'create index expiring_messages on messages (expires_at) where expires_at is not null',
+  ...createFileOwnerTriggers('messages', 'file_id'),
+  `create virtual table message_search using fts5 (
+    text, persona_id, content = messages, content_rowid = position,
+    tokenize = 'unicode61 remove_diacritics 2', prefix = '1 2 3'
+  )`,
+  // Without secure-delete, the words of a deleted message stay in the index until a merge.
+  "insert into message_search (message_search, rank) values ('secure-delete', 1)",
+  `create trigger index_message after insert on messages begin ${indexNewText} end`,
+  `create trigger reindex_message after update of text on messages
+    begin ${unindexOldText} ${indexNewText} end`,
+  `create trigger unindex_message after delete on messages begin ${unindexOldText} end`,
+  `create table message_reactions (
+    message_id text not null references messages (id) on delete cascade,
+    author_id text not null,
+    sender text not null,
+    is_own integer not null,
+    emoji text,
+    revision integer not null,
+    primary key (message_id, author_id)
+  ) without rowid`,
+  `create table outgoing_updates (
+    id text primary key,
+    line_id text not null references lines on delete cascade,
+    type text not null,
+    target_author_id text not null,
+    target_content_id text not null,
+    peers text not null,
+    created_at integer not null
+  )`,
+  `create table deferred_contents (
+    line_id text not null references lines on delete cascade,
+    dependency_key text not null,
+    peer_line_id text not null,
+    peer_e164 text not null,
+    content_id text not null,
+    content text not null,
+    sequence integer not null,
+    accepted_at integer not null,
+    expires_at integer not null,
+    primary key (line_id, peer_line_id, content_id)
+  )`,
+  'create index deferred_contents_by_dependency on deferred_contents (line_id, dependency_key)',
   `create table message_recipients (
     message_id text not null references messages (id) on delete cascade,
     line_id text not null,
+    e164 text not null,
     is_delivered integer not null default 0,
     primary key (message_id, line_id)
   ) without rowid`,
   `create table pending_receipts (
     message_id text primary key references messages (id) on delete cascade,
-    conversation_id text not null references conversations on delete cascade
+    conversation_id text not null references conversations on delete cascade,
+    author_id text not null
   ) without rowid`,
-  'create index pending_receipts_by_conversation on pending_receipts (conversation_id)',
+  'create index pending_receipts_by_author on pending_receipts (conversation_id, author_id)',
 ];

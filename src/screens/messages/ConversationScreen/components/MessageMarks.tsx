@@ -3,6 +3,7 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import Lock from 'lucide-react-native/icons/lock';
+import LockOpen from 'lucide-react-native/icons/lock-open';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -31,6 +32,7 @@ const ICON_SIZE = 13;
 
 const ICON_BY_TRANSPORT: Record<TransportName, IconComponent> = {
   encrypted: Lock,
+  plain: LockOpen,
 };
 
 const ICON_BY_STATUS: Record<MessageStatus, IconComponent> = {

@@ -1,0 +1,33 @@
+import { sql } from 'kysely';
+import type { Selectable } from 'kysely';
+import type { Database } from '../../../services/database/transaction';
+import type { MessagesTable } from '../tables';
+import type { Message } from '../types';
+import { toMessage } from './messages';
+
+const MAX_SEARCH_RESULTS = 100;
+const MAX_SEARCH_TERMS = 12;
+
+/** An FTS5 string, in which no character is an operator. */
+const quoteTerm = (term: string): string => `"${term.replaceAll('"', '""')}"`;
+
+export async function searchMessages(
+  database: Database,
+  personaId: string,
+  query: string,
+): Promise<Message[]> {
+  const terms = query
+    .match(/[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu)
+    ?.slice(0, MAX_SEARCH_TERMS);
+  if (!terms) {
+    return [];
+  }
+  const prefixes = terms.map(term => `${quoteTerm(term)}*`).join(' ');
+  const expression = `persona_id : ${quoteTerm(personaId)} AND text : (${prefixes})`;
+  const { rows } = await sql<Selectable<MessagesTable>>`
+    select messages.* from message_search(${expression})
+    join messages on messages.position = message_search.rowid
+    order by message_search.rowid desc limit ${MAX_SEARCH_RESULTS}
+  `.execute(database);
+  return rows.map(toMessage);
+}
