@@ -13,6 +13,11 @@ export const rateSchema = z.object({
   minuteCents: z.int().positive().nullable(),
 });
 
+/** Hermes has no `Intl.DisplayNames`, so the server names the country in each of the app's languages. */
+const namedRateSchema = rateSchema.extend({
+  names: z.object({ en: z.string(), fr: z.string() }),
+});
+
 export const usageSchema = z.object({
   /** Of this month's allowance. Units paid from credit are not counted. */
   textsUsed: z.int(),
@@ -49,6 +54,7 @@ const historyItemSchema = z.discriminatedUnion('kind', [
 ]);
 
 export type Rate = z.infer<typeof rateSchema>;
+export type NamedRate = z.infer<typeof namedRateSchema>;
 export type Usage = z.infer<typeof usageSchema>;
 export type Receipt = z.infer<typeof receiptSchema>;
 export type TopUpStatus = z.infer<typeof topUpStatusSchema>;
@@ -59,7 +65,7 @@ export const creditEndpoints = {
   listRates: {
     method: 'GET',
     path: '/v1/credit/rates',
-    response: z.array(rateSchema),
+    response: z.array(namedRateSchema),
   },
   /** The last HISTORY_DAY_COUNT days, newest first. Refunded charges are omitted. */
   listHistory: {

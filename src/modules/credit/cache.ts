@@ -1,9 +1,9 @@
-import type { Rate, Usage } from '../../../common/wire/credit';
+import type { NamedRate, Usage } from '../../../common/wire/credit';
 import type { Database } from '../../services/database/transaction';
 
 interface CachedValues {
   usage: Usage;
-  rates: Rate[];
+  rates: NamedRate[];
 }
 
 declare module '../../services/database/tables' {

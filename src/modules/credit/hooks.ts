@@ -9,7 +9,7 @@ import type {
   PackCatalogue,
   PurchaseOutcome,
   Quote,
-  Rate,
+  NamedRate,
   Usage,
 } from './types';
 
@@ -38,7 +38,7 @@ export function useQuote(
   });
 }
 
-export function useRates(): UseQueryResult<Rate[]> {
+export function useRates(): UseQueryResult<NamedRate[]> {
   const { credit } = useModules();
   return useQuery({
     queryKey: [CREDIT_TOPIC, 'rates'],

@@ -8,7 +8,13 @@ import { readCache, writeCache } from './cache';
 import { applyAllowanceReset, computeQuote } from './quote';
 import { UNAVAILABLE_TOP_UPS, createTopUps } from './topUps';
 import { CREDIT_TOPIC } from './types';
-import type { ChargeKind, CreditModule, Quote, Rate, Usage } from './types';
+import type {
+  ChargeKind,
+  CreditModule,
+  Quote,
+  NamedRate,
+  Usage,
+} from './types';
 
 export function createCreditModule(context: ClientContext): CreditModule {
   const { api, changes, clock, database, device, socket, tasks } = context;
@@ -27,7 +33,7 @@ export function createCreditModule(context: ClientContext): CreditModule {
     });
   }
 
-  async function fetchRates(): Promise<Rate[]> {
+  async function fetchRates(): Promise<NamedRate[]> {
     const rates = await api.request(creditEndpoints.listRates, {});
     await writeCache(database, 'rates', rates);
     changes.publish(CREDIT_TOPIC);

@@ -7,7 +7,7 @@ import {
   getUnitCents,
 } from '../../../common/charging';
 import { getErrorCode } from '../../../common/errors';
-import type { ChargeKind, Quote, Rate, Usage } from './types';
+import type { ChargeKind, Quote, NamedRate, Usage } from './types';
 
 /** Cached usage may date from an earlier month. */
 export function applyAllowanceReset(usage: Usage, now: number): Usage {
@@ -22,7 +22,7 @@ export function computeQuote(
   kind: ChargeKind,
   e164: string,
   usage: Usage,
-  rates: Rate[],
+  rates: NamedRate[],
 ): Quote {
   try {
     const country = getDestinationCountry(e164);

@@ -1,9 +1,13 @@
 import type { ChargeKind } from '../../../common/charging';
 import type { ErrorCode } from '../../../common/errors';
-import type { HistoryItem, Rate, Usage } from '../../../common/wire/credit';
+import type {
+  HistoryItem,
+  NamedRate,
+  Usage,
+} from '../../../common/wire/credit';
 import type { StorePack } from '../../services/device/billing';
 
-export type { ChargeKind, HistoryItem, Rate, Usage };
+export type { ChargeKind, HistoryItem, NamedRate, Usage };
 
 export const CREDIT_TOPIC = 'credit';
 
@@ -45,7 +49,7 @@ export interface CreditModule extends TopUps {
   /** From the server. */
   fetchUsage(): Promise<Usage>;
   /** Cached like `getUsage`. */
-  listRates(): Promise<Rate[]>;
+  listRates(): Promise<NamedRate[]>;
   /** Never uses the network. Null while the cache is empty; the server then decides. */
   getQuote(kind: ChargeKind, e164: string): Promise<Quote | null>;
   fetchHistory(): Promise<HistoryItem[]>;

@@ -198,7 +198,7 @@ describe('the phone', () => {
     await waitForUsage('minutesUsed', 60);
     phone.device.network.setOnline(false);
 
-    phone.device.clock.advance(32 * DAY_MS);
+    phone.device.clock.offsetMs += 32 * DAY_MS;
 
     expect(await phone.modules.credit.getUsage()).toMatchObject({
       textsUsed: 0,

@@ -3,11 +3,25 @@ import {
   getUnitCents,
 } from '../../../../common/charging';
 import type { ChargeKind } from '../../../../common/charging';
-import type { Rate } from '../../../../common/wire/credit';
+import type { NamedRate, Rate } from '../../../../common/wire/credit';
 import type { Database } from '../../services/database';
 
-export const listRates = (database: Database): Promise<Rate[]> =>
-  database.selectFrom('rates').selectAll().orderBy('country').execute();
+const ENGLISH_NAMES = new Intl.DisplayNames('en', { type: 'region' });
+const FRENCH_NAMES = new Intl.DisplayNames('fr', { type: 'region' });
+
+export const getCountryNames = (country: string): NamedRate['names'] => ({
+  en: ENGLISH_NAMES.of(country) ?? country,
+  fr: FRENCH_NAMES.of(country) ?? country,
+});
+
+export async function listRates(database: Database): Promise<NamedRate[]> {
+  const rates = await database
+    .selectFrom('rates')
+    .selectAll()
+    .orderBy('country')
+    .execute();
+  return rates.map(rate => ({ ...rate, names: getCountryNames(rate.country) }));
+}
 
 /** Throws the reason when `e164` cannot be reached. */
 export async function findUnitCents(

@@ -1,16 +1,64 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import Gift from 'lucide-react-native/icons/gift';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Header, Screen } from '../../../components';
+import { View } from 'react-native';
+import { Header, Notice, QueryBoundary, Screen } from '../../../components';
+import { useConnectionStatus } from '../../../modules/account/hooks';
+import { useUsage } from '../../../modules/credit/hooks';
+import { AllowanceCard } from './components/AllowanceCard';
+import { BalanceHero } from './components/BalanceHero';
+import { DetailLinks } from './components/DetailLinks';
+import { TopUpSection } from './components/TopUpSection';
+import { useStyles } from './styles';
 
 export function CreditScreen(): ReactElement {
-  const { t } = useTranslation('hub');
+  const { t } = useTranslation('credit');
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const isPushed = useRoute().name === 'TopUp';
+  const usageQuery = useUsage();
+  const connectionStatus = useConnectionStatus();
   return (
-    <Screen header={<Header title={t('tabs.credit')} />} scroll>
-      <EmptyState
-        illustration="credit"
-        title={t('noCredit.title')}
-        message={t('noCredit.message')}
-      />
+    <Screen
+      scroll
+      gutter="list"
+      header={
+        <Header
+          title={t('title')}
+          onBack={isPushed ? () => navigation.goBack() : undefined}
+        />
+      }
+    >
+      <QueryBoundary
+        query={usageQuery}
+        skeleton={
+          <View
+            accessible
+            role="progressbar"
+            aria-label={t('balance')}
+            style={styles.sections}
+          >
+            <View style={styles.skeleton} />
+            <View style={styles.skeleton} />
+          </View>
+        }
+      >
+        {usage => (
+          <View style={styles.sections}>
+            <BalanceHero usage={usage} />
+            {connectionStatus === 'offline' ? (
+              <Notice tone="warning" icon={WifiOff} message={t('offline')} />
+            ) : (
+              <TopUpSection isConnected={connectionStatus === 'connected'} />
+            )}
+            <AllowanceCard usage={usage} />
+            <DetailLinks />
+            <Notice icon={Gift} message={t('alwaysFree')} />
+          </View>
+        )}
+      </QueryBoundary>
     </Screen>
   );
 }
