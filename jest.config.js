@@ -18,6 +18,7 @@ const ESM_PACKAGES = [
   'parse5',
   'property-information',
   'stringify-entities',
+  'turn-server',
   'unist-util-[^/]*',
   'vfile[^/]*',
   'web-namespaces',
