@@ -1,0 +1,170 @@
+import type { SMTPServer, SMTPServerSession } from 'smtp-server';
+import { MINUTE_MS, SECOND_MS } from '../../../../common/clock';
+import type { Clock } from '../../../../common/clock';
+import { getNetwork } from '../http/network';
+import { SLICE_BYTES, waitForTimeSlice } from '../timeSlicing';
+import { SmtpRefusal } from './replies';
+import type { RefusalReason } from './replies';
+
+/** Fits 25 MB of attachments in base64, with a body. */
+export const MAX_MESSAGE_BYTES = 40 * 2 ** 20;
+/** A refusal can only follow the end of DATA, so this much is discarded before disconnecting. */
+const MAX_DISCARDED_BYTES = 2 * MAX_MESSAGE_BYTES;
+/** For all messages in progress. Those of one slice are exempt, so large mail cannot shut out small. */
+const MAX_BUFFERED_BYTES = 4 * MAX_MESSAGE_BYTES;
+const MAX_CONNECTIONS_PER_NETWORK = 20;
+const MAX_REFUSED_RECIPIENTS = 100;
+/** For reaching DATA, and for DATA itself before the allowance that its bytes earn. */
+const STAGE_TIMEOUT_MS = 30 * SECOND_MS;
+const MIN_BYTES_PER_MS = 16;
+const MAX_DATA_DURATION_MS = 10 * MINUTE_MS;
+
+interface SessionState {
+  network: string;
+  deadline: number;
+  refusedRecipientCount: number;
+}
+
+export interface SessionLimits {
+  openSession(session: SMTPServerSession): void;
+  closeSession(session: SMTPServerSession): void;
+  /** Throws once the session appears to be guessing addresses. */
+  countRefusedRecipient(session: SMTPServerSession): void;
+  disconnectSlowSessions(): void;
+  /** Buffers `stream` and counts it against the memory limit until `handleMessage` settles. */
+  processMessage(
+    session: SMTPServerSession,
+    stream: AsyncIterable<Buffer>,
+    handleMessage: (raw: Buffer) => Promise<void>,
+  ): Promise<void>;
+}
+
+interface Dependencies {
+  clock: Clock;
+  rateLimitMultiplier: number;
+  getConnections(): SMTPServer['connections'];
+}
+
+export function createSessionLimits({
+  clock,
+  rateLimitMultiplier,
+  getConnections,
+}: Dependencies): SessionLimits {
+  const states = new Map<string, SessionState>();
+  let totalBufferedBytes = 0;
+
+  function setDeadline(session: SMTPServerSession, deadline: number): void {
+    const state = states.get(session.id);
+    if (state) {
+      state.deadline = deadline;
+    }
+  }
+
+  function disconnectSession(sessionId: string, reason: RefusalReason): void {
+    const { responseCode, message } = new SmtpRefusal(reason);
+    const connection = [...getConnections()].find(({ id }) => id === sessionId);
+    connection?.send(responseCode, message);
+    connection?.close();
+  }
+
+  function openSession(session: SMTPServerSession): void {
+    const network = getNetwork(session.remoteAddress);
+    const connectionCount = [...states.values()].filter(
+      state => state.network === network,
+    ).length;
+    if (connectionCount >= MAX_CONNECTIONS_PER_NETWORK * rateLimitMultiplier) {
+      throw new SmtpRefusal('tooManyConnections');
+    }
+    states.set(session.id, {
+      network,
+      deadline: clock.now() + STAGE_TIMEOUT_MS,
+      refusedRecipientCount: 0,
+    });
+  }
+
+  function countRefusedRecipient(session: SMTPServerSession): void {
+    const state = states.get(session.id);
+    if (state && ++state.refusedRecipientCount > MAX_REFUSED_RECIPIENTS) {
+      throw new SmtpRefusal('tooManyUnknownRecipients');
+    }
+  }
+
+  function disconnectSlowSessions(): void {
+    for (const [sessionId, { deadline }] of states) {
+      if (clock.now() > deadline) {
+        disconnectSession(sessionId, 'tooSlow');
+      }
+    }
+  }
+
+  /** On success, the message's length stays in `totalBufferedBytes`. */
+  async function readMessage(
+    session: SMTPServerSession,
+    stream: AsyncIterable<Buffer>,
+  ): Promise<Buffer> {
+    const startedAt = clock.now();
+    const chunks: Buffer[] = [];
+    let receivedBytes = 0;
+    let refusal: RefusalReason | undefined;
+    const discardChunks = (): void =>
+      chunks.splice(0).forEach(chunk => (totalBufferedBytes -= chunk.length));
+
+    setDeadline(session, startedAt + STAGE_TIMEOUT_MS);
+    try {
+      for await (const chunk of stream) {
+        chunks.push(chunk);
+        receivedBytes += chunk.length;
+        totalBufferedBytes += chunk.length;
+        const allowedMs = STAGE_TIMEOUT_MS + receivedBytes / MIN_BYTES_PER_MS;
+        setDeadline(
+          session,
+          startedAt + Math.min(allowedMs, MAX_DATA_DURATION_MS),
+        );
+        if (receivedBytes <= SLICE_BYTES) {
+          continue;
+        }
+        if (receivedBytes > MAX_DISCARDED_BYTES) {
+          disconnectSession(session.id, 'tooLarge');
+        } else if (receivedBytes > MAX_MESSAGE_BYTES) {
+          refusal = 'tooLarge';
+        } else if (totalBufferedBytes > MAX_BUFFERED_BYTES) {
+          refusal = 'busy';
+        }
+        if (refusal) {
+          discardChunks();
+        }
+        await waitForTimeSlice();
+      }
+    } catch (error) {
+      discardChunks();
+      throw error;
+    }
+    if (refusal) {
+      throw new SmtpRefusal(refusal);
+    }
+    return Buffer.concat(chunks);
+  }
+
+  const processMessage: SessionLimits['processMessage'] = async (
+    session,
+    stream,
+    handleMessage,
+  ) => {
+    const raw = await readMessage(session, stream);
+    setDeadline(session, Infinity);
+    try {
+      await handleMessage(raw);
+    } finally {
+      totalBufferedBytes -= raw.length;
+      setDeadline(session, clock.now() + STAGE_TIMEOUT_MS);
+    }
+  };
+
+  return {
+    openSession,
+    closeSession: session => states.delete(session.id),
+    countRefusedRecipient,
+    disconnectSlowSessions,
+    processMessage,
+  };
+}
