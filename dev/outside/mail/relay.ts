@@ -56,6 +56,6 @@ export async function startStandInRelay(
   return {
     url: `smtp://${LOOPBACK_HOST}:${port}`,
     refusals,
-    close: () => new Promise(resolve => server.close(resolve)),
+    close: () => new Promise<void>(resolve => server.close(resolve)),
   };
 }

@@ -2,8 +2,8 @@ import { Resolver } from 'node:dns/promises';
 import { connect, isIP } from 'node:net';
 import type { Socket } from 'node:net';
 import { connect as connectTls } from 'node:tls';
-import { LRUCache } from 'lru-cache';
 import type { DNSResolver } from 'mailauth';
+import { LruMap } from 'toad-cache';
 import { MINUTE_MS, SECOND_MS } from '../../../common/clock';
 
 export interface ConnectionTarget {
@@ -28,14 +28,15 @@ declare module '../gateways' {
   }
 }
 
+const MAX_CACHED_ANSWERS = 5000;
 const NEGATIVE_ANSWER_CODES = ['ENOTFOUND', 'ENODATA'];
 
 export function createSystemInternet(): Internet {
   const resolver = new Resolver({ timeout: 2 * SECOND_MS, tries: 2 });
-  const answers = new LRUCache<string, ReturnType<DNSResolver>>({
-    max: 5000,
-    ttl: MINUTE_MS,
-  });
+  const answers = new LruMap<ReturnType<DNSResolver>>(
+    MAX_CACHED_ANSWERS,
+    MINUTE_MS,
+  );
 
   function resolveDns(name: string, type: string): ReturnType<DNSResolver> {
     const key = `${type} ${name}`;

@@ -22,7 +22,9 @@ export interface MailModule {
 }
 
 interface Dependencies extends DeliveryDependencies {
+  accounts?: unknown;
   personas: PersonasModule;
+  push?: unknown;
 }
 
 export function createMailModule(
@@ -37,7 +39,11 @@ export function createMailModule(
   const services = { delivery, internet, lines, relayClient };
 
   registerMailboxRoutes(context, personas);
-  registerSendingRoutes(context, createSendingService(context, services), lines);
+  registerSendingRoutes(
+    context,
+    createSendingService(context, services),
+    lines,
+  );
   registerRemoteRoutes(context, createPublicFetcher(internet));
   jobs.schedule('deleteExpiredMail', EVERY_HOUR, () =>
     deleteExpiredMail(context, delivery),

@@ -22,9 +22,16 @@ export interface SmtpTransaction {
 
 /** Each handler refuses by throwing `SmtpRefusal`. Any other error is a temporary failure. */
 export interface SmtpHandlers<Recipient> {
-  acceptRecipient(address: string, acceptedRecipients: Recipient[]): Promise<Recipient>;
+  acceptRecipient(
+    address: string,
+    acceptedRecipients: Recipient[],
+  ): Promise<Recipient>;
   /** Resolving answers 250. */
-  receiveMessage(raw: Buffer, transaction: SmtpTransaction, recipients: Recipient[]): Promise<void>;
+  receiveMessage(
+    raw: Buffer,
+    transaction: SmtpTransaction,
+    recipients: Recipient[],
+  ): Promise<void>;
 }
 
 export interface SmtpListener {
@@ -65,9 +72,15 @@ export async function startSmtpListener<Recipient>(
   const listRecipients = (session: SMTPServerSession): Recipient[] =>
     session.envelope.rcptTo.map(entry => recipients.get(entry)!);
 
-  async function addRecipient(entry: SMTPServerAddress, session: SMTPServerSession): Promise<void> {
+  async function addRecipient(
+    entry: SMTPServerAddress,
+    session: SMTPServerSession,
+  ): Promise<void> {
     try {
-      recipients.set(entry, await handlers.acceptRecipient(entry.address, listRecipients(session)));
+      recipients.set(
+        entry,
+        await handlers.acceptRecipient(entry.address, listRecipients(session)),
+      );
     } catch (error) {
       limits.countRefusedRecipient(session);
       throw error;
@@ -106,11 +119,16 @@ export async function startSmtpListener<Recipient>(
     onConnect: (session, reply) =>
       answerCommand(reply, async () => limits.openSession(session)),
     onClose: limits.closeSession,
-    onRcptTo: (entry, session, reply) => answerCommand(reply, () => addRecipient(entry, session)),
+    onRcptTo: (entry, session, reply) =>
+      answerCommand(reply, () => addRecipient(entry, session)),
     onData: (stream, session, reply) =>
       answerCommand(reply, () =>
         limits.processMessage(session, stream, raw =>
-          handlers.receiveMessage(raw, toTransaction(session), listRecipients(session)),
+          handlers.receiveMessage(
+            raw,
+            toTransaction(session),
+            listRecipients(session),
+          ),
         ),
       ),
   });

@@ -11,7 +11,8 @@ export const mailErrorStrings = defineStrings<
       'The mail couldn’t be delivered after a day of trying.',
     MAIL_IMAGE_UNAVAILABLE: 'That image couldn’t be loaded.',
     MAIL_INVALID_ADDRESS: 'That isn’t a valid email address.',
-    MAIL_KEY_CHANGED: 'The encryption key for this address isn’t the one you used before, so the mail wasn’t sent.',
+    MAIL_KEY_CHANGED:
+      'The encryption key for this address isn’t the one you used before, so the mail wasn’t sent.',
     MAIL_RECIPIENT_FULL: 'The recipient’s mailbox is full.',
     MAIL_REJECTED: 'The recipient’s mail server refused this mail.',
     MAIL_SENDER_STOPPED: 'The address you’re sending from has stopped.',
@@ -32,7 +33,8 @@ export const mailErrorStrings = defineStrings<
       'L’e-mail n’a pas pu être remis après une journée de tentatives.',
     MAIL_IMAGE_UNAVAILABLE: 'Cette image n’a pas pu être chargée.',
     MAIL_INVALID_ADDRESS: 'Cette adresse e-mail n’est pas valide.',
-    MAIL_KEY_CHANGED: 'La clé de chiffrement de cette adresse a changé ; l’e-mail n’a pas été envoyé.',
+    MAIL_KEY_CHANGED:
+      'La clé de chiffrement de cette adresse a changé ; l’e-mail n’a pas été envoyé.',
     MAIL_RECIPIENT_FULL: 'La boîte du destinataire est pleine.',
     MAIL_REJECTED: 'Le serveur du destinataire a refusé cet e-mail.',
     MAIL_SENDER_STOPPED: 'L’adresse d’expédition n’est plus active.',

@@ -126,15 +126,13 @@ export function createDelivery(
       item: MAIL_CHANGED_ITEM,
     });
 
-  /** Announces once for each line, in account order, which is the queue's lock order. */
+  /** Announces once for each line. */
   async function announceMails(
     transaction: Transaction,
     mails: FiledMail[],
   ): Promise<void> {
     const isSilentByLine = new Map<string, boolean>();
-    for (const { line, isSilent } of mails.toSorted((first, second) =>
-      first.line.accountId < second.line.accountId ? -1 : 1,
-    )) {
+    for (const { line, isSilent } of mails) {
       isSilentByLine.set(
         line.id,
         isSilent && (isSilentByLine.get(line.id) ?? true),

@@ -6,7 +6,16 @@ import { toSingleLine } from '../singleLine';
 const MAX_SCANNED_TEXT_LENGTH = 1000;
 const MAX_SCANNED_HTML_LENGTH = 50_000;
 const HIDDEN_TAGS = new Set(['script', 'style', 'title']);
-const INLINE_TAGS = new Set(['a', 'b', 'em', 'font', 'i', 'span', 'strong', 'u']);
+const INLINE_TAGS = new Set([
+  'a',
+  'b',
+  'em',
+  'font',
+  'i',
+  'span',
+  'strong',
+  'u',
+]);
 
 function extractLeadingText(html: string): string {
   let text = '';

@@ -144,7 +144,10 @@ export function startReceiving(
       { internet, mailDomain },
     );
     // Without this, mail that has no From could not be blocked.
-    message.from.address ||= transaction.sender.slice(0, MAX_MAIL_ADDRESS_LENGTH);
+    message.from.address ||= transaction.sender.slice(
+      0,
+      MAX_MAIL_ADDRESS_LENGTH,
+    );
     const { summary, chunks } = await encryptMessage(
       blobs,
       message,

@@ -100,7 +100,12 @@ export function createOutgoingQueue(
   ): Promise<void> {
     const mail = await database
       .selectFrom('queuedMails')
-      .where(where => where.and({ 'queuedMails.accountId': key.accountId, mailId: key.mailId }))
+      .where(where =>
+        where.and({
+          'queuedMails.accountId': key.accountId,
+          mailId: key.mailId,
+        }),
+      )
       .innerJoin('lines', 'lines.id', 'queuedMails.lineId')
       .innerJoin('personas', 'personas.id', 'lines.personaId')
       .where(isUnexpired('personas', clock.now()))

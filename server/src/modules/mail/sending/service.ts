@@ -226,7 +226,9 @@ export function createSendingService(
     const blobId = await storeOutsideMessage(submission);
     await database
       .transaction()
-      .execute(transaction => commitSubmission(transaction, submission, blobId));
+      .execute(transaction =>
+        commitSubmission(transaction, submission, blobId),
+      );
   }
 
   return { requireSender, sendMail };
