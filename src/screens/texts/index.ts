@@ -1,0 +1,3 @@
+export { ChargeBanner } from './ChargeBanner';
+export { CopyCodeButton } from './CopyCodeButton';
+export { useFallbackConfirmation } from './useFallbackConfirmation';
