@@ -56,10 +56,10 @@ describe('rates', () => {
     fc.assert(
       fc.property(fc.integer({ min: 1, max: 2000 }), cents => {
         const major = (cents / 100).toFixed(2);
-        const text = `Country;SMS (cents);Per minute (USD)\nFrance;${cents};${major.replace('.', ',')}\nde;$${major};${cents}¢`;
+        const text = `Country;SMS (cents);Per minute (USD)\nFrance;${cents};${major.replace('.', ',')}\nde;$${major};${cents}¢\nUK;${cents}.0;${Number(major).toExponential()}`;
 
         expect(parseRates(text)).toEqual(
-          ['FR', 'DE'].map(country => ({
+          ['FR', 'DE', 'GB'].map(country => ({
             country,
             textCents: cents,
             minuteCents: cents,

@@ -30,6 +30,9 @@ const COUNTRIES_BY_NAME = new Map(
 
 /** Accepts a two-letter ISO code, or a name in English or French. */
 export function parseCountry(text: string): CountryCode {
+  if (text === '') {
+    throw new RowError('the country is empty');
+  }
   const country = COUNTRIES_BY_NAME.get(toLookupKey(text));
   if (!country) {
     throw new RowError(

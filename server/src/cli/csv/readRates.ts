@@ -33,7 +33,7 @@ const CURRENCIES_BY_MARK: Record<string, string[]> = {
 const CURRENCY_MARK = /[$£€]|(?<![a-z])(usd|cad|gbp|eur)(?![a-z])/gi;
 const CENTS_HEADING = /\b(cents?|centimes|pence)\b/;
 const NOT_OFFERED = /^(|[-–—]|n\/?a|none|null)$/i;
-const PRICE = /^(\d*)(?:[.,](\d+))? ?(¢|c|cents?)?$/i;
+const PRICE = /^(\d*)(?:[.,](\d+))?(?:e([+-]?\d{1,2}))? ?(¢|c|cents?)?$/i;
 
 /** Whether the cell or its heading names the currency. Throws if it names another. */
 function hasCurrencyMark({ heading, value }: Cell, currency: string): boolean {
@@ -50,7 +50,7 @@ function hasCurrencyMark({ heading, value }: Cell, currency: string): boolean {
 
 function findUnit(
   cell: Cell,
-  wholePart: number,
+  amount: number,
   options: RateOptions,
 ): PriceUnit | undefined {
   const hasCurrency = hasCurrencyMark(cell, options.currency);
@@ -64,7 +64,7 @@ function findUnit(
     return 'major';
   }
   // No price is below one cent, so a value below 1 is in the major unit.
-  return options.unit ?? (wholePart === 0 ? 'major' : undefined);
+  return options.unit ?? (amount < 1 ? 'major' : undefined);
 }
 
 function parsePrice(
@@ -76,19 +76,22 @@ function parsePrice(
   }
   const subject = `${cell.heading} "${cell.value}"`;
   const amount = cell.value.replace(CURRENCY_MARK, '').trim();
-  const [, whole = '', fraction = '', centsSuffix] = PRICE.exec(amount) ?? [];
+  const [, whole = '', fraction = '', exponent = '0', centsSuffix] =
+    PRICE.exec(amount) ?? [];
   if (!whole && !fraction) {
     throw new RowError(`${subject} is not a price`);
   }
 
-  const unit = centsSuffix ? 'cents' : findUnit(cell, Number(whole), options);
+  // An exponent shifts the decimal point exactly, which multiplying by 100 does not.
+  const scaleAmount = (powerOfTen: number): number =>
+    Number(`0${whole}.${fraction}0e${Number(exponent) + powerOfTen}`);
+  const unit = centsSuffix ? 'cents' : findUnit(cell, scaleAmount(0), options);
   if (!unit) {
     throw new RowError(
       `${subject} could be cents or ${options.currency}; pass --unit cents or --unit major`,
     );
   }
-  // An exponent shifts the decimal point exactly, which multiplying by 100 does not.
-  const cents = Number(`0${whole}.${fraction}0e${unit === 'major' ? 2 : 0}`);
+  const cents = scaleAmount(unit === 'major' ? 2 : 0);
   if (cents === 0 || cents > MAX_PRICE_CENTS) {
     throw new RowError(
       `${subject} must be 1 to ${MAX_PRICE_CENTS} cents; leave it empty for no service`,

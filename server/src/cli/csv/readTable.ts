@@ -4,7 +4,7 @@ import { foldText } from '../../../../common/foldText';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_HEADER_ROW = 30;
-const COMMENT_OR_TOTAL = /^(#\s|(grand |sub)?totals?\b)/i;
+const COMMENT_OR_TOTAL = /^(#\s|```|(grand |sub)?totals?\b)/i;
 
 /** Thrown by a row parser. The message follows "Row n: ". */
 export class RowError extends Error {}

@@ -1,11 +1,9 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import Gift from 'lucide-react-native/icons/gift';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Header, Notice, QueryBoundary, Screen } from '../../../components';
-import { useConnectionStatus } from '../../../modules/account/hooks';
 import { useUsage } from '../../../modules/credit/hooks';
 import { AllowanceCard } from './components/AllowanceCard';
 import { BalanceHero } from './components/BalanceHero';
@@ -19,7 +17,6 @@ export function CreditScreen(): ReactElement {
   const navigation = useNavigation();
   const isPushed = useRoute().name === 'TopUp';
   const usageQuery = useUsage();
-  const connectionStatus = useConnectionStatus();
   return (
     <Screen
       scroll
@@ -48,11 +45,7 @@ export function CreditScreen(): ReactElement {
         {usage => (
           <View style={styles.sections}>
             <BalanceHero usage={usage} />
-            {connectionStatus === 'offline' ? (
-              <Notice tone="warning" icon={WifiOff} message={t('offline')} />
-            ) : (
-              <TopUpSection isConnected={connectionStatus === 'connected'} />
-            )}
+            <TopUpSection />
             <AllowanceCard usage={usage} />
             <DetailLinks />
             <Notice icon={Gift} message={t('alwaysFree')} />

@@ -5,28 +5,36 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Icon, IconTile, Text, Touchable } from '../../../../components';
+import type { RootNavigation } from '../../../../navigation/types';
 import { useStyles } from '../styles';
-
-const LINKS = [
-  { screen: 'Rates', icon: Globe, labelKey: 'rates.title' },
-  { screen: 'CreditHistory', icon: ReceiptText, labelKey: 'history.title' },
-] as const;
 
 export function DetailLinks(): ReactElement {
   const { t } = useTranslation('credit');
   const styles = useStyles();
-  const navigation = useNavigation();
+  const navigation = useNavigation<RootNavigation>();
+  const links = [
+    {
+      icon: Globe,
+      label: t('rates.title'),
+      onPress: (): void => navigation.navigate('Rates'),
+    },
+    {
+      icon: ReceiptText,
+      label: t('history.title'),
+      onPress: (): void => navigation.navigate('CreditHistory'),
+    },
+  ];
   return (
     <Card style={styles.linkPanel}>
-      {LINKS.map(({ screen, icon, labelKey }) => (
+      {links.map(({ icon, label, onPress }) => (
         <Touchable
-          key={screen}
+          key={label}
           style={[styles.row, styles.link]}
-          onPress={() => navigation.navigate(screen)}
+          onPress={onPress}
         >
           <IconTile icon={icon} size={32} />
           <Text variant="row" style={styles.fill}>
-            {t(labelKey)}
+            {label}
           </Text>
           <Icon icon={ChevronRight} size={20} tone="muted" />
         </Touchable>

@@ -1,9 +1,11 @@
 import Clock from 'lucide-react-native/icons/clock';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PACK_CENTS_BY_ID } from '../../../../../common/charging';
 import { Notice, SectionTitle } from '../../../../components';
+import { useConnectionStatus } from '../../../../modules/account/hooks';
 import {
   useBuyPack,
   useHasPendingTopUp,
@@ -15,13 +17,10 @@ import { getErrorMessage } from '../../../../utils';
 import { useStyles } from '../styles';
 import { PackTile } from './PackTile';
 
-export function TopUpSection({
-  isConnected,
-}: {
-  isConnected: boolean;
-}): ReactElement {
+export function TopUpSection(): ReactElement {
   const { t } = useTranslation(['credit', 'common']);
   const styles = useStyles();
+  const isConnected = useConnectionStatus() === 'connected';
   const { data: catalogue, error, refetch } = usePacks(isConnected);
   const buyPack = useBuyPack();
   const hasPendingTopUp = useHasPendingTopUp();
@@ -33,6 +32,9 @@ export function TopUpSection({
   }
 
   function renderPacks(): ReactElement {
+    if (error && !isConnected) {
+      return <Notice tone="warning" icon={WifiOff} message={t('offline')} />;
+    }
     if (error) {
       return (
         <Notice

@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListCard } from '../../../../components';
+import { View } from 'react-native';
+import { Card, Text } from '../../../../components';
 import { useFormatMoney } from '../../../../modules/credit/hooks';
+import { createStyles } from '../../../../theme';
 import type { RateRow } from '../searchRates';
 
 export function RateCard({ rate }: { rate: RateRow }): ReactElement {
   const { t } = useTranslation('credit');
+  const styles = useStyles();
   const formatMoney = useFormatMoney();
   const prices = [
     rate.minuteCents
@@ -16,10 +19,19 @@ export function RateCard({ rate }: { rate: RateRow }): ReactElement {
       : t('rates.noTexts'),
   ];
   return (
-    <ListCard
-      title={rate.name}
-      subtitle={prices.join(' · ')}
-      meta={`+${rate.callingCode}`}
-    />
+    <Card style={styles.card}>
+      <View accessible style={styles.details}>
+        <Text variant="row">{rate.name}</Text>
+        <Text variant="label" tone="muted">
+          {prices.join(' · ')}
+        </Text>
+      </View>
+      <Text variant="label" tone="muted" tabular>{`+${rate.callingCode}`}</Text>
+    </Card>
   );
 }
+
+const useStyles = createStyles(({ spacing }) => ({
+  card: { flexDirection: 'row', gap: spacing.sm, paddingVertical: 12 },
+  details: { flex: 1 },
+}));
