@@ -1,0 +1,3 @@
+export * from './drafts';
+export * from './mailbox';
+export * from './reader';
