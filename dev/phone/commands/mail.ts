@@ -3,7 +3,7 @@ import { encodeBase64 } from '../../../common/encoding';
 import { getErrorCode } from '../../../common/errors';
 import { mailFolderSchema } from '../../../common/wire/mail';
 import type { Modules } from '../../../src/app/createModules';
-import { extractText } from '../../../src/modules/mail/html/editorHtml';
+import { extractText } from '../../../src/services/html/editorHtml';
 import type {
   Mail,
   MailModule,

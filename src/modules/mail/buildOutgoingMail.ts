@@ -16,9 +16,9 @@ import {
   buildTextPart,
   extractText,
   sanitiseEditorHtml,
-} from './html/editorHtml';
+} from '../../services/html/editorHtml';
 import { describePart } from './parts';
-import { isOnDomain, parseRecipients } from './recipients';
+import { isOnDomain, parseRecipients } from '../../../common/mailRecipients';
 import type { Draft, MailBody, MailParty } from './types';
 
 interface OutgoingContent {

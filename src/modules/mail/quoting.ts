@@ -3,10 +3,10 @@ import {
   mailAddressSchema,
   MAX_MAIL_SUBJECT_LENGTH,
 } from '../../../common/wire/mailContent';
-import { sanitiseEditorHtml } from './html/editorHtml';
-import { escapeHtml } from './html/plainText';
+import { sanitiseEditorHtml } from '../../services/html/editorHtml';
+import { escapeHtml } from '../../services/html/plainText';
 import { getBodyHtml } from './reading';
-import { removeDuplicates } from './recipients';
+import { removeDuplicates } from '../../../common/mailRecipients';
 import type {
   Draft,
   DraftFields,

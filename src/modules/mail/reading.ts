@@ -5,9 +5,9 @@ import { mailEndpoints } from '../../../common/wire/mail';
 import { mailBodySchema } from '../../../common/wire/mailContent';
 import { runTransaction } from '../../services/database/transaction';
 import type { MailContext } from './dependencies';
-import { extractText } from './html/editorHtml';
-import { convertTextToHtml } from './html/plainText';
-import { sanitiseMailHtml } from './html/sanitiseMailHtml';
+import { extractText } from '../../services/html/editorHtml';
+import { convertTextToHtml } from '../../services/html/plainText';
+import { sanitiseMailHtml } from '../../services/html/sanitiseMailHtml';
 import { downloadPart } from './parts';
 import {
   findBody,

@@ -7,7 +7,7 @@ import type { Transaction } from '../../services/database/transaction';
 import { buildOutgoingMail } from './buildOutgoingMail';
 import type { MailContext } from './dependencies';
 import type { Drafts } from './drafts';
-import { convertTextToHtml } from './html/plainText';
+import { convertTextToHtml } from '../../services/html/plainText';
 import { loadBody } from './reading';
 import { insertBody, insertFileId } from './repositories/bodies';
 import { getMail } from './repositories/mails';

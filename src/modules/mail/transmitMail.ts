@@ -13,7 +13,7 @@ import { getEncryptedStreamLength } from '../../services/crypto/stream';
 import type { MailContext } from './dependencies';
 import { uploadPart } from './parts';
 import { loadAttachment, loadBody } from './reading';
-import { isOnDomain } from './recipients';
+import { isOnDomain } from '../../../common/mailRecipients';
 import { findMail } from './repositories/mails';
 import { pinIdentityKey } from './repositories/pinnedKeys';
 import type { Mail } from './types';

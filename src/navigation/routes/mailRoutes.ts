@@ -1,3 +1,13 @@
-export type MailParamList = {};
+import type { DraftSource } from '../../modules/mail/types';
+import { MailComposerScreen } from '../../screens/mail/MailComposerScreen';
+import { MailReaderScreen } from '../../screens/mail/MailReaderScreen';
 
-export const mailScreens = {};
+export type MailParamList = {
+  MailComposer: { source: DraftSource };
+  MailReader: { mailId: string };
+};
+
+export const mailScreens = {
+  MailComposer: MailComposerScreen,
+  MailReader: MailReaderScreen,
+};

@@ -1,40 +1,87 @@
+import Search from 'lucide-react-native/icons/search';
+import SquarePen from 'lucide-react-native/icons/square-pen';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Screen } from '../../../components';
-import { useCopyText } from '../../../hooks';
+import { View } from 'react-native';
+import { IconButton, QueryBoundary, Screen, SearchField } from '../../../components';
+import { useDebouncedValue } from '../../../hooks';
+import { useDrafts, useMails, useSyncMail } from '../../../modules/mail/hooks';
+import { useVisibleTarget } from '../../../modules/notifications/hooks';
 import { useActivePersona } from '../../../modules/personas/hooks';
-import {
-  ConnectionBanner,
-  HubHeader,
-  NoAddressState,
-} from '../../hub/components';
+import type { HubTabScreenProps } from '../../../navigation/types';
+import { ConnectionBanner, HubHeader, NoAddressState } from '../../hub/components';
+import { DraftList } from './components/DraftList';
+import { FolderChips } from './components/FolderChips';
+import type { MailboxView } from './components/FolderChips';
+import { MailList } from './components/MailList';
+import { SelectionHeader } from './components/SelectionHeader';
+import { useStyles } from './styles';
+import { useMailSelection } from './useMailSelection';
 
-export function MailboxScreen(): ReactElement {
-  const { t } = useTranslation('hub');
-  const address = useActivePersona().address?.address;
-  const copyText = useCopyText();
-  return (
-    <Screen
-      header={
-        <>
-          <HubHeader />
-          <ConnectionBanner />
-        </>
-      }
-      scroll
-    >
-      {address ? (
-        <EmptyState
-          illustration="mail"
-          title={t('noMail.title')}
-          message={t('noMail.message', { address })}
-          action={{
-            label: t('noMail.action'),
-            onPress: () => copyText(address),
-          }}
-        />
-      ) : (
+const SEARCH_DEBOUNCE_MS = 150;
+
+export function MailboxScreen({ navigation }: HubTabScreenProps<'Email'>): ReactElement {
+  const { t } = useTranslation('mail');
+  const styles = useStyles();
+  const persona = useActivePersona();
+  const [view, setView] = useState<MailboxView>('inbox');
+  const [searchText, setSearchText] = useState<string | null>(null);
+  const isSearching = searchText !== null;
+  const query = useDebouncedValue(searchText?.trim() ?? '', SEARCH_DEBOUNCE_MS);
+  const drafts = useDrafts(persona.id).data ?? [];
+  const showsDrafts = view === 'drafts' && drafts.length > 0 && !query;
+  const listName = view === 'drafts' ? 'inbox' : view;
+  const mailsQuery = useMails(persona.id, listName, query);
+  const selection = useMailSelection(mailsQuery.data ?? []);
+  const { mutate: syncMail } = useSyncMail({ suppressErrorToast: true });
+  useVisibleTarget({ kind: 'mail', personaId: persona.id });
+  // Deleting another persona frees storage without an event.
+  useEffect(() => syncMail(), [syncMail]);
+
+  if (!persona.address && persona.formerAddresses.length === 0) {
+    return (
+      <Screen header={<HubHeader />}>
+        <ConnectionBanner />
         <NoAddressState />
+      </Screen>
+    );
+  }
+
+  const actions = (
+    <>
+      <IconButton icon={isSearching ? X : Search} label={t(isSearching ? 'mailbox.closeSearch' : 'mailbox.search')} onPress={() => setSearchText(isSearching ? null : '')} />
+      {persona.address && (
+        <IconButton icon={SquarePen} variant="accent" label={t('mailbox.compose')} onPress={() => navigation.navigate('MailComposer', { source: { kind: 'new' } })} />
+      )}
+    </>
+  );
+
+  return (
+    <Screen header={selection.mails.length > 0 ? <SelectionHeader selection={selection} /> : <HubHeader actions={actions} />}>
+      <ConnectionBanner />
+      {isSearching ? (
+        <View style={styles.search}>
+          <SearchField autoFocus label={t('mailbox.search')} value={searchText} onChangeText={setSearchText} />
+        </View>
+      ) : (
+        <FolderChips value={showsDrafts ? 'drafts' : listName} draftCount={drafts.length} onChange={setView} />
+      )}
+      {showsDrafts ? (
+        <DraftList drafts={drafts} />
+      ) : (
+        <QueryBoundary query={mailsQuery}>
+          {mails => (
+            <MailList
+              mails={mails}
+              listName={query ? 'search' : listName}
+              selection={selection}
+              onEndReached={() => mailsQuery.hasNextPage && mailsQuery.fetchNextPage({ cancelRefetch: false })}
+              onOpenTrash={() => setView('trash')}
+            />
+          )}
+        </QueryBoundary>
       )}
     </Screen>
   );

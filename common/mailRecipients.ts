@@ -1,11 +1,10 @@
 import { z } from 'zod';
-import { AppError } from '../../../common/errors';
+import { AppError } from './errors';
 import {
   mailAddressSchema,
   MAX_MAIL_RECIPIENTS,
   MAX_MAIL_SUBJECT_LENGTH,
-} from '../../../common/wire/mailContent';
-import type { DraftFields } from './types';
+} from './wire/mailContent';
 
 /** Case in a local part is kept, because only the receiving server may ignore it. */
 const normaliseAddress = (address: string): string =>
@@ -66,7 +65,7 @@ export const draftFieldsSchema = z.object({
   html: z.string(),
 });
 
-export function parseRecipients(fields: Pick<DraftFields, 'to' | 'cc'>): {
+export function parseRecipients(fields: { to: string; cc: string }): {
   to: string[];
   cc: string[];
 } {
