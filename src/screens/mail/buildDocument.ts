@@ -31,7 +31,10 @@ const buildBaseCss = ({ colours, spacing, typography }: Theme): string => `
   blockquote { margin: ${spacing.sm}px 0; padding-inline-start: 12px; border-inline-start: 2px solid ${colours.border.subtle}; color: ${colours.text.muted}; }`;
 
 /** A document for the reader or the editor, whose policy forbids every request. */
-export function buildDocument(theme: Theme, { body, css = '', script }: DocumentParts): string {
+export function buildDocument(
+  theme: Theme,
+  { body, css = '', script }: DocumentParts,
+): string {
   return [
     '<!doctype html><meta charset="utf-8">',
     `<meta http-equiv="Content-Security-Policy" content="${buildContentSecurityPolicy(script)}">`,

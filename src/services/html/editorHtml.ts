@@ -8,19 +8,24 @@ import { parseHtml, STRIPPED_TAG_NAMES, visitElements } from './parseHtml';
 /** No images or styles, which could load something, and no `lang`, which would reveal a locale. */
 const EDITOR_SCHEMA: Schema = {
   tagNames:
-    'a address article b blockquote br center code dd div dl dt em footer h1 h2 h3 h4 h5 h6 header hr i li ol p pre s section strong sub sup table tbody td tfoot th thead tr u ul'.split(' '),
+    'a address article b blockquote br center code dd div dl dt em footer h1 h2 h3 h4 h5 h6 header hr i li ol p pre s section strong sub sup table tbody td tfoot th thead tr u ul'.split(
+      ' ',
+    ),
   attributes: { a: ['href'] },
   protocols: { href: ['http', 'https', 'mailto'] },
   required: {},
   strip: [...STRIPPED_TAG_NAMES, 'style'],
 };
 
-const parseEditorHtml = (html: string): Root => sanitize(parseHtml(html), EDITOR_SCHEMA) as Root;
+const parseEditorHtml = (html: string): Root =>
+  sanitize(parseHtml(html), EDITOR_SCHEMA) as Root;
 
 /** For everything that enters or leaves the composer: quotations, pasted HTML and the sent body. */
-export const sanitiseEditorHtml = (html: string): string => toHtml(parseEditorHtml(html));
+export const sanitiseEditorHtml = (html: string): string =>
+  toHtml(parseEditorHtml(html));
 
-export const extractText = (html: string): string => toText(parseEditorHtml(html)).trim();
+export const extractText = (html: string): string =>
+  toText(parseEditorHtml(html)).trim();
 
 /** The text part of an outgoing mail, which keeps list markers and link destinations. */
 export function buildTextPart(html: string): string {

@@ -3,44 +3,55 @@ import { fromParse5 } from 'hast-util-from-parse5';
 import { defaultTreeAdapter, parse } from 'parse5';
 
 /** Parsing time is quadratic in depth, and the tree utilities recurse. */
-export const MAX_ELEMENT_DEPTH = 256;
+const MAX_ELEMENT_DEPTH = 256;
+/** Unclosed formatting tags reopen in every paragraph, so short HTML can make millions of elements. */
+const MAX_ELEMENT_COUNT = 30_000;
 
 /** Elements whose content is removed with them. */
 export const STRIPPED_TAG_NAMES =
-  'audio iframe math noembed noframes object script select svg template textarea title video xml'.split(' ');
+  'audio iframe math noembed noframes object script select svg template textarea title video xml'.split(
+    ' ',
+  );
 
-class DepthLimitError extends Error {}
+class ElementLimitError extends Error {}
 
-function parseWithinDepthLimit(html: string): Root {
+function parseWithinLimits(html: string): Root {
   let depth = 0;
+  let elementCount = 0;
   const treeAdapter = {
     ...defaultTreeAdapter,
     onItemPush() {
       depth += 1;
-      if (depth > MAX_ELEMENT_DEPTH) {
-        throw new DepthLimitError();
+      elementCount += 1;
+      if (depth > MAX_ELEMENT_DEPTH || elementCount > MAX_ELEMENT_COUNT) {
+        throw new ElementLimitError();
       }
     },
     onItemPop() {
       depth -= 1;
     },
   };
-  return fromParse5(parse(html, { scriptingEnabled: false, treeAdapter })) as Root;
+  return fromParse5(
+    parse(html, { scriptingEnabled: false, treeAdapter }),
+  ) as Root;
 }
 
-/** HTML nested deeper than `MAX_ELEMENT_DEPTH` is reduced to its text. */
+/** HTML beyond the depth or element limit is reduced to its text. */
 export function parseHtml(html: string): Root {
   try {
-    return parseWithinDepthLimit(html);
+    return parseWithinLimits(html);
   } catch (error) {
-    if (!(error instanceof DepthLimitError)) {
+    if (!(error instanceof ElementLimitError)) {
       throw error;
     }
-    return parseWithinDepthLimit(html.replace(/<[^<>]*>?/g, ' '));
+    return parseWithinLimits(html.replace(/<[^<>]*>?/g, ' '));
   }
 }
 
-export function visitElements(parent: Parents, visit: (element: Element) => void): void {
+export function visitElements(
+  parent: Parents,
+  visit: (element: Element) => void,
+): void {
   for (const child of parent.children) {
     if (child.type === 'element') {
       visit(child);

@@ -2,19 +2,28 @@ import type { ElementContent } from 'hast';
 import { toHtml } from 'hast-util-to-html';
 
 /** Sentence punctuation after a URL is not part of it. */
-const URL_OR_LINE_BREAK = /(https?:\/\/[^\s<>"]{0,2048}[^\s<>".,;:!?)\]']|\r?\n)/i;
+const URL_OR_LINE_BREAK =
+  /(https?:\/\/[^\s<>"]{0,2048}[^\s<>".,;:!?)\]']|\r?\n)/i;
 
-export const escapeHtml = (text: string): string => toHtml({ type: 'text', value: text });
+export const escapeHtml = (text: string): string =>
+  toHtml({ type: 'text', value: text });
 
 /** Keeps line breaks and makes URLs into links. */
 export function convertTextToHtml(text: string): string {
-  const children = text.split(URL_OR_LINE_BREAK).map((value, index): ElementContent => {
-    if (index % 2 === 0) {
-      return { type: 'text', value };
-    }
-    return value.endsWith('\n')
-      ? { type: 'element', tagName: 'br', properties: {}, children: [] }
-      : { type: 'element', tagName: 'a', properties: { href: value }, children: [{ type: 'text', value }] };
-  });
+  const children = text
+    .split(URL_OR_LINE_BREAK)
+    .map((value, index): ElementContent => {
+      if (index % 2 === 0) {
+        return { type: 'text', value };
+      }
+      return value.endsWith('\n')
+        ? { type: 'element', tagName: 'br', properties: {}, children: [] }
+        : {
+            type: 'element',
+            tagName: 'a',
+            properties: { href: value },
+            children: [{ type: 'text', value }],
+          };
+    });
   return toHtml({ type: 'root', children });
 }

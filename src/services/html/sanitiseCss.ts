@@ -45,12 +45,18 @@ export function sanitiseCss(css: string): SanitisedCss {
   const remoteUrls: string[] = [];
   let blockedDepth = 0;
   for (const token of tokenize({ css })) {
-    if ((token[0] === TokenType.URL || token[0] === TokenType.String) && REMOTE_URL.test(token[4].value)) {
+    if (
+      (token[0] === TokenType.URL || token[0] === TokenType.String) &&
+      REMOTE_URL.test(token[4].value)
+    ) {
       remoteUrls.push(token[4].value);
     }
     if (blockedDepth > 0) {
       blockedDepth += getDepthChange(token);
-    } else if (token[0] === TokenType.Function && !SAFE_FUNCTION.test(token[4].value)) {
+    } else if (
+      token[0] === TokenType.Function &&
+      !SAFE_FUNCTION.test(token[4].value)
+    ) {
       blockedDepth = 1;
       output.push(' none ');
     } else {

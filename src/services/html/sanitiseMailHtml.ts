@@ -17,12 +17,18 @@ const RASTER_DATA_URL = /^data:image\/(png|jpe?g|gif|webp|bmp);base64,/i;
 const HIDING_STYLE =
   /display\s*:\s*none|visibility\s*:\s*hidden|(^|[;\s])(width|height)\s*:\s*[0-2](px)?\s*(;|!|$)/i;
 const MAX_TRACKER_SIZE = 2;
+/** Each reference copies an image into the document, so their total length is bounded. */
+const MAX_EMBEDDED_LENGTH = 40 * 2 ** 20;
 
 const READER_SCHEMA: Schema = {
   tagNames:
-    'a abbr address article aside b bdi big blockquote br caption center cite code col colgroup dd del div dl dt em figcaption figure font footer h1 h2 h3 h4 h5 h6 header hr i img ins kbd li main mark nav ol p pre q s section small span strike strong style sub sup table tbody td tfoot th thead tr tt u ul wbr'.split(' '),
+    'a abbr address article aside b bdi big blockquote br caption center cite code col colgroup dd del div dl dt em figcaption figure font footer h1 h2 h3 h4 h5 h6 header hr i img ins kbd li main mark nav ol p pre q s section small span strike strong style sub sup table tbody td tfoot th thead tr tt u ul wbr'.split(
+      ' ',
+    ),
   attributes: {
-    '*': 'align bgColor border className color dir height id lang style vAlign width'.split(' '),
+    '*': 'align bgColor border className color dir height id lang style vAlign width'.split(
+      ' ',
+    ),
     a: ['href'],
     font: ['face', 'size'],
     img: ['alt', 'src'],
@@ -48,11 +54,14 @@ export interface SanitisedMail {
   trackerUrls: Set<string>;
 }
 
-type References = Omit<SanitisedMail, 'html'>;
+interface References extends Omit<SanitisedMail, 'html'> {
+  embeddedLength: number;
+}
 
 const isTrackingPixel = ({ properties }: Element): boolean =>
-  [properties.width, properties.height].some(size => parseInt(String(size), 10) <= MAX_TRACKER_SIZE) ||
-  HIDING_STYLE.test(String(properties.style));
+  [properties.width, properties.height].some(
+    size => parseInt(String(size), 10) <= MAX_TRACKER_SIZE,
+  ) || HIDING_STYLE.test(String(properties.style));
 
 function rewriteCss(css: string, { trackerUrls }: References): string {
   const result = sanitiseCss(css);
@@ -69,13 +78,18 @@ function rewriteLink({ properties }: Element, { links }: References): void {
   }
 }
 
-function rewriteImage(image: Element, references: References, imageSources: ReadonlyMap<string, string>): void {
+function rewriteImage(
+  image: Element,
+  references: References,
+  imageSources: ReadonlyMap<string, string>,
+): void {
   const { properties } = image;
   const url = String(properties.src).trim().replace(/^\/\//, 'https://');
   const source = imageSources.get(url) ?? url;
   delete properties.src;
   if (RASTER_DATA_URL.test(source)) {
-    properties.src = source;
+    references.embeddedLength += source.length;
+    properties.src = references.embeddedLength <= MAX_EMBEDDED_LENGTH ? source : undefined;
   } else if (REMOTE_URL.test(url) && isTrackingPixel(image)) {
     properties.alt = '';
     references.trackerUrls.add(url);
@@ -84,14 +98,20 @@ function rewriteImage(image: Element, references: References, imageSources: Read
   }
 }
 
-function rewriteElement(element: Element, references: References, imageSources: ReadonlyMap<string, string>): void {
+function rewriteElement(
+  element: Element,
+  references: References,
+  imageSources: ReadonlyMap<string, string>,
+): void {
   const { children, properties, tagName } = element;
   fitToWidth(element);
   if (properties.style) {
     properties.style = rewriteCss(String(properties.style), references);
   }
   if (tagName === 'style') {
-    const css = children.map(child => (child.type === 'text' ? child.value : '')).join('');
+    const css = children
+      .map(child => (child.type === 'text' ? child.value : ''))
+      .join('');
     element.children = [{ type: 'text', value: rewriteCss(css, references) }];
   } else if (tagName === 'a') {
     rewriteLink(element, references);
@@ -101,7 +121,10 @@ function rewriteElement(element: Element, references: References, imageSources: 
 }
 
 /** Returns HTML that runs and loads nothing. `imageSources` maps `cid:` and remote URLs to data URLs. */
-export function sanitiseMailHtml(html: string, imageSources: ReadonlyMap<string, string> = new Map()): SanitisedMail {
+export function sanitiseMailHtml(
+  html: string,
+  imageSources: ReadonlyMap<string, string> = new Map(),
+): SanitisedMail {
   const parsed = parseHtml(html);
   visitElements(parsed, element => {
     // As a div, the body keeps its colours.
@@ -110,7 +133,14 @@ export function sanitiseMailHtml(html: string, imageSources: ReadonlyMap<string,
     }
   });
   const tree = sanitize(parsed, READER_SCHEMA) as Root;
-  const references: References = { links: new Map(), remoteImageUrls: new Set(), trackerUrls: new Set() };
-  visitElements(tree, element => rewriteElement(element, references, imageSources));
+  const references: References = {
+    embeddedLength: 0,
+    links: new Map(),
+    remoteImageUrls: new Set(),
+    trackerUrls: new Set(),
+  };
+  visitElements(tree, element =>
+    rewriteElement(element, references, imageSources),
+  );
   return { ...references, html: toHtml(tree) };
 }

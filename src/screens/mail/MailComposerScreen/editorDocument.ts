@@ -3,11 +3,17 @@ import type { Theme } from '../../../theme';
 import { buildDocument } from '../buildDocument';
 
 /** Names of `document.execCommand` commands. */
-export const FORMATS = ['bold', 'italic', 'insertUnorderedList', 'insertOrderedList'] as const;
+export const FORMATS = [
+  'bold',
+  'italic',
+  'insertUnorderedList',
+  'insertOrderedList',
+] as const;
 
 export type Format = (typeof FORMATS)[number];
 
-export type EditorCommand = { name: Format } | { name: 'createLink' | 'insertHTML'; value: string };
+export type EditorCommand =
+  { name: Format } | { name: 'createLink' | 'insertHTML'; value: string };
 
 export const editorEventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('change'), html: z.string() }),
@@ -77,7 +83,10 @@ interface EditorContent {
   placeholder: string;
 }
 
-export function buildEditorDocument(theme: Theme, { html, label, placeholder }: EditorContent): string {
+export function buildEditorDocument(
+  theme: Theme,
+  { html, label, placeholder }: EditorContent,
+): string {
   return buildDocument(theme, {
     body: `<div id="editor" role="textbox" aria-multiline="true" aria-label="${label}" contenteditable>${html}</div>`,
     css: `

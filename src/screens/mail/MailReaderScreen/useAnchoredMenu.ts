@@ -2,7 +2,11 @@ import { useState } from 'react';
 import type { GestureResponderEvent } from 'react-native';
 
 interface AnchoredMenu {
-  menuProps: { anchor: { x: number; y: number }; visible: boolean; onClose(): void };
+  menuProps: {
+    anchor: { x: number; y: number };
+    visible: boolean;
+    onClose(): void;
+  };
   openMenu(event: GestureResponderEvent): void;
 }
 

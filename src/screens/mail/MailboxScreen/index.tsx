@@ -5,13 +5,22 @@ import { useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { IconButton, QueryBoundary, Screen, SearchField } from '../../../components';
+import {
+  IconButton,
+  QueryBoundary,
+  Screen,
+  SearchField,
+} from '../../../components';
 import { useDebouncedValue } from '../../../hooks';
 import { useDrafts, useMails, useSyncMail } from '../../../modules/mail/hooks';
 import { useVisibleTarget } from '../../../modules/notifications/hooks';
 import { useActivePersona } from '../../../modules/personas/hooks';
 import type { HubTabScreenProps } from '../../../navigation/types';
-import { ConnectionBanner, HubHeader, NoAddressState } from '../../hub/components';
+import {
+  ConnectionBanner,
+  HubHeader,
+  NoAddressState,
+} from '../../hub/components';
 import { DraftList } from './components/DraftList';
 import { FolderChips } from './components/FolderChips';
 import type { MailboxView } from './components/FolderChips';
@@ -22,7 +31,9 @@ import { useMailSelection } from './useMailSelection';
 
 const SEARCH_DEBOUNCE_MS = 150;
 
-export function MailboxScreen({ navigation }: HubTabScreenProps<'Email'>): ReactElement {
+export function MailboxScreen({
+  navigation,
+}: HubTabScreenProps<'Email'>): ReactElement {
   const { t } = useTranslation('mail');
   const styles = useStyles();
   const persona = useActivePersona();
@@ -51,22 +62,50 @@ export function MailboxScreen({ navigation }: HubTabScreenProps<'Email'>): React
 
   const actions = (
     <>
-      <IconButton icon={isSearching ? X : Search} label={t(isSearching ? 'mailbox.closeSearch' : 'mailbox.search')} onPress={() => setSearchText(isSearching ? null : '')} />
+      <IconButton
+        icon={isSearching ? X : Search}
+        label={t(isSearching ? 'mailbox.closeSearch' : 'mailbox.search')}
+        onPress={() => setSearchText(isSearching ? null : '')}
+      />
       {persona.address && (
-        <IconButton icon={SquarePen} variant="accent" label={t('mailbox.compose')} onPress={() => navigation.navigate('MailComposer', { source: { kind: 'new' } })} />
+        <IconButton
+          icon={SquarePen}
+          variant="accent"
+          label={t('mailbox.compose')}
+          onPress={() =>
+            navigation.navigate('MailComposer', { source: { kind: 'new' } })
+          }
+        />
       )}
     </>
   );
 
   return (
-    <Screen header={selection.mails.length > 0 ? <SelectionHeader selection={selection} /> : <HubHeader actions={actions} />}>
+    <Screen
+      header={
+        selection.mails.length > 0 ? (
+          <SelectionHeader selection={selection} />
+        ) : (
+          <HubHeader actions={actions} />
+        )
+      }
+    >
       <ConnectionBanner />
       {isSearching ? (
         <View style={styles.search}>
-          <SearchField autoFocus label={t('mailbox.search')} value={searchText} onChangeText={setSearchText} />
+          <SearchField
+            autoFocus
+            label={t('mailbox.search')}
+            value={searchText}
+            onChangeText={setSearchText}
+          />
         </View>
       ) : (
-        <FolderChips value={showsDrafts ? 'drafts' : listName} draftCount={drafts.length} onChange={setView} />
+        <FolderChips
+          value={showsDrafts ? 'drafts' : listName}
+          draftCount={drafts.length}
+          onChange={setView}
+        />
       )}
       {showsDrafts ? (
         <DraftList drafts={drafts} />
@@ -77,7 +116,10 @@ export function MailboxScreen({ navigation }: HubTabScreenProps<'Email'>): React
               mails={mails}
               listName={query ? 'search' : listName}
               selection={selection}
-              onEndReached={() => mailsQuery.hasNextPage && mailsQuery.fetchNextPage({ cancelRefetch: false })}
+              onEndReached={() =>
+                mailsQuery.hasNextPage &&
+                mailsQuery.fetchNextPage({ cancelRefetch: false })
+              }
               onOpenTrash={() => setView('trash')}
             />
           )}

@@ -2,5 +2,10 @@ import { createStyles } from '../../../theme';
 
 export const useStyles = createStyles(({ spacing }) => ({
   search: { paddingHorizontal: spacing.md, paddingBottom: spacing.xs },
-  listContent: { flexGrow: 1, paddingHorizontal: spacing.md, paddingTop: spacing.sm, paddingBottom: spacing.md },
+  listContent: {
+    flexGrow: 1,
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
 }));

@@ -9,7 +9,9 @@ export interface MailSelection {
 
 /** Only mail in `listedMails` counts as selected, so an action never touches mail that is out of view. */
 export function useMailSelection(listedMails: Mail[]): MailSelection {
-  const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(new Set());
+  const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(
+    new Set(),
+  );
   const mails = listedMails.filter(mail => selectedIds.has(mail.id));
   return {
     mails,

@@ -10,7 +10,17 @@ interface DeleteConfirmationProps {
   onClose(): void;
 }
 
-export function DeleteConfirmation(props: DeleteConfirmationProps): ReactElement {
+export function DeleteConfirmation(
+  props: DeleteConfirmationProps,
+): ReactElement {
   const { t } = useTranslation('mail');
-  return <ConfirmationSheet {...props} destructive icon={Trash} message={t('deletion.message')} confirmLabel={t('actions.deleteForever')} />;
+  return (
+    <ConfirmationSheet
+      {...props}
+      destructive
+      icon={Trash}
+      message={t('deletion.message')}
+      confirmLabel={t('actions.deleteForever')}
+    />
+  );
 }

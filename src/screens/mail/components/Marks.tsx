@@ -18,14 +18,26 @@ export function Mark({ icon, label, tone }: MarkProps): ReactElement {
   return (
     <View style={useStyles().mark}>
       <Icon icon={icon} size={14} tone={tone} />
-      <Text variant="meta" tone={tone}>{label}</Text>
+      <Text variant="meta" tone={tone}>
+        {label}
+      </Text>
     </View>
   );
 }
 
-export function EncryptionMark({ isEndToEnd }: { isEndToEnd: boolean }): ReactElement {
+export function EncryptionMark({
+  isEndToEnd,
+}: {
+  isEndToEnd: boolean;
+}): ReactElement {
   const { t } = useTranslation('mail');
-  return isEndToEnd ? <Mark icon={Lock} label={t('reader.endToEnd')} tone="success" /> : <Mark icon={LockOpen} label={t('reader.notEndToEnd')} tone="primary" />;
+  return isEndToEnd ? (
+    <Mark icon={Lock} label={t('reader.endToEnd')} tone="success" />
+  ) : (
+    <Mark icon={LockOpen} label={t('reader.notEndToEnd')} tone="primary" />
+  );
 }
 
-const useStyles = createStyles(({ spacing }) => ({ mark: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs } }));
+const useStyles = createStyles(({ spacing }) => ({
+  mark: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+}));

@@ -9,13 +9,24 @@ export function TextSkeleton(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View accessible role="progressbar" aria-label={t('loading')} style={styles.lines}>
-      {LINE_WIDTHS.map(width => <View key={width} style={[styles.line, { width }]} />)}
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t('loading')}
+      style={styles.lines}
+    >
+      {LINE_WIDTHS.map(width => (
+        <View key={width} style={[styles.line, { width }]} />
+      ))}
     </View>
   );
 }
 
 const useStyles = createStyles(({ colours, radii, spacing }) => ({
   lines: { flex: 1, gap: 12, padding: spacing.md },
-  line: { height: 14, borderRadius: radii.tail, backgroundColor: colours.background.muted },
+  line: {
+    height: 14,
+    borderRadius: radii.tail,
+    backgroundColor: colours.background.muted,
+  },
 }));

@@ -3,7 +3,12 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { BottomSheet, Button, FormField, useDeferredAction } from '../../../../components';
+import {
+  BottomSheet,
+  Button,
+  FormField,
+  useDeferredAction,
+} from '../../../../components';
 
 interface AddLinkSheetProps {
   visible: boolean;
@@ -16,13 +21,25 @@ const linkSchema = z.object({
     .string()
     .trim()
     .regex(/^(https?:\/\/)?[^\s/:@.]+(\.[^\s/:@.]+)+(:\d+)?(\/\S*)?$/i)
-    .transform(url => url.replace(/^(https?:\/\/)?/i, scheme => scheme.toLowerCase() || 'https://')),
+    .transform(url =>
+      url.replace(
+        /^(https?:\/\/)?/i,
+        scheme => scheme.toLowerCase() || 'https://',
+      ),
+    ),
 });
 
-export function AddLinkSheet({ visible, onAdd, onClose }: AddLinkSheetProps): ReactElement {
+export function AddLinkSheet({
+  visible,
+  onAdd,
+  onClose,
+}: AddLinkSheetProps): ReactElement {
   const { t } = useTranslation('mail');
   const { closeWithAction, runPendingAction } = useDeferredAction(onClose);
-  const { control, formState, handleSubmit, reset } = useForm({ resolver: zodResolver(linkSchema), defaultValues: { url: '' } });
+  const { control, formState, handleSubmit, reset } = useForm({
+    resolver: zodResolver(linkSchema),
+    defaultValues: { url: '' },
+  });
   const submitLink = handleSubmit(({ url }) =>
     closeWithAction(() => {
       onAdd(url);
@@ -30,7 +47,12 @@ export function AddLinkSheet({ visible, onAdd, onClose }: AddLinkSheetProps): Re
     }),
   );
   return (
-    <BottomSheet title={t('format.link')} visible={visible} onClose={onClose} onClosed={runPendingAction}>
+    <BottomSheet
+      title={t('format.link')}
+      visible={visible}
+      onClose={onClose}
+      onClosed={runPendingAction}
+    >
       <FormField
         control={control}
         name="url"

@@ -25,14 +25,23 @@ interface DraftFormProps {
   initialDraft: Draft;
 }
 
-export function DraftForm({ title, initialDraft }: DraftFormProps): ReactElement {
+export function DraftForm({
+  title,
+  initialDraft,
+}: DraftFormProps): ReactElement {
   const { t } = useTranslation('mail');
   const navigation = useNavigation();
   const address = useActivePersona().address?.address;
   const { to, cc, subject, html, originalAddress } = initialDraft;
-  const form = useForm<DraftFields>({ resolver: zodResolver(draftFieldsSchema), mode: 'onTouched', defaultValues: { to, cc, subject, html } });
+  const form = useForm<DraftFields>({
+    resolver: zodResolver(draftFieldsSchema),
+    mode: 'onTouched',
+    defaultValues: { to, cc, subject, html },
+  });
   const [files, setFiles] = useState(initialDraft.files);
-  const [sheet, setSheet] = useState<'attach' | 'discard' | 'newAddress' | null>(null);
+  const [sheet, setSheet] = useState<
+    'attach' | 'discard' | 'newAddress' | null
+  >(null);
   const [isEditorFocused, setIsEditorFocused] = useState(false);
   const isKeyboardVisible = useIsKeyboardVisible();
   const draft = { ...initialDraft, ...form.watch(), files };
@@ -41,7 +50,10 @@ export function DraftForm({ title, initialDraft }: DraftFormProps): ReactElement
   const deleteDraft = useDeleteDraft();
   const addressWarning =
     address && originalAddress && address !== originalAddress
-      ? t('composer.addressChangedMessage', { address, formerAddress: originalAddress })
+      ? t('composer.addressChangedMessage', {
+          address,
+          formerAddress: originalAddress,
+        })
       : '';
   const closeSheet = (): void => setSheet(null);
 
@@ -58,7 +70,10 @@ export function DraftForm({ title, initialDraft }: DraftFormProps): ReactElement
 
   function discardDraft(): void {
     pauseAutosave();
-    deleteDraft.mutate(draft.id, { onError: resumeAutosave, onSuccess: () => navigation.goBack() });
+    deleteDraft.mutate(draft.id, {
+      onError: resumeAutosave,
+      onSuccess: () => navigation.goBack(),
+    });
   }
 
   const submitForm = form.handleSubmit(
@@ -67,26 +82,77 @@ export function DraftForm({ title, initialDraft }: DraftFormProps): ReactElement
   );
   const actions = (
     <>
-      <IconButton icon={Trash} label={t('composer.discard')} onPress={() => setSheet('discard')} />
+      <IconButton
+        icon={Trash}
+        label={t('composer.discard')}
+        onPress={() => setSheet('discard')}
+      />
       <IconButton
         icon={SendHorizontal}
         variant="accent"
         label={t('composer.send')}
-        disabled={!address || !(draft.to + draft.cc).trim() || sendDraft.isPending || sendDraft.isSuccess}
+        disabled={
+          !address ||
+          !(draft.to + draft.cc).trim() ||
+          sendDraft.isPending ||
+          sendDraft.isSuccess
+        }
         onPress={() => submitForm()}
       />
     </>
   );
 
   return (
-    <Screen background="surface" header={<ActivePersonaHeader title={title} actions={actions} />}>
-      <HeaderFields form={form} draft={draft} addressWarning={addressWarning} isCollapsed={isEditorFocused && isKeyboardVisible} onExpand={() => setIsEditorFocused(false)} />
-      <RichTextEditor initialHtml={html} onChange={value => form.setValue('html', value)} onFocusChange={setIsEditorFocused} onAttach={() => setSheet('attach')}>
-        <AttachmentPreviews files={files} onRemove={removed => setFiles(files.filter(file => file.id !== removed.id))} />
+    <Screen
+      background="surface"
+      header={<ActivePersonaHeader title={title} actions={actions} />}
+    >
+      <HeaderFields
+        form={form}
+        draft={draft}
+        addressWarning={addressWarning}
+        isCollapsed={isEditorFocused && isKeyboardVisible}
+        onExpand={() => setIsEditorFocused(false)}
+      />
+      <RichTextEditor
+        initialHtml={html}
+        onChange={value => form.setValue('html', value)}
+        onFocusChange={setIsEditorFocused}
+        onAttach={() => setSheet('attach')}
+      >
+        <AttachmentPreviews
+          files={files}
+          onRemove={removed =>
+            setFiles(files.filter(file => file.id !== removed.id))
+          }
+        />
       </RichTextEditor>
-      <AttachmentSheet allowsDocuments visible={sheet === 'attach'} personaId={draft.personaId} onFiles={added => setFiles(current => [...current, ...added])} onClose={closeSheet} />
-      <ConfirmationSheet destructive visible={sheet === 'discard'} icon={Trash} title={t('composer.discardTitle')} message={t('composer.discardMessage')} confirmLabel={t('composer.discardConfirm')} onConfirm={discardDraft} onClose={closeSheet} />
-      <ConfirmationSheet visible={sheet === 'newAddress'} icon={TriangleAlert} title={t('composer.addressChangedTitle')} message={addressWarning} confirmLabel={t('composer.sendAnyway')} onConfirm={sendMail} onClose={closeSheet} />
+      <AttachmentSheet
+        allowsDocuments
+        visible={sheet === 'attach'}
+        personaId={draft.personaId}
+        onFiles={added => setFiles(current => [...current, ...added])}
+        onClose={closeSheet}
+      />
+      <ConfirmationSheet
+        destructive
+        visible={sheet === 'discard'}
+        icon={Trash}
+        title={t('composer.discardTitle')}
+        message={t('composer.discardMessage')}
+        confirmLabel={t('composer.discardConfirm')}
+        onConfirm={discardDraft}
+        onClose={closeSheet}
+      />
+      <ConfirmationSheet
+        visible={sheet === 'newAddress'}
+        icon={TriangleAlert}
+        title={t('composer.addressChangedTitle')}
+        message={addressWarning}
+        confirmLabel={t('composer.sendAnyway')}
+        onConfirm={sendMail}
+        onClose={closeSheet}
+      />
     </Screen>
   );
 }

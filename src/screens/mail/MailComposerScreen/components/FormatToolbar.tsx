@@ -20,29 +20,75 @@ interface FormatToolbarProps {
   onAttach(): void;
 }
 
-const FORMAT_ICONS: Record<Format, IconComponent> = { bold: Bold, italic: Italic, insertUnorderedList: List, insertOrderedList: ListOrdered };
+const FORMAT_ICONS: Record<Format, IconComponent> = {
+  bold: Bold,
+  italic: Italic,
+  insertUnorderedList: List,
+  insertOrderedList: ListOrdered,
+};
 
-export function FormatToolbar({ activeFormats, onToggleFormat, onAddLink, onAttach }: FormatToolbarProps): ReactElement {
+export function FormatToolbar({
+  activeFormats,
+  onToggleFormat,
+  onAddLink,
+  onAttach,
+}: FormatToolbarProps): ReactElement {
   const { t } = useTranslation('mail');
   const styles = useStyles();
   return (
     <View role="toolbar" style={styles.toolbar}>
-      <IconButton round size={44} icon={Paperclip} label={t('composer.attach')} onPress={onAttach} />
+      <IconButton
+        round
+        size={44}
+        icon={Paperclip}
+        label={t('composer.attach')}
+        onPress={onAttach}
+      />
       {FORMATS.map(format => {
         const isActive = activeFormats.includes(format);
         return (
-          <Touchable key={format} role="checkbox" aria-checked={isActive} aria-label={t(`format.${format}`)} onPress={() => onToggleFormat(format)} style={[styles.toggle, isActive && styles.active]}>
-            <Icon icon={FORMAT_ICONS[format]} tone={isActive ? 'onAccent' : 'muted'} />
+          <Touchable
+            key={format}
+            role="checkbox"
+            aria-checked={isActive}
+            aria-label={t(`format.${format}`)}
+            onPress={() => onToggleFormat(format)}
+            style={[styles.toggle, isActive && styles.active]}
+          >
+            <Icon
+              icon={FORMAT_ICONS[format]}
+              tone={isActive ? 'onAccent' : 'muted'}
+            />
           </Touchable>
         );
       })}
-      <IconButton variant="plain" size={44} icon={Link} label={t('format.link')} onPress={onAddLink} />
+      <IconButton
+        variant="plain"
+        size={44}
+        icon={Link}
+        label={t('format.link')}
+        onPress={onAddLink}
+      />
     </View>
   );
 }
 
 const useStyles = createStyles(({ colours, radii, sizes, spacing }) => ({
-  toolbar: { flexDirection: 'row', justifyContent: 'space-between', marginHorizontal: spacing.md, marginVertical: spacing.sm, padding: 6, borderRadius: radii.pill, backgroundColor: colours.background.muted },
-  toggle: { width: sizes.target, height: sizes.target, alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
+  toolbar: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    marginHorizontal: spacing.md,
+    marginVertical: spacing.sm,
+    padding: 6,
+    borderRadius: radii.pill,
+    backgroundColor: colours.background.muted,
+  },
+  toggle: {
+    width: sizes.target,
+    height: sizes.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+  },
   active: { backgroundColor: colours.accent.fill },
 }));

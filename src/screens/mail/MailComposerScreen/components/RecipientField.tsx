@@ -13,7 +13,11 @@ interface RecipientFieldProps {
   trailing?: ReactNode;
 }
 
-export function RecipientField({ control, name, trailing }: RecipientFieldProps): ReactElement {
+export function RecipientField({
+  control,
+  name,
+  trailing,
+}: RecipientFieldProps): ReactElement {
   const { t } = useTranslation('mail');
   const { field, fieldState } = useController({ control, name });
   const label = t(`composer.${name}`);
@@ -25,12 +29,19 @@ export function RecipientField({ control, name, trailing }: RecipientFieldProps)
         ref={field.ref}
         hideLabel
         label={label}
-        leading={<Text aria-hidden tone="muted">{label}</Text>}
+        leading={
+          <Text aria-hidden tone="muted">
+            {label}
+          </Text>
+        }
         trailing={trailing}
         value={field.value}
         onChangeText={field.onChange}
         onBlur={field.onBlur}
-        error={fieldState.error && t('composer.invalidAddress', { address: fieldState.error.message })}
+        error={
+          fieldState.error &&
+          t('composer.invalidAddress', { address: fieldState.error.message })
+        }
         autoFocus={field.value === '' && !fieldState.isTouched}
         autoCapitalize="none"
         autoCorrect={false}
@@ -41,7 +52,9 @@ export function RecipientField({ control, name, trailing }: RecipientFieldProps)
           field="email"
           query={lastEntry}
           excluded={parseAddressList(field.value)}
-          onSelect={address => field.onChange([...entries.slice(0, -1), address, ''].join(', '))}
+          onSelect={address =>
+            field.onChange([...entries.slice(0, -1), address, ''].join(', '))
+          }
         />
       )}
     </>

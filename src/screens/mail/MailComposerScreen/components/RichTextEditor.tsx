@@ -20,7 +20,13 @@ interface RichTextEditorProps {
   children: ReactNode;
 }
 
-export function RichTextEditor({ initialHtml, onChange, onFocusChange, onAttach, children }: RichTextEditorProps): ReactElement {
+export function RichTextEditor({
+  initialHtml,
+  onChange,
+  onFocusChange,
+  onAttach,
+  children,
+}: RichTextEditorProps): ReactElement {
   const { t } = useTranslation('mail');
   const styles = useStyles();
   const theme = useTheme();
@@ -30,7 +36,11 @@ export function RichTextEditor({ initialHtml, onChange, onFocusChange, onAttach,
   const [isAddingLink, setIsAddingLink] = useState(false);
   // Built once, because loading another document would drop the typed text.
   const [editorDocument] = useState(() =>
-    buildEditorDocument(theme, { html: sanitiseEditorHtml(initialHtml), label: t('composer.body'), placeholder: t('composer.placeholder') }),
+    buildEditorDocument(theme, {
+      html: sanitiseEditorHtml(initialHtml),
+      label: t('composer.body'),
+      placeholder: t('composer.placeholder'),
+    }),
   );
 
   function runCommand(command: EditorCommand): void {
@@ -43,7 +53,10 @@ export function RichTextEditor({ initialHtml, onChange, onFocusChange, onAttach,
       case 'change':
         return onChange(event.html);
       case 'paste':
-        return runCommand({ name: 'insertHTML', value: sanitiseEditorHtml(event.html) });
+        return runCommand({
+          name: 'insertHTML',
+          value: sanitiseEditorHtml(event.html),
+        });
       case 'formats':
         return setActiveFormats(event.formats);
       case 'focus':
@@ -54,11 +67,25 @@ export function RichTextEditor({ initialHtml, onChange, onFocusChange, onAttach,
   return (
     <>
       <View style={styles.editor}>
-        <MailEditorView ref={viewRef} accessibilityLabel={t('composer.body')} html={editorDocument} onMessage={handleMessage} />
+        <MailEditorView
+          ref={viewRef}
+          accessibilityLabel={t('composer.body')}
+          html={editorDocument}
+          onMessage={handleMessage}
+        />
       </View>
       <View style={styles.attachments}>{children}</View>
-      <FormatToolbar activeFormats={activeFormats} onToggleFormat={name => runCommand({ name })} onAddLink={() => setIsAddingLink(true)} onAttach={onAttach} />
-      <AddLinkSheet visible={isAddingLink} onAdd={value => runCommand({ name: 'createLink', value })} onClose={() => setIsAddingLink(false)} />
+      <FormatToolbar
+        activeFormats={activeFormats}
+        onToggleFormat={name => runCommand({ name })}
+        onAddLink={() => setIsAddingLink(true)}
+        onAttach={onAttach}
+      />
+      <AddLinkSheet
+        visible={isAddingLink}
+        onAdd={value => runCommand({ name: 'createLink', value })}
+        onClose={() => setIsAddingLink(false)}
+      />
     </>
   );
 }

@@ -3,7 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppError } from '../../../../../common/errors';
-import { isOnDomain, parseAddressList } from '../../../../../common/mailRecipients';
+import {
+  isOnDomain,
+  parseAddressList,
+} from '../../../../../common/mailRecipients';
 import { Notice, Text } from '../../../../components';
 import { useServerInfo } from '../../../../modules/account/hooks';
 import type { Draft } from '../../../../modules/mail/types';
@@ -26,7 +29,10 @@ export function SenderLine({ draft }: { draft: Draft }): ReactElement {
       <Notice
         tone="warning"
         message={getErrorMessage(new AppError('PERSONA_HAS_NO_ADDRESS'))}
-        action={{ label: t('mailbox.getAddress'), onPress: () => navigation.navigate('NewAddress') }}
+        action={{
+          label: t('mailbox.getAddress'),
+          onPress: () => navigation.navigate('NewAddress'),
+        }}
       />
     );
   }
@@ -35,7 +41,11 @@ export function SenderLine({ draft }: { draft: Draft }): ReactElement {
       <Text variant="label">{t('composer.from', { address })}</Text>
       <View style={styles.mark}>
         {mailDomain !== undefined && recipients.length > 0 && (
-          <EncryptionMark isEndToEnd={recipients.every(recipient => isOnDomain(recipient, mailDomain))} />
+          <EncryptionMark
+            isEndToEnd={recipients.every(recipient =>
+              isOnDomain(recipient, mailDomain),
+            )}
+          />
         )}
       </View>
     </View>

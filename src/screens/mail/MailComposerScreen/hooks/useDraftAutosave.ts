@@ -19,11 +19,19 @@ export function useDraftAutosave(draft: Draft): DraftAutosave {
   const { appState } = useDevice();
   const { mutate: saveDraft } = useSaveDraft();
   const serialisedDraft = JSON.stringify(draft);
-  const state = useRef({ saved: serialisedDraft, hasSaved: false, isPaused: false });
+  const state = useRef({
+    saved: serialisedDraft,
+    hasSaved: false,
+    isPaused: false,
+  });
 
   function saveChanges(): void {
     if (!state.current.isPaused && state.current.saved !== serialisedDraft) {
-      state.current = { saved: serialisedDraft, hasSaved: true, isPaused: false };
+      state.current = {
+        saved: serialisedDraft,
+        hasSaved: true,
+        isPaused: false,
+      };
       saveDraft(draft);
     }
   }

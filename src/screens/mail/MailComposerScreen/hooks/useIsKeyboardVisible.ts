@@ -3,7 +3,10 @@ import { Keyboard } from 'react-native';
 import type { Unsubscribe } from '../../../../../common/subscription';
 
 function subscribeToKeyboard(listener: () => void): Unsubscribe {
-  const subscriptions = [Keyboard.addListener('keyboardDidShow', listener), Keyboard.addListener('keyboardDidHide', listener)];
+  const subscriptions = [
+    Keyboard.addListener('keyboardDidShow', listener),
+    Keyboard.addListener('keyboardDidHide', listener),
+  ];
   return () => subscriptions.forEach(subscription => subscription.remove());
 }
 

@@ -17,26 +17,53 @@ interface ContentActionsProps {
   onLoadImages(): void;
 }
 
-export function ContentActions({ mail, content, hasRequestedImages, isLoadingImages, onLoadImages }: ContentActionsProps): ReactElement | null {
+export function ContentActions({
+  mail,
+  content,
+  hasRequestedImages,
+  isLoadingImages,
+  onLoadImages,
+}: ContentActionsProps): ReactElement | null {
   const { t } = useTranslation('mail');
   const styles = useStyles();
   const unsubscribe = useUnsubscribe(mail.id);
   const { mailto, oneClickUrl } = content.body.unsubscribe;
   // Unsubscribing from a forged mail would only confirm that the address is read.
-  const canUnsubscribe = Boolean(mailto || oneClickUrl) && mail.authentication !== 'forged' && (unsubscribe.isIdle || unsubscribe.isError);
+  const canUnsubscribe =
+    Boolean(mailto || oneClickUrl) &&
+    mail.authentication !== 'forged' &&
+    (unsubscribe.isIdle || unsubscribe.isError);
   const hasBlockedImages = content.blockedImageCount > 0;
-  const imagesLabel = t(hasRequestedImages ? 'reader.retryImages' : 'reader.loadImages');
+  const imagesLabel = t(
+    hasRequestedImages ? 'reader.retryImages' : 'reader.loadImages',
+  );
   if (!canUnsubscribe && !hasBlockedImages) {
     return null;
   }
   return (
     <View style={styles.chips}>
-      {hasBlockedImages && <Chip icon={ImageIcon} label={isLoadingImages ? t('reader.loadingImages') : imagesLabel} onPress={onLoadImages} />}
+      {hasBlockedImages && (
+        <Chip
+          icon={ImageIcon}
+          label={isLoadingImages ? t('reader.loadingImages') : imagesLabel}
+          onPress={onLoadImages}
+        />
+      )}
       {canUnsubscribe && (
-        <Chip icon={BellOff} label={t('actions.unsubscribe')} onPress={() => unsubscribe.mutate(undefined, { onSuccess: () => showToast(t('toasts.unsubscribed')) })} />
+        <Chip
+          icon={BellOff}
+          label={t('actions.unsubscribe')}
+          onPress={() =>
+            unsubscribe.mutate(undefined, {
+              onSuccess: () => showToast(t('toasts.unsubscribed')),
+            })
+          }
+        />
       )}
     </View>
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({ chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm } }));
+const useStyles = createStyles(({ spacing }) => ({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+}));

@@ -26,8 +26,14 @@ export function DeliveryFailureNotice({ mail }: { mail: Mail }): ReactElement {
     <Notice
       tone="danger"
       title={t('summary.failed')}
-      message={mail.failures.map(describeFailure).join('\n') || t('reader.cancelled')}
-      action={mail.folder === 'sent' && retryMail.isIdle ? { label: t('reader.retry'), onPress: retrySending } : undefined}
+      message={
+        mail.failures.map(describeFailure).join('\n') || t('reader.cancelled')
+      }
+      action={
+        mail.folder === 'sent' && retryMail.isIdle
+          ? { label: t('reader.retry'), onPress: retrySending }
+          : undefined
+      }
     />
   );
 }

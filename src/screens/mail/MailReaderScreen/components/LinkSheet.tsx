@@ -2,7 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { BottomSheet, Button, Notice, Text, useDeferredAction } from '../../../../components';
+import {
+  BottomSheet,
+  Button,
+  Notice,
+  Text,
+  useDeferredAction,
+} from '../../../../components';
 import { useCopyText } from '../../../../hooks';
 import { useOpenUrl } from '../../../../modules/mail/hooks';
 import type { PersonaNavigation } from '../../../../navigation/types';
@@ -15,7 +21,11 @@ interface LinkSheetProps {
 }
 
 /** A mailto link opens our composer, because the phone's mail app would send from the owner's real address. */
-export function LinkSheet({ url, visible, onClose }: LinkSheetProps): ReactElement {
+export function LinkSheet({
+  url,
+  visible,
+  onClose,
+}: LinkSheetProps): ReactElement {
   const { t } = useTranslation('mail');
   const navigation = useNavigation<PersonaNavigation>();
   const copyText = useCopyText();
@@ -25,21 +35,39 @@ export function LinkSheet({ url, visible, onClose }: LinkSheetProps): ReactEleme
 
   function followLink(): void {
     if (kind === 'mail') {
-      navigation.navigate('MailComposer', { source: { kind: 'new', to: target } });
+      navigation.navigate('MailComposer', {
+        source: { kind: 'new', to: target },
+      });
     } else {
       openUrl.mutate(url);
     }
   }
 
   return (
-    <BottomSheet title={t('link.title')} visible={visible} onClose={onClose} onClosed={runPendingAction}>
+    <BottomSheet
+      title={t('link.title')}
+      visible={visible}
+      onClose={onClose}
+      onClosed={runPendingAction}
+    >
       <View>
-        <Text variant="subhead" tone="accent">{target}</Text>
-        <Text variant="label" tone="muted" numberOfLines={4}>{url}</Text>
+        <Text variant="subhead" tone="accent">
+          {target}
+        </Text>
+        <Text variant="label" tone="muted" numberOfLines={4}>
+          {url}
+        </Text>
       </View>
       {kind === 'web' && <Notice message={t('link.warning')} />}
-      <Button label={t(kind === 'mail' ? 'link.write' : 'link.open')} onPress={() => closeWithAction(followLink)} />
-      <Button variant="secondary" label={t('link.copy')} onPress={() => closeWithAction(() => copyText(url))} />
+      <Button
+        label={t(kind === 'mail' ? 'link.write' : 'link.open')}
+        onPress={() => closeWithAction(followLink)}
+      />
+      <Button
+        variant="secondary"
+        label={t('link.copy')}
+        onPress={() => closeWithAction(() => copyText(url))}
+      />
     </BottomSheet>
   );
 }

@@ -14,7 +14,11 @@ const IMAGE_CSS = `
   img[src] { height: auto !important; }
   img:not([src]) { width: auto !important; height: auto !important; }`;
 
-export function MailBodyView({ content }: { content: MailContent }): ReactElement {
+export function MailBodyView({
+  content,
+}: {
+  content: MailContent;
+}): ReactElement {
   const { t } = useTranslation('mail');
   const { MailReaderView } = useDeviceViews();
   const { scheme } = useTheme();
@@ -22,7 +26,10 @@ export function MailBodyView({ content }: { content: MailContent }): ReactElemen
   const [link, setLink] = useState({ url: '', isVisible: false });
   const html = useMemo(() => {
     // Mail that sets any colour of its own assumes a white page.
-    const theme = getTheme(OWN_COLOURS.test(content.html) ? 'light' : scheme, colour);
+    const theme = getTheme(
+      OWN_COLOURS.test(content.html) ? 'light' : scheme,
+      colour,
+    );
     return buildDocument(theme, { body: content.html, css: IMAGE_CSS });
   }, [colour, content.html, scheme]);
 
@@ -35,8 +42,16 @@ export function MailBodyView({ content }: { content: MailContent }): ReactElemen
 
   return (
     <>
-      <MailReaderView accessibilityLabel={t('reader.body')} html={html} onLinkPress={showLink} />
-      <LinkSheet url={link.url} visible={link.isVisible} onClose={() => setLink({ ...link, isVisible: false })} />
+      <MailReaderView
+        accessibilityLabel={t('reader.body')}
+        html={html}
+        onLinkPress={showLink}
+      />
+      <LinkSheet
+        url={link.url}
+        visible={link.isVisible}
+        onClose={() => setLink({ ...link, isVisible: false })}
+      />
     </>
   );
 }

@@ -21,34 +21,68 @@ export function MailHeading({ mail, content }: MailHeadingProps): ReactElement {
   const styles = useStyles();
   const [isExpanded, setIsExpanded] = useState(false);
   const { name, address } = mail.from;
-  const recipients = { to: content?.body.to ?? mail.to, cc: content?.body.cc ?? [] };
+  const recipients = {
+    to: content?.body.to ?? mail.to,
+    cc: content?.body.cc ?? [],
+  };
   const trackerCount = content?.trackerCount ?? 0;
   return (
-    <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)} style={styles.heading}>
-      <Text variant="subhead" numberOfLines={isExpanded ? undefined : 2}>{mail.subject || t('summary.noSubject')}</Text>
+    <Touchable
+      aria-expanded={isExpanded}
+      onPress={() => setIsExpanded(!isExpanded)}
+      style={styles.heading}
+    >
+      <Text variant="subhead" numberOfLines={isExpanded ? undefined : 2}>
+        {mail.subject || t('summary.noSubject')}
+      </Text>
       <View style={styles.sender}>
         <Avatar name={name || address} />
         <View style={styles.fill}>
           <View style={styles.line}>
-            <Text variant="row" numberOfLines={isExpanded || !name ? undefined : 1} style={styles.fill}>
+            <Text
+              variant="row"
+              numberOfLines={isExpanded || !name ? undefined : 1}
+              style={styles.fill}
+            >
               {name || address || t('summary.unknownSender')}
             </Text>
             <Text variant="meta" tone="muted">
-              {mail.deliveryStatus === 'sending' ? t('summary.sending') : formatListTimestamp(mail.receivedAt)}
+              {mail.deliveryStatus === 'sending'
+                ? t('summary.sending')
+                : formatListTimestamp(mail.receivedAt)}
             </Text>
           </View>
           {name ? <Text variant="meta">{address}</Text> : null}
-          {(['to', 'cc'] as const).filter(field => recipients[field].length > 0).map(field => (
-            <Text key={field} variant="meta" tone="muted" numberOfLines={isExpanded ? undefined : 1}>
-              {t(`summary.${field}`, { addresses: formatAddresses(recipients[field]) })}
+          {(['to', 'cc'] as const)
+            .filter(field => recipients[field].length > 0)
+            .map(field => (
+              <Text
+                key={field}
+                variant="meta"
+                tone="muted"
+                numberOfLines={isExpanded ? undefined : 1}
+              >
+                {t(`summary.${field}`, {
+                  addresses: formatAddresses(recipients[field]),
+                })}
+              </Text>
+            ))}
+          {isExpanded && (
+            <Text variant="meta" tone="muted">
+              {formatDateTime(mail.receivedAt)}
             </Text>
-          ))}
-          {isExpanded && <Text variant="meta" tone="muted">{formatDateTime(mail.receivedAt)}</Text>}
+          )}
         </View>
       </View>
       <View style={styles.marks}>
         <EncryptionMark isEndToEnd={mail.isEndToEnd} />
-        {trackerCount > 0 && <Mark icon={ShieldCheck} label={t('reader.trackers', { count: trackerCount })} tone="accent" />}
+        {trackerCount > 0 && (
+          <Mark
+            icon={ShieldCheck}
+            label={t('reader.trackers', { count: trackerCount })}
+            tone="accent"
+          />
+        )}
       </View>
     </Touchable>
   );

@@ -3,7 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { EmptyState, Notice, QueryBoundary } from '../../../../components';
-import { useMailContent, useSetMailsRead } from '../../../../modules/mail/hooks';
+import {
+  useMailContent,
+  useSetMailsRead,
+} from '../../../../modules/mail/hooks';
 import type { Mail } from '../../../../modules/mail/types';
 import { createStyles } from '../../../../theme';
 import { TextSkeleton } from '../../components/TextSkeleton';
@@ -31,21 +34,43 @@ export function MailView({ mail }: { mail: Mail }): ReactElement {
   }, [isShown, mail.id, setMailsRead, wasUnread]);
 
   if (!mail.body) {
-    return <EmptyState illustration="error" title={t('reader.unreadableTitle')} message={t('reader.unreadableMessage')} />;
+    return (
+      <EmptyState
+        illustration="error"
+        title={t('reader.unreadableTitle')}
+        message={t('reader.unreadableMessage')}
+      />
+    );
   }
   return (
     <>
-      <ScrollView alwaysBounceVertical={false} style={styles.details} contentContainerStyle={styles.detailsContent}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        style={styles.details}
+        contentContainerStyle={styles.detailsContent}
+      >
         <MailHeading mail={mail} content={content} />
-        {mail.authentication === 'forged' && <Notice tone="danger" title={t('reader.forgedTitle')} message={t('reader.forgedMessage')} />}
-        {mail.deliveryStatus === 'failed' && <DeliveryFailureNotice mail={mail} />}
+        {mail.authentication === 'forged' && (
+          <Notice
+            tone="danger"
+            title={t('reader.forgedTitle')}
+            message={t('reader.forgedMessage')}
+          />
+        )}
+        {mail.deliveryStatus === 'failed' && (
+          <DeliveryFailureNotice mail={mail} />
+        )}
         {content && (
           <ContentActions
             mail={mail}
             content={content}
             hasRequestedImages={loadsImages}
             isLoadingImages={contentQuery.isFetching}
-            onLoadImages={() => (loadsImages ? contentQuery.refetch({ cancelRefetch: false }) : setLoadsImages(true))}
+            onLoadImages={() =>
+              loadsImages
+                ? contentQuery.refetch({ cancelRefetch: false })
+                : setLoadsImages(true)
+            }
           />
         )}
       </ScrollView>
@@ -53,7 +78,10 @@ export function MailView({ mail }: { mail: Mail }): ReactElement {
         {loadedContent => (
           <>
             <MailBodyView content={loadedContent} />
-            <AttachmentList mailId={mail.id} attachments={loadedContent.body.attachments} />
+            <AttachmentList
+              mailId={mail.id}
+              attachments={loadedContent.body.attachments}
+            />
             <ReplyBar mailId={mail.id} body={loadedContent.body} />
           </>
         )}
@@ -63,6 +91,15 @@ export function MailView({ mail }: { mail: Mail }): ReactElement {
 }
 
 const useStyles = createStyles(({ colours, spacing }) => ({
-  details: { flexGrow: 0, maxHeight: '50%', borderBottomWidth: 1, borderColor: colours.border.subtle },
-  detailsContent: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
+  details: {
+    flexGrow: 0,
+    maxHeight: '50%',
+    borderBottomWidth: 1,
+    borderColor: colours.border.subtle,
+  },
+  detailsContent: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingBottom: spacing.sm,
+  },
 }));

@@ -10,8 +10,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ContextMenu, IconButton } from '../../../../components';
 import type { ContextMenuItem } from '../../../../components';
-import { useIsBlocked, useUnblockParty } from '../../../../modules/contacts/hooks';
-import { useDeleteMails, useMoveMails, useSetMailsRead } from '../../../../modules/mail/hooks';
+import {
+  useIsBlocked,
+  useUnblockParty,
+} from '../../../../modules/contacts/hooks';
+import {
+  useDeleteMails,
+  useMoveMails,
+  useSetMailsRead,
+} from '../../../../modules/mail/hooks';
 import type { Mail } from '../../../../modules/mail/types';
 import type { PersonaNavigation } from '../../../../navigation/types';
 import { BlockConfirmation } from '../../../contacts/components/BlockConfirmation';
@@ -26,7 +33,9 @@ export function ReaderActions({ mail }: { mail: Mail }): ReactElement {
   const { address } = mail.from;
   const domain = address.slice(address.lastIndexOf('@'));
   const [partyToBlock, setPartyToBlock] = useState(address);
-  const [confirmation, setConfirmation] = useState<'block' | 'delete' | null>(null);
+  const [confirmation, setConfirmation] = useState<'block' | 'delete' | null>(
+    null,
+  );
   const isSenderBlocked = useIsBlocked(mail.personaId, address);
   const isDomainBlocked = useIsBlocked(mail.personaId, domain);
   const unblockParty = useUnblockParty(mail.personaId);
@@ -56,30 +65,84 @@ export function ReaderActions({ mail }: { mail: Mail }): ReactElement {
     }
   }
 
-  const restoreAction = { icon: ArchiveRestore, label: t('actions.restore'), onPress: closeAfter(() => moveWithUndo([mail], 'origin')) };
-  const trashAction = { icon: Trash, label: t('actions.trash'), onPress: closeAfter(() => moveWithUndo([mail], 'trash')) };
+  const restoreAction = {
+    icon: ArchiveRestore,
+    label: t('actions.restore'),
+    onPress: closeAfter(() => moveWithUndo([mail], 'origin')),
+  };
+  const trashAction = {
+    icon: Trash,
+    label: t('actions.trash'),
+    onPress: closeAfter(() => moveWithUndo([mail], 'trash')),
+  };
   const items: (ContextMenuItem | false)[] = [
     isReceived
-      ? { icon: MailIcon, label: t('actions.markUnread'), onPress: closeAfter(() => setMailsRead.mutate({ mailIds, isRead: false })) }
-      : { icon: PenLine, label: t('actions.copy'), onPress: () => navigation.navigate('MailComposer', { source: { kind: 'copy', mailId: mail.id } }) },
+      ? {
+          icon: MailIcon,
+          label: t('actions.markUnread'),
+          onPress: closeAfter(() =>
+            setMailsRead.mutate({ mailIds, isRead: false }),
+          ),
+        }
+      : {
+          icon: PenLine,
+          label: t('actions.copy'),
+          onPress: () =>
+            navigation.navigate('MailComposer', {
+              source: { kind: 'copy', mailId: mail.id },
+            }),
+        },
     mail.folder === 'blocked' && restoreAction,
-    canBlock && !isDomainBlocked && { icon: Ban, label: t(isSenderBlocked ? 'actions.unblockSender' : 'actions.blockSender'), onPress: () => toggleBlock(address, isSenderBlocked) },
-    canBlock && { icon: Ban, label: t(isDomainBlocked ? 'actions.unblockDomain' : 'actions.blockDomain', { domain }), onPress: () => toggleBlock(domain, isDomainBlocked) },
-    isTrashed && { icon: Trash, label: t('actions.deleteForever'), destructive: true, onPress: () => setConfirmation('delete') },
+    canBlock &&
+      !isDomainBlocked && {
+        icon: Ban,
+        label: t(
+          isSenderBlocked ? 'actions.unblockSender' : 'actions.blockSender',
+        ),
+        onPress: () => toggleBlock(address, isSenderBlocked),
+      },
+    canBlock && {
+      icon: Ban,
+      label: t(
+        isDomainBlocked ? 'actions.unblockDomain' : 'actions.blockDomain',
+        { domain },
+      ),
+      onPress: () => toggleBlock(domain, isDomainBlocked),
+    },
+    isTrashed && {
+      icon: Trash,
+      label: t('actions.deleteForever'),
+      destructive: true,
+      onPress: () => setConfirmation('delete'),
+    },
   ];
 
   return (
     <>
       <IconButton {...(isTrashed ? restoreAction : trashAction)} />
-      <IconButton icon={Ellipsis} label={t('actions.more')} onPress={openMenu} />
-      <ContextMenu {...menuProps} items={items.filter(item => item !== false)} />
+      <IconButton
+        icon={Ellipsis}
+        label={t('actions.more')}
+        onPress={openMenu}
+      />
+      <ContextMenu
+        {...menuProps}
+        items={items.filter(item => item !== false)}
+      />
       <BlockConfirmation
         visible={confirmation === 'block'}
         party={partyToBlock}
-        onBlocked={closeAfter(() => moveMails.mutate({ mailIds, target: 'blocked' }))}
+        onBlocked={closeAfter(() =>
+          moveMails.mutate({ mailIds, target: 'blocked' }),
+        )}
         onClose={() => setConfirmation(null)}
       />
-      <DeleteConfirmation visible={confirmation === 'delete'} title={t('deletion.title', { count: 1 })} onConfirm={closeAfter(() => deleteMails.mutate(mailIds))} onClose={() => setConfirmation(null)} />
+      <DeleteConfirmation
+        visible={confirmation === 'delete'}
+        title={t('deletion.title', { count: 1 })}
+        onConfirm={closeAfter(() => deleteMails.mutate(mailIds))}
+        onClose={() => setConfirmation(null)}
+      />
     </>
   );
 }

@@ -20,19 +20,43 @@ export function ReplyBar({ mailId, body }: ReplyBarProps): ReactElement {
   const styles = useStyles();
   const { sizes } = useTheme();
   const navigation = useNavigation<PersonaNavigation>();
-  const openComposer = (kind: 'reply' | 'replyAll' | 'forward'): void => navigation.navigate('MailComposer', { source: { kind, mailId } });
+  const openComposer = (kind: 'reply' | 'replyAll' | 'forward'): void =>
+    navigation.navigate('MailComposer', { source: { kind, mailId } });
   return (
     <View style={styles.bar}>
-      <Button icon={Reply} label={t('actions.reply')} onPress={() => openComposer('reply')} style={styles.reply} />
+      <Button
+        icon={Reply}
+        label={t('actions.reply')}
+        onPress={() => openComposer('reply')}
+        style={styles.reply}
+      />
       {body.to.length + body.cc.length > 1 && (
-        <IconButton round size={sizes.control} icon={ReplyAll} label={t('actions.replyAll')} onPress={() => openComposer('replyAll')} />
+        <IconButton
+          round
+          size={sizes.control}
+          icon={ReplyAll}
+          label={t('actions.replyAll')}
+          onPress={() => openComposer('replyAll')}
+        />
       )}
-      <IconButton round size={sizes.control} icon={Forward} label={t('actions.forward')} onPress={() => openComposer('forward')} />
+      <IconButton
+        round
+        size={sizes.control}
+        icon={Forward}
+        label={t('actions.forward')}
+        onPress={() => openComposer('forward')}
+      />
     </View>
   );
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  bar: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
   reply: { flex: 1 },
 }));

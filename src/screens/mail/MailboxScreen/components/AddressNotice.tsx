@@ -15,8 +15,13 @@ export function AddressNotice(): ReactElement | null {
     return (
       <Notice
         tone="warning"
-        message={t('mailbox.addressStopped', { address: formerAddresses[formerAddresses.length - 1].address })}
-        action={{ label: t('mailbox.getAddress'), onPress: () => navigation.navigate('NewAddress') }}
+        message={t('mailbox.addressStopped', {
+          address: formerAddresses[formerAddresses.length - 1].address,
+        })}
+        action={{
+          label: t('mailbox.getAddress'),
+          onPress: () => navigation.navigate('NewAddress'),
+        }}
       />
     );
   }
@@ -26,8 +31,13 @@ export function AddressNotice(): ReactElement | null {
   return (
     <Notice
       tone="warning"
-      message={t('mailbox.addressExpiring', { date: formatDateTime(address.expiresAt) })}
-      action={{ label: t('mailbox.manageAddress'), onPress: () => navigation.navigate('Address') }}
+      message={t('mailbox.addressExpiring', {
+        date: formatDateTime(address.expiresAt),
+      })}
+      action={{
+        label: t('mailbox.manageAddress'),
+        onPress: () => navigation.navigate('Address'),
+      }}
     />
   );
 }

@@ -23,7 +23,11 @@ export function DraftList({ drafts }: { drafts: SavedDraft[] }): ReactElement {
           title={item.to || t('summary.noRecipient')}
           subtitle={item.subject || t('summary.noSubject')}
           meta={formatListTimestamp(item.updatedAt)}
-          onPress={() => navigation.navigate('MailComposer', { source: { kind: 'saved', draftId: item.id } })}
+          onPress={() =>
+            navigation.navigate('MailComposer', {
+              source: { kind: 'saved', draftId: item.id },
+            })
+          }
         />
       )}
       ItemSeparatorComponent={ListSeparator}

@@ -15,9 +15,19 @@ interface FolderChipsProps {
   onChange(view: MailboxView): void;
 }
 
-const VIEWS: MailboxView[] = ['inbox', 'promotions', 'drafts', 'sent', 'trash', 'blocked'];
+const VIEWS: MailboxView[] = [
+  'inbox',
+  'promotions',
+  'drafts',
+  'sent',
+  'trash',
+  'blocked',
+];
 
-export function FolderChips({ draftCount, ...chipsProps }: FolderChipsProps): ReactElement {
+export function FolderChips({
+  draftCount,
+  ...chipsProps
+}: FolderChipsProps): ReactElement {
   const { t } = useTranslation('mail');
   const styles = useStyles();
   const { id } = useActivePersona();
@@ -26,17 +36,25 @@ export function FolderChips({ draftCount, ...chipsProps }: FolderChipsProps): Re
     promotions: useUnreadMailCounts('promotions').data?.[id],
     drafts: draftCount,
   };
-  const options = VIEWS.filter(view => view !== 'drafts' || draftCount > 0).map(view => ({
-    value: view,
-    label: [t(`lists.${view}`), counts[view]].filter(Boolean).join(' · '),
-  }));
+  const options = VIEWS.filter(view => view !== 'drafts' || draftCount > 0).map(
+    view => ({
+      value: view,
+      label: [t(`lists.${view}`), counts[view]].filter(Boolean).join(' · '),
+    }),
+  );
   return (
     <View>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.content}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.content}
+      >
         <Chips {...chipsProps} label={t('lists.label')} options={options} />
       </ScrollView>
     </View>
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({ content: { paddingHorizontal: spacing.md } }));
+const useStyles = createStyles(({ spacing }) => ({
+  content: { paddingHorizontal: spacing.md },
+}));

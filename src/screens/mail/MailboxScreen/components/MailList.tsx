@@ -21,7 +21,13 @@ interface MailListProps {
   onOpenTrash(): void;
 }
 
-export function MailList({ mails, listName, selection, onEndReached, onOpenTrash }: MailListProps): ReactElement {
+export function MailList({
+  mails,
+  listName,
+  selection,
+  onEndReached,
+  onOpenTrash,
+}: MailListProps): ReactElement {
   const { t } = useTranslation('mail');
   const styles = useStyles();
   const navigation = useNavigation<PersonaNavigation>();
@@ -42,7 +48,15 @@ export function MailList({ mails, listName, selection, onEndReached, onOpenTrash
           onMove={target => moveWithUndo([item], target)}
         />
       )}
-      ListHeaderComponent={listName === 'search' ? null : <MailListHeader listName={listName} hasMail={mails.length > 0} onOpenTrash={onOpenTrash} />}
+      ListHeaderComponent={
+        listName === 'search' ? null : (
+          <MailListHeader
+            listName={listName}
+            hasMail={mails.length > 0}
+            onOpenTrash={onOpenTrash}
+          />
+        )
+      }
       ListEmptyComponent={
         <EmptyState
           illustration={listName === 'search' ? 'search' : 'mail'}

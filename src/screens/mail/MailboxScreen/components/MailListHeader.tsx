@@ -12,15 +12,25 @@ interface MailListHeaderProps {
   onOpenTrash(): void;
 }
 
-export function MailListHeader({ listName, hasMail, onOpenTrash }: MailListHeaderProps): ReactElement {
+export function MailListHeader({
+  listName,
+  hasMail,
+  onOpenTrash,
+}: MailListHeaderProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.header}>
       <AddressNotice />
-      <StorageCard onOpenTrash={listName === 'trash' ? undefined : onOpenTrash} />
-      {hasMail && (listName === 'trash' || listName === 'blocked') && <RetentionNotice folder={listName} />}
+      <StorageCard
+        onOpenTrash={listName === 'trash' ? undefined : onOpenTrash}
+      />
+      {hasMail && (listName === 'trash' || listName === 'blocked') && (
+        <RetentionNotice folder={listName} />
+      )}
     </View>
   );
 }
 
-const useStyles = createStyles(() => ({ header: { gap: 12, paddingBottom: 12 } }));
+const useStyles = createStyles(() => ({
+  header: { gap: 12, paddingBottom: 12 },
+}));

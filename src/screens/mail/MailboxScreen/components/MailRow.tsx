@@ -21,7 +21,13 @@ interface MailRowProps {
 
 const SWIPE_THRESHOLD = 96;
 
-export function MailRow({ mail, isSelected, onOpen, onToggle, onMove }: MailRowProps): ReactElement {
+export function MailRow({
+  mail,
+  isSelected,
+  onOpen,
+  onToggle,
+  onMove,
+}: MailRowProps): ReactElement {
   const { t } = useTranslation('mail');
   const styles = useStyles();
   const isSelecting = isSelected !== undefined;
@@ -31,8 +37,13 @@ export function MailRow({ mail, isSelected, onOpen, onToggle, onMove }: MailRowP
 
   function renderSwipeAction(): ReactElement {
     return (
-      <View aria-hidden style={[styles.action, isTrashed && styles.restoreAction]}>
-        <Text variant="labelStrong" tone="onAccent">{moveLabel}</Text>
+      <View
+        aria-hidden
+        style={[styles.action, isTrashed && styles.restoreAction]}
+      >
+        <Text variant="labelStrong" tone="onAccent">
+          {moveLabel}
+        </Text>
         <Icon icon={isTrashed ? ArchiveRestore : Trash} tone="onAccent" />
       </View>
     );
@@ -52,8 +63,13 @@ export function MailRow({ mail, isSelected, onOpen, onToggle, onMove }: MailRowP
         <Pressable
           accessibilityRole={isSelecting ? 'checkbox' : 'button'}
           aria-checked={isSelected}
-          accessibilityActions={[{ name: 'move', label: moveLabel }, { name: 'select', label: t('actions.select') }]}
-          onAccessibilityAction={({ nativeEvent }) => (nativeEvent.actionName === 'move' ? moveMail() : onToggle())}
+          accessibilityActions={[
+            { name: 'move', label: moveLabel },
+            { name: 'select', label: t('actions.select') },
+          ]}
+          onAccessibilityAction={({ nativeEvent }) =>
+            nativeEvent.actionName === 'move' ? moveMail() : onToggle()
+          }
           onPress={isSelecting ? onToggle : onOpen}
           onLongPress={onToggle}
           style={({ pressed }) => pressed && styles.pressed}
@@ -70,6 +86,14 @@ const useStyles = createStyles(({ colours, radii, shadows, spacing }) => ({
   surface: { backgroundColor: colours.background.surface },
   selected: { backgroundColor: colours.accent.tint },
   pressed: { opacity: 0.65 },
-  action: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: spacing.sm, paddingHorizontal: spacing.lg, backgroundColor: colours.danger.fill },
+  action: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    backgroundColor: colours.danger.fill,
+  },
   restoreAction: { backgroundColor: colours.success.fill },
 }));

@@ -7,13 +7,20 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Header, IconButton } from '../../../../components';
-import { useDeleteMails, useSetMailsRead } from '../../../../modules/mail/hooks';
+import {
+  useDeleteMails,
+  useSetMailsRead,
+} from '../../../../modules/mail/hooks';
 import { useActivePersona } from '../../../../modules/personas/hooks';
 import { DeleteConfirmation } from '../../components/DeleteConfirmation';
 import { useMoveWithUndo } from '../../hooks/useMoveWithUndo';
 import type { MailSelection } from '../useMailSelection';
 
-export function SelectionHeader({ selection: { mails, clearSelection } }: { selection: MailSelection }): ReactElement {
+export function SelectionHeader({
+  selection: { mails, clearSelection },
+}: {
+  selection: MailSelection;
+}): ReactElement {
   const { t } = useTranslation('mail');
   const persona = useActivePersona();
   const moveWithUndo = useMoveWithUndo();
@@ -23,7 +30,8 @@ export function SelectionHeader({ selection: { mails, clearSelection } }: { sele
   const mailIds = mails.map(mail => mail.id);
   const hasUnread = mails.some(mail => !mail.isRead);
   const areTrashed = mails.every(mail => mail.folder === 'trash');
-  const areRestorable = areTrashed || mails.every(mail => mail.folder === 'blocked');
+  const areRestorable =
+    areTrashed || mails.every(mail => mail.folder === 'blocked');
   // The system's back action ends the selection instead of leaving the persona.
   usePreventRemove(true, clearSelection);
 
@@ -46,19 +54,34 @@ export function SelectionHeader({ selection: { mails, clearSelection } }: { sele
         actions={
           <>
             {areRestorable ? (
-              <IconButton icon={ArchiveRestore} label={t('actions.restore')} onPress={() => moveSelection('origin')} />
+              <IconButton
+                icon={ArchiveRestore}
+                label={t('actions.restore')}
+                onPress={() => moveSelection('origin')}
+              />
             ) : (
-              <IconButton icon={hasUnread ? MailOpen : MailIcon} label={t(hasUnread ? 'actions.markRead' : 'actions.markUnread')} onPress={toggleRead} />
+              <IconButton
+                icon={hasUnread ? MailOpen : MailIcon}
+                label={t(hasUnread ? 'actions.markRead' : 'actions.markUnread')}
+                onPress={toggleRead}
+              />
             )}
             <IconButton
               icon={Trash}
               label={t(areTrashed ? 'actions.deleteForever' : 'actions.trash')}
-              onPress={() => (areTrashed ? setIsConfirming(true) : moveSelection('trash'))}
+              onPress={() =>
+                areTrashed ? setIsConfirming(true) : moveSelection('trash')
+              }
             />
           </>
         }
       />
-      <DeleteConfirmation visible={isConfirming} title={t('deletion.title', { count: mails.length })} onConfirm={() => deleteMails.mutate(mailIds)} onClose={() => setIsConfirming(false)} />
+      <DeleteConfirmation
+        visible={isConfirming}
+        title={t('deletion.title', { count: mails.length })}
+        onConfirm={() => deleteMails.mutate(mailIds)}
+        onClose={() => setIsConfirming(false)}
+      />
     </>
   );
 }

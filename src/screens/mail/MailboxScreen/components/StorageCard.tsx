@@ -2,7 +2,13 @@ import Copy from 'lucide-react-native/icons/copy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon, Notice, ProgressMeter, Text, Touchable } from '../../../../components';
+import {
+  Icon,
+  Notice,
+  ProgressMeter,
+  Text,
+  Touchable,
+} from '../../../../components';
 import { useCopyText } from '../../../../hooks';
 import { useMailStorage } from '../../../../modules/mail/hooks';
 import { STORAGE_WARNING_RATIO } from '../../../../modules/mail/types';
@@ -12,7 +18,11 @@ import { createStyles } from '../../../../theme';
 import type { StatusTone } from '../../../../theme';
 import { formatByteSize } from '../../../../utils';
 
-function getStorageTone({ isFull, limitBytes, usedBytes }: MailStorage): StatusTone {
+function getStorageTone({
+  isFull,
+  limitBytes,
+  usedBytes,
+}: MailStorage): StatusTone {
   if (isFull) {
     return 'danger';
   }
@@ -20,7 +30,11 @@ function getStorageTone({ isFull, limitBytes, usedBytes }: MailStorage): StatusT
 }
 
 /** The persona's address, over the account's storage meter and its warnings. */
-export function StorageCard({ onOpenTrash }: { onOpenTrash?(): void }): ReactElement | null {
+export function StorageCard({
+  onOpenTrash,
+}: {
+  onOpenTrash?(): void;
+}): ReactElement | null {
   const { t } = useTranslation('mail');
   const styles = useStyles();
   const address = useActivePersona().address?.address;
@@ -38,13 +52,24 @@ export function StorageCard({ onOpenTrash }: { onOpenTrash?(): void }): ReactEle
           tone={tone}
           title={t(isFull ? 'storage.fullTitle' : 'storage.warningTitle')}
           message={t(isFull ? 'storage.fullMessage' : 'storage.warningMessage')}
-          action={onOpenTrash && { label: t('storage.openTrash'), onPress: onOpenTrash }}
+          action={
+            onOpenTrash && {
+              label: t('storage.openTrash'),
+              onPress: onOpenTrash,
+            }
+          }
         />
       )}
       <View style={[styles.card, !address && styles.withoutAddress]}>
         {address ? (
-          <Touchable aria-label={t('mailbox.copyAddress', { address })} onPress={() => copyText(address)} style={styles.addressRow}>
-            <Text variant="row" tone="accent" style={styles.address}>{address}</Text>
+          <Touchable
+            aria-label={t('mailbox.copyAddress', { address })}
+            onPress={() => copyText(address)}
+            style={styles.addressRow}
+          >
+            <Text variant="row" tone="accent" style={styles.address}>
+              {address}
+            </Text>
             <Icon icon={Copy} size={18} tone="accent" />
           </Touchable>
         ) : null}
@@ -52,7 +77,10 @@ export function StorageCard({ onOpenTrash }: { onOpenTrash?(): void }): ReactEle
           label={t('storage.label')}
           value={usedBytes}
           max={limitBytes}
-          valueLabel={t('storage.usage', { used: formatByteSize(usedBytes), limit: formatByteSize(limitBytes) })}
+          valueLabel={t('storage.usage', {
+            used: formatByteSize(usedBytes),
+            limit: formatByteSize(limitBytes),
+          })}
           tone={tone}
         />
       </View>
@@ -60,9 +88,22 @@ export function StorageCard({ onOpenTrash }: { onOpenTrash?(): void }): ReactEle
   );
 }
 
-const useStyles = createStyles(({ colours, radii, shadows, sizes, spacing }) => ({
-  card: { ...shadows.card, paddingHorizontal: spacing.md, paddingBottom: spacing.md, borderRadius: radii.card, backgroundColor: colours.background.surface },
-  withoutAddress: { paddingTop: 12 },
-  addressRow: { minHeight: sizes.target, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  address: { flex: 1 },
-}));
+const useStyles = createStyles(
+  ({ colours, radii, shadows, sizes, spacing }) => ({
+    card: {
+      ...shadows.card,
+      paddingHorizontal: spacing.md,
+      paddingBottom: spacing.md,
+      borderRadius: radii.card,
+      backgroundColor: colours.background.surface,
+    },
+    withoutAddress: { paddingTop: 12 },
+    addressRow: {
+      minHeight: sizes.target,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.sm,
+    },
+    address: { flex: 1 },
+  }),
+);
