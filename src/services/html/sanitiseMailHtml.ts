@@ -89,7 +89,8 @@ function rewriteImage(
   delete properties.src;
   if (RASTER_DATA_URL.test(source)) {
     references.embeddedLength += source.length;
-    properties.src = references.embeddedLength <= MAX_EMBEDDED_LENGTH ? source : undefined;
+    properties.src =
+      references.embeddedLength <= MAX_EMBEDDED_LENGTH ? source : undefined;
   } else if (REMOTE_URL.test(url) && isTrackingPixel(image)) {
     properties.alt = '';
     references.trackerUrls.add(url);

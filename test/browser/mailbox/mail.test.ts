@@ -5,7 +5,11 @@ import { HOUR_MS } from '../../../common/clock';
 import { createAccount } from '../../support/browser/clientSteps';
 import { setUpBrowserRig } from '../../support/browser/setUpBrowserRig';
 import { fillMailStorage } from '../../support/mail/fillMailStorage';
-import { assignAddress, openNewMailbox, swipeLeft } from '../../support/mailbox/browserSteps';
+import {
+  assignAddress,
+  openNewMailbox,
+  swipeLeft,
+} from '../../support/mailbox/browserSteps';
 import { listRemoteContentCases } from '../../support/mailbox/remoteContent';
 import { waitUntil } from '../../support/waitUntil';
 
@@ -23,14 +27,30 @@ beforeEach(async () => {
   persona = await openNewMailbox(phone, 'Selling');
 });
 
-afterEach(() => phone.evaluate(({ client }, id) => client.modules.personas.deletePersona(id), persona.id));
+afterEach(() =>
+  phone.evaluate(
+    ({ client }, id) => client.modules.personas.deletePersona(id),
+    persona.id,
+  ),
+);
 
-const deliverMail = (fields = {}) => rig.outside.mail.sendMail({ from: BUYER, to: persona.address, subject: 'Your bike', text: 'Still available?', ...fields });
+const deliverMail = (fields = {}) =>
+  rig.outside.mail.sendMail({
+    from: BUYER,
+    to: persona.address,
+    subject: 'Your bike',
+    text: 'Still available?',
+    ...fields,
+  });
 const getRow = subject => phone.getByRole('button', new RegExp(subject));
 const openFolder = name => phone.tap(new RegExp(`^${name}`), 'radio');
 const getReader = () => phone.page.frameLocator('iframe[title="Mail content"]');
-const getEditor = () => phone.page.frameLocator('iframe[title="Mail body"]').getByRole('textbox');
-const waitForRelayedMail = async () => simpleParser(await waitUntil(() => rig.outside.mail.relayedMails.shift().raw));
+const getEditor = () =>
+  phone.page.frameLocator('iframe[title="Mail body"]').getByRole('textbox');
+const waitForRelayedMail = async () =>
+  simpleParser(
+    await waitUntil(() => rig.outside.mail.relayedMails.shift().raw),
+  );
 
 test('Acceptance check 9: Trash and restore', async () => {
   await deliverMail();
@@ -48,7 +68,9 @@ test('Acceptance check 9: Trash and restore', async () => {
 test('Acceptance check 10: Storage full', async () => {
   await fillMailStorage(rig, persona.address);
 
-  await expect(deliverMail()).rejects.toMatchObject({ response: expect.stringMatching(/^552 5\.2\.2/) });
+  await expect(deliverMail()).rejects.toMatchObject({
+    response: expect.stringMatching(/^552 5\.2\.2/),
+  });
 
   await phone.waitForText('Mail storage is full');
   await phone.waitForText('1 GB of 1 GB');
@@ -68,7 +90,9 @@ test('several selected mails move to Trash, and Undo brings them back', async ()
 
   await phone.tap('Undo');
 
-  await waitUntil(async () => expect(await getRow('First|Second').count()).toBe(2));
+  await waitUntil(async () =>
+    expect(await getRow('First|Second').count()).toBe(2),
+  );
 });
 
 test('Block sender sends later mail to Blocked', async () => {
@@ -91,7 +115,10 @@ test('rich text and an attachment survive as a draft and reach an outside mailbo
   await phone.fillField('To', BUYER);
   await phone.fillField('Subject', 'Terms');
   await getEditor().click();
-  for (const [format, text] of [['Bold', 'Sold'], ['Italic', 'today']]) {
+  for (const [format, text] of [
+    ['Bold', 'Sold'],
+    ['Italic', 'today'],
+  ]) {
     await phone.tap(format, 'checkbox');
     await keyboard.type(text);
     await phone.tap(format, 'checkbox');
@@ -105,8 +132,15 @@ test('rich text and an attachment survive as a draft and reach an outside mailbo
   await phone.tap('Add link');
   await getEditor().locator('a').waitFor();
   await phone.tap('Attach');
-  const [chooser] = await Promise.all([phone.page.waitForEvent('filechooser'), phone.tap(/^(File|Document)/)]);
-  await chooser.setFiles({ name: 'terms.txt', mimeType: 'text/plain', buffer: Buffer.from('Cash only') });
+  const [chooser] = await Promise.all([
+    phone.page.waitForEvent('filechooser'),
+    phone.tap(/^(File|Document)/),
+  ]);
+  await chooser.setFiles({
+    name: 'terms.txt',
+    mimeType: 'text/plain',
+    buffer: Buffer.from('Cash only'),
+  });
   await phone.getByRole('button', /^Remove/).waitFor();
   await phone.tap('Back');
   await openFolder('Drafts');
@@ -116,8 +150,12 @@ test('rich text and an attachment survive as a draft and reach an outside mailbo
 
   const { attachments, html } = await waitForRelayedMail();
   expect(html).toContain('<b>Sold</b><i>today</i>:');
-  expect(html).toContain('<ul><li><a href="https://bike.test/photos">Photos</a>');
-  expect(attachments).toMatchObject([{ filename: 'terms.txt', content: Buffer.from('Cash only') }]);
+  expect(html).toContain(
+    '<ul><li><a href="https://bike.test/photos">Photos</a>',
+  );
+  expect(attachments).toMatchObject([
+    { filename: 'terms.txt', content: Buffer.from('Cash only') },
+  ]);
 });
 
 test('a reply asks before it reveals a changed address', async () => {
@@ -140,11 +178,17 @@ describe('mail that tries to load or run something', () => {
     connectionCount = 0;
     mock = createServer(socket => {
       connectionCount += 1;
-      socket.resume().end('HTTP/1.1 204 No Content\r\nConnection: close\r\n\r\n');
+      socket
+        .resume()
+        .end('HTTP/1.1 204 No Content\r\nConnection: close\r\n\r\n');
     });
     await once(mock.listen(0, '127.0.0.1'), 'listening');
     origin = `http://127.0.0.1:${mock.address().port}`;
-    html = `<a href="${origin}/login">Your bank</a>${listRemoteContentCases(origin).map(([, markup]) => markup).join('')}`;
+    html = `<a href="${origin}/login">Your bank</a>${listRemoteContentCases(
+      origin,
+    )
+      .map(([, markup]) => markup)
+      .join('')}`;
     await deliverMail({ html });
     await getRow('Your bike').click();
   });
@@ -171,7 +215,12 @@ describe('mail that tries to load or run something', () => {
   it('makes no request when quoted and pasted in the composer', async () => {
     await phone.tap('Reply');
     await phone.page.evaluate(
-      markup => navigator.clipboard.write([new ClipboardItem({ 'text/html': new Blob([markup], { type: 'text/html' }) })]),
+      markup =>
+        navigator.clipboard.write([
+          new ClipboardItem({
+            'text/html': new Blob([markup], { type: 'text/html' }),
+          }),
+        ]),
       `<b>Pasted</b>${html}`,
     );
 
@@ -184,7 +233,11 @@ describe('mail that tries to load or run something', () => {
 
 // Last, because it moves the server's clock.
 test('Acceptance check 11: Temporary address expiry', async () => {
-  const address = await assignAddress(phone, persona.id, rig.clock.now() + HOUR_MS);
+  const address = await assignAddress(
+    phone,
+    persona.id,
+    rig.clock.now() + HOUR_MS,
+  );
   await deliverMail({ to: address });
   await phone.waitForText(/^This address stops receiving mail on/);
 
@@ -192,9 +245,18 @@ test('Acceptance check 11: Temporary address expiry', async () => {
   rig.clock.advance(HOUR_MS);
   await phone.setSwitches({ network: 'online' });
 
-  await expect(deliverMail({ to: address })).rejects.toMatchObject({ responseCode: 550 });
-  await phone.waitForText(`${address} was deleted and no longer receives mail.`);
-  const { formerAddresses } = await phone.evaluate(({ client }, id) => client.modules.personas.getPersona(id), persona.id);
-  expect(formerAddresses).toContainEqual(expect.objectContaining({ address, status: 'deleted' }));
+  await expect(deliverMail({ to: address })).rejects.toMatchObject({
+    responseCode: 550,
+  });
+  await phone.waitForText(
+    `${address} was deleted and no longer receives mail.`,
+  );
+  const { formerAddresses } = await phone.evaluate(
+    ({ client }, id) => client.modules.personas.getPersona(id),
+    persona.id,
+  );
+  expect(formerAddresses).toContainEqual(
+    expect.objectContaining({ address, status: 'deleted' }),
+  );
   await getRow('Your bike').waitFor();
 });

@@ -3,11 +3,18 @@ import type { BrowserPhone } from '../browser/browserPhone';
 import { createPersona } from '../browser/clientSteps';
 import { openPersona } from '../browser/screenSteps';
 
-export function assignAddress(phone: BrowserPhone, personaId: string, expiresAt: number | null = null): Promise<string> {
+export function assignAddress(
+  phone: BrowserPhone,
+  personaId: string,
+  expiresAt: number | null = null,
+): Promise<string> {
   return phone.evaluate(
     async ({ client }, input) => {
       const { addresses, personas } = client.modules;
-      await addresses.assignAddress(input.personaId, { localPart: addresses.suggestLocalPart(), expiresAt: input.expiresAt });
+      await addresses.assignAddress(input.personaId, {
+        localPart: addresses.suggestLocalPart(),
+        expiresAt: input.expiresAt,
+      });
       return (await personas.getPersona(input.personaId)).address!.address;
     },
     { personaId, expiresAt },
@@ -15,7 +22,11 @@ export function assignAddress(phone: BrowserPhone, personaId: string, expiresAt:
 }
 
 /** Goes from the persona list to the Email tab of a new persona. */
-export async function openNewMailbox(phone: BrowserPhone, name: string, expiresAt: number | null = null): Promise<{ id: string; address: string }> {
+export async function openNewMailbox(
+  phone: BrowserPhone,
+  name: string,
+  expiresAt: number | null = null,
+): Promise<{ id: string; address: string }> {
   const { id } = await createPersona(phone, name);
   const address = await assignAddress(phone, id, expiresAt);
   await openPersona(phone, name);
@@ -23,7 +34,10 @@ export async function openNewMailbox(phone: BrowserPhone, name: string, expiresA
   return { id, address };
 }
 
-export async function swipeLeft({ page }: BrowserPhone, row: Locator): Promise<void> {
+export async function swipeLeft(
+  { page }: BrowserPhone,
+  row: Locator,
+): Promise<void> {
   await row.hover();
   const { x, y, width, height } = (await row.boundingBox())!;
   await page.mouse.move(x + width - 10, y + height / 2);

@@ -9,7 +9,9 @@ export const listRemoteContentCases = (origin: string) =>
     tableBackground: `<table background="${origin}/table"><tr><td background="${origin}/cell">.</td></tr></table>`,
     bodyAttributes: `<body background="${origin}/body" onload="fetch('${origin}/onload')">`,
     styleSheet: `<link rel="stylesheet" href="${origin}/sheet">`,
-    resourceHints: ['preload', 'prefetch', 'preconnect', 'dns-prefetch', 'icon'].map(rel => `<link rel="${rel}" as="image" href="${origin}/${rel}">`).join(''),
+    resourceHints: ['preload', 'prefetch', 'preconnect', 'dns-prefetch', 'icon']
+      .map(rel => `<link rel="${rel}" as="image" href="${origin}/${rel}">`)
+      .join(''),
     cssImport: `<style>@import "${origin}/import"; @import url(${origin}/import-url);</style>`,
     cssEscapedImport: `<style>@\\69mport "${origin}/escaped-import";</style>`,
     cssFont: `<style>@font-face { font-family: remote; src: url("${origin}/font") } p { font-family: remote }</style>`,

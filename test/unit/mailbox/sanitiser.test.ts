@@ -1,6 +1,10 @@
 import { tokenize, TokenType } from '@csstools/css-tokenizer';
 import fc from 'fast-check';
-import { buildTextPart, extractText, sanitiseEditorHtml } from '../../../src/services/html/editorHtml';
+import {
+  buildTextPart,
+  extractText,
+  sanitiseEditorHtml,
+} from '../../../src/services/html/editorHtml';
 import { parseHtml, visitElements } from '../../../src/services/html/parseHtml';
 import { convertTextToHtml } from '../../../src/services/html/plainText';
 import { sanitiseCss } from '../../../src/services/html/sanitiseCss';
@@ -26,7 +30,9 @@ function listRemoteReferences(html) {
     const css = tagName === 'style' ? (children[0]?.value ?? '') : style;
     references.push(
       ...listLoadingTokens(css),
-      ...Object.values(attributes).filter(value => String(value).includes('remote.test')),
+      ...Object.values(attributes).filter(value =>
+        String(value).includes('remote.test'),
+      ),
       ...(tagName === 'script' ? [tagName] : []),
     );
   });
@@ -44,19 +50,30 @@ describe.each([
 
 describe('sanitiseCss', () => {
   it('never outputs a token that loads, however fragments combine', () => {
-    const fragment = fc.constantFrom(...'url( u r l ( ) /**/ /* " \' \\ \\75 \\6c @ import @import image-set( rgb( <!-- --> </style> ; { } x'.split(' '), '\n', ' ');
+    const fragment = fc.constantFrom(
+      ...'url( u r l ( ) /**/ /* " \' \\ \\75 \\6c @ import @import image-set( rgb( <!-- --> </style> ; { } x'.split(
+        ' ',
+      ),
+      '\n',
+      ' ',
+    );
 
     fc.assert(
-      fc.property(fc.array(fragment, { maxLength: 14, size: 'max' }), fragments => {
-        const { css } = sanitiseCss(fragments.join(''));
-        return listLoadingTokens(css).length === 0 && !css.includes('<');
-      }),
+      fc.property(
+        fc.array(fragment, { maxLength: 14, size: 'max' }),
+        fragments => {
+          const { css } = sanitiseCss(fragments.join(''));
+          return listLoadingTokens(css).length === 0 && !css.includes('<');
+        },
+      ),
       { seed: 5, numRuns: 5000 },
     );
   });
 
   it('keeps the rest of a declaration', () => {
-    expect(sanitiseCss('background: rgb(1, 2, 3) url("a.png") top').css).toBe('background: rgb(1, 2, 3)  none  top');
+    expect(sanitiseCss('background: rgb(1, 2, 3) url("a.png") top').css).toBe(
+      'background: rgb(1, 2, 3)  none  top',
+    );
   });
 });
 
@@ -71,13 +88,18 @@ describe('sanitiseMailHtml', () => {
   });
 
   it('embeds an inline image', () => {
-    expect(sanitiseMailHtml('<img src="cid:logo">', new Map([['cid:logo', PNG_URL]])).html).toContain(`<img src="${PNG_URL}">`);
+    expect(
+      sanitiseMailHtml('<img src="cid:logo">', new Map([['cid:logo', PNG_URL]]))
+        .html,
+    ).toContain(`<img src="${PNG_URL}">`);
   });
 
   it('bounds the size of one image that is referenced many times', () => {
     const sources = new Map([['cid:a', PNG_URL + 'A'.repeat(15 * 2 ** 20)]]);
 
-    expect(sanitiseMailHtml('<img src="cid:a">'.repeat(500), sources).html.length).toBeLessThan(40 * 2 ** 20);
+    expect(
+      sanitiseMailHtml('<img src="cid:a">'.repeat(500), sources).html.length,
+    ).toBeLessThan(40 * 2 ** 20);
   });
 
   it('keeps the destination of a link out of the document', () => {
@@ -88,24 +110,36 @@ describe('sanitiseMailHtml', () => {
   });
 
   it('makes a desktop width fluid', () => {
-    expect(sanitiseMailHtml('<table width="600"></table>').html).toContain('width:100%!important;max-width:600px');
+    expect(sanitiseMailHtml('<table width="600"></table>').html).toContain(
+      'width:100%!important;max-width:600px',
+    );
   });
 
   it('reduces deeply nested HTML to its text', () => {
-    expect(extractText(sanitiseMailHtml(`${'<div>'.repeat(50_000)}Hello`).html)).toBe('Hello');
+    expect(
+      extractText(sanitiseMailHtml(`${'<div>'.repeat(50_000)}Hello`).html),
+    ).toBe('Hello');
   });
 });
 
 describe('plain text', () => {
   it('stays text in HTML', () => {
-    expect(extractText(convertTextToHtml('<b>1 & 2</b>\nNext'))).toBe('<b>1 & 2</b>\nNext');
+    expect(extractText(convertTextToHtml('<b>1 & 2</b>\nNext'))).toBe(
+      '<b>1 & 2</b>\nNext',
+    );
   });
 
   it('links a URL without its closing punctuation', () => {
-    expect(convertTextToHtml(`See ${ORIGIN}/a.`)).toBe(`See <a href="${ORIGIN}/a">${ORIGIN}/a</a>.`);
+    expect(convertTextToHtml(`See ${ORIGIN}/a.`)).toBe(
+      `See <a href="${ORIGIN}/a">${ORIGIN}/a</a>.`,
+    );
   });
 
   it('keeps list markers and link destinations in the text part', () => {
-    expect(buildTextPart(`<ul><li>Lock</li><li><a href="${ORIGIN}">Bell</a></li></ul>`)).toBe(`- Lock\n- Bell <${ORIGIN}>`);
+    expect(
+      buildTextPart(
+        `<ul><li>Lock</li><li><a href="${ORIGIN}">Bell</a></li></ul>`,
+      ),
+    ).toBe(`- Lock\n- Bell <${ORIGIN}>`);
   });
 });
