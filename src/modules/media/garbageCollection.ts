@@ -1,5 +1,6 @@
 import type { ClientContext } from '../../app/clientContext';
 import { erasePlaintext, getPlaintextPath, getStorePath } from './fileStore';
+import { MEDIA_TOPIC } from './types';
 
 const COLLECTION_DELAY_MS = 200;
 
@@ -47,6 +48,9 @@ export function startGarbageCollection(
         .deleteFrom('mediaFileDeletions')
         .where('fileId', '=', fileId)
         .execute();
+    }
+    if (deletions.length > 0) {
+      changes.publish(MEDIA_TOPIC);
     }
   }
 

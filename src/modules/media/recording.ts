@@ -1,11 +1,14 @@
 import { Mutex } from 'async-mutex';
+import { MINUTE_MS } from '../../../common/clock';
 import { encodeBase64 } from '../../../common/encoding';
 import type { Device } from '../../services/device';
 import { generateId } from '../../services/keys/generateId';
 import { WAVEFORM_BAR_COUNT } from './descriptor';
 import type { Importer } from './importing';
 import { requirePermission } from './requirePermission';
-import type { MediaModule } from './types';
+import type { MediaModule, RecordingState } from './types';
+
+const MAX_RECORDING_MS = 10 * MINUTE_MS;
 
 /** Each bar is the peak of its share of `levels`. */
 function buildWaveform(levels: number[]): string {
@@ -21,56 +24,80 @@ function buildWaveform(levels: number[]): string {
 }
 
 export function createRecording(
-  { files, permissions, sodium, soundRecorder }: Device,
+  device: Device,
   importer: Importer,
   stopSound: () => Promise<void>,
 ): Pick<MediaModule, 'startRecording'> {
+  const { appState, files, permissions, sodium, soundRecorder } = device;
   const recorderMutex = new Mutex();
+
+  /**
+   * Resolves to an idempotent function that stops the recorder. It also stops
+   * at the time limit and when the app leaves the foreground.
+   */
+  async function startRecorder(
+    path: string,
+    onChange: (state: RecordingState) => void,
+  ): Promise<() => Promise<RecordingState>> {
+    const releaseRecorder = await recorderMutex.acquire();
+    const state: RecordingState = {
+      durationMs: 0,
+      levels: [],
+      isStopped: false,
+    };
+    let stopped: Promise<void> | undefined;
+    let unsubscribe: (() => void) | undefined;
+
+    async function stopRecorder(): Promise<RecordingState> {
+      unsubscribe?.();
+      state.isStopped = true;
+      onChange({ ...state });
+      await (stopped ??= soundRecorder.stop().finally(releaseRecorder));
+      return state;
+    }
+
+    try {
+      await soundRecorder.start(path, (durationMs, level) => {
+        state.durationMs = Math.round(durationMs);
+        state.levels.push(level);
+        onChange({ ...state });
+        if (durationMs >= MAX_RECORDING_MS) {
+          stopRecorder().catch(device.reportError);
+        }
+      });
+      unsubscribe = appState.onChange(isForeground => {
+        if (!isForeground) {
+          stopRecorder().catch(device.reportError);
+        }
+      });
+    } catch (error) {
+      releaseRecorder();
+      throw error;
+    }
+    return stopRecorder;
+  }
 
   return {
     async startRecording(personaId, onChange) {
       await requirePermission(permissions, 'microphone');
       await stopSound();
       const path = `${files.plaintextDirectory}/${generateId(sodium)}.m4a`;
-      const levels: number[] = [];
-      const releaseRecorder = await recorderMutex.acquire();
-      let durationMs = 0;
-      let isEnded = false;
-
-      async function endRecording<Result>(
-        processFile: () => Promise<Result>,
-      ): Promise<Result> {
-        isEnded = true;
-        try {
-          await soundRecorder.stop().finally(releaseRecorder);
-          return await processFile();
-        } finally {
-          await files.delete(path);
-        }
-      }
-
-      try {
-        await soundRecorder.start(path, (elapsedMs, level) => {
-          durationMs = Math.round(elapsedMs);
-          levels.push(level);
-          onChange({ durationMs, levels: levels.slice(-WAVEFORM_BAR_COUNT) });
-        });
-      } catch (error) {
-        releaseRecorder();
-        throw error;
-      }
+      const stopRecorder = await startRecorder(path, onChange);
+      let isFinishing = false;
       return {
-        finish: () =>
-          endRecording(() =>
-            importer.importFile(
-              personaId,
-              { path },
-              { durationMs, waveform: buildWaveform(levels) },
-            ),
-          ),
+        async finish() {
+          isFinishing = true;
+          try {
+            const { durationMs, levels } = await stopRecorder();
+            const details = { durationMs, waveform: buildWaveform(levels) };
+            return await importer.importFile(personaId, { path }, details);
+          } finally {
+            await files.delete(path);
+          }
+        },
         async discard() {
-          if (!isEnded) {
-            await endRecording(() => Promise.resolve());
+          if (!isFinishing) {
+            await stopRecorder().finally(() => files.delete(path));
           }
         },
       };

@@ -64,8 +64,10 @@ export interface PlaybackState {
 
 export interface RecordingState {
   durationMs: number;
-  /** The latest loudness samples, from 0 to 1, oldest first. */
+  /** Loudness samples from 0 to 1, oldest first. */
   levels: number[];
+  /** The microphone is off, and what was recorded can still be sent. */
+  isStopped: boolean;
 }
 
 export interface VoiceRecording {

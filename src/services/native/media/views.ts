@@ -1,3 +1,12 @@
+import { Platform } from 'react-native';
 import type { MediaViews } from '../../device/mediaViews';
+import { MapView } from './MapView';
+import { VideoView } from './VideoView';
 
-export const nativeMediaViews: MediaViews = {};
+/** Apple's maps need no key. Google's crash the app without one. */
+const hasMaps = Platform.OS === 'ios';
+
+export const nativeMediaViews: MediaViews = {
+  MapView: hasMaps ? MapView : null,
+  VideoView,
+};

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text, Touchable } from '../../../components';
+import { useMediaFile } from '../../../modules/media/hooks';
+import { createStyles } from '../../../theme';
+import { BUBBLE_WIDTH, useBubbleStyles } from './bubbleStyles';
+import type { BubbleProps } from './bubbleStyles';
+import { FileBubble } from './FileBubble';
+import { PictureBubble } from './PictureBubble';
+
+export function MediaBubble({
+  fileId,
+  ...bubbleProps
+}: BubbleProps & { fileId: string }): ReactElement {
+  const styles = useStyles();
+  const bubbleStyles = useBubbleStyles();
+  const { t } = useTranslation(['media', 'common']);
+  const { data: file, isError } = useMediaFile(fileId);
+
+  if (!file) {
+    return (
+      <Touchable
+        aria-label={isError ? t('unavailable') : t('common:loading')}
+        onLongPress={bubbleProps.onLongPress}
+        style={[
+          bubbleProps.isOutgoing
+            ? bubbleStyles.outgoing
+            : bubbleStyles.incoming,
+          styles.placeholder,
+        ]}
+      >
+        {isError && (
+          <Text variant="label" tone="muted">
+            {t('unavailable')}
+          </Text>
+        )}
+      </Touchable>
+    );
+  }
+  return file.kind === 'voice' || file.kind === 'document' ? (
+    <FileBubble {...bubbleProps} file={file} />
+  ) : (
+    <PictureBubble {...bubbleProps} file={file} />
+  );
+}
+
+const useStyles = createStyles(({ colours }) => ({
+  placeholder: {
+    width: BUBBLE_WIDTH,
+    minHeight: 64,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colours.background.muted,
+  },
+}));
