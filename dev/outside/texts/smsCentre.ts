@@ -34,6 +34,8 @@ export interface SmsCentre {
   refuseSubmits(statuses: number[]): void;
   /** Cuts every session as the nth next submit arrives, which is accepted but never answered. */
   cutLinkAtSubmits(offsets: number[]): void;
+  /** Cuts every session in place of reading the server's next answer to a delivery. */
+  loseNextAnswer(): void;
   close(): Promise<void>;
 }
 
@@ -51,6 +53,7 @@ export async function startSmsCentre(
   let deliveryCount = 0;
   let nextReference = 0;
   let isOnline = true;
+  let isNextAnswerLost = false;
 
   async function deliverPdu(fields: PduFields): Promise<number> {
     for (;;) {
@@ -61,11 +64,14 @@ export async function startSmsCentre(
         await once(events, 'bound');
         continue;
       }
-      try {
-        return (await sendRequest('deliver_sm', fields)).command_status;
-      } catch {
-        boundSessions.delete(sendRequest);
+      const answer = await sendRequest('deliver_sm', fields).catch(() => null);
+      if (isNextAnswerLost) {
+        isNextAnswerLost = false;
+        cutSessions();
+      } else if (answer) {
+        return answer.command_status;
       }
+      boundSessions.delete(sendRequest);
     }
   }
 
@@ -171,6 +177,9 @@ export async function startSmsCentre(
     refuseSubmits: statuses => refusalStatuses.push(...statuses),
     cutLinkAtSubmits: offsets =>
       offsets.forEach(offset => cutSubmitCounts.add(submitCount + offset)),
+    loseNextAnswer() {
+      isNextAnswerLost = true;
+    },
     async deliverText({ from, to, text }) {
       for (const segment of buildSegmentFields(text, nextReference++)) {
         const status = await deliverPdu({
