@@ -65,14 +65,7 @@ export function createModules(context: ServerContext): Modules {
     relay,
     screening,
   });
-  const mail = createMailModule(context, {
-    accounts,
-    lines,
-    personas,
-    push,
-    relay,
-    screening,
-  });
+  const mail = createMailModule(context, { lines, personas, relay, screening });
   const calls = createCallsModule(context, {
     credit,
     lines,
