@@ -1,8 +1,6 @@
+import { foldText } from '../../../common/foldText';
 import { listContactParties } from './parsing';
 import type { Contact } from './types';
-
-const foldText = (text: string): string =>
-  text.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase();
 
 /** Contacts by E.164 number and by mail address. */
 export function indexContacts(contacts: Contact[]): Map<string, Contact> {
