@@ -6,6 +6,7 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createTabIcon, renderTabBar } from '../components';
+import { useUnreadMailCounts } from '../modules/mail/hooks';
 import { useUnreadMessageCounts } from '../modules/messages/hooks';
 import { useActivePersona } from '../modules/personas/hooks';
 import { CallHistoryScreen } from '../screens/calls/CallHistoryScreen';
@@ -20,6 +21,7 @@ export function HubTabNavigator(): ReactElement {
   const { t } = useTranslation('hub');
   const persona = useActivePersona();
   const unreadMessageCount = useUnreadMessageCounts().data?.[persona.id];
+  const unreadMailCount = useUnreadMailCounts().data?.[persona.id];
   return (
     <Tab.Navigator
       backBehavior="none"
@@ -43,7 +45,11 @@ export function HubTabNavigator(): ReactElement {
       <Tab.Screen
         name="Email"
         component={MailboxScreen}
-        options={{ title: t('tabs.email'), tabBarIcon: createTabIcon(Mail) }}
+        options={{
+          title: t('tabs.email'),
+          tabBarIcon: createTabIcon(Mail),
+          tabBarBadge: unreadMailCount || undefined,
+        }}
       />
       <Tab.Screen
         name="PersonaSettings"

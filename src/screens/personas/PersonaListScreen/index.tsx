@@ -11,6 +11,7 @@ import {
   Screen,
   Text,
 } from '../../../components';
+import { useUnreadMailCounts } from '../../../modules/mail/hooks';
 import { useUnreadMessageCounts } from '../../../modules/messages/hooks';
 import { usePersonas } from '../../../modules/personas/hooks';
 import type { HomeTabScreenProps } from '../../../navigation/types';
@@ -25,7 +26,8 @@ export function PersonaListScreen({
   const { t } = useTranslation('personas');
   const styles = useStyles();
   const personas = usePersonas();
-  const unreadCounts = useUnreadMessageCounts().data;
+  const unreadMessageCounts = useUnreadMessageCounts().data;
+  const unreadMailCounts = useUnreadMailCounts().data;
   const personaCount = personas.data?.length ?? 0;
   const isAtLimit = personaCount >= MAX_PERSONAS;
   const openForm = (): void => navigation.navigate('CreatePersona');
@@ -79,7 +81,10 @@ export function PersonaListScreen({
                 <AccentProvider key={persona.id} colour={persona.colour}>
                   <PersonaCard
                     persona={persona}
-                    unreadCount={unreadCounts?.[persona.id] ?? 0}
+                    unreadCount={
+                      (unreadMessageCounts?.[persona.id] ?? 0) +
+                      (unreadMailCounts?.[persona.id] ?? 0)
+                    }
                     onPress={() =>
                       navigation.navigate('Persona', {
                         personaId: persona.id,
