@@ -71,7 +71,7 @@ export const iceServerSchema = z.object({
 
 export const incomingCallSchema = callKeySchema.extend({
   recordId: idSchema,
-  type: callTypeSchema,
+  callType: callTypeSchema,
   /** The line that was called. */
   lineId: idSchema,
   remote: remotePartySchema,
@@ -84,10 +84,10 @@ export const incomingCallSchema = callKeySchema.extend({
 
 /** A sealed item, sent to each side when a call ends, and again with `voicemail` if one is left. */
 export const callRecordSchema = callKeySchema.extend({
-  kind: z.literal('call'),
+  type: z.literal('call'),
   version: z.literal(1),
   recordId: idSchema,
-  type: callTypeSchema,
+  callType: callTypeSchema,
   direction: z.enum(['in', 'out']),
   remote: remotePartySchema,
   state: z.enum(['ended', 'missed', 'failed']),

@@ -1,0 +1,61 @@
+import { randomUUID } from 'node:crypto';
+import type { CallEndReason } from '../../../../common/wire/calls';
+import type { IncomingSipCall } from '../../services/sip/types';
+import type { LinesModule } from '../lines';
+import type { OpenCall } from './callOpener';
+import type { Trunk } from './trunk';
+import type { Voicemail } from './voicemail';
+
+const VOICEMAIL_REASONS: CallEndReason[] = ['noAnswer', 'declined', 'busy'];
+
+interface Dependencies {
+  lines: LinesModule;
+  openCall: OpenCall;
+  trunk: Trunk;
+  voicemail: Voicemail;
+}
+
+/** Rings the persona that the carrier is calling, and falls back to voicemail. */
+export async function receiveCarrierCall(
+  sipCall: IncomingSipCall,
+  { lines, openCall, trunk, voicemail }: Dependencies,
+): Promise<void> {
+  const line = sipCall.to ? await lines.findByNumber(sipCall.to) : null;
+  if (!line) {
+    sipCall.reject(404);
+    return;
+  }
+  // Before screening, so that the time to ringback is the same for every caller.
+  sipCall.ring();
+  const call = await openCall({
+    kind: 'inbound',
+    callId: randomUUID(),
+    caller: { e164: sipCall.from },
+    callee: line,
+    createOutsideLeg: dispatch =>
+      trunk.createLeg({
+        side: 'caller',
+        carrierMedia: sipCall.offeredMedia,
+        dispatch,
+        connect(localMedia, listener) {
+          sipCall.setListener(listener);
+          sipCall.answer(localMedia);
+          return sipCall;
+        },
+      }),
+    onEnded({ end }, calleeLeg) {
+      if (end && VOICEMAIL_REASONS.includes(end.reason)) {
+        voicemail.takeMessage(sipCall, calleeLeg, end.reason);
+      } else {
+        sipCall.hangUp();
+      }
+    },
+  });
+
+  const onEnded = (): void => call.dispatch({ type: 'hungUp', side: 'caller' });
+  if (sipCall.isEnded()) {
+    onEnded();
+  } else if (!call.getState().end) {
+    sipCall.setListener({ onEnded });
+  }
+}
