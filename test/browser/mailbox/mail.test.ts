@@ -134,7 +134,7 @@ test('rich text and an attachment survive as a draft and reach an outside mailbo
   await phone.tap('Attach');
   const [chooser] = await Promise.all([
     phone.page.waitForEvent('filechooser'),
-    phone.tap(/^(File|Document)/),
+    phone.tap('File'),
   ]);
   await chooser.setFiles({
     name: 'terms.txt',

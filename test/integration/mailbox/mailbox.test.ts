@@ -4,7 +4,7 @@ import { mailCommands } from '../../../dev/phone/commands/mail';
 import { dumpRows } from '../../support/databaseRows';
 import { findPlaintexts } from '../../support/findPlaintexts';
 import { createMailPersona } from '../../support/mailbox/mailPersona';
-import { buildLocatedVideo, VIDEO_LOCATION } from '../../support/mailbox/video';
+import { readLocatedVideo, VIDEO_LOCATION } from '../../support/mailbox/video';
 import { startTestBackend } from '../../support/testBackend';
 import { startTestPhone } from '../../support/testPhone';
 import { waitUntil } from '../../support/waitUntil';
@@ -312,7 +312,7 @@ describe('sending', () => {
 });
 
 describe('a video with a location leaves without it and under a neutral name', () => {
-  const video = { bytes: buildLocatedVideo(), name: 'VID_home.mp4' };
+  const video = { bytes: readLocatedVideo(), name: 'VID_home.mp4' };
 
   async function expectCleanVideo() {
     const [attachment] = (await waitForRelayedMail()).attachments;

@@ -14,6 +14,7 @@ import type { Draft, DraftFields } from '../../../../modules/mail/types';
 import { useActivePersona } from '../../../../modules/personas/hooks';
 import { showToast } from '../../../../services/toast';
 import { ActivePersonaHeader } from '../../../hub/components';
+import { AttachmentPreviews, AttachmentSheet } from '../../../media';
 import { useDraftAutosave } from '../hooks/useDraftAutosave';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { HeaderFields } from './HeaderFields';
@@ -37,7 +38,7 @@ export function DraftForm({
     mode: 'onTouched',
     defaultValues: { to, cc, subject, html },
   });
-  const [files] = useState(initialDraft.files);
+  const [files, setFiles] = useState(initialDraft.files);
   const [sheet, setSheet] = useState<
     'attach' | 'discard' | 'newAddress' | null
   >(null);
@@ -119,7 +120,19 @@ export function DraftForm({
         onFocusChange={setIsEditorFocused}
         onAttach={() => setSheet('attach')}
       >
-        {null}
+        <AttachmentPreviews
+          files={files}
+          onRemove={removed =>
+            setFiles(files.filter(file => file.id !== removed.id))
+          }
+        />
+        <AttachmentSheet
+          allowsDocuments
+          visible={sheet === 'attach'}
+          personaId={draft.personaId}
+          onFiles={added => setFiles(current => [...current, ...added])}
+          onClose={closeSheet}
+        />
       </RichTextEditor>
       <ConfirmationSheet
         destructive
