@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '../../../common/clock';
 import { creditEndpoints } from '../../../common/wire/credit';
 import { seedRates } from '../../../dev/outside/billing/rates';
+import { creditCommands } from '../../../dev/phone/commands/credit';
 import { buildLocalReceipt } from '../../../dev/standIns/localBilling';
 import { createApiAccount } from '../../support/apiAccount';
 import { exhaustAllowance, getLatestAccountId } from '../../support/credit';
@@ -139,6 +140,19 @@ describe('the phone', () => {
 
     expect(await phone.modules.credit.fetchUsage()).toMatchObject({
       creditCents: 500,
+    });
+  });
+
+  test('reports a top-up in the scriptable usage command', async () => {
+    phone = await startTestPhone(server.url);
+
+    await phone.modules.credit.buyPack(PACK_ID);
+
+    expect(await creditCommands.usage(phone.client, {})).toEqual({
+      textsUsed: 0,
+      minutesUsed: 0,
+      creditCents: 500,
+      storageUsedBytes: 0,
     });
   });
 
