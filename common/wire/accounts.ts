@@ -11,7 +11,6 @@ export const serverInfoSchema = z.object({
     outsideMms: z.boolean(),
     outsideCalls: z.boolean(),
     outgoingMail: z.boolean(),
-    topUps: z.boolean(),
   }),
 });
 

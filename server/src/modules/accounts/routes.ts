@@ -7,7 +7,6 @@ import {
   isAppCallingEnabled,
 } from '../../config/calls';
 import { isOutgoingMailEnabled } from '../../config/mail';
-import { isTopUpEnabled } from '../../config/credit';
 
 export function registerAccountsRoutes(
   { http, config }: ServerContext,
@@ -32,7 +31,6 @@ export function registerAccountsRoutes(
       outsideTexts: isTextingEnabled(config),
       outsideCalls: isOutsideCallingEnabled(config),
       outgoingMail: isOutgoingMailEnabled(config),
-      topUps: isTopUpEnabled(config),
     },
   }));
 }
