@@ -47,7 +47,3 @@ export function findCreditProblems(values: Record<string, string>): string[] {
     ? ['APP_STORE_ROOT_CERTIFICATE: required with APP_STORE_ACCEPT_SANDBOX']
     : [];
 }
-
-export function isTopUpEnabled(config: CreditConfig): boolean {
-  return Boolean(config.APP_STORE_ROOT_CERTIFICATE ?? config.PLAY_PUBLIC_KEY);
-}
