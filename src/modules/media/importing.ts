@@ -13,6 +13,7 @@ import { getStorePath, writeEncryptedFile } from './fileStore';
 import { DEFAULT_MIME_TYPE, getFileType } from './fileTypes';
 import { detectFormat, stripMetadata } from './formats';
 import { assertFormat } from './formats/binary';
+import { DEFAULT_ORIENTATION } from './formats/exif';
 import { stripJpeg } from './formats/jpeg';
 import {
   createBufferedSource,
@@ -82,8 +83,8 @@ export function createImporter(
         kind,
         maxSide,
       );
-      // A platform encoder may copy the source's metadata.
-      const { segments } = stripJpeg(jpeg);
+      // The phone's encoder rotates the pixels, and then copies the source's EXIF.
+      const { segments } = stripJpeg(jpeg, DEFAULT_ORIENTATION);
       if (getTotalLength(segments) <= MAX_THUMBNAIL_BYTES) {
         return encodeBase64(
           await readSegments(createMemorySource(jpeg), segments),

@@ -80,11 +80,17 @@ function rebuildColourSegment(
   return null;
 }
 
-/** Stops at the first image's end, which drops trailers and appended images. */
-export function stripJpeg(bytes: Uint8Array): StrippedMedia {
+/**
+ * Stops at the first image's end, which drops trailers and appended images.
+ * `knownOrientation` overrides the one in the file.
+ */
+export function stripJpeg(
+  bytes: Uint8Array,
+  knownOrientation?: number,
+): StrippedMedia {
   const applicationSegments = new Map<number, Uint8Array>();
   const imageSegments: Uint8Array[] = [];
-  let orientation: number | undefined;
+  let orientation = knownOrientation;
   let dimensions: Dimensions | undefined;
   let offset = findMarker(bytes, 2);
 
