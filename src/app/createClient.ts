@@ -3,6 +3,7 @@ import { AppError } from '../../common/errors';
 import type { ClientConfig } from '../config/app.config';
 import { registerAccount } from '../modules/account/registerAccount';
 import type { AccountStatus } from '../modules/account/types';
+import { eraseAllFiles } from '../modules/media/fileStore';
 import { createServerClock } from '../services/clock/serverClock';
 import { NewerDatabaseError } from '../services/database/openDatabase';
 import type { Device } from '../services/device';
@@ -114,6 +115,7 @@ export function createClient(config: ClientConfig, device: Device): Client {
         await closeAccount();
         // Keys go first, so that an interrupted erase leaves nothing readable.
         await keyStore.erase();
+        await eraseAllFiles(device.files);
         await device.preferences.removeItem(RETRY_SCHEDULE_KEY);
         await device.databaseFile.delete();
         await device.notifier.cancelAll();

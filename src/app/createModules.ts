@@ -67,7 +67,7 @@ export function createModules(context: ClientContext): Modules {
     contacts,
     personas,
   });
-  const media = createMediaModule(context, { personas });
+  const media = createMediaModule(context);
   const credit = createCreditModule(context);
   const messages = createMessagesModule(context, {
     contacts,
