@@ -1,26 +1,18 @@
 import type { ClientContext } from '../../app/clientContext';
-import type { ContactsModule } from '../contacts/types';
-import type { CreditModule } from '../credit/types';
-import type { LinesModule } from '../lines/types';
-import type { MediaModule } from '../media/types';
-import type { NotificationsModule } from '../notifications/types';
-import type { PersonasModule } from '../personas/types';
-import type { SessionsModule } from '../sessions/types';
+import { createCallController } from './controller';
+import type { Dependencies } from './dependencies';
+import { createCallHistory } from './history';
+import { createCallSettings } from './settings';
 import type { CallsModule } from './types';
-
-interface Dependencies {
-  contacts: ContactsModule;
-  credit: CreditModule;
-  lines: LinesModule;
-  media: MediaModule;
-  notifications: NotificationsModule;
-  personas: PersonasModule;
-  sessions: SessionsModule;
-}
+import './tables';
 
 export function createCallsModule(
-  _context: ClientContext,
-  _dependencies: Dependencies,
+  context: ClientContext,
+  dependencies: Dependencies,
 ): CallsModule {
-  return {};
+  return {
+    ...createCallController(context, dependencies),
+    ...createCallHistory(context, dependencies),
+    ...createCallSettings(context),
+  };
 }

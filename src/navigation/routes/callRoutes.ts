@@ -1,3 +1,5 @@
-export type CallParamList = {};
+import { DialpadScreen } from '../../screens/calls/DialpadScreen';
 
-export const callScreens = {};
+export type CallParamList = { Dialpad: undefined };
+
+export const callScreens = { Dialpad: DialpadScreen };
