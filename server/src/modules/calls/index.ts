@@ -1,7 +1,6 @@
 import type { ServerContext } from '../../context';
 import type { CreditModule } from '../credit';
 import type { LinesModule } from '../lines';
-import type { PersonasModule } from '../personas';
 import type { PushModule } from '../push';
 import type { RelayModule } from '../relay';
 import type { ScreeningModule } from '../screening';
@@ -24,7 +23,6 @@ export interface CallsModule {
 interface Dependencies {
   credit: CreditModule;
   lines: LinesModule;
-  personas: PersonasModule;
   push: PushModule;
   relay: RelayModule;
   screening: ScreeningModule;
