@@ -17,7 +17,7 @@ import { buildNewsletter, startWebsite } from './newsletter';
 import { startStandInRelay } from './relay';
 import type { StandInRelay } from './relay';
 import { NEWSLETTER_DOMAIN, OUTSIDE_ADDRESS } from './types';
-import type { MailActivity, RelayedMail } from './types';
+import type { MailActivity, MailFields, RelayedMail } from './types';
 
 const newMailSchema = z.object({
   from: mailAddressSchema.default(OUTSIDE_ADDRESS),
@@ -83,7 +83,7 @@ export async function startMailNetwork(
   );
 
   async function sendAndRecord(
-    mail: SendMailOptions & z.output<typeof newMailSchema>,
+    mail: SendMailOptions & MailFields,
   ): Promise<MailActivity> {
     const { from, to, subject, text } = mail;
     const activity: MailActivity = { kind: 'sent', from, to, subject, text };

@@ -5,6 +5,7 @@ import type { Internet } from '../../../server/src/services/internet';
 import { LOOPBACK_HOST } from '../../rig/ports';
 import type { Closable } from '../../rig/resources';
 import { NEWSLETTER_DOMAIN } from './types';
+import type { MailFields } from './types';
 
 const ORIGIN = `https://${NEWSLETTER_DOMAIN}`;
 
@@ -23,9 +24,7 @@ const IMAGES: Record<string, string> = {
 };
 
 /** Bulk mail with a remote image, a tracking pixel and one-click unsubscribe. */
-export function buildNewsletter(
-  to: string,
-): SendMailOptions & Record<'from' | 'to' | 'subject' | 'text', string> {
+export function buildNewsletter(to: string): SendMailOptions & MailFields {
   const query = new URLSearchParams({ address: to });
   const text =
     'Lights, locks and panniers are 20% off until Sunday, and every service comes with a free brake check.';

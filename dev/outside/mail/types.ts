@@ -5,14 +5,11 @@ export interface RelayedMail {
   raw: string;
 }
 
-/** One row of the Mail section of the Outside world panel. */
-export interface MailActivity {
+export type MailFields = Record<'from' | 'to' | 'subject' | 'text', string>;
+
+/** One row of the panel's Mail section. The `text` of a bounce is the server's refusal. */
+export interface MailActivity extends MailFields {
   kind: 'sent' | 'bounced' | 'received' | 'unsubscribed';
-  from: string;
-  to: string;
-  subject: string;
-  /** The text of the mail, or the server's refusal. */
-  text: string;
   attachmentNames?: string[];
 }
 

@@ -22,9 +22,7 @@ export interface MailModule {
 }
 
 interface Dependencies extends DeliveryDependencies {
-  accounts?: unknown;
   personas: PersonasModule;
-  push?: unknown;
 }
 
 export function createMailModule(

@@ -1,7 +1,6 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { HOUR_MS } from '../../../../../common/clock';
 import { encodeJson } from '../../../../../common/encoding';
-import { MAX_MAIL_ADDRESS_LENGTH } from '../../../../../common/wire/mailContent';
 import { isOperatorAddress } from '../../../config/mail';
 import type { ServerContext } from '../../../context';
 import { createBatcher } from '../../../services/batcher';
@@ -143,11 +142,8 @@ export function startReceiving(
       { raw, fromAddress: message.from.address, transaction },
       { internet, mailDomain },
     );
-    // Without this, mail that has no From could not be blocked.
-    message.from.address ||= transaction.sender.slice(
-      0,
-      MAX_MAIL_ADDRESS_LENGTH,
-    );
+    // Omitting From must not get a sender past a block.
+    const senderAddress = message.from.address || transaction.sender;
     const { summary, chunks } = await encryptMessage(
       blobs,
       message,
@@ -159,7 +155,7 @@ export function startReceiving(
     const storeCopy = (line: LiveLine): Promise<DeliveryOutcome> =>
       commits.add({
         line,
-        senderAddress: summary.from.address,
+        senderAddress,
         isPromotion: summary.isPromotion,
         chunks,
         fields: {

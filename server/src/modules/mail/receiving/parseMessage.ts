@@ -1,7 +1,6 @@
 import { simpleParser } from 'mailparser';
 import type {
   AddressObject,
-  Attachment,
   ParsedMail,
   SimpleParserOptions,
 } from 'mailparser';
@@ -15,21 +14,22 @@ import {
   MAX_MAIL_SUBJECT_LENGTH,
 } from '../../../../../common/wire/mailContent';
 import type {
-  MailAttachment,
   MailBody,
-  MailPart,
   MailParty,
 } from '../../../../../common/wire/mailContent';
 import { SmtpRefusal } from '../../../services/smtp/replies';
 import { toTimeSlicedInput } from '../../../services/timeSlicing';
 import { toSingleLine } from '../singleLine';
+import { describeAttachments } from './attachments';
+import type { ParsedAttachment } from './attachments';
 import { isPromotion, parseUnsubscribe } from './bulkMail';
 
 const MAX_HEADER_BYTES = 128 * 2 ** 10;
 const MAX_MIME_PARTS = 200;
-const MAX_LABEL_LENGTH = 255;
-/** JSON spends up to 6 bytes on a character, and the rest is left for the header fields. */
-const MAX_TEXT_LENGTH = MAX_MAIL_BODY_BYTES / 8;
+/** Leaves room in the body for the header fields and the list of attachments. */
+const MAX_TEXT_BYTES = MAX_MAIL_BODY_BYTES - 2 * 2 ** 20;
+const MAX_JSON_BYTES_PER_CHARACTER = 6;
+const MAX_CONVERTED_TEXT_LENGTH = 250_000;
 /** What mailparser puts between the parts of `html`. */
 const HTML_PART_SEPARATOR = '<br/>\n';
 
@@ -42,10 +42,6 @@ const PARSER_OPTIONS: SimpleParserOptions = {
   skipTextLinks: true,
   skipTextToHtml: true,
 };
-
-export interface ParsedAttachment extends Omit<MailAttachment, keyof MailPart> {
-  content: Buffer;
-}
 
 export interface ParsedMessage {
   from: MailParty;
@@ -70,20 +66,6 @@ const listParties = (
       name: toSingleLine(name, MAX_MAIL_NAME_LENGTH),
       address: toSingleLine(address, MAX_MAIL_ADDRESS_LENGTH),
     }));
-
-const toAttachment = (
-  { filename = '', contentType, cid, content }: Attachment,
-  html: string,
-): ParsedAttachment => ({
-  filename: toSingleLine(filename, MAX_LABEL_LENGTH),
-  contentType: toSingleLine(
-    contentType || 'application/octet-stream',
-    MAX_LABEL_LENGTH,
-  ),
-  contentId: cid?.slice(0, MAX_LABEL_LENGTH) ?? null,
-  isInline: Boolean(cid) && html.includes(`cid:${cid}`),
-  content,
-});
 
 function buildMessage(
   headers: Partial<ParsedMail>,
@@ -113,17 +95,30 @@ function buildMessage(
   };
 }
 
+function fitsInBody(text: string): boolean {
+  if (text.length * MAX_JSON_BYTES_PER_CHARACTER <= MAX_TEXT_BYTES) {
+    return true;
+  }
+  return (
+    text.length <= MAX_TEXT_BYTES &&
+    Buffer.byteLength(JSON.stringify(text)) <= MAX_TEXT_BYTES
+  );
+}
+
 async function parseMimeParts(raw: Buffer): Promise<ParsedMessage> {
   let mail = await simpleParser(toTimeSlicedInput(raw), PARSER_OPTIONS);
   const text = mail.text ?? '';
   if (
-    text.length + (mail.html || '').length > MAX_TEXT_LENGTH ||
+    !fitsInBody(text + (mail.html || '')) ||
     mail.attachments.length > MAX_MAIL_ATTACHMENTS
   ) {
-    throw new RangeError('raw exceeds the limits of mailBodySchema');
+    return wrapAsAttachment(raw);
   }
   // An empty part is plain text shown beside the HTML. Its conversion is too slow to run on all mail.
   if (text && mail.html && mail.html.split(HTML_PART_SEPARATOR).includes('')) {
+    if (text.length > MAX_CONVERTED_TEXT_LENGTH) {
+      return wrapAsAttachment(raw);
+    }
     mail = await simpleParser(toTimeSlicedInput(raw), {
       ...PARSER_OPTIONS,
       skipTextToHtml: false,
@@ -131,9 +126,10 @@ async function parseMimeParts(raw: Buffer): Promise<ParsedMessage> {
   }
   const html = mail.html || '';
   return buildMessage(mail, {
-    html: html || null,
+    // A blank HTML alternative must not hide the text.
+    html: (text ? html.trim() : html) || null,
     text: text || null,
-    attachments: mail.attachments.map(item => toAttachment(item, html)),
+    attachments: describeAttachments(mail.attachments, { html, raw }),
   });
 }
 
