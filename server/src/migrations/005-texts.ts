@@ -2,12 +2,12 @@ import { sql } from 'kysely';
 import type { Kysely, Migration } from 'kysely';
 
 const outgoingSchema = sql`
-  -- line_id has no foreign key: a last text still leaves after its persona is deleted.
+  -- line_id does not cascade: a last text still leaves after its persona is deleted.
   create table outgoing_texts (
     id uuid primary key default gen_random_uuid(),
     sequence bigint generated always as identity,
     account_id uuid not null references accounts on delete cascade,
-    line_id uuid not null,
+    line_id uuid references lines on delete set null,
     message_id uuid not null,
     recipient_index smallint not null,
     channel text not null check (channel in ('sms', 'mms', 'internal')),

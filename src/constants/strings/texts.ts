@@ -3,6 +3,8 @@ import { defineStrings } from './defineStrings';
 export const textsStrings = defineStrings({
   en: {
     copyCode: 'Copy code',
+    routeUnknown:
+      'This applies only if someone here isn’t on Selvary, which is checked once you’re online.',
     banner: {
       mayBeCharged: 'Texts to outside numbers may be charged.',
       topUp: 'Top up',
@@ -45,6 +47,8 @@ export const textsStrings = defineStrings({
   },
   fr: {
     copyCode: 'Copier le code',
+    routeUnknown:
+      'Ceci ne vaut que si quelqu’un ici n’utilise pas Selvary, ce qui sera vérifié une fois en ligne.',
     banner: {
       mayBeCharged: 'Les SMS vers des numéros externes peuvent être facturés.',
       topUp: 'Recharger',

@@ -48,8 +48,7 @@ function ChargeNotice({ conversation }: ChargeBannerProps): ReactElement {
 
   const topUpAction = {
     label: t('banner.topUp'),
-    onPress: () =>
-      navigation.navigate('Home', { screen: 'Credit' }, { pop: true }),
+    onPress: () => navigation.navigate('TopUp'),
   };
   return (
     <Notice

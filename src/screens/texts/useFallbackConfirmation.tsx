@@ -50,7 +50,7 @@ export function useFallbackConfirmation(
   );
 
   function confirmSend({ text, files }: Draft, send: () => void): void {
-    if (conversation.transport !== 'plain') {
+    if (conversation.transport === 'encrypted') {
       send();
       return;
     }
@@ -58,6 +58,7 @@ export function useFallbackConfirmation(
       planText(hasMms, conversation.members.length, file),
     );
     if (
+      conversation.transport === 'plain' &&
       plans.some(plan => plan.protocol === 'sms') &&
       !fitsOneText(text.trim())
     ) {
@@ -78,6 +79,7 @@ export function useFallbackConfirmation(
   function describeFallback({ usesLink, isSeparate }: Fallback): string {
     const cause = hasMms ? 'overLimit' : 'noMms';
     return [
+      conversation.transport === null && t('routeUnknown'),
       usesLink &&
         `${t(`link.${cause}`)} ${t('link.effect', { dayCount: TEXT_LINK_LIFETIME_MS / DAY_MS })}`,
       isSeparate &&

@@ -9,7 +9,8 @@ export interface OutgoingTextsTable {
   id: Generated<string>;
   sequence: Generated<number>;
   accountId: string;
-  lineId: string;
+  /** Null once the line is deleted. */
+  lineId: string | null;
   messageId: string;
   recipientIndex: number;
   channel: CarrierChannel | 'internal';

@@ -9,8 +9,8 @@ import type { CarrierChannel } from '../tables';
 import type { TextsDependencies } from '../types';
 import type { ClaimedText } from './queue';
 
-type MessageKey = Pick<ClaimedText, 'lineId' | 'messageId'>;
-type TextKey = MessageKey & Pick<ClaimedText, 'id' | 'accountId'>;
+type MessageKey = Pick<ClaimedText, 'accountId' | 'lineId' | 'messageId'>;
+type TextKey = MessageKey & Pick<ClaimedText, 'id'>;
 
 interface Acceptance {
   carrierId: string;
@@ -36,11 +36,11 @@ const ERASED_CONTENT = { encryptedContent: null, threadHash: null };
 export const lockMessage = (
   transaction: Transaction,
   crypto: ServerCrypto,
-  { lineId, messageId }: MessageKey,
+  { accountId, messageId }: MessageKey,
 ): Promise<void> =>
   lockByHash(
     transaction,
-    crypto.computeKeyedHash('text-lock', lineId + messageId),
+    crypto.computeKeyedHash('text-lock', accountId + messageId),
   );
 
 export function createOutcomes(
@@ -100,7 +100,11 @@ export function createOutcomes(
     }
     if (state === 'failed') {
       await credit.refundText({ accountId, chargeId: id }, transaction);
-    } else if (!(await isMessageDelivered(transaction, text))) {
+    }
+    if (
+      !lineId ||
+      (state === 'delivered' && !(await isMessageDelivered(transaction, text)))
+    ) {
       return;
     }
     await relay.enqueueSealedItem(transaction, {
