@@ -6,6 +6,7 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createTabIcon, renderTabBar } from '../components';
+import { useUnseenCallCounts } from '../modules/calls/hooks';
 import { useUnreadMailCounts } from '../modules/mail/hooks';
 import { useUnreadMessageCounts } from '../modules/messages/hooks';
 import { useActivePersona } from '../modules/personas/hooks';
@@ -22,6 +23,7 @@ export function HubTabNavigator(): ReactElement {
   const persona = useActivePersona();
   const unreadMessageCount = useUnreadMessageCounts().data?.[persona.id];
   const unreadMailCount = useUnreadMailCounts().data?.[persona.id];
+  const unseenCallCount = useUnseenCallCounts().data?.[persona.id];
   return (
     <Tab.Navigator
       backBehavior="none"
@@ -40,7 +42,11 @@ export function HubTabNavigator(): ReactElement {
       <Tab.Screen
         name="Calls"
         component={CallHistoryScreen}
-        options={{ title: t('tabs.calls'), tabBarIcon: createTabIcon(Phone) }}
+        options={{
+          title: t('tabs.calls'),
+          tabBarIcon: createTabIcon(Phone),
+          tabBarBadge: unseenCallCount || undefined,
+        }}
       />
       <Tab.Screen
         name="Email"

@@ -1,6 +1,9 @@
 import { NavigationContainer } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useAccountStatus } from '../modules/account/hooks';
+import { CallBarLayout } from '../screens/calls/CallBarLayout';
+import { CallManager } from '../screens/calls/CallManager';
+import { DialManager } from '../screens/calls/DialManager';
 import { KeysUnavailableScreen } from '../screens/onboarding/KeysUnavailableScreen';
 import { SplashScreen } from '../screens/onboarding/SplashScreen';
 import { UpdateRequiredScreen } from '../screens/onboarding/UpdateRequiredScreen';
@@ -44,15 +47,21 @@ export function RootNavigator(): ReactElement {
       );
     case 'ready':
       return (
-        <NavigationContainer
-          key={status}
-          ref={navigationRef}
-          theme={theme}
-          onReady={flushPendingNavigation}
-        >
-          <ScreenStack screens={rootScreens} />
-          <NotificationManager />
-        </NavigationContainer>
+        <>
+          <CallBarLayout>
+            <NavigationContainer
+              key={status}
+              ref={navigationRef}
+              theme={theme}
+              onReady={flushPendingNavigation}
+            >
+              <ScreenStack screens={rootScreens} />
+              <NotificationManager />
+              <DialManager />
+            </NavigationContainer>
+          </CallBarLayout>
+          <CallManager />
+        </>
       );
   }
 }

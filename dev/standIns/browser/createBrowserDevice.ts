@@ -46,11 +46,12 @@ export async function createBrowserDevice(
   const dialogs = createSystemDialogs();
   const switches = createSwitchStore(getStorageKey(phoneName, 'switches'));
   const context = { phoneName, dialogs, switches };
+  const notificationsDevice = createBrowserNotificationsDevice(context);
 
   return {
-    ...createBrowserNotificationsDevice(context),
+    ...notificationsDevice,
     ...createBrowserMediaDevice(context),
-    ...createBrowserCallsDevice(context),
+    ...createBrowserCallsDevice(context, notificationsDevice.suspension),
     ...createBrowserLockDevice(context),
     ...createBrowserBillingDevice(context),
     appState: createBrowserAppState(switches),

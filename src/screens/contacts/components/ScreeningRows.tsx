@@ -19,6 +19,7 @@ import {
 } from '../../../modules/contacts/hooks';
 import { useActivePersona } from '../../../modules/personas/hooks';
 import type { PersonaNavigation } from '../../../navigation/types';
+import { RecentsRow } from '../../calls/components/RecentsRow';
 import { useStyles } from '../styles';
 
 /** The contacts and screening section of a persona's Settings. */
@@ -63,6 +64,7 @@ export function ScreeningRows(): ReactElement {
           disabled={!switches}
           onValueChange={contactsOnly => setSwitches.mutate({ contactsOnly })}
         />
+        <RecentsRow />
       </Card>
     </>
   );

@@ -11,6 +11,7 @@ import {
   Screen,
   Text,
 } from '../../../components';
+import { useUnseenCallCounts } from '../../../modules/calls/hooks';
 import { useUnreadMailCounts } from '../../../modules/mail/hooks';
 import { useUnreadMessageCounts } from '../../../modules/messages/hooks';
 import { usePersonas } from '../../../modules/personas/hooks';
@@ -26,8 +27,16 @@ export function PersonaListScreen({
   const { t } = useTranslation('personas');
   const styles = useStyles();
   const personas = usePersonas();
-  const unreadMessageCounts = useUnreadMessageCounts().data;
-  const unreadMailCounts = useUnreadMailCounts().data;
+  const unreadQueries = [
+    useUnreadMessageCounts(),
+    useUnseenCallCounts(),
+    useUnreadMailCounts(),
+  ];
+  const countUnread = (personaId: string): number =>
+    unreadQueries.reduce(
+      (total, { data }) => total + (data?.[personaId] ?? 0),
+      0,
+    );
   const personaCount = personas.data?.length ?? 0;
   const isAtLimit = personaCount >= MAX_PERSONAS;
   const openForm = (): void => navigation.navigate('CreatePersona');
@@ -81,10 +90,7 @@ export function PersonaListScreen({
                 <AccentProvider key={persona.id} colour={persona.colour}>
                   <PersonaCard
                     persona={persona}
-                    unreadCount={
-                      (unreadMessageCounts?.[persona.id] ?? 0) +
-                      (unreadMailCounts?.[persona.id] ?? 0)
-                    }
+                    unreadCount={countUnread(persona.id)}
                     onPress={() =>
                       navigation.navigate('Persona', {
                         personaId: persona.id,
