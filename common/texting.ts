@@ -1,4 +1,7 @@
 import { DAY_MS } from './clock';
+import { isFullNumber } from './dialling';
+import { listMailParties } from './screening';
+import type { ScreenedParty } from './screening';
 import { splitSms } from './smsEncoding';
 
 export const MAX_SMS_SEGMENTS = 10;
@@ -57,4 +60,19 @@ export function planText(
     usesLink: file !== null && !isAttached,
     isSeparate: isGroup && !isMmsGroup,
   };
+}
+
+/**
+ * Only short codes and names pass contacts-only. A withheld sender does not, nor
+ * does a mail address, which anyone can use through a carrier's mail gateway.
+ */
+export function listTextSenderParties(sender: string): ScreenedParty[] {
+  if (sender === '') {
+    return [];
+  }
+  if (sender.includes('@')) {
+    return [{ kind: 'number', value: sender }, ...listMailParties(sender)];
+  }
+  const isNumber = isFullNumber(sender) || /^\d{9,}$/.test(sender);
+  return [{ kind: isNumber ? 'number' : 'senderName', value: sender }];
 }

@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 import { parseCarrierAddress } from '../../../common/dialling';
+import { decideVerdict } from '../../../common/screening';
 import { joinSms, splitSms } from '../../../common/smsEncoding';
+import { listTextSenderParties } from '../../../common/texting';
 import {
   buildSegmentFields,
   parseIncomingSms,
@@ -232,5 +234,23 @@ test.each([
   'reads the carrier address %s (%s, in %s) as %s',
   (address, type, country, expected) => {
     expect(parseCarrierAddress(address, type, country)).toBe(expected);
+  },
+);
+
+test.each([
+  ['MyBank', 'allow'],
+  ['8080', 'allow'],
+  ['+13035550142', 'held'],
+  ['stranger@mail.test', 'held'],
+  ['', 'held'],
+])(
+  'under contacts-only, the sender %j gets the verdict %s',
+  (sender, expected) => {
+    expect(
+      decideVerdict({
+        contactsOnly: true,
+        parties: listTextSenderParties(sender),
+      }),
+    ).toBe(expected);
   },
 );

@@ -6,6 +6,7 @@ import type {
   ScreenedParty,
   ScreeningVerdict,
 } from '../../../../../common/screening';
+import { listTextSenderParties } from '../../../../../common/texting';
 import type {
   IncomingFile,
   IncomingText,
@@ -67,11 +68,10 @@ export interface IncomingDelivery {
 }
 
 function listParties({ from, senderLineId }: Sender): ScreenedParty[] {
-  const parties: ScreenedParty[] = [
-    { kind: isFullNumber(from) ? 'number' : 'senderName', value: from },
-    { kind: 'line', value: senderLineId ?? '' },
-  ];
-  return parties.filter(party => party.value);
+  const parties = listTextSenderParties(from);
+  return senderLineId
+    ? [...parties, { kind: 'line', value: senderLineId }]
+    : parties;
 }
 
 export function createIncomingDelivery(
