@@ -87,5 +87,9 @@ export const acknowledgeEnvelopesRequest = {
 export const reserveSequenceRequest = {
   name: 'sequence.reserve',
   payload: emptySchema,
-  response: z.object({ sequence: z.int() }),
+  response: z.object({
+    sequence: z.int(),
+    /** Lets the phone read its backlog before it chooses a group message's recipients. */
+    oldestQueuedSequence: z.int().nullable(),
+  }),
 } as const satisfies SocketRequest;

@@ -145,7 +145,10 @@ export async function startFakeSocketServer(
       }
       if (name === reserveSequenceRequest.name) {
         lastSequence += 1;
-        return { sequence: lastSequence };
+        return {
+          sequence: lastSequence,
+          oldestQueuedSequence: account.queue[0]?.envelope.sequence ?? null,
+        };
       }
       const eventName = ENVELOPE_EVENT_NAMES.find(known => known === name);
       if (!eventName) {

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import Animated, {
   clamp,
@@ -26,6 +26,8 @@ interface ContextMenuProps extends OverlayControlProps {
   /** A touch's `pageX` and `pageY`. Defaults to the centre of the window. */
   anchor?: { x: number; y: number };
   /** An item's `onPress` is called after the menu has closed. */
+  /** Rendered above the items. */
+  header?: ReactNode;
   items: readonly ContextMenuItem[];
 }
 
@@ -35,6 +37,7 @@ const WINDOW_MARGIN = 16;
 export function ContextMenu({
   visible,
   anchor,
+  header,
   items,
   onClose,
 }: ContextMenuProps): ReactElement {
@@ -75,6 +78,7 @@ export function ContextMenu({
         onLayout={event => setMenuSize(event.nativeEvent.layout)}
         style={[styles.menu, positionStyle, fadeStyle]}
       >
+        {header}
         <ScrollView role="menu" alwaysBounceVertical={false}>
           {items.map(({ label, icon, destructive, onPress }) => {
             const tone = destructive ? 'danger' : 'primary';

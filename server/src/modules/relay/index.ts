@@ -58,9 +58,9 @@ export function createRelayModule(
       return {};
     },
   );
-  realtime.handleRequest(reserveSequenceRequest, async () => ({
-    sequence: await reserveSequence(database),
-  }));
+  realtime.handleRequest(reserveSequenceRequest, (_payload, connection) =>
+    reserveSequence(database, connection.accountId),
+  );
 
   jobs.schedule('deleteExpiredEnvelopes', EVERY_HOUR, () =>
     deleteEnvelopesBefore(

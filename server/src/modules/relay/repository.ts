@@ -164,9 +164,19 @@ export async function readBacklogs(
   return backlogs;
 }
 
-export async function reserveSequence(database: Database): Promise<number> {
-  const { rows } = await sql<{ sequence: number }>`
-    select nextval(pg_get_serial_sequence('envelopes', 'sequence')) as sequence
+interface SequenceReservation {
+  sequence: number;
+  oldestQueuedSequence: number | null;
+}
+
+export async function reserveSequence(
+  database: Database,
+  accountId: string,
+): Promise<SequenceReservation> {
+  const { rows } = await sql<SequenceReservation>`
+    select nextval(pg_get_serial_sequence('envelopes', 'sequence')) as sequence,
+      (select min(sequence) from envelopes where recipient_account_id = ${accountId})
+        as oldest_queued_sequence
   `.execute(database);
-  return rows[0].sequence;
+  return rows[0];
 }
