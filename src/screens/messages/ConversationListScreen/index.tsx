@@ -1,71 +1,46 @@
-import { FlashList } from '@shopify/flash-list';
+import BookUser from 'lucide-react-native/icons/book-user';
 import SquarePen from 'lucide-react-native/icons/square-pen';
+import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  EmptyState,
-  IconButton,
-  ListSeparator,
-  QueryBoundary,
-  Screen,
-} from '../../../components';
+import { View } from 'react-native';
+import { EmptyState, IconButton, QueryBoundary, Screen, SearchField } from '../../../components';
 import { useConversations } from '../../../modules/messages/hooks';
 import type { ConversationSummary } from '../../../modules/messages/types';
 import { useActivePersona } from '../../../modules/personas/hooks';
 import type { HubTabScreenProps } from '../../../navigation/types';
-import {
-  ConnectionBanner,
-  HubHeader,
-  NoNumberState,
-} from '../../hub/components';
-import { ConversationCard } from './components/ConversationCard';
+import { ConnectionBanner, HubHeader, NoNumberState } from '../../hub/components';
+import { ConversationList } from './components/ConversationList';
+import { SearchResults } from './components/SearchResults';
 import { useStyles } from './styles';
 
-export function ConversationListScreen({
-  navigation,
-}: HubTabScreenProps<'Messages'>): ReactElement {
-  const { t } = useTranslation('messages');
+export function ConversationListScreen({ navigation }: HubTabScreenProps<'Messages'>): ReactElement {
+  const { t } = useTranslation(['messages', 'contacts']);
   const styles = useStyles();
   const persona = useActivePersona();
   const conversationsQuery = useConversations(persona.id);
+  const [query, setQuery] = useState('');
   const newConversationAction = {
     label: t('newConversation.title'),
     onPress: () => navigation.navigate('NewConversation'),
   };
 
-  function renderConversations(
-    conversations: ConversationSummary[],
-  ): ReactElement {
+  function renderConversations(conversations: ConversationSummary[]): ReactElement {
     if (conversations.length > 0) {
       return (
-        <FlashList
-          data={conversations}
-          keyExtractor={conversation => conversation.id}
-          renderItem={({ item }) => (
-            <ConversationCard
-              conversation={item}
-              onPress={() =>
-                navigation.navigate('Conversation', { conversationId: item.id })
-              }
-            />
-          )}
-          ItemSeparatorComponent={ListSeparator}
-          contentContainerStyle={styles.listContent}
-          // Otherwise a conversation that moves to the top lands above the viewport.
-          maintainVisibleContentPosition={{ disabled: true }}
-        />
+        <>
+          <View style={styles.toolbar}>
+            <SearchField label={t('search.label')} value={query} onChangeText={setQuery} />
+          </View>
+          {query.trim() ? <SearchResults conversations={conversations} query={query} /> : <ConversationList conversations={conversations} />}
+        </>
       );
     }
     if (!persona.number) {
       return <NoNumberState purpose="messages" />;
     }
     return (
-      <EmptyState
-        illustration="messages"
-        title={t('list.emptyTitle')}
-        message={t('list.emptyMessage')}
-        action={{ ...newConversationAction, label: t('list.emptyAction') }}
-      />
+      <EmptyState illustration="messages" title={t('list.emptyTitle')} message={t('list.emptyMessage')} action={{ ...newConversationAction, label: t('list.emptyAction') }} />
     );
   }
 
@@ -74,21 +49,16 @@ export function ConversationListScreen({
       header={
         <HubHeader
           actions={
-            persona.number && (
-              <IconButton
-                icon={SquarePen}
-                variant="accent"
-                {...newConversationAction}
-              />
-            )
+            <>
+              <IconButton icon={BookUser} label={t('contacts:title')} onPress={() => navigation.navigate('Contacts')} />
+              {persona.number && <IconButton icon={SquarePen} variant="accent" {...newConversationAction} />}
+            </>
           }
         />
       }
     >
       <ConnectionBanner />
-      <QueryBoundary query={conversationsQuery}>
-        {renderConversations}
-      </QueryBoundary>
+      <QueryBoundary query={conversationsQuery}>{renderConversations}</QueryBoundary>
     </Screen>
   );
 }

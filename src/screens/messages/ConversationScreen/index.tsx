@@ -1,58 +1,25 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { QueryBoundary, Screen } from '../../../components';
-import { useConversation, useMessages } from '../../../modules/messages/hooks';
+import { useConversation } from '../../../modules/messages/hooks';
+import { useVisibleTarget } from '../../../modules/notifications/hooks';
+import { useActivePersona } from '../../../modules/personas/hooks';
 import type { PersonaScreenProps } from '../../../navigation/types';
 import { ConnectionBanner } from '../../hub/components';
-import { AcceptBar } from './components/AcceptBar';
-import { ClosedNotice } from './components/ClosedNotice';
-import { Composer } from './components/Composer';
+import { ConversationBody } from './components/ConversationBody';
 import { ConversationHeader } from './components/ConversationHeader';
-import { MessageList } from './components/MessageList';
 import { MessagesSkeleton } from './components/MessagesSkeleton';
-import { useMarkReadWhileVisible } from './hooks/useMarkReadWhileVisible';
-import { useOlderMessages } from './hooks/useOlderMessages';
-import { useStyles } from './styles';
 
-export function ConversationScreen({
-  route,
-}: PersonaScreenProps<'Conversation'>): ReactElement {
-  const { conversationId } = route.params;
-  const styles = useStyles();
+export function ConversationScreen({ navigation, route }: PersonaScreenProps<'Conversation'>): ReactElement {
+  const { conversationId, target } = route.params;
   const conversationQuery = useConversation(conversationId);
-  const messagesQuery = useMessages(conversationId);
-  const conversation = conversationQuery.data;
-  const messages = messagesQuery.data ?? [];
-  useMarkReadWhileVisible(conversationId, messagesQuery.dataUpdatedAt);
-  const loadOlderMessages = useOlderMessages(messagesQuery);
+  useVisibleTarget({ kind: 'message', personaId: useActivePersona().id, conversationId });
 
   return (
-    <Screen
-      key={conversationId}
-      background="surface"
-      header={<ConversationHeader conversation={conversation} />}
-      footer={
-        conversation && (
-          <View style={styles.footer}>
-            <ClosedNotice conversation={conversation} />
-            {messages.length > 0 && <AcceptBar conversation={conversation} />}
-            <Composer conversation={conversation} />
-          </View>
-        )
-      }
-    >
+    <Screen key={conversationId} background="surface" header={<ConversationHeader conversation={conversationQuery.data} />}>
       <ConnectionBanner />
       <QueryBoundary query={conversationQuery} skeleton={<MessagesSkeleton />}>
-        {loadedConversation => (
-          <QueryBoundary query={messagesQuery} skeleton={<MessagesSkeleton />}>
-            {() => (
-              <MessageList
-                conversation={loadedConversation}
-                messages={messages}
-                onStartReached={loadOlderMessages}
-              />
-            )}
-          </QueryBoundary>
+        {conversation => (
+          <ConversationBody conversation={conversation} target={target} onTargetChange={newTarget => navigation.setParams({ target: newTarget })} />
         )}
       </QueryBoundary>
     </Screen>

@@ -1,5 +1,7 @@
 import { createStyles } from '../../../theme';
 
-export const useStyles = createStyles(theme => ({
-  footer: { gap: theme.spacing.sm, paddingHorizontal: theme.spacing.md },
+export const useStyles = createStyles(({ spacing }) => ({
+  timeline: { flex: 1 },
+  latestButton: { position: 'absolute', bottom: spacing.sm, alignSelf: 'center' },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingTop: spacing.sm, paddingBottom: 12 },
 }));

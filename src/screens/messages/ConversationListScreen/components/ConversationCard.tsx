@@ -1,50 +1,51 @@
-import type { TFunction } from 'i18next';
-import UserRound from 'lucide-react-native/icons/user-round';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Avatar, ListCard } from '../../../../components';
-import type {
-  ConversationSummary,
-  Message,
-} from '../../../../modules/messages/types';
+import { ListCard } from '../../../../components';
+import type { ConversationSummary, Message } from '../../../../modules/messages/types';
+import type { PersonaNavigation } from '../../../../navigation/types';
 import { formatListTimestamp } from '../../../../utils';
-import { getConversationTitle } from '../../getConversationTitle';
+import { ConversationAvatar } from '../../components/ConversationAvatar';
+import { formatPreview, formatSender, formatTitle } from '../../formatting';
+import type { FormatContext } from '../../formatting';
+import { useFormatContext } from '../../hooks/useFormatContext';
+import { getExcerpt } from '../searchText';
 
-interface ConversationCardProps {
+export interface ConversationCardProps {
   conversation: ConversationSummary;
-  onPress(): void;
+  /** A search result, shown in place of the latest message. */
+  match?: { message: Message; query: string };
 }
 
-function formatPreview(message: Message, t: TFunction<'messages'>): string {
-  const text =
-    message.kind === 'gap'
-      ? t('bubble.gap')
-      : message.text.replace(/\s+/g, ' ');
-  if (message.status === 'failed') {
+function formatSubtitle({ draft, isGroup, lastMessage, unreadCount }: ConversationSummary, context: FormatContext): string {
+  const { t } = context;
+  if (draft && unreadCount === 0) {
+    return t('list.draftPreview', { text: draft.replace(/\s+/g, ' ') });
+  }
+  if (!lastMessage) {
+    return t('conversation.emptyTitle');
+  }
+  const text = formatPreview(lastMessage, context);
+  if (lastMessage.status === 'failed') {
     return t('list.failedPreview', { text });
   }
-  return message.isOutgoing ? t('list.ownPreview', { text }) : text;
+  const showsSender = (isGroup || lastMessage.isOutgoing) && !lastMessage.notice;
+  return showsSender ? t('list.senderPreview', { name: formatSender(lastMessage, context), text }) : text;
 }
 
-export function ConversationCard({
-  conversation,
-  onPress,
-}: ConversationCardProps): ReactElement {
-  const { t } = useTranslation('messages');
-  const { lastMessage, unreadCount } = conversation;
+export function ConversationCard({ conversation, match }: ConversationCardProps): ReactElement {
+  const context = useFormatContext();
+  const navigation = useNavigation<PersonaNavigation>();
+  const message = match?.message ?? conversation.lastMessage;
+  const target = match && { sequence: match.message.sequence, position: match.message.position };
   return (
     <ListCard
-      title={getConversationTitle(conversation)}
-      subtitle={
-        lastMessage
-          ? formatPreview(lastMessage, t)
-          : t('conversation.emptyTitle')
-      }
-      subtitleTone={lastMessage?.status === 'failed' ? 'danger' : undefined}
-      meta={lastMessage ? formatListTimestamp(lastMessage.sentAt) : undefined}
-      leading={<Avatar icon={UserRound} />}
-      unreadCount={unreadCount}
-      onPress={onPress}
+      title={formatTitle(conversation, context)}
+      subtitle={match ? getExcerpt(formatPreview(match.message, context), match.query) : formatSubtitle(conversation, context)}
+      subtitleTone={message?.status === 'failed' ? 'danger' : undefined}
+      meta={message ? formatListTimestamp(message.sentAt) : undefined}
+      leading={<ConversationAvatar conversation={conversation} />}
+      unreadCount={match ? 0 : conversation.unreadCount}
+      onPress={() => navigation.navigate('Conversation', { conversationId: conversation.id, target })}
     />
   );
 }

@@ -30,7 +30,7 @@ export function Bubble({
 
 const useStyles = createStyles(theme => ({
   bubble: {
-    maxWidth: '75%',
+    maxWidth: '100%',
     paddingVertical: 10,
     paddingHorizontal: 14,
     borderRadius: theme.radii.card,

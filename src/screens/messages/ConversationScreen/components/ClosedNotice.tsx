@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../../components';
-import { useStartConversation } from '../../../../modules/messages/hooks';
+import { useStartGroup } from '../../../../modules/messages/hooks';
 import type { Conversation } from '../../../../modules/messages/types';
 import type { PersonaNavigation } from '../../../../navigation/types';
 
@@ -10,28 +10,24 @@ interface ClosedNoticeProps {
   conversation: Conversation;
 }
 
-export function ClosedNotice({
-  conversation,
-}: ClosedNoticeProps): ReactElement | null {
+export function ClosedNotice({ conversation: { personaId, members, closedReason } }: ClosedNoticeProps): ReactElement | null {
   const { t } = useTranslation('messages');
   const navigation = useNavigation<PersonaNavigation>();
-  const startConversation = useStartConversation(conversation.personaId);
-  if (!conversation.closedReason) {
+  const startGroup = useStartGroup(personaId);
+  if (!closedReason) {
     return null;
+  }
+  const message = t(`closed.${closedReason}`);
+  if (closedReason === 'notMember' || closedReason === 'receiveOnly') {
+    return <Notice message={message} />;
   }
 
   function restartConversation(): void {
-    startConversation.mutate(conversation.members[0].party, {
-      onSuccess: ({ id }) =>
-        navigation.replace('Conversation', { conversationId: id }),
-    });
+    startGroup.mutate(
+      { numbers: members.map(({ party }) => party) },
+      { onSuccess: ({ id }) => navigation.replace('Conversation', { conversationId: id }) },
+    );
   }
 
-  return (
-    <Notice
-      tone="warning"
-      message={t(`closed.${conversation.closedReason}`)}
-      action={{ label: t('closed.restart'), onPress: restartConversation }}
-    />
-  );
+  return <Notice tone="warning" message={message} action={{ label: t('closed.restart'), onPress: restartConversation }} />;
 }

@@ -1,110 +1,117 @@
+import Mic from 'lucide-react-native/icons/mic';
+import Plus from 'lucide-react-native/icons/plus';
+import Reply from 'lucide-react-native/icons/reply';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
-import { MAX_MESSAGE_LENGTH } from '../../../../../common/limits';
-import { IconButton, Text } from '../../../../components';
-import { useSendText } from '../../../../modules/messages/hooks';
-import type { Conversation } from '../../../../modules/messages/types';
+import { Keyboard } from 'react-native';
+import type { TextInput } from 'react-native';
+import { IconButton } from '../../../../components';
+import type { MediaFile } from '../../../../modules/media/types';
+import { useMessage, useSendMessages } from '../../../../modules/messages/hooks';
+import type { Conversation, MessageInput } from '../../../../modules/messages/types';
 import { DiscardConfirmation } from '../../../../navigation/DiscardConfirmation';
 import { useDiscardGuard } from '../../../../navigation/useDiscardGuard';
-import { createStyles, useTheme } from '../../../../theme';
+import { AttachmentPreviews, AttachmentSheet, VoiceRecorder } from '../../../media';
+import { useFallbackConfirmation } from '../../../texts';
+import { formatPreview, formatSender } from '../../formatting';
+import { useFormatContext } from '../../hooks/useFormatContext';
+import { useDraft } from '../hooks/useDraft';
+import { ComposerField } from './ComposerField';
+import { ComposerHeading } from './ComposerHeading';
 
 interface ComposerProps {
   conversation: Conversation;
+  /** Renders nothing, but keeps the draft and its attachments. */
+  isHidden: boolean;
+  quotedMessageId?: string;
+  onClearQuote(): void;
+  onSent(): void;
 }
 
-const MIN_HEIGHT = 56;
-const MAX_HEIGHT = 120;
-const SEND_BUTTON_SIZE = 52;
-
-export function Composer({ conversation }: ComposerProps): ReactElement | null {
-  const { t } = useTranslation('messages');
-  const theme = useTheme();
-  const styles = useStyles();
-  const sendText = useSendText(conversation.id);
-  const [draft, setDraft] = useState('');
-  const [isExpanded, setIsExpanded] = useState(false);
-  const textLength = draft.trim().length;
-  const excessLength = textLength - MAX_MESSAGE_LENGTH;
+export function Composer({ conversation, isHidden, quotedMessageId, onClearQuote, onSent }: ComposerProps): ReactElement | null {
+  const context = useFormatContext();
+  const { t } = context;
+  const sendMessages = useSendMessages(conversation.id);
+  const { confirmSend, confirmation } = useFallbackConfirmation(conversation);
+  const quoteQuery = useMessage(quotedMessageId);
+  const [text, setText] = useDraft(conversation);
+  const [files, setFiles] = useState<MediaFile[]>([]);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [isRecording, setIsRecording] = useState(false);
+  const inputRef = useRef<TextInput>(null);
+  const guard = useDiscardGuard(files.length > 0 && !isHidden);
+  const isEmpty = text.trim() === '' && files.length === 0;
   const isClosed = conversation.closedReason !== null;
-  const guard = useDiscardGuard(textLength > 0);
+
+  useEffect(() => {
+    if (quotedMessageId) {
+      inputRef.current?.focus();
+    }
+  }, [quotedMessageId]);
 
   // A closed conversation keeps a draft on screen, so that it can be copied.
-  if (isClosed && textLength === 0) {
+  if (isHidden || (isClosed && isEmpty)) {
     return null;
   }
 
-  function sendDraft(): void {
-    setDraft('');
-    sendText
-      .mutateAsync(draft)
-      .catch(() => setDraft(typedSince => draft + typedSince));
+  function submitInputs([first, ...others]: MessageInput[], onError?: () => void): void {
+    onClearQuote();
+    sendMessages.mutate([{ ...first, quotedMessageId }, ...others], { onSuccess: onSent, onError });
   }
+
+  /** Each file is a message of its own, and the text is the first one's caption. */
+  function sendDraft(): void {
+    const [first, ...others] = files.map(file => ({ fileId: file.id }));
+    setText('');
+    setFiles([]);
+    submitInputs([{ ...first, text }, ...others], () => {
+      setText(typedSince => text + typedSince);
+      setFiles(addedSince => [...files, ...addedSince]);
+    });
+  }
+
+  function sendFile(file: MediaFile): void {
+    confirmSend({ text: '', files: [file] }, () => submitInputs([{ fileId: file.id }]));
+  }
+
+  function openSheet(): void {
+    Keyboard.dismiss();
+    setIsSheetOpen(true);
+  }
+
+  const action = isEmpty
+    ? { icon: Mic, label: t('composer.record'), onPress: () => setIsRecording(true) }
+    : { icon: SendHorizontal, label: t('composer.send'), onPress: () => confirmSend({ text, files }, sendDraft) };
 
   return (
     <>
-      {excessLength > 0 && (
-        <Text variant="label" tone="danger" role="alert">
-          {t('composer.tooLong', { count: excessLength })}
-        </Text>
-      )}
-      <View style={styles.row}>
-        <View
-          style={[styles.pill, isExpanded && styles.expandedPill]}
-          onLayout={({ nativeEvent }) =>
-            setIsExpanded(Math.round(nativeEvent.layout.height) > MIN_HEIGHT)
-          }
+      {isRecording ? (
+        <VoiceRecorder personaId={conversation.personaId} onRecorded={sendFile} onClose={() => setIsRecording(false)} />
+      ) : (
+        <ComposerField
+          ref={inputRef}
+          value={text}
+          onChangeText={setText}
+          action={{ ...action, disabled: isClosed }}
+          leading={<IconButton icon={Plus} label={t('composer.attach')} round disabled={isClosed} onPress={openSheet} />}
         >
-          <TextInput
-            accessibilityLabel={t('composer.label')}
-            placeholder={t('composer.label')}
-            placeholderTextColor={theme.colours.text.muted}
-            selectionColor={theme.colours.text.accent}
-            multiline
-            value={draft}
-            onChangeText={setDraft}
-            style={styles.input}
-          />
-        </View>
-        <View style={styles.sendButton}>
-          <IconButton
-            icon={SendHorizontal}
-            label={t('composer.send')}
-            variant="inverse"
-            size={SEND_BUTTON_SIZE}
-            round
-            disabled={isClosed || textLength === 0 || excessLength > 0}
-            onPress={sendDraft}
-          />
-        </View>
-        <DiscardConfirmation guard={guard} />
-      </View>
+          {quoteQuery.isSuccess && (
+            <ComposerHeading icon={Reply} title={formatSender(quoteQuery.data, context)} text={formatPreview(quoteQuery.data, context)} onCancel={onClearQuote} />
+          )}
+          <AttachmentPreviews files={files} onRemove={removed => setFiles(current => current.filter(file => file.id !== removed.id))} />
+        </ComposerField>
+      )}
+      <AttachmentSheet
+        visible={isSheetOpen}
+        personaId={conversation.personaId}
+        onClose={() => setIsSheetOpen(false)}
+        onFiles={added => setFiles(current => [...current, ...added])}
+        onGif={sendFile}
+        onLocation={location => confirmSend({ text: '', files: [] }, () => submitInputs([{ location }]))}
+      />
+      {confirmation}
+      <DiscardConfirmation guard={guard} />
     </>
   );
 }
-
-const useStyles = createStyles(theme => ({
-  row: { flexDirection: 'row', alignItems: 'flex-end' },
-  pill: {
-    flex: 1,
-    borderRadius: MIN_HEIGHT / 2,
-    backgroundColor: theme.colours.background.muted,
-  },
-  expandedPill: { borderRadius: theme.radii.panel },
-  input: {
-    ...theme.typography.body,
-    minHeight: MIN_HEIGHT,
-    maxHeight: MAX_HEIGHT,
-    paddingHorizontal: 20,
-    paddingTop: theme.spacing.md,
-    paddingBottom: theme.spacing.md,
-    color: theme.colours.text.primary,
-  },
-  sendButton: {
-    height: MIN_HEIGHT,
-    justifyContent: 'center',
-    marginStart: theme.spacing.sm,
-  },
-}));

@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
+import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { formatNumber } from '../../../../../common/dialling';
-import { PersonaHeader } from '../../../../components';
+import { IconButton, PersonaHeader } from '../../../../components';
 import type { Conversation } from '../../../../modules/messages/types';
 import { useActivePersona } from '../../../../modules/personas/hooks';
-import { getConversationTitle } from '../../getConversationTitle';
-import { ConversationMenu } from './ConversationMenu';
+import type { PersonaNavigation } from '../../../../navigation/types';
+import { formatTitle } from '../../formatting';
+import { useFormatContext } from '../../hooks/useFormatContext';
 
 interface ConversationHeaderProps {
   conversation: Conversation | undefined;
@@ -14,17 +16,18 @@ interface ConversationHeaderProps {
 export function ConversationHeader({
   conversation,
 }: ConversationHeaderProps): ReactElement {
-  const navigation = useNavigation();
+  const navigation = useNavigation<PersonaNavigation>();
+ const context = useFormatContext();
   const { name, number } = useActivePersona();
   const usesCurrentNumber =
     number !== null && number.lineId === conversation?.ownLineId;
   return (
     <PersonaHeader
-      title={conversation ? getConversationTitle(conversation) : ''}
+      title={conversation ? formatTitle(conversation, context) : ''}
       personaName={name}
       personaNumber={usesCurrentNumber ? formatNumber(number.e164) : undefined}
       onBack={navigation.goBack}
-      actions={conversation && <ConversationMenu conversation={conversation} />}
+      actions={conversation && <IconButton icon={Info} label={context.t('conversation.details')} onPress={() => navigation.navigate('ConversationDetails', { conversationId: conversation.id })} />}
     />
   );
 }

@@ -2,67 +2,72 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../../../components';
-import type { Conversation, Message } from '../../../../modules/messages/types';
-import { createStyles } from '../../../../theme';
+import { EmptyState, QueryBoundary } from '../../../../components';
+import { useMessages } from '../../../../modules/messages/hooks';
+import type { Conversation, MessageCursor } from '../../../../modules/messages/types';
 import { buildTimeline } from '../buildTimeline';
+import type { TimelineItem } from '../buildTimeline';
 import { useFollowLatestMessage } from '../hooks/useFollowLatestMessage';
+import { useMarkReadWhileVisible } from '../hooks/useMarkReadWhileVisible';
+import { usePageRequest } from '../hooks/usePageRequest';
 import { DatePill } from './DatePill';
 import { MessageRow } from './MessageRow';
+import type { MessageRowHandlers } from './MessageRow';
+import { MessagesSkeleton } from './MessagesSkeleton';
+import { NoticeRow } from './NoticeRow';
 
-interface MessageListProps {
+interface MessageListProps extends MessageRowHandlers {
   conversation: Conversation;
-  /** Oldest first. */
-  messages: Message[];
-  onStartReached(): void;
+  /** The message to start at and highlight. Without it the list follows the latest. */
+  target?: MessageCursor;
 }
 
-export function MessageList({
-  conversation,
-  messages,
-  onStartReached,
-}: MessageListProps): ReactElement {
+export function MessageList({ conversation, target, ...handlers }: MessageListProps): ReactElement {
   const { t } = useTranslation('messages');
-  const styles = useStyles();
-  const timeline = useMemo(() => buildTimeline(messages), [messages]);
-  const scrollProps = useFollowLatestMessage(messages.at(-1));
+  const query = useMessages(conversation.id, target);
+  const timeline = useMemo(() => buildTimeline(query.data ?? []), [query.data]);
+  const scrollProps = useFollowLatestMessage(query.data?.at(-1), !target);
+  const loadOlderMessages = usePageRequest(query, 'older');
+  const loadNewerMessages = usePageRequest(query, 'newer');
+  useMarkReadWhileVisible(conversation.id, query.hasPreviousPage ? 0 : query.dataUpdatedAt);
 
-  if (messages.length === 0) {
-    return (
-      <EmptyState
-        illustration="messages"
-        title={t('conversation.emptyTitle')}
-        message={t(
-          conversation.transport === 'encrypted'
-            ? 'conversation.emptyEncryptedMessage'
-            : 'conversation.emptyMessage',
-        )}
-      />
+  function renderItem({ item }: { item: TimelineItem }): ReactElement {
+    if (item.type === 'date') {
+      return <DatePill timestamp={item.timestamp} />;
+    }
+    const { message, startsRun } = item;
+    return message.notice ? (
+      <NoticeRow message={message} />
+    ) : (
+      <MessageRow {...handlers} conversation={conversation} message={message} startsRun={startsRun} isHighlighted={message.position === target?.position} />
     );
   }
+
   return (
-    <FlashList
-      {...scrollProps}
-      data={timeline}
-      keyExtractor={item => item.key}
-      getItemType={item => item.type}
-      renderItem={({ item }) =>
-        item.type === 'date' ? (
-          <DatePill timestamp={item.timestamp} />
+    <QueryBoundary query={query} skeleton={<MessagesSkeleton />}>
+      {messages =>
+        messages.length === 0 ? (
+          <EmptyState
+            illustration="messages"
+            title={t('conversation.emptyTitle')}
+            message={t(conversation.transport === 'encrypted' ? 'conversation.emptyEncryptedMessage' : 'conversation.emptyMessage')}
+          />
         ) : (
-          <MessageRow conversation={conversation} message={item.message} />
+          <FlashList
+            {...scrollProps}
+            data={timeline}
+            keyExtractor={item => item.key}
+            getItemType={item => (item.type === 'date' ? item.type : item.message.kind)}
+            renderItem={renderItem}
+            maintainVisibleContentPosition={{ startRenderingFromBottom: !target }}
+            onStartReached={loadOlderMessages}
+            onStartReachedThreshold={1}
+            onEndReached={loadNewerMessages}
+            keyboardDismissMode="on-drag"
+            keyboardShouldPersistTaps="handled"
+          />
         )
       }
-      maintainVisibleContentPosition={{ startRenderingFromBottom: true }}
-      onStartReached={onStartReached}
-      onStartReachedThreshold={1}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-    />
+    </QueryBoundary>
   );
 }
-
-const useStyles = createStyles(theme => ({
-  content: { paddingHorizontal: theme.spacing.md },
-}));

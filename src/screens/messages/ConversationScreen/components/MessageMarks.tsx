@@ -4,6 +4,8 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -16,6 +18,7 @@ import type {
 } from '../../../../modules/messages/types';
 import { createStyles } from '../../../../theme';
 import { formatTime } from '../../../../utils';
+import { formatTimer } from '../../formatting';
 
 interface MessageMarksProps {
   message: Message;
@@ -60,7 +63,7 @@ export function MessageMarks({
 }: MessageMarksProps): ReactElement {
   const { t } = useTranslation('messages');
   const styles = useStyles();
-  const { isOutgoing, sentAt, status } = message;
+  const { deletedAt, editedAt, isIncomplete, isOutgoing, sentAt, status, timerMs } = message;
   return (
     <View accessible style={[styles.marks, isOutgoing && styles.outgoing]}>
       <Text variant="meta" tone="muted" tabular>
@@ -72,7 +75,10 @@ export function MessageMarks({
           label={t(`bubble.${transport}`)}
         />
       )}
-      {isOutgoing && (
+      {timerMs !== null && <Mark icon={Timer} label={formatTimer(timerMs, t)} />}
+      {editedAt !== null && <Mark icon={Pencil} label={t('bubble.edited')} />}
+      {isIncomplete && <Mark icon={CircleAlert} label={t('bubble.incomplete')} tone="danger" />}
+      {isOutgoing && deletedAt === null && (
         <Mark
           icon={ICON_BY_STATUS[status]}
           label={t(`status.${status}`)}

@@ -1,46 +1,81 @@
-import type { ComponentType, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type {
-  Conversation,
-  Message,
-  MessageKind,
-} from '../../../../modules/messages/types';
+import type { GestureResponderEvent } from 'react-native';
+import { Text, Touchable } from '../../../../components';
+import type { Conversation, MessageCursor, TimelineMessage } from '../../../../modules/messages/types';
 import { createStyles } from '../../../../theme';
-import { GapBubble } from './GapBubble';
+import { LocationBubble, MediaBubble } from '../../../media';
+import { CopyCodeButton } from '../../../texts';
+import { describeMessage } from '../../formatting';
+import { useFormatContext } from '../../hooks/useFormatContext';
 import { MessageMarks } from './MessageMarks';
+import type { MessageSelection } from './MessageMenu';
+import { PlaceholderBubble } from './PlaceholderBubble';
+import { QuoteBlock } from './QuoteBlock';
+import { Reactions } from './Reactions';
 import { SendFailure } from './SendFailure';
 import { TextBubble } from './TextBubble';
 
-interface MessageRowProps {
-  conversation: Conversation;
-  message: Message;
+export interface MessageRowHandlers {
+  onSelect(message: TimelineMessage, anchor: MessageSelection['anchor']): void;
+  onShowMessage(target: MessageCursor): void;
 }
 
-const BUBBLE_BY_KIND: Record<
-  MessageKind,
-  ComponentType<{ message: Message }>
-> = {
-  text: TextBubble,
-  gap: GapBubble,
-};
+interface MessageRowProps extends MessageRowHandlers {
+  conversation: Conversation;
+  message: TimelineMessage;
+  /** Whether the previous row is by someone else. */
+  startsRun: boolean;
+  isHighlighted: boolean;
+}
 
 export function MessageRow({
-  conversation,
+  conversation: { isGroup, transport, closedReason },
   message,
+  startsRun,
+  isHighlighted,
+  onSelect,
+  onShowMessage,
 }: MessageRowProps): ReactElement {
+  const context = useFormatContext();
   const styles = useStyles();
-  const KindBubble = BUBBLE_BY_KIND[message.kind];
+  const { id, fileId, isOutgoing, location, quote, text, failureCode } = message;
+  const isPlaceholder = message.deletedAt !== null || message.kind === 'gap';
+
+  function selectMessage({ nativeEvent }: GestureResponderEvent): void {
+    onSelect(message, { x: nativeEvent.pageX, y: nativeEvent.pageY });
+  }
+
   return (
-    <View style={styles.row} testID="message">
-      <KindBubble message={message} />
-      <MessageMarks message={message} transport={conversation.transport} />
-      {message.failureCode && !conversation.closedReason && (
-        <SendFailure messageId={message.id} failureCode={message.failureCode} />
+    <View style={[styles.row, isOutgoing && styles.outgoing, isHighlighted && styles.highlighted]} testID="message">
+      {isGroup && startsRun && !isOutgoing && (
+        <Text variant="metaStrong" tone="accent" numberOfLines={1} style={styles.sender}>{context.getName(message.sender)}</Text>
       )}
+      {message.quotedContentId !== null && (
+        <Touchable disabled={!quote} onPress={() => quote && onShowMessage({ sequence: quote.sequence, position: quote.position })} style={styles.bubble}>
+          <QuoteBlock quote={quote} />
+        </Touchable>
+      )}
+      {/* The list recycles rows, and these bubbles have state of their own. */}
+      {fileId !== null && <MediaBubble key={id} fileId={fileId} isOutgoing={isOutgoing} onLongPress={selectMessage} />}
+      {location && <LocationBubble key={id} coordinates={location} isOutgoing={isOutgoing} onLongPress={selectMessage} />}
+      {(isPlaceholder || text !== '') && (
+        <Touchable accessibilityHint={context.t('bubble.hint')} onLongPress={selectMessage} style={styles.bubble}>
+          {isPlaceholder ? <PlaceholderBubble isOutgoing={isOutgoing} text={describeMessage(message, context)} /> : <TextBubble message={message} />}
+        </Touchable>
+      )}
+      <Reactions reactions={message.reactions} />
+      {transport === 'plain' && !isOutgoing && <CopyCodeButton text={text} />}
+      <MessageMarks message={message} transport={transport} />
+      {failureCode && !closedReason && <SendFailure messageId={id} failureCode={failureCode} />}
     </View>
   );
 }
 
-const useStyles = createStyles(theme => ({
-  row: { gap: theme.spacing.xs, paddingVertical: theme.spacing.xs },
+const useStyles = createStyles(({ colours, spacing }) => ({
+  row: { alignItems: 'flex-start', gap: spacing.xs, paddingVertical: spacing.xs, paddingHorizontal: spacing.md },
+  outgoing: { alignItems: 'flex-end' },
+  highlighted: { backgroundColor: colours.warning.tint },
+  sender: { paddingHorizontal: spacing.xs, paddingTop: spacing.xs },
+  bubble: { maxWidth: '75%' },
 }));

@@ -14,7 +14,6 @@ export function TextBubble({ message }: TextBubbleProps): ReactElement {
     <Bubble isOutgoing={message.isOutgoing}>
       <Text
         variant="body"
-        selectable
         style={message.isOutgoing ? styles.outgoing : styles.incoming}
       >
         {message.text}

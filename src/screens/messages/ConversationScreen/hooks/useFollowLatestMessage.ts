@@ -21,6 +21,7 @@ interface ScrollProps extends Pick<
  */
 export function useFollowLatestMessage(
   latestMessage: Message | undefined,
+  isEnabled: boolean,
 ): ScrollProps {
   const listRef = useRef<FlashListRef<TimelineItem>>(null);
   const isFollowing = useRef(true);
@@ -34,7 +35,7 @@ export function useFollowLatestMessage(
   }, [sentMessageId]);
 
   function scrollToEndIfFollowing(): void {
-    if (isFollowing.current) {
+    if (isEnabled && isFollowing.current) {
       listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
     }
   }

@@ -1,16 +1,20 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Text } from '../../../../components';
 import { createStyles } from '../../../../theme';
 import { Bubble } from './Bubble';
 
-export function GapBubble(): ReactElement {
-  const { t } = useTranslation('messages');
+interface PlaceholderBubbleProps {
+ isOutgoing: boolean;
+ text: string;
+}
+
+/** Stands for a message that was deleted or could not be decrypted. */
+export function PlaceholderBubble({ isOutgoing, text }: PlaceholderBubbleProps): ReactElement {
   const styles = useStyles();
   return (
-    <Bubble isOutgoing={false} style={styles.outline}>
+    <Bubble isOutgoing={isOutgoing} style={styles.outline}>
       <Text variant="label" tone="muted">
-        {t('bubble.gap')}
+        {text}
       </Text>
     </Bubble>
   );

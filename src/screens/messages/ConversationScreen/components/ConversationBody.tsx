@@ -1,0 +1,84 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Chip, Notice } from '../../../../components';
+import { useIsBlocked, useUnblockParty } from '../../../../modules/contacts/hooks';
+import type { Conversation, Message, MessageCursor } from '../../../../modules/messages/types';
+import { ChargeBanner } from '../../../texts';
+import { useStyles } from '../styles';
+import { AcceptBar } from './AcceptBar';
+import { ClosedNotice } from './ClosedNotice';
+import { Composer } from './Composer';
+import { MessageEditor } from './MessageEditor';
+import { MessageList } from './MessageList';
+import { MessageMenu } from './MessageMenu';
+import type { MessageSelection } from './MessageMenu';
+
+interface ConversationBodyProps {
+  conversation: Conversation;
+  target?: MessageCursor;
+  onTargetChange(target?: MessageCursor): void;
+}
+
+export function ConversationBody({ conversation, target, onTargetChange }: ConversationBodyProps): ReactElement {
+  const { t } = useTranslation('messages');
+  const styles = useStyles();
+  const { personaId, isGroup, members } = conversation;
+  const party = members[0]?.party ?? '';
+  const isBlocked = useIsBlocked(personaId, party) && !isGroup;
+  const unblockParty = useUnblockParty(personaId);
+  const [selection, setSelection] = useState<MessageSelection | null>(null);
+  const [quotedMessageId, setQuotedMessageId] = useState<string>();
+  const [editedMessage, setEditedMessage] = useState<Message | null>(null);
+
+  return (
+    <>
+      <ChargeBanner conversation={conversation} />
+      <View style={styles.timeline}>
+        <MessageList
+          key={target?.position}
+          conversation={conversation}
+          target={target}
+          onSelect={(message, anchor) => setSelection({ message, anchor, isMenuOpen: true })}
+          onShowMessage={onTargetChange}
+        />
+        {target && (
+          <View style={styles.latestButton}>
+            <Chip icon={ArrowDown} label={t('conversation.showLatest')} onPress={() => onTargetChange(undefined)} />
+          </View>
+        )}
+      </View>
+      <View style={styles.footer}>
+        {isBlocked ? (
+          <Notice tone="danger" message={t('blocked.message')} action={{ label: t('blocked.unblock'), onPress: () => unblockParty.mutate(party) }} />
+        ) : (
+          <>
+            <ClosedNotice conversation={conversation} />
+            <AcceptBar conversation={conversation} />
+          </>
+        )}
+        {editedMessage && (
+          <MessageEditor key={editedMessage.id} conversation={conversation} message={editedMessage} onClose={() => setEditedMessage(null)} />
+        )}
+        <Composer
+          conversation={conversation}
+          isHidden={isBlocked || editedMessage !== null}
+          quotedMessageId={quotedMessageId}
+          onClearQuote={() => setQuotedMessageId(undefined)}
+          onSent={() => onTargetChange(undefined)}
+        />
+      </View>
+      {selection && (
+        <MessageMenu
+          conversation={conversation}
+          selection={selection}
+          onClose={() => setSelection({ ...selection, isMenuOpen: false })}
+          onReply={() => setQuotedMessageId(selection.message.id)}
+          onEdit={() => setEditedMessage(selection.message)}
+        />
+      )}
+    </>
+  );
+}
