@@ -1,4 +1,10 @@
-import { keepPreviousData, skipToken, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  skipToken,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+} from '@tanstack/react-query';
 import type {
   InfiniteData,
   UseInfiniteQueryResult,
@@ -51,7 +57,9 @@ export function useConversation(
   });
 }
 
-export function useMessage(messageId: string | undefined): UseQueryResult<Message> {
+export function useMessage(
+  messageId: string | undefined,
+): UseQueryResult<Message> {
   const { messages } = useModules();
   return useQuery({
     queryKey: [MESSAGES_TOPIC, 'message', messageId],
@@ -60,7 +68,9 @@ export function useMessage(messageId: string | undefined): UseQueryResult<Messag
   });
 }
 
-export function useFirstMessage(conversationId: string): UseQueryResult<Message | undefined> {
+export function useFirstMessage(
+  conversationId: string,
+): UseQueryResult<Message | undefined> {
   const { messages } = useModules();
   return useQuery({
     queryKey: [MESSAGES_TOPIC, 'firstMessage', conversationId],
@@ -69,31 +79,45 @@ export function useFirstMessage(conversationId: string): UseQueryResult<Message 
   });
 }
 
-const flattenPages = ({ pages }: InfiniteData<TimelinePage>): TimelineMessage[] =>
+const flattenPages = ({
+  pages,
+}: InfiniteData<TimelinePage>): TimelineMessage[] =>
   pages.flatMap(page => page.messages).reverse();
 
 /**
  * The loaded messages, oldest first, starting at `target` or else at the end.
  * `fetchNextPage` loads older ones and `fetchPreviousPage` newer ones.
  */
-export function useMessages(conversationId: string, target?: MessageCursor): UseInfiniteQueryResult<TimelineMessage[]> {
+export function useMessages(
+  conversationId: string,
+  target?: MessageCursor,
+): UseInfiniteQueryResult<TimelineMessage[]> {
   const { messages } = useModules();
   return useInfiniteQuery({
     queryKey: [MESSAGES_TOPIC, 'pages', conversationId, target],
     queryFn({ client, queryKey, pageParam }): Promise<TimelinePage> {
       const loaded = client.getQueryData<InfiniteData<TimelinePage>>(queryKey);
-      return readTimelinePage(messages, conversationId, pageParam, loaded?.pages[0]);
+      return readTimelinePage(
+        messages,
+        conversationId,
+        pageParam,
+        loaded?.pages[0],
+      );
     },
     initialPageParam: (target ? { from: target } : null) as TimelinePageParam,
     getNextPageParam: ({ nextCursor }) => nextCursor && { before: nextCursor },
-    getPreviousPageParam: ({ newerCursor }) => newerCursor && { from: newerCursor },
+    getPreviousPageParam: ({ newerCursor }) =>
+      newerCursor && { from: newerCursor },
     select: flattenPages,
     // Reopening reads one page, however far back the last visit scrolled.
     gcTime: 0,
   });
 }
 
-export function useMessageSearch(personaId: string, query: string): UseQueryResult<Message[]> {
+export function useMessageSearch(
+  personaId: string,
+  query: string,
+): UseQueryResult<Message[]> {
   const { messages } = useModules();
   return useQuery({
     queryKey: [MESSAGES_TOPIC, 'search', personaId, query],
@@ -104,7 +128,11 @@ export function useMessageSearch(personaId: string, query: string): UseQueryResu
 }
 
 /** Null before the first message between the two lines. */
-export function useSafetyNumber(ownLineId: string, lineId: string, e164: string): UseQueryResult<string | null> {
+export function useSafetyNumber(
+  ownLineId: string,
+  lineId: string,
+  e164: string,
+): UseQueryResult<string | null> {
   const { sessions } = useModules();
   return useQuery({
     queryKey: ['safetyNumber', ownLineId, lineId, e164],
@@ -123,59 +151,117 @@ export function useStartConversation(
 }
 
 /** A single number opens the one-to-one conversation. */
-export function useStartGroup(personaId: string): UseMutationResult<Conversation, Error, { numbers: string[]; title?: string }> {
+export function useStartGroup(
+  personaId: string,
+): UseMutationResult<
+  Conversation,
+  Error,
+  { numbers: string[]; title?: string }
+> {
   const { messages } = useModules();
-  return useMutation({ mutationFn: ({ numbers, title }) => messages.startGroup(personaId, numbers, title) });
+  return useMutation({
+    mutationFn: ({ numbers, title }) =>
+      messages.startGroup(personaId, numbers, title),
+  });
 }
 
-export function useAddMembers(conversationId: string): UseMutationResult<void, Error, string[]> {
+export function useAddMembers(
+  conversationId: string,
+): UseMutationResult<void, Error, string[]> {
   const { messages } = useModules();
-  return useMutation({ mutationFn: numbers => messages.addMembers(conversationId, numbers), meta: { suppressErrorToast: true } });
+  return useMutation({
+    mutationFn: numbers => messages.addMembers(conversationId, numbers),
+    meta: { suppressErrorToast: true },
+  });
 }
 
-export function useRemoveMember(conversationId: string): UseMutationResult<void, Error, string> {
+export function useRemoveMember(
+  conversationId: string,
+): UseMutationResult<void, Error, string> {
   const { messages } = useModules();
-  return useMutation({ mutationFn: lineId => messages.removeMember(conversationId, lineId) });
+  return useMutation({
+    mutationFn: lineId => messages.removeMember(conversationId, lineId),
+  });
 }
 
-export function useLeaveGroup(conversationId: string): UseMutationResult<void, Error, void> {
+export function useLeaveGroup(
+  conversationId: string,
+): UseMutationResult<void, Error, void> {
   const { messages } = useModules();
   return useMutation({ mutationFn: () => messages.leaveGroup(conversationId) });
 }
 
-export function useRenameGroup(conversationId: string): UseMutationResult<void, Error, string> {
+export function useRenameGroup(
+  conversationId: string,
+): UseMutationResult<void, Error, string> {
   const { messages } = useModules();
-  return useMutation({ mutationFn: title => messages.renameGroup(conversationId, title) });
+  return useMutation({
+    mutationFn: title => messages.renameGroup(conversationId, title),
+  });
 }
 
-export function useSetTimer(conversationId: string): UseMutationResult<void, Error, number | null> {
+export function useSetTimer(
+  conversationId: string,
+): UseMutationResult<void, Error, number | null> {
   const { messages } = useModules();
-  return useMutation({ mutationFn: timerMs => messages.setTimer(conversationId, timerMs) });
+  return useMutation({
+    mutationFn: timerMs => messages.setTimer(conversationId, timerMs),
+  });
 }
 
-export function useSaveDraft(conversationId: string): UseMutationResult<void, Error, string> {
+export function useSaveDraft(
+  conversationId: string,
+): UseMutationResult<void, Error, string> {
   const { messages } = useModules();
-  return useMutation({ mutationFn: draft => messages.saveDraft(conversationId, draft) });
+  return useMutation({
+    mutationFn: draft => messages.saveDraft(conversationId, draft),
+  });
 }
 
-export function useSendMessages(conversationId: string): UseMutationResult<Message[], Error, MessageInput[]> {
+export function useSendMessages(
+  conversationId: string,
+): UseMutationResult<Message[], Error, MessageInput[]> {
   const { messages } = useModules();
-  return useMutation({ mutationFn: inputs => messages.sendMessages(conversationId, inputs) });
+  return useMutation({
+    mutationFn: inputs => messages.sendMessages(conversationId, inputs),
+  });
 }
 
-export function useEditMessage(): UseMutationResult<void, Error, { messageId: string; text: string }> {
+export function useEditMessage(): UseMutationResult<
+  void,
+  Error,
+  { messageId: string; text: string }
+> {
   const { messages } = useModules();
-  return useMutation({ mutationFn: ({ messageId, text }) => messages.editMessage(messageId, text) });
+  return useMutation({
+    mutationFn: ({ messageId, text }) => messages.editMessage(messageId, text),
+  });
 }
 
-export function useDeleteMessage(): UseMutationResult<void, Error, { messageId: string; isForEveryone: boolean }> {
+export function useDeleteMessage(): UseMutationResult<
+  void,
+  Error,
+  { messageId: string; isForEveryone: boolean }
+> {
   const { messages } = useModules();
-  return useMutation({ mutationFn: ({ messageId, isForEveryone }) => isForEveryone ? messages.deleteMessage(messageId) : messages.deleteLocalMessage(messageId) });
+  return useMutation({
+    mutationFn: ({ messageId, isForEveryone }) =>
+      isForEveryone
+        ? messages.deleteMessage(messageId)
+        : messages.deleteLocalMessage(messageId),
+  });
 }
 
-export function useSetReaction(): UseMutationResult<void, Error, { messageId: string; emoji: string | null }> {
+export function useSetReaction(): UseMutationResult<
+  void,
+  Error,
+  { messageId: string; emoji: string | null }
+> {
   const { messages } = useModules();
-  return useMutation({ mutationFn: ({ messageId, emoji }) => messages.setReaction(messageId, emoji) });
+  return useMutation({
+    mutationFn: ({ messageId, emoji }) =>
+      messages.setReaction(messageId, emoji),
+  });
 }
 
 export function useRetryMessage(

@@ -3,7 +3,8 @@ import { MESSAGE_PAGE_SIZE } from './repositories/timeline';
 import type { MessageCursor, MessagePage, MessageQueries } from './types';
 
 /** Null is the page at the end of the conversation. */
-export type TimelinePageParam = { before: MessageCursor } | { from: MessageCursor } | null;
+export type TimelinePageParam =
+  { before: MessageCursor } | { from: MessageCursor } | null;
 
 export interface TimelinePage extends MessagePage {
   /** The `from` cursor of the next newer page, if there is one. */
@@ -18,18 +19,33 @@ export async function readTimelinePage(
   loadedPage?: TimelinePage,
 ): Promise<TimelinePage> {
   if (param && 'from' in param) {
-    const messages = await queries.listMessagesSince(conversationId, param.from, MESSAGE_PAGE_SIZE + 1);
+    const messages = await queries.listMessagesSince(
+      conversationId,
+      param.from,
+      MESSAGE_PAGE_SIZE + 1,
+    );
     if (messages.length <= MESSAGE_PAGE_SIZE) {
       return { messages, nextCursor: param.from };
     }
     const [{ sequence, position }, ...page] = messages;
-    return { messages: page, nextCursor: param.from, newerCursor: { sequence, position } };
+    return {
+      messages: page,
+      nextCursor: param.from,
+      newerCursor: { sequence, position },
+    };
   }
   // A pending message moves once it has a sequence, so it cannot bound a page.
-  if (param || !loadedPage || loadedPage.nextCursor?.sequence === PENDING_SEQUENCE) {
+  if (
+    param ||
+    !loadedPage ||
+    loadedPage.nextCursor?.sequence === PENDING_SEQUENCE
+  ) {
     return queries.listMessages(conversationId, param?.before);
   }
   // The newest page keeps its lower bound, so that an arrival pushes no row out of the list.
   const { nextCursor } = loadedPage;
-  return { messages: await queries.listMessagesSince(conversationId, nextCursor), nextCursor };
+  return {
+    messages: await queries.listMessagesSince(conversationId, nextCursor),
+    nextCursor,
+  };
 }

@@ -2,10 +2,13 @@ import { encodeJson } from '../../../common/encoding';
 import { AppError } from '../../../common/errors';
 import { directoryEndpoints } from '../../../common/wire/prekeys';
 import type { ClientContext } from '../../app/clientContext';
+import { catchCryptoError } from '../../services/crypto/bytes';
 import { verifyPublicLine } from '../../services/crypto/lineKeys';
 import { computeSafetyNumber } from '../../services/crypto/safetyNumber';
+import { pinIdentity } from '../../services/crypto/sessions/peerRecord';
+import { runTransaction } from '../../services/database/transaction';
 import type { LinesModule } from '../lines/types';
-import { findPeerRecord, toChannel } from './peerRepository';
+import { findPeerRecord, savePeerRecord, toChannel } from './peerRepository';
 import { createPrekeyPublisher } from './prekeyPublisher';
 import { createReceiver } from './receiver';
 import { createResends } from './resends';
@@ -59,6 +62,21 @@ export function createSessionsModule(
         { contentId, resendCount: 1 },
       );
     },
+    pinPeerIdentity: (lineId, peerLineId, identityKey) =>
+      runTransaction(database, async transaction => {
+        const channel = toChannel(
+          await lines.getLine(transaction, lineId),
+          peerLineId,
+        );
+        const storedRecord = await findPeerRecord(transaction, channel);
+        const record = catchCryptoError(() =>
+          pinIdentity(channel.identity, storedRecord, identityKey),
+        );
+        if (record && !storedRecord) {
+          await savePeerRecord(transaction, channel, record);
+        }
+        return record !== null;
+      }),
     async getSafetyNumber(lineId, peer) {
       const channel = toChannel(
         await lines.getLine(database, lineId),

@@ -90,6 +90,12 @@ export interface SessionsModule {
   ): Promise<void>;
   /** Resolves once the server holds prekeys for the line, so that others can write to it. */
   publishPrekeys(lineId: string): Promise<void>;
+  /** Pins a key that was learnt outside a session. False if it is invalid or another is pinned. */
+  pinPeerIdentity(
+    lineId: string,
+    peerLineId: string,
+    identityKey: Uint8Array,
+  ): Promise<boolean>;
   /** Twelve groups of five digits that both sides can compare. Null before their first message. */
   getSafetyNumber(lineId: string, peer: Peer): Promise<string | null>;
 }

@@ -5,7 +5,9 @@ import type { PersonaNumber } from '../../modules/personas/types';
 import { getErrorMessage } from '../../utils';
 
 /** Turns a number as typed into E.164. */
-export function createRecipientSchema(ownNumber: PersonaNumber | null): z.ZodType<string, string> {
+export function createRecipientSchema(
+  ownNumber: PersonaNumber | null,
+): z.ZodType<string, string> {
   return z.string().transform((input, context) => {
     try {
       if (!ownNumber) {

@@ -7,6 +7,7 @@ import {
 } from '../../support/correspondent';
 import { startLossyProxy } from '../../support/lossyProxy';
 import { setUpMessagingFixture } from '../../support/messagingFixture';
+import { runBeforeNextSend } from '../../support/messages/sendFaults';
 import { spawnServerProcess } from '../../support/serverProcess';
 import { waitUntil } from '../../support/waitUntil';
 
@@ -66,7 +67,7 @@ describe('delivery', () => {
     await exchangeGreetings(buyer, seller);
     await waitForEmptyOutbox(buyer.phone);
 
-    proxy.dropReplies();
+    runBeforeNextSend(buyer.phone, proxy.dropReplies);
     const { id } = await buyer.sendText(seller, 'Still available?');
     await seller.waitForMessage({ text: 'Still available?' });
     await buyer.waitForMessage({ id, status: 'sending' });

@@ -4,7 +4,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getErrorCode } from '../../../../common/errors';
 import { Button, ConfirmationSheet, Screen } from '../../../components';
-import { useAddMembers, useConversation, useStartGroup } from '../../../modules/messages/hooks';
+import {
+  useAddMembers,
+  useConversation,
+  useStartGroup,
+} from '../../../modules/messages/hooks';
 import { useActivePersona } from '../../../modules/personas/hooks';
 import type { PersonaScreenProps } from '../../../navigation/types';
 import { showErrorToast } from '../../../services/toast';
@@ -13,7 +17,10 @@ import { ActivePersonaHeader } from '../../hub/components';
 import { RecipientsField } from '../components/RecipientsField';
 import { useRecipients } from '../hooks/useRecipients';
 
-export function AddMembersScreen({ navigation, route }: PersonaScreenProps<'AddMembers'>): ReactElement {
+export function AddMembersScreen({
+  navigation,
+  route,
+}: PersonaScreenProps<'AddMembers'>): ReactElement {
   const { conversationId } = route.params;
   const { t } = useTranslation('messages');
   const conversation = useConversation(conversationId).data;
@@ -31,14 +38,20 @@ export function AddMembersScreen({ navigation, route }: PersonaScreenProps<'AddM
     }
     addMembers.mutate(recipients.numbers, {
       onSuccess: () => navigation.goBack(),
-      onError: error => getErrorCode(error) === 'NOT_AN_APP_USER' ? setIsConfirmingPlain(true) : showErrorToast(getErrorMessage(error)),
+      onError: error =>
+        getErrorCode(error) === 'NOT_AN_APP_USER'
+          ? setIsConfirmingPlain(true)
+          : showErrorToast(getErrorMessage(error)),
     });
   }
 
   function startPlainGroup(): void {
     startGroup.mutate(
       { numbers: [...members, ...recipients.numbers] },
-      { onSuccess: ({ id }) => navigation.popTo('Conversation', { conversationId: id }) },
+      {
+        onSuccess: ({ id }) =>
+          navigation.popTo('Conversation', { conversationId: id }),
+      },
     );
   }
 
@@ -49,7 +62,12 @@ export function AddMembersScreen({ navigation, route }: PersonaScreenProps<'AddM
       gutter="form"
       header={<ActivePersonaHeader title={t('addMembers.title')} />}
       footer={
-        <Button label={t('addMembers.confirm')} disabled={!conversation || !recipients.isValid} loading={addMembers.isPending || startGroup.isPending} onPress={submitNumbers} />
+        <Button
+          label={t('addMembers.confirm')}
+          disabled={!conversation || !recipients.isValid}
+          loading={addMembers.isPending || startGroup.isPending}
+          onPress={submitNumbers}
+        />
       }
     >
       <RecipientsField recipients={recipients} excluded={members} />
@@ -57,7 +75,9 @@ export function AddMembersScreen({ navigation, route }: PersonaScreenProps<'AddM
         visible={isConfirmingPlain}
         icon={LockOpen}
         title={t('addMembers.plainTitle')}
-        message={t(isPlain ? 'addMembers.plainMessage' : 'addMembers.outsiderMessage')}
+        message={t(
+          isPlain ? 'addMembers.plainMessage' : 'addMembers.outsiderMessage',
+        )}
         confirmLabel={t('addMembers.plainConfirm')}
         onConfirm={startPlainGroup}
         onClose={() => setIsConfirmingPlain(false)}

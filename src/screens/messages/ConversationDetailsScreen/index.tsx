@@ -14,7 +14,9 @@ import { MemberRows } from './components/MemberRows';
 import { TimerRow } from './components/TimerRow';
 import { useStyles } from './styles';
 
-export function ConversationDetailsScreen({ route }: PersonaScreenProps<'ConversationDetails'>): ReactElement {
+export function ConversationDetailsScreen({
+  route,
+}: PersonaScreenProps<'ConversationDetails'>): ReactElement {
   const context = useFormatContext();
   const styles = useStyles();
   const query = useConversation(route.params.conversationId);
@@ -25,11 +27,21 @@ export function ConversationDetailsScreen({ route }: PersonaScreenProps<'Convers
       <View style={styles.rows}>
         <View style={styles.summary}>
           <ConversationAvatar conversation={conversation} size={80} />
-          <Text variant="heading3" align="center" numberOfLines={3}>{formatTitle(conversation, context)}</Text>
-          {transport && <Text variant="label" align="center">{context.t(`details.${transport}`)}</Text>}
+          <Text variant="heading3" align="center" numberOfLines={3}>
+            {formatTitle(conversation, context)}
+          </Text>
+          {transport && (
+            <Text variant="label" align="center">
+              {context.t(`details.${transport}`)}
+            </Text>
+          )}
         </View>
-        {isGroup && !closedReason && <GroupNameRow conversation={conversation} />}
-        {transport === 'encrypted' && !closedReason && <TimerRow conversation={conversation} />}
+        {isGroup && !closedReason && (
+          <GroupNameRow conversation={conversation} />
+        )}
+        {transport === 'encrypted' && !closedReason && (
+          <TimerRow conversation={conversation} />
+        )}
         <MemberRows conversation={conversation} />
         <ConversationActionRows conversation={conversation} />
       </View>
@@ -37,7 +49,16 @@ export function ConversationDetailsScreen({ route }: PersonaScreenProps<'Convers
   }
 
   return (
-    <Screen scroll gutter="list" header={<><ActivePersonaHeader title={context.t('details.title')} /><ConnectionBanner /></>}>
+    <Screen
+      scroll
+      gutter="list"
+      header={
+        <>
+          <ActivePersonaHeader title={context.t('details.title')} />
+          <ConnectionBanner />
+        </>
+      }
+    >
       <QueryBoundary query={query}>{renderDetails}</QueryBoundary>
     </Screen>
   );

@@ -8,9 +8,16 @@ import type { ReactElement } from 'react';
 import { isFullNumber } from '../../../../common/dialling';
 import { ConfirmationSheet } from '../../../components';
 import type { ContextMenuItem } from '../../../components';
-import { useContactLookup, useIsBlocked, useUnblockParty } from '../../../modules/contacts/hooks';
+import {
+  useContactLookup,
+  useIsBlocked,
+  useUnblockParty,
+} from '../../../modules/contacts/hooks';
 import { useRemoveMember } from '../../../modules/messages/hooks';
-import type { Conversation, ConversationMember } from '../../../modules/messages/types';
+import type {
+  Conversation,
+  ConversationMember,
+} from '../../../modules/messages/types';
 import type { PersonaNavigation } from '../../../navigation/types';
 import { BlockConfirmation } from '../../contacts/components/BlockConfirmation';
 import { useFormatContext } from '../hooks/useFormatContext';
@@ -26,34 +33,64 @@ export function useMemberActions(
   const isBlocked = useIsBlocked(personaId, party);
   const unblockParty = useUnblockParty(personaId);
   const removeMember = useRemoveMember(id);
-  const [confirmation, setConfirmation] = useState<'block' | 'remove' | null>(null);
+  const [confirmation, setConfirmation] = useState<'block' | 'remove' | null>(
+    null,
+  );
   const closeConfirmation = (): void => setConfirmation(null);
 
   const actions: ContextMenuItem[] = [];
   if (lineId && closedReason !== 'ownNumberChanged') {
-    actions.push({ icon: ShieldCheck, label: t('safety.title'), onPress: () => navigation.navigate('SafetyNumber', { ownLineId, lineId, party }) });
+    actions.push({
+      icon: ShieldCheck,
+      label: t('safety.title'),
+      onPress: () =>
+        navigation.navigate('SafetyNumber', { ownLineId, lineId, party }),
+    });
   }
   if (isFullNumber(party)) {
     actions.push({
       icon: UserRound,
       label: t(contact ? 'details.editContact' : 'details.addContact'),
-      onPress: () => navigation.navigate('ContactForm', contact ? { contactId: contact.id } : { number: party }),
+      onPress: () =>
+        navigation.navigate(
+          'ContactForm',
+          contact ? { contactId: contact.id } : { number: party },
+        ),
     });
   }
   actions.push(
     isBlocked
-      ? { icon: Ban, label: t('blocked.unblock'), onPress: () => unblockParty.mutate(party) }
-      : { icon: Ban, label: t('request.block'), destructive: true, onPress: () => setConfirmation('block') },
+      ? {
+          icon: Ban,
+          label: t('blocked.unblock'),
+          onPress: () => unblockParty.mutate(party),
+        }
+      : {
+          icon: Ban,
+          label: t('request.block'),
+          destructive: true,
+          onPress: () => setConfirmation('block'),
+        },
   );
   if (isGroup && lineId && !closedReason) {
-    actions.push({ icon: UserMinus, label: t('removal.action'), destructive: true, onPress: () => setConfirmation('remove') });
+    actions.push({
+      icon: UserMinus,
+      label: t('removal.action'),
+      destructive: true,
+      onPress: () => setConfirmation('remove'),
+    });
   }
 
   return {
     actions,
     confirmations: (
       <>
-        <BlockConfirmation visible={confirmation === 'block'} party={party} lineId={lineId} onClose={closeConfirmation} />
+        <BlockConfirmation
+          visible={confirmation === 'block'}
+          party={party}
+          lineId={lineId}
+          onClose={closeConfirmation}
+        />
         {lineId && (
           <ConfirmationSheet
             visible={confirmation === 'remove'}

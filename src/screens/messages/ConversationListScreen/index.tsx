@@ -4,17 +4,29 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { EmptyState, IconButton, QueryBoundary, Screen, SearchField } from '../../../components';
+import {
+  EmptyState,
+  IconButton,
+  QueryBoundary,
+  Screen,
+  SearchField,
+} from '../../../components';
 import { useConversations } from '../../../modules/messages/hooks';
 import type { ConversationSummary } from '../../../modules/messages/types';
 import { useActivePersona } from '../../../modules/personas/hooks';
 import type { HubTabScreenProps } from '../../../navigation/types';
-import { ConnectionBanner, HubHeader, NoNumberState } from '../../hub/components';
+import {
+  ConnectionBanner,
+  HubHeader,
+  NoNumberState,
+} from '../../hub/components';
 import { ConversationList } from './components/ConversationList';
 import { SearchResults } from './components/SearchResults';
 import { useStyles } from './styles';
 
-export function ConversationListScreen({ navigation }: HubTabScreenProps<'Messages'>): ReactElement {
+export function ConversationListScreen({
+  navigation,
+}: HubTabScreenProps<'Messages'>): ReactElement {
   const { t } = useTranslation(['messages', 'contacts']);
   const styles = useStyles();
   const persona = useActivePersona();
@@ -25,14 +37,24 @@ export function ConversationListScreen({ navigation }: HubTabScreenProps<'Messag
     onPress: () => navigation.navigate('NewConversation'),
   };
 
-  function renderConversations(conversations: ConversationSummary[]): ReactElement {
+  function renderConversations(
+    conversations: ConversationSummary[],
+  ): ReactElement {
     if (conversations.length > 0) {
       return (
         <>
           <View style={styles.toolbar}>
-            <SearchField label={t('search.label')} value={query} onChangeText={setQuery} />
+            <SearchField
+              label={t('search.label')}
+              value={query}
+              onChangeText={setQuery}
+            />
           </View>
-          {query.trim() ? <SearchResults conversations={conversations} query={query} /> : <ConversationList conversations={conversations} />}
+          {query.trim() ? (
+            <SearchResults conversations={conversations} query={query} />
+          ) : (
+            <ConversationList conversations={conversations} />
+          )}
         </>
       );
     }
@@ -40,7 +62,12 @@ export function ConversationListScreen({ navigation }: HubTabScreenProps<'Messag
       return <NoNumberState purpose="messages" />;
     }
     return (
-      <EmptyState illustration="messages" title={t('list.emptyTitle')} message={t('list.emptyMessage')} action={{ ...newConversationAction, label: t('list.emptyAction') }} />
+      <EmptyState
+        illustration="messages"
+        title={t('list.emptyTitle')}
+        message={t('list.emptyMessage')}
+        action={{ ...newConversationAction, label: t('list.emptyAction') }}
+      />
     );
   }
 
@@ -50,15 +77,27 @@ export function ConversationListScreen({ navigation }: HubTabScreenProps<'Messag
         <HubHeader
           actions={
             <>
-              <IconButton icon={BookUser} label={t('contacts:title')} onPress={() => navigation.navigate('Contacts')} />
-              {persona.number && <IconButton icon={SquarePen} variant="accent" {...newConversationAction} />}
+              <IconButton
+                icon={BookUser}
+                label={t('contacts:title')}
+                onPress={() => navigation.navigate('Contacts')}
+              />
+              {persona.number && (
+                <IconButton
+                  icon={SquarePen}
+                  variant="accent"
+                  {...newConversationAction}
+                />
+              )}
             </>
           }
         />
       }
     >
       <ConnectionBanner />
-      <QueryBoundary query={conversationsQuery}>{renderConversations}</QueryBoundary>
+      <QueryBoundary query={conversationsQuery}>
+        {renderConversations}
+      </QueryBoundary>
     </Screen>
   );
 }

@@ -1,7 +1,9 @@
+import { foldText } from '../../../../common/foldText';
+
 const CONTEXT_WORD_COUNT = 2;
 
-const foldText = (text: string): string => text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
-const splitTerms = (text: string): string[] => foldText(text).match(/[\p{L}\p{N}]+/gu) ?? [];
+const splitTerms = (text: string): string[] =>
+  foldText(text).match(/[\p{L}\p{N}]+/gu) ?? [];
 
 /** Ignores case, accents and punctuation, so that a number matches however it is spaced. */
 export function matchesQuery(text: string, query: string): boolean {
@@ -14,7 +16,9 @@ export function matchesQuery(text: string, query: string): boolean {
 export function getExcerpt(text: string, query: string): string {
   const [term = ''] = splitTerms(query);
   const words = text.split(' ');
-  const matchIndex = words.findIndex(word => splitTerms(word).some(part => part.startsWith(term)));
+  const matchIndex = words.findIndex(word =>
+    splitTerms(word).some(part => part.startsWith(term)),
+  );
   const startIndex = matchIndex - CONTEXT_WORD_COUNT;
   return startIndex > 0 ? `… ${words.slice(startIndex).join(' ')}` : text;
 }

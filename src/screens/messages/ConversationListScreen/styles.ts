@@ -1,7 +1,10 @@
 import { createStyles } from '../../../theme';
 
 export const useStyles = createStyles(theme => ({
-  toolbar: { paddingHorizontal: theme.spacing.md, paddingBottom: theme.spacing.xs },
+  toolbar: {
+    paddingHorizontal: theme.spacing.md,
+    paddingBottom: theme.spacing.xs,
+  },
   listContent: {
     paddingHorizontal: theme.spacing.md,
     paddingTop: theme.spacing.sm,

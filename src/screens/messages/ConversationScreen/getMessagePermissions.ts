@@ -7,12 +7,18 @@ interface MessagePermissions {
   canDeleteForEveryone: boolean;
 }
 
-export function getMessagePermissions({ transport, closedReason }: Conversation, { kind, isOutgoing, deletedAt }: Message): MessagePermissions {
+export function getMessagePermissions(
+  { transport, closedReason }: Conversation,
+  { kind, isOutgoing, deletedAt }: Message,
+): MessagePermissions {
   const hasContent = deletedAt === null && kind !== 'gap';
   const isOwnContent = hasContent && isOutgoing;
   return {
     canRespond: hasContent && !closedReason && transport === 'encrypted',
     canEdit: isOwnContent && !closedReason,
-    canDeleteForEveryone: isOwnContent && transport === 'encrypted' && closedReason !== 'ownNumberChanged',
+    canDeleteForEveryone:
+      isOwnContent &&
+      transport === 'encrypted' &&
+      closedReason !== 'ownNumberChanged',
   };
 }

@@ -9,17 +9,34 @@ import { ConversationBody } from './components/ConversationBody';
 import { ConversationHeader } from './components/ConversationHeader';
 import { MessagesSkeleton } from './components/MessagesSkeleton';
 
-export function ConversationScreen({ navigation, route }: PersonaScreenProps<'Conversation'>): ReactElement {
+export function ConversationScreen({
+  navigation,
+  route,
+}: PersonaScreenProps<'Conversation'>): ReactElement {
   const { conversationId, target } = route.params;
   const conversationQuery = useConversation(conversationId);
-  useVisibleTarget({ kind: 'message', personaId: useActivePersona().id, conversationId });
+  useVisibleTarget({
+    kind: 'message',
+    personaId: useActivePersona().id,
+    conversationId,
+  });
 
   return (
-    <Screen key={conversationId} background="surface" header={<ConversationHeader conversation={conversationQuery.data} />}>
+    <Screen
+      key={conversationId}
+      background="surface"
+      header={<ConversationHeader conversation={conversationQuery.data} />}
+    >
       <ConnectionBanner />
       <QueryBoundary query={conversationQuery} skeleton={<MessagesSkeleton />}>
         {conversation => (
-          <ConversationBody conversation={conversation} target={target} onTargetChange={newTarget => navigation.setParams({ target: newTarget })} />
+          <ConversationBody
+            conversation={conversation}
+            target={target}
+            onTargetChange={newTarget =>
+              navigation.setParams({ target: newTarget })
+            }
+          />
         )}
       </QueryBoundary>
     </Screen>

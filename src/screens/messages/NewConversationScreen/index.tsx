@@ -12,7 +12,9 @@ import { ActivePersonaHeader } from '../../hub/components';
 import { RecipientsField } from '../components/RecipientsField';
 import { useRecipients } from '../hooks/useRecipients';
 
-export function NewConversationScreen({ navigation }: PersonaScreenProps<'NewConversation'>): ReactElement {
+export function NewConversationScreen({
+  navigation,
+}: PersonaScreenProps<'NewConversation'>): ReactElement {
   const { t } = useTranslation(['messages', 'common']);
   const startGroup = useStartGroup(useActivePersona().id);
   const recipients = useRecipients();
@@ -39,12 +41,23 @@ export function NewConversationScreen({ navigation }: PersonaScreenProps<'NewCon
       gutter="form"
       header={<ActivePersonaHeader title={t('newConversation.title')} />}
       footer={
-        <Button label={t(isGroup ? 'newConversation.createGroup' : 'common:continue')} disabled={!recipients.isValid} loading={startGroup.isPending} onPress={openConversation} />
+        <Button
+          label={t(isGroup ? 'newConversation.createGroup' : 'common:continue')}
+          disabled={!recipients.isValid}
+          loading={startGroup.isPending}
+          onPress={openConversation}
+        />
       }
     >
       <RecipientsField recipients={recipients}>
         {isGroup && (
-          <TextField label={t('details.groupName')} hint={t('newConversation.titleHint')} value={title} onChangeText={setTitle} maxLength={MAX_GROUP_TITLE_LENGTH} />
+          <TextField
+            label={t('details.groupName')}
+            hint={t('newConversation.titleHint')}
+            value={title}
+            onChangeText={setTitle}
+            maxLength={MAX_GROUP_TITLE_LENGTH}
+          />
         )}
       </RecipientsField>
       <DiscardConfirmation guard={guard} />

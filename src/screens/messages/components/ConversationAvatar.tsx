@@ -10,7 +10,14 @@ interface ConversationAvatarProps {
   size?: number;
 }
 
-export function ConversationAvatar({ conversation: { isGroup, members }, size }: ConversationAvatarProps): ReactElement {
+export function ConversationAvatar({
+  conversation: { isGroup, members },
+  size,
+}: ConversationAvatarProps): ReactElement {
   const { getName } = useFormatContext();
-  return isGroup ? <Avatar icon={UsersRound} size={size} /> : <Avatar icon={UserRound} name={getName(members[0].party)} size={size} />;
+  return isGroup ? (
+    <Avatar icon={UsersRound} size={size} />
+  ) : (
+    <Avatar icon={UserRound} name={getName(members[0].party)} size={size} />
+  );
 }

@@ -10,10 +10,21 @@ interface LeaveConfirmationProps {
   onClose(): void;
 }
 
-export function LeaveConfirmation({ conversationId, ...overlayProps }: LeaveConfirmationProps): ReactElement {
+export function LeaveConfirmation({
+  conversationId,
+  ...overlayProps
+}: LeaveConfirmationProps): ReactElement {
   const { t } = useTranslation('messages');
   const leaveGroup = useLeaveGroup(conversationId);
   return (
-    <ConfirmationSheet {...overlayProps} icon={LogOut} title={t('leave.title')} message={t('leave.message')} confirmLabel={t('leave.confirm')} destructive onConfirm={() => leaveGroup.mutate()} />
+    <ConfirmationSheet
+      {...overlayProps}
+      icon={LogOut}
+      title={t('leave.title')}
+      message={t('leave.message')}
+      confirmLabel={t('leave.confirm')}
+      destructive
+      onConfirm={() => leaveGroup.mutate()}
+    />
   );
 }

@@ -22,14 +22,19 @@ interface RecipientsFieldProps {
   children?: ReactNode;
 }
 
-export function RecipientsField({ recipients, excluded = [], children }: RecipientsFieldProps): ReactElement {
+export function RecipientsField({
+  recipients,
+  excluded = [],
+  children,
+}: RecipientsFieldProps): ReactElement {
   const { t, getName } = useFormatContext();
   const styles = useStyles();
   const persona = useActivePersona();
   const { input, typedNumber, chosenNumbers } = recipients;
   const { data: matchingContacts = [] } = useContacts(persona.id, input);
   const [usesKeypad, setUsesKeypad] = useState(true);
-  const isContactSearch = input !== '' && !typedNumber && matchingContacts.length > 0;
+  const isContactSearch =
+    input !== '' && !typedNumber && matchingContacts.length > 0;
 
   function addTypedNumber(): void {
     if (typedNumber) {
@@ -42,12 +47,21 @@ export function RecipientsField({ recipients, excluded = [], children }: Recipie
       {chosenNumbers.length > 0 && (
         <View style={styles.chips}>
           {chosenNumbers.map(number => (
-            <Chip key={number} icon={X} label={getName(number)} onPress={() => recipients.removeNumber(number)} />
+            <Chip
+              key={number}
+              icon={X}
+              label={getName(number)}
+              onPress={() => recipients.removeNumber(number)}
+            />
           ))}
         </View>
       )}
       <TextField
-        label={t(usesKeypad ? 'newConversation.numberLabel' : 'newConversation.nameLabel')}
+        label={t(
+          usesKeypad
+            ? 'newConversation.numberLabel'
+            : 'newConversation.nameLabel',
+        )}
         hint={t('newConversation.numberHint')}
         error={isContactSearch ? undefined : recipients.error}
         value={input}
@@ -62,7 +76,11 @@ export function RecipientsField({ recipients, excluded = [], children }: Recipie
           <View style={styles.keyboardButton}>
             <IconButton
               icon={usesKeypad ? Keyboard : Grid3x3}
-              label={t(usesKeypad ? 'newConversation.useLetters' : 'newConversation.useKeypad')}
+              label={t(
+                usesKeypad
+                  ? 'newConversation.useLetters'
+                  : 'newConversation.useKeypad',
+              )}
               variant="plain"
               onPress={() => setUsesKeypad(!usesKeypad)}
             />
@@ -72,13 +90,28 @@ export function RecipientsField({ recipients, excluded = [], children }: Recipie
       {typedNumber && persona.number && (
         <View style={styles.preview} aria-live="polite">
           <Text variant="label">{t('newConversation.recipient')}</Text>
-          <Text variant="heading3" tabular>{formatNumber(typedNumber)}</Text>
-          <Text variant="label">{t('newConversation.sender', { number: formatNumber(persona.number.e164) })}</Text>
-          <Chip icon={UserPlus} label={t('newConversation.addAnother')} onPress={addTypedNumber} />
+          <Text variant="heading3" tabular>
+            {formatNumber(typedNumber)}
+          </Text>
+          <Text variant="label">
+            {t('newConversation.sender', {
+              number: formatNumber(persona.number.e164),
+            })}
+          </Text>
+          <Chip
+            icon={UserPlus}
+            label={t('newConversation.addAnother')}
+            onPress={addTypedNumber}
+          />
         </View>
       )}
       {children}
-      <ContactPicker field="number" query={input} excluded={[...excluded, ...chosenNumbers]} onSelect={recipients.addNumber} />
+      <ContactPicker
+        field="number"
+        query={input}
+        excluded={[...excluded, ...chosenNumbers]}
+        onSelect={recipients.addNumber}
+      />
     </View>
   );
 }
@@ -87,5 +120,11 @@ const useStyles = createStyles(({ colours, radii, spacing }) => ({
   form: { gap: spacing.md, paddingTop: spacing.sm },
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   keyboardButton: { marginEnd: -spacing.md },
-  preview: { alignItems: 'flex-start', gap: spacing.xs, padding: spacing.md, borderRadius: radii.card, backgroundColor: colours.accent.tint },
+  preview: {
+    alignItems: 'flex-start',
+    gap: spacing.xs,
+    padding: spacing.md,
+    borderRadius: radii.card,
+    backgroundColor: colours.accent.tint,
+  },
 }));

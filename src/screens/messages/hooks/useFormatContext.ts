@@ -10,7 +10,13 @@ export function useFormatContext(): FormatContext {
   const getDisplayName = useDisplayNames(id);
   const ownNumber = number?.e164;
   return useMemo(
-    () => ({ t, getName: party => (party === ownNumber ? t('ownNumber') : getDisplayName(party)) }),
+    () => ({
+      t,
+      getName: party =>
+        party === ownNumber
+          ? t('ownNumber')
+          : getDisplayName(party) || t('unknownSender'),
+    }),
     [getDisplayName, ownNumber, t],
   );
 }

@@ -34,7 +34,8 @@ export function useRecipients(members: string[] = []): Recipients {
   const result = input.trim() ? schema.safeParse(input) : null;
   const typedNumber = result?.data ?? null;
   const numbers = [...new Set(chosenNumbers.concat(typedNumber ?? []))];
-  const isOverLimit = new Set([...members, ...numbers]).size >= MAX_GROUP_MEMBERS;
+  const isOverLimit =
+    new Set([...members, ...numbers]).size >= MAX_GROUP_MEMBERS;
   const inputError = isTyping ? undefined : result?.error?.issues[0].message;
 
   function addNumbers(added: string[], remainingInput: string): void {
@@ -47,15 +48,26 @@ export function useRecipients(members: string[] = []): Recipients {
     typedNumber,
     chosenNumbers,
     numbers,
-    error: isOverLimit ? getErrorMessage(new AppError('GROUP_FULL')) : inputError,
+    error: isOverLimit
+      ? getErrorMessage(new AppError('GROUP_FULL'))
+      : inputError,
     isValid: numbers.length > 0 && !isOverLimit && !result?.error,
     changeInput(text) {
       const parts = text.split(SEPARATOR);
-      const completed = parts.slice(0, -1).filter(part => part.trim()).map(part => ({ part, e164: schema.safeParse(part).data }));
-      const invalidParts = completed.filter(({ e164 }) => !e164).map(({ part }) => part);
-      addNumbers(completed.flatMap(({ e164 }) => e164 ?? []), [...invalidParts, ...parts.slice(-1)].join(',').trimStart());
+      const completed = parts
+        .slice(0, -1)
+        .filter(part => part.trim())
+        .map(part => ({ part, e164: schema.safeParse(part).data }));
+      const invalidParts = completed
+        .filter(({ e164 }) => !e164)
+        .map(({ part }) => part);
+      addNumbers(
+        completed.flatMap(({ e164 }) => e164 ?? []),
+        [...invalidParts, ...parts.slice(-1)].join(',').trimStart(),
+      );
     },
     addNumber: e164 => addNumbers([e164], ''),
-    removeNumber: e164 => setChosenNumbers(chosen => chosen.filter(number => number !== e164)),
+    removeNumber: e164 =>
+      setChosenNumbers(chosen => chosen.filter(number => number !== e164)),
   };
 }

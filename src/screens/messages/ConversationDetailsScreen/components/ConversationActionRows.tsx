@@ -8,7 +8,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ConfirmationSheet, SettingsRow } from '../../../../components';
 import { useClient } from '../../../../hooks';
-import { useDeleteConversation, useExportConversation } from '../../../../modules/messages/hooks';
+import {
+  useDeleteConversation,
+  useExportConversation,
+} from '../../../../modules/messages/hooks';
 import type { Conversation } from '../../../../modules/messages/types';
 import type { PersonaNavigation } from '../../../../navigation/types';
 import { showToast } from '../../../../services/toast';
@@ -17,7 +20,11 @@ import { useFormatContext } from '../../hooks/useFormatContext';
 import { formatTranscript } from '../formatTranscript';
 import { useStyles } from '../styles';
 
-export function ConversationActionRows({ conversation }: { conversation: Conversation }): ReactElement {
+export function ConversationActionRows({
+  conversation,
+}: {
+  conversation: Conversation;
+}): ReactElement {
   const { t } = useTranslation(['messages', 'common']);
   const styles = useStyles();
   const context = useFormatContext();
@@ -25,8 +32,12 @@ export function ConversationActionRows({ conversation }: { conversation: Convers
   const navigation = useNavigation<PersonaNavigation>();
   const { id, isGroup, transport, closedReason } = conversation;
   const deleteConversation = useDeleteConversation(id);
-  const exportConversation = useExportConversation(conversation, messages => formatTranscript(conversation, messages, context, clock.now()));
-  const [confirmation, setConfirmation] = useState<'leave' | 'delete' | null>(null);
+  const exportConversation = useExportConversation(conversation, messages =>
+    formatTranscript(conversation, messages, context, clock.now()),
+  );
+  const [confirmation, setConfirmation] = useState<'leave' | 'delete' | null>(
+    null,
+  );
   const canLeave = isGroup && transport === 'encrypted' && !closedReason;
 
   function reportExport(isSaved: boolean): void {
@@ -37,10 +48,33 @@ export function ConversationActionRows({ conversation }: { conversation: Convers
 
   return (
     <View style={styles.section}>
-      <SettingsRow icon={Download} label={t('export.action')} disabled={exportConversation.isPending} onPress={() => exportConversation.mutate(undefined, { onSuccess: reportExport })} />
-      {canLeave && <SettingsRow icon={LogOut} label={t('leave.action')} destructive onPress={() => setConfirmation('leave')} />}
-      <SettingsRow icon={Trash} label={t('deletion.action')} destructive onPress={() => setConfirmation('delete')} />
-      <LeaveConfirmation conversationId={id} visible={confirmation === 'leave'} onClose={() => setConfirmation(null)} />
+      <SettingsRow
+        icon={Download}
+        label={t('export.action')}
+        disabled={exportConversation.isPending}
+        onPress={() =>
+          exportConversation.mutate(undefined, { onSuccess: reportExport })
+        }
+      />
+      {canLeave && (
+        <SettingsRow
+          icon={LogOut}
+          label={t('leave.action')}
+          destructive
+          onPress={() => setConfirmation('leave')}
+        />
+      )}
+      <SettingsRow
+        icon={Trash}
+        label={t('deletion.action')}
+        destructive
+        onPress={() => setConfirmation('delete')}
+      />
+      <LeaveConfirmation
+        conversationId={id}
+        visible={confirmation === 'leave'}
+        onClose={() => setConfirmation(null)}
+      />
       <ConfirmationSheet
         visible={confirmation === 'delete'}
         icon={Trash}
@@ -48,7 +82,11 @@ export function ConversationActionRows({ conversation }: { conversation: Convers
         message={t(canLeave ? 'deletion.groupMessage' : 'deletion.message')}
         confirmLabel={t('common:delete')}
         destructive
-        onConfirm={() => deleteConversation.mutate(undefined, { onSuccess: () => navigation.popTo('Hub') })}
+        onConfirm={() =>
+          deleteConversation.mutate(undefined, {
+            onSuccess: () => navigation.popTo('Hub'),
+          })
+        }
         onClose={() => setConfirmation(null)}
       />
     </View>

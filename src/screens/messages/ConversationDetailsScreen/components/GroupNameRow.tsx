@@ -2,12 +2,21 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BottomSheet, Button, SettingsRow, TextField } from '../../../../components';
+import {
+  BottomSheet,
+  Button,
+  SettingsRow,
+  TextField,
+} from '../../../../components';
 import { useRenameGroup } from '../../../../modules/messages/hooks';
 import { MAX_GROUP_TITLE_LENGTH } from '../../../../modules/messages/types';
 import type { Conversation } from '../../../../modules/messages/types';
 
-export function GroupNameRow({ conversation }: { conversation: Conversation }): ReactElement {
+export function GroupNameRow({
+  conversation,
+}: {
+  conversation: Conversation;
+}): ReactElement {
   const { t } = useTranslation(['messages', 'common']);
   const renameGroup = useRenameGroup(conversation.id);
   const storedTitle = conversation.title ?? '';
@@ -22,16 +31,32 @@ export function GroupNameRow({ conversation }: { conversation: Conversation }): 
 
   return (
     <>
-      <SettingsRow icon={Pencil} label={t('details.rename')} onPress={() => setIsOpen(true)} />
-      <BottomSheet visible={isOpen} title={t('details.rename')} onClose={() => setIsOpen(false)}>
+      <SettingsRow
+        icon={Pencil}
+        label={t('details.rename')}
+        onPress={() => setIsOpen(true)}
+      />
+      <BottomSheet
+        visible={isOpen}
+        title={t('details.rename')}
+        onClose={() => setIsOpen(false)}
+      >
         <TextField
           label={t('details.groupName')}
-          hint={t(conversation.transport === 'plain' ? 'details.localNameHint' : 'details.sharedNameHint')}
+          hint={t(
+            conversation.transport === 'plain'
+              ? 'details.localNameHint'
+              : 'details.sharedNameHint',
+          )}
           value={title}
           onChangeText={setEditedTitle}
           maxLength={MAX_GROUP_TITLE_LENGTH}
         />
-        <Button label={t('common:save')} disabled={title.trim() === storedTitle} onPress={saveTitle} />
+        <Button
+          label={t('common:save')}
+          disabled={title.trim() === storedTitle}
+          onPress={saveTitle}
+        />
       </BottomSheet>
     </>
   );

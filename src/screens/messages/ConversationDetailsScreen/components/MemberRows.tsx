@@ -6,8 +6,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatNumber } from '../../../../../common/dialling';
 import { MAX_GROUP_MEMBERS } from '../../../../../common/limits';
-import { Avatar, ContextMenu, Icon, ListCard, SectionTitle, SettingsRow } from '../../../../components';
-import type { Conversation, ConversationMember } from '../../../../modules/messages/types';
+import {
+  Avatar,
+  ContextMenu,
+  Icon,
+  ListCard,
+  SectionTitle,
+  SettingsRow,
+} from '../../../../components';
+import type {
+  Conversation,
+  ConversationMember,
+} from '../../../../modules/messages/types';
 import type { PersonaNavigation } from '../../../../navigation/types';
 import { useFormatContext } from '../../hooks/useFormatContext';
 import { useMemberActions } from '../useMemberActions';
@@ -21,7 +31,9 @@ function PeerActionRows({ conversation, member }: MemberProps): ReactElement {
   const { actions, confirmations } = useMemberActions(conversation, member);
   return (
     <>
-      {actions.map(action => <SettingsRow key={action.label} {...action} />)}
+      {actions.map(action => (
+        <SettingsRow key={action.label} {...action} />
+      ))}
       {confirmations}
     </>
   );
@@ -39,15 +51,25 @@ function MemberCard({ conversation, member }: MemberProps): ReactElement {
         subtitle={name === number ? undefined : number}
         leading={<Avatar name={name} />}
         trailing={<Icon icon={EllipsisVertical} size={20} tone="muted" />}
-        onPress={({ nativeEvent: { pageX, pageY } }) => setMenu({ visible: true, anchor: { x: pageX, y: pageY } })}
+        onPress={({ nativeEvent: { pageX, pageY } }) =>
+          setMenu({ visible: true, anchor: { x: pageX, y: pageY } })
+        }
       />
-      <ContextMenu {...menu} items={actions} onClose={() => setMenu({ ...menu, visible: false })} />
+      <ContextMenu
+        {...menu}
+        items={actions}
+        onClose={() => setMenu({ ...menu, visible: false })}
+      />
       {confirmations}
     </>
   );
 }
 
-export function MemberRows({ conversation }: { conversation: Conversation }): ReactElement {
+export function MemberRows({
+  conversation,
+}: {
+  conversation: Conversation;
+}): ReactElement {
   const { t } = useTranslation('messages');
   const navigation = useNavigation<PersonaNavigation>();
   const { id, isGroup, members, closedReason } = conversation;
@@ -56,11 +78,27 @@ export function MemberRows({ conversation }: { conversation: Conversation }): Re
   }
   return (
     <>
-      <SectionTitle>{t(closedReason ? 'details.members' : 'details.membersWithYou', { count: members.length })}</SectionTitle>
+      <SectionTitle>
+        {t(closedReason ? 'details.members' : 'details.membersWithYou', {
+          count: members.length,
+        })}
+      </SectionTitle>
       {!closedReason && members.length + 1 < MAX_GROUP_MEMBERS && (
-        <SettingsRow icon={UserPlus} label={t('addMembers.title')} onPress={() => navigation.navigate('AddMembers', { conversationId: id })} />
+        <SettingsRow
+          icon={UserPlus}
+          label={t('addMembers.title')}
+          onPress={() =>
+            navigation.navigate('AddMembers', { conversationId: id })
+          }
+        />
       )}
-      {members.map(member => <MemberCard key={member.party} conversation={conversation} member={member} />)}
+      {members.map(member => (
+        <MemberCard
+          key={member.party}
+          conversation={conversation}
+          member={member}
+        />
+      ))}
     </>
   );
 }

@@ -5,12 +5,18 @@ import { useStyles } from '../styles';
 import { ConversationCard } from './ConversationCard';
 import type { ConversationCardProps } from './ConversationCard';
 
-export function CardList({ cards }: { cards: ConversationCardProps[] }): ReactElement {
+export function CardList({
+  cards,
+}: {
+  cards: ConversationCardProps[];
+}): ReactElement {
   const styles = useStyles();
   return (
     <FlashList
       data={cards}
-      keyExtractor={({ conversation, match }) => match?.message.id ?? conversation.id}
+      keyExtractor={({ conversation, match }) =>
+        match?.message.id ?? conversation.id
+      }
       renderItem={({ item }) => <ConversationCard {...item} />}
       ItemSeparatorComponent={ListSeparator}
       contentContainerStyle={styles.listContent}

@@ -1,7 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ListCard } from '../../../../components';
-import type { ConversationSummary, Message } from '../../../../modules/messages/types';
+import type {
+  ConversationSummary,
+  Message,
+} from '../../../../modules/messages/types';
 import type { PersonaNavigation } from '../../../../navigation/types';
 import { formatListTimestamp } from '../../../../utils';
 import { ConversationAvatar } from '../../components/ConversationAvatar';
@@ -16,7 +19,10 @@ export interface ConversationCardProps {
   match?: { message: Message; query: string };
 }
 
-function formatSubtitle({ draft, isGroup, lastMessage, unreadCount }: ConversationSummary, context: FormatContext): string {
+function formatSubtitle(
+  { draft, isGroup, lastMessage, unreadCount }: ConversationSummary,
+  context: FormatContext,
+): string {
   const { t } = context;
   if (draft && unreadCount === 0) {
     return t('list.draftPreview', { text: draft.replace(/\s+/g, ' ') });
@@ -28,24 +34,45 @@ function formatSubtitle({ draft, isGroup, lastMessage, unreadCount }: Conversati
   if (lastMessage.status === 'failed') {
     return t('list.failedPreview', { text });
   }
-  const showsSender = (isGroup || lastMessage.isOutgoing) && !lastMessage.notice;
-  return showsSender ? t('list.senderPreview', { name: formatSender(lastMessage, context), text }) : text;
+  const showsSender =
+    (isGroup || lastMessage.isOutgoing) && !lastMessage.notice;
+  return showsSender
+    ? t('list.senderPreview', {
+        name: formatSender(lastMessage, context),
+        text,
+      })
+    : text;
 }
 
-export function ConversationCard({ conversation, match }: ConversationCardProps): ReactElement {
+export function ConversationCard({
+  conversation,
+  match,
+}: ConversationCardProps): ReactElement {
   const context = useFormatContext();
   const navigation = useNavigation<PersonaNavigation>();
   const message = match?.message ?? conversation.lastMessage;
-  const target = match && { sequence: match.message.sequence, position: match.message.position };
+  const target = match && {
+    sequence: match.message.sequence,
+    position: match.message.position,
+  };
   return (
     <ListCard
       title={formatTitle(conversation, context)}
-      subtitle={match ? getExcerpt(formatPreview(match.message, context), match.query) : formatSubtitle(conversation, context)}
+      subtitle={
+        match
+          ? getExcerpt(formatPreview(match.message, context), match.query)
+          : formatSubtitle(conversation, context)
+      }
       subtitleTone={message?.status === 'failed' ? 'danger' : undefined}
       meta={message ? formatListTimestamp(message.sentAt) : undefined}
       leading={<ConversationAvatar conversation={conversation} />}
       unreadCount={match ? 0 : conversation.unreadCount}
-      onPress={() => navigation.navigate('Conversation', { conversationId: conversation.id, target })}
+      onPress={() =>
+        navigation.navigate('Conversation', {
+          conversationId: conversation.id,
+          target,
+        })
+      }
     />
   );
 }

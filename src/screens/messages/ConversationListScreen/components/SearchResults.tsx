@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 import { EmptyState, QueryBoundary } from '../../../../components';
 import { useMessageSearch } from '../../../../modules/messages/hooks';
-import type { ConversationSummary, Message } from '../../../../modules/messages/types';
+import type {
+  ConversationSummary,
+  Message,
+} from '../../../../modules/messages/types';
 import { useActivePersona } from '../../../../modules/personas/hooks';
 import { formatTitle } from '../../formatting';
 import { useFormatContext } from '../../hooks/useFormatContext';
@@ -14,20 +17,39 @@ interface SearchResultsProps {
 }
 
 /** The conversations whose title matches, then the messages that do. */
-export function SearchResults({ conversations, query }: SearchResultsProps): ReactElement {
+export function SearchResults({
+  conversations,
+  query,
+}: SearchResultsProps): ReactElement {
   const context = useFormatContext();
   const searchQuery = useMessageSearch(useActivePersona().id, query);
 
   function renderResults(messages: Message[]): ReactElement {
-    const conversationsById = new Map(conversations.map(conversation => [conversation.id, conversation]));
+    const conversationsById = new Map(
+      conversations.map(conversation => [conversation.id, conversation]),
+    );
     const cards = [
-      ...conversations.filter(conversation => matchesQuery(formatTitle(conversation, context), query)).map(conversation => ({ conversation })),
+      ...conversations
+        .filter(conversation =>
+          matchesQuery(formatTitle(conversation, context), query),
+        )
+        .map(conversation => ({ conversation })),
       ...messages.flatMap(message => {
         const conversation = conversationsById.get(message.conversationId);
-        return conversation ? [{ conversation, match: { message, query } }] : [];
+        return conversation
+          ? [{ conversation, match: { message, query } }]
+          : [];
       }),
     ];
-    return cards.length > 0 ? <CardList cards={cards} /> : <EmptyState illustration="messages" title={context.t('search.emptyTitle')} message={context.t('search.emptyMessage')} />;
+    return cards.length > 0 ? (
+      <CardList cards={cards} />
+    ) : (
+      <EmptyState
+        illustration="messages"
+        title={context.t('search.emptyTitle')}
+        message={context.t('search.emptyMessage')}
+      />
+    );
   }
 
   return <QueryBoundary query={searchQuery}>{renderResults}</QueryBoundary>;

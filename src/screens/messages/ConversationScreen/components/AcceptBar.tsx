@@ -3,7 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Text } from '../../../../components';
-import { useAcceptConversation, useFirstMessage } from '../../../../modules/messages/hooks';
+import {
+  useAcceptConversation,
+  useFirstMessage,
+} from '../../../../modules/messages/hooks';
 import type { Conversation } from '../../../../modules/messages/types';
 import { createStyles } from '../../../../theme';
 import { BlockConfirmation } from '../../../contacts/components/BlockConfirmation';
@@ -13,7 +16,9 @@ interface AcceptBarProps {
 }
 
 /** Asks about whoever started the conversation. */
-export function AcceptBar({ conversation }: AcceptBarProps): ReactElement | null {
+export function AcceptBar({
+  conversation,
+}: AcceptBarProps): ReactElement | null {
   const { t } = useTranslation('messages');
   const styles = useStyles();
   const { id, isAccepted, isGroup, closedReason, transport } = conversation;
@@ -24,21 +29,46 @@ export function AcceptBar({ conversation }: AcceptBarProps): ReactElement | null
     return null;
   }
   const isPlain = transport === 'plain';
-  const encryptedMessageKey = isGroup ? 'request.groupMessage' : 'request.message';
+  const encryptedMessageKey = isGroup
+    ? 'request.groupMessage'
+    : 'request.message';
   return (
     <View style={styles.bar}>
-      <Text variant="label" tone="muted" align="center">{t(isPlain ? 'request.plainMessage' : encryptedMessageKey)}</Text>
+      <Text variant="label" tone="muted" align="center">
+        {t(isPlain ? 'request.plainMessage' : encryptedMessageKey)}
+      </Text>
       <View style={styles.buttons}>
-        <Button variant="secondary" label={t('request.block')} style={styles.button} onPress={() => setIsConfirmingBlock(true)} />
-        <Button label={t('request.accept')} loading={acceptConversation.isPending} style={styles.button} onPress={() => acceptConversation.mutate()} />
+        <Button
+          variant="secondary"
+          label={t('request.block')}
+          style={styles.button}
+          onPress={() => setIsConfirmingBlock(true)}
+        />
+        <Button
+          label={t('request.accept')}
+          loading={acceptConversation.isPending}
+          style={styles.button}
+          onPress={() => acceptConversation.mutate()}
+        />
       </View>
-      <BlockConfirmation visible={isConfirmingBlock} party={firstMessage.sender} lineId={isPlain ? null : firstMessage.authorId} onClose={() => setIsConfirmingBlock(false)} />
+      <BlockConfirmation
+        visible={isConfirmingBlock}
+        party={firstMessage.sender}
+        lineId={isPlain ? null : firstMessage.authorId}
+        onClose={() => setIsConfirmingBlock(false)}
+      />
     </View>
   );
 }
 
 const useStyles = createStyles(({ colours, radii, spacing }) => ({
-  bar: { gap: 12, padding: 12, borderWidth: 1, borderColor: colours.border.subtle, borderRadius: radii.panel },
+  bar: {
+    gap: 12,
+    padding: 12,
+    borderWidth: 1,
+    borderColor: colours.border.subtle,
+    borderRadius: radii.panel,
+  },
   buttons: { flexDirection: 'row', gap: spacing.sm },
   button: { flex: 1 },
 }));

@@ -10,7 +10,9 @@ interface ClosedNoticeProps {
   conversation: Conversation;
 }
 
-export function ClosedNotice({ conversation: { personaId, members, closedReason } }: ClosedNoticeProps): ReactElement | null {
+export function ClosedNotice({
+  conversation: { personaId, members, closedReason },
+}: ClosedNoticeProps): ReactElement | null {
   const { t } = useTranslation('messages');
   const navigation = useNavigation<PersonaNavigation>();
   const startGroup = useStartGroup(personaId);
@@ -25,9 +27,18 @@ export function ClosedNotice({ conversation: { personaId, members, closedReason 
   function restartConversation(): void {
     startGroup.mutate(
       { numbers: members.map(({ party }) => party) },
-      { onSuccess: ({ id }) => navigation.replace('Conversation', { conversationId: id }) },
+      {
+        onSuccess: ({ id }) =>
+          navigation.replace('Conversation', { conversationId: id }),
+      },
     );
   }
 
-  return <Notice tone="warning" message={message} action={{ label: t('closed.restart'), onPress: restartConversation }} />;
+  return (
+    <Notice
+      tone="warning"
+      message={message}
+      action={{ label: t('closed.restart'), onPress: restartConversation }}
+    />
+  );
 }

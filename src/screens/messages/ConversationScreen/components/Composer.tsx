@@ -8,11 +8,21 @@ import { Keyboard } from 'react-native';
 import type { TextInput } from 'react-native';
 import { IconButton } from '../../../../components';
 import type { MediaFile } from '../../../../modules/media/types';
-import { useMessage, useSendMessages } from '../../../../modules/messages/hooks';
-import type { Conversation, MessageInput } from '../../../../modules/messages/types';
+import {
+  useMessage,
+  useSendMessages,
+} from '../../../../modules/messages/hooks';
+import type {
+  Conversation,
+  MessageInput,
+} from '../../../../modules/messages/types';
 import { DiscardConfirmation } from '../../../../navigation/DiscardConfirmation';
 import { useDiscardGuard } from '../../../../navigation/useDiscardGuard';
-import { AttachmentPreviews, AttachmentSheet, VoiceRecorder } from '../../../media';
+import {
+  AttachmentPreviews,
+  AttachmentSheet,
+  VoiceRecorder,
+} from '../../../media';
 import { useFallbackConfirmation } from '../../../texts';
 import { formatPreview, formatSender } from '../../formatting';
 import { useFormatContext } from '../../hooks/useFormatContext';
@@ -29,7 +39,13 @@ interface ComposerProps {
   onSent(): void;
 }
 
-export function Composer({ conversation, isHidden, quotedMessageId, onClearQuote, onSent }: ComposerProps): ReactElement | null {
+export function Composer({
+  conversation,
+  isHidden,
+  quotedMessageId,
+  onClearQuote,
+  onSent,
+}: ComposerProps): ReactElement | null {
   const context = useFormatContext();
   const { t } = context;
   const sendMessages = useSendMessages(conversation.id);
@@ -55,9 +71,15 @@ export function Composer({ conversation, isHidden, quotedMessageId, onClearQuote
     return null;
   }
 
-  function submitInputs([first, ...others]: MessageInput[], onError?: () => void): void {
+  function submitInputs(
+    [first, ...others]: MessageInput[],
+    onError?: () => void,
+  ): void {
     onClearQuote();
-    sendMessages.mutate([{ ...first, quotedMessageId }, ...others], { onSuccess: onSent, onError });
+    sendMessages.mutate([{ ...first, quotedMessageId }, ...others], {
+      onSuccess: onSent,
+      onError,
+    });
   }
 
   /** Each file is a message of its own, and the text is the first one's caption. */
@@ -72,7 +94,9 @@ export function Composer({ conversation, isHidden, quotedMessageId, onClearQuote
   }
 
   function sendFile(file: MediaFile): void {
-    confirmSend({ text: '', files: [file] }, () => submitInputs([{ fileId: file.id }]));
+    confirmSend({ text: '', files: [file] }, () =>
+      submitInputs([{ fileId: file.id }]),
+    );
   }
 
   function openSheet(): void {
@@ -81,35 +105,71 @@ export function Composer({ conversation, isHidden, quotedMessageId, onClearQuote
   }
 
   const action = isEmpty
-    ? { icon: Mic, label: t('composer.record'), onPress: () => setIsRecording(true) }
-    : { icon: SendHorizontal, label: t('composer.send'), onPress: () => confirmSend({ text, files }, sendDraft) };
+    ? {
+        icon: Mic,
+        label: t('composer.record'),
+        onPress: () => setIsRecording(true),
+      }
+    : {
+        icon: SendHorizontal,
+        label: t('composer.send'),
+        onPress: () => confirmSend({ text, files }, sendDraft),
+      };
 
   return (
     <>
-      {isRecording ? (
-        <VoiceRecorder personaId={conversation.personaId} onRecorded={sendFile} onClose={() => setIsRecording(false)} />
-      ) : (
-        <ComposerField
-          ref={inputRef}
-          value={text}
-          onChangeText={setText}
-          action={{ ...action, disabled: isClosed }}
-          leading={<IconButton icon={Plus} label={t('composer.attach')} round disabled={isClosed} onPress={openSheet} />}
-        >
-          {quoteQuery.isSuccess && (
-            <ComposerHeading icon={Reply} title={formatSender(quoteQuery.data, context)} text={formatPreview(quoteQuery.data, context)} onCancel={onClearQuote} />
-          )}
-          <AttachmentPreviews files={files} onRemove={removed => setFiles(current => current.filter(file => file.id !== removed.id))} />
-        </ComposerField>
-      )}
       <AttachmentSheet
         visible={isSheetOpen}
         personaId={conversation.personaId}
         onClose={() => setIsSheetOpen(false)}
         onFiles={added => setFiles(current => [...current, ...added])}
         onGif={sendFile}
-        onLocation={location => confirmSend({ text: '', files: [] }, () => submitInputs([{ location }]))}
+        onLocation={location =>
+          confirmSend({ text: '', files: [] }, () =>
+            submitInputs([{ location }]),
+          )
+        }
       />
+      {isRecording ? (
+        <VoiceRecorder
+          personaId={conversation.personaId}
+          onRecorded={sendFile}
+          onClose={() => setIsRecording(false)}
+        />
+      ) : (
+        <ComposerField
+          ref={inputRef}
+          value={text}
+          onChangeText={setText}
+          action={{ ...action, disabled: isClosed }}
+          leading={
+            <IconButton
+              icon={Plus}
+              label={t('composer.attach')}
+              round
+              disabled={isClosed}
+              onPress={openSheet}
+            />
+          }
+        >
+          {quoteQuery.isSuccess && (
+            <ComposerHeading
+              icon={Reply}
+              title={formatSender(quoteQuery.data, context)}
+              text={formatPreview(quoteQuery.data, context)}
+              onCancel={onClearQuote}
+            />
+          )}
+          <AttachmentPreviews
+            files={files}
+            onRemove={removed =>
+              setFiles(current =>
+                current.filter(file => file.id !== removed.id),
+              )
+            }
+          />
+        </ComposerField>
+      )}
       {confirmation}
       <DiscardConfirmation guard={guard} />
     </>

@@ -24,7 +24,12 @@ const MIN_HEIGHT = 56;
 const MAX_HEIGHT = 120;
 const ACTION_BUTTON_SIZE = 52;
 
-export function ComposerField({ action, leading, children, ...inputProps }: ComposerFieldProps): ReactElement {
+export function ComposerField({
+  action,
+  leading,
+  children,
+  ...inputProps
+}: ComposerFieldProps): ReactElement {
   const { t } = useTranslation('messages');
   const theme = useTheme();
   const styles = useStyles();
@@ -33,12 +38,16 @@ export function ComposerField({ action, leading, children, ...inputProps }: Comp
   return (
     <>
       {excessLength > 0 && (
-        <Text variant="label" tone="danger" role="alert">{t('composer.tooLong', { count: excessLength })}</Text>
+        <Text variant="label" tone="danger" role="alert">
+          {t('composer.tooLong', { count: excessLength })}
+        </Text>
       )}
       <View style={styles.row}>
         <View
           style={[styles.pill, isExpanded && styles.expandedPill]}
-          onLayout={({ nativeEvent }) => setIsExpanded(Math.round(nativeEvent.layout.height) > MIN_HEIGHT)}
+          onLayout={({ nativeEvent }) =>
+            setIsExpanded(Math.round(nativeEvent.layout.height) > MIN_HEIGHT)
+          }
         >
           {children}
           <View style={styles.row}>
@@ -55,7 +64,13 @@ export function ComposerField({ action, leading, children, ...inputProps }: Comp
           </View>
         </View>
         <View style={styles.action}>
-          <IconButton {...action} variant="inverse" size={ACTION_BUTTON_SIZE} round disabled={action.disabled || excessLength > 0} />
+          <IconButton
+            {...action}
+            variant="inverse"
+            size={ACTION_BUTTON_SIZE}
+            round
+            disabled={action.disabled || excessLength > 0}
+          />
         </View>
       </View>
     </>
@@ -64,7 +79,12 @@ export function ComposerField({ action, leading, children, ...inputProps }: Comp
 
 const useStyles = createStyles(({ colours, radii, spacing, typography }) => ({
   row: { flexDirection: 'row', alignItems: 'flex-end' },
-  pill: { flex: 1, borderRadius: MIN_HEIGHT / 2, overflow: 'hidden', backgroundColor: colours.background.muted },
+  pill: {
+    flex: 1,
+    borderRadius: MIN_HEIGHT / 2,
+    overflow: 'hidden',
+    backgroundColor: colours.background.muted,
+  },
   expandedPill: { borderRadius: radii.panel },
   leading: { padding: spacing.xs },
   input: {
@@ -79,5 +99,9 @@ const useStyles = createStyles(({ colours, radii, spacing, typography }) => ({
     paddingBottom: spacing.md,
     color: colours.text.primary,
   },
-  action: { height: MIN_HEIGHT, justifyContent: 'center', marginStart: spacing.sm },
+  action: {
+    height: MIN_HEIGHT,
+    justifyContent: 'center',
+    marginStart: spacing.sm,
+  },
 }));

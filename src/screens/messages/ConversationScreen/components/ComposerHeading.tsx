@@ -14,22 +14,45 @@ interface ComposerHeadingProps {
 }
 
 /** Names the message that is being answered or edited. */
-export function ComposerHeading({ icon, title, text, onCancel }: ComposerHeadingProps): ReactElement {
+export function ComposerHeading({
+  icon,
+  title,
+  text,
+  onCancel,
+}: ComposerHeadingProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
     <View style={styles.heading}>
       <Icon icon={icon} size={20} tone="accent" />
       <View style={styles.texts}>
-        <Text variant="labelStrong" tone="accent" numberOfLines={1}>{title}</Text>
-        <Text variant="meta" tone="muted" numberOfLines={3}>{text}</Text>
+        <Text variant="labelStrong" tone="accent" numberOfLines={1}>
+          {title}
+        </Text>
+        <Text variant="meta" tone="muted" numberOfLines={3}>
+          {text}
+        </Text>
       </View>
-      <IconButton icon={X} label={t('cancel')} variant="plain" size={44} onPress={onCancel} />
+      <IconButton
+        icon={X}
+        label={t('cancel')}
+        variant="plain"
+        size={44}
+        onPress={onCancel}
+      />
     </View>
   );
 }
 
 const useStyles = createStyles(({ colours, radii, spacing }) => ({
-  heading: { flexDirection: 'row', alignItems: 'center', margin: spacing.xs, marginBottom: 0, paddingStart: 12, borderRadius: radii.card, backgroundColor: colours.background.surface },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    margin: spacing.xs,
+    marginBottom: 0,
+    paddingStart: 12,
+    borderRadius: radii.card,
+    backgroundColor: colours.background.surface,
+  },
   texts: { flex: 1, paddingStart: spacing.sm, paddingVertical: spacing.sm },
 }));

@@ -4,8 +4,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip, Notice } from '../../../../components';
-import { useIsBlocked, useUnblockParty } from '../../../../modules/contacts/hooks';
-import type { Conversation, Message, MessageCursor } from '../../../../modules/messages/types';
+import {
+  useIsBlocked,
+  useUnblockParty,
+} from '../../../../modules/contacts/hooks';
+import type {
+  Conversation,
+  Message,
+  MessageCursor,
+} from '../../../../modules/messages/types';
 import { ChargeBanner } from '../../../texts';
 import { useStyles } from '../styles';
 import { AcceptBar } from './AcceptBar';
@@ -22,7 +29,11 @@ interface ConversationBodyProps {
   onTargetChange(target?: MessageCursor): void;
 }
 
-export function ConversationBody({ conversation, target, onTargetChange }: ConversationBodyProps): ReactElement {
+export function ConversationBody({
+  conversation,
+  target,
+  onTargetChange,
+}: ConversationBodyProps): ReactElement {
   const { t } = useTranslation('messages');
   const styles = useStyles();
   const { personaId, isGroup, members } = conversation;
@@ -41,18 +52,31 @@ export function ConversationBody({ conversation, target, onTargetChange }: Conve
           key={target?.position}
           conversation={conversation}
           target={target}
-          onSelect={(message, anchor) => setSelection({ message, anchor, isMenuOpen: true })}
+          onSelect={(message, anchor) =>
+            setSelection({ message, anchor, isMenuOpen: true })
+          }
           onShowMessage={onTargetChange}
         />
         {target && (
           <View style={styles.latestButton}>
-            <Chip icon={ArrowDown} label={t('conversation.showLatest')} onPress={() => onTargetChange(undefined)} />
+            <Chip
+              icon={ArrowDown}
+              label={t('conversation.showLatest')}
+              onPress={() => onTargetChange(undefined)}
+            />
           </View>
         )}
       </View>
       <View style={styles.footer}>
         {isBlocked ? (
-          <Notice tone="danger" message={t('blocked.message')} action={{ label: t('blocked.unblock'), onPress: () => unblockParty.mutate(party) }} />
+          <Notice
+            tone="danger"
+            message={t('blocked.message')}
+            action={{
+              label: t('blocked.unblock'),
+              onPress: () => unblockParty.mutate(party),
+            }}
+          />
         ) : (
           <>
             <ClosedNotice conversation={conversation} />
@@ -60,7 +84,12 @@ export function ConversationBody({ conversation, target, onTargetChange }: Conve
           </>
         )}
         {editedMessage && (
-          <MessageEditor key={editedMessage.id} conversation={conversation} message={editedMessage} onClose={() => setEditedMessage(null)} />
+          <MessageEditor
+            key={editedMessage.id}
+            conversation={conversation}
+            message={editedMessage}
+            onClose={() => setEditedMessage(null)}
+          />
         )}
         <Composer
           conversation={conversation}

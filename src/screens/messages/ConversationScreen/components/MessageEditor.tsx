@@ -16,7 +16,11 @@ interface MessageEditorProps {
   onClose(): void;
 }
 
-export function MessageEditor({ conversation, message, onClose }: MessageEditorProps): ReactElement {
+export function MessageEditor({
+  conversation,
+  message,
+  onClose,
+}: MessageEditorProps): ReactElement {
   const { t } = useTranslation(['messages', 'common']);
   const editMessage = useEditMessage();
   const [text, setText] = useState(message.text);
@@ -29,11 +33,25 @@ export function MessageEditor({ conversation, message, onClose }: MessageEditorP
       action={{
         icon: Check,
         label: t('common:save'),
-        disabled: editMessage.isPending || (message.kind === 'text' && !text.trim()),
-        onPress: () => editMessage.mutate({ messageId: message.id, text }, { onSuccess: onClose }),
+        disabled:
+          editMessage.isPending || (message.kind === 'text' && !text.trim()),
+        onPress: () =>
+          editMessage.mutate(
+            { messageId: message.id, text },
+            { onSuccess: onClose },
+          ),
       }}
     >
-      <ComposerHeading icon={Pencil} title={t('editing.title')} text={t(conversation.transport === 'plain' ? 'editing.plain' : 'editing.encrypted')} onCancel={onClose} />
+      <ComposerHeading
+        icon={Pencil}
+        title={t('editing.title')}
+        text={t(
+          conversation.transport === 'plain'
+            ? 'editing.plain'
+            : 'editing.encrypted',
+        )}
+        onCancel={onClose}
+      />
       <DiscardConfirmation guard={guard} />
     </ComposerField>
   );

@@ -4,7 +4,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, QueryBoundary } from '../../../../components';
 import { useMessages } from '../../../../modules/messages/hooks';
-import type { Conversation, MessageCursor } from '../../../../modules/messages/types';
+import type {
+  Conversation,
+  MessageCursor,
+} from '../../../../modules/messages/types';
 import { buildTimeline } from '../buildTimeline';
 import type { TimelineItem } from '../buildTimeline';
 import { useFollowLatestMessage } from '../hooks/useFollowLatestMessage';
@@ -22,14 +25,21 @@ interface MessageListProps extends MessageRowHandlers {
   target?: MessageCursor;
 }
 
-export function MessageList({ conversation, target, ...handlers }: MessageListProps): ReactElement {
+export function MessageList({
+  conversation,
+  target,
+  ...handlers
+}: MessageListProps): ReactElement {
   const { t } = useTranslation('messages');
   const query = useMessages(conversation.id, target);
   const timeline = useMemo(() => buildTimeline(query.data ?? []), [query.data]);
   const scrollProps = useFollowLatestMessage(query.data?.at(-1), !target);
   const loadOlderMessages = usePageRequest(query, 'older');
   const loadNewerMessages = usePageRequest(query, 'newer');
-  useMarkReadWhileVisible(conversation.id, query.hasPreviousPage ? 0 : query.dataUpdatedAt);
+  useMarkReadWhileVisible(
+    conversation.id,
+    query.hasPreviousPage ? 0 : query.dataUpdatedAt,
+  );
 
   function renderItem({ item }: { item: TimelineItem }): ReactElement {
     if (item.type === 'date') {
@@ -39,7 +49,13 @@ export function MessageList({ conversation, target, ...handlers }: MessageListPr
     return message.notice ? (
       <NoticeRow message={message} />
     ) : (
-      <MessageRow {...handlers} conversation={conversation} message={message} startsRun={startsRun} isHighlighted={message.position === target?.position} />
+      <MessageRow
+        {...handlers}
+        conversation={conversation}
+        message={message}
+        startsRun={startsRun}
+        isHighlighted={message.position === target?.position}
+      />
     );
   }
 
@@ -50,16 +66,24 @@ export function MessageList({ conversation, target, ...handlers }: MessageListPr
           <EmptyState
             illustration="messages"
             title={t('conversation.emptyTitle')}
-            message={t(conversation.transport === 'encrypted' ? 'conversation.emptyEncryptedMessage' : 'conversation.emptyMessage')}
+            message={t(
+              conversation.transport === 'encrypted'
+                ? 'conversation.emptyEncryptedMessage'
+                : 'conversation.emptyMessage',
+            )}
           />
         ) : (
           <FlashList
             {...scrollProps}
             data={timeline}
             keyExtractor={item => item.key}
-            getItemType={item => (item.type === 'date' ? item.type : item.message.kind)}
+            getItemType={item =>
+              item.type === 'date' ? item.type : item.message.kind
+            }
             renderItem={renderItem}
-            maintainVisibleContentPosition={{ startRenderingFromBottom: !target }}
+            maintainVisibleContentPosition={{
+              startRenderingFromBottom: !target,
+            }}
             onStartReached={loadOlderMessages}
             onStartReachedThreshold={1}
             onEndReached={loadNewerMessages}

@@ -63,7 +63,15 @@ export function MessageMarks({
 }: MessageMarksProps): ReactElement {
   const { t } = useTranslation('messages');
   const styles = useStyles();
-  const { deletedAt, editedAt, isIncomplete, isOutgoing, sentAt, status, timerMs } = message;
+  const {
+    deletedAt,
+    editedAt,
+    isIncomplete,
+    isOutgoing,
+    sentAt,
+    status,
+    timerMs,
+  } = message;
   return (
     <View accessible style={[styles.marks, isOutgoing && styles.outgoing]}>
       <Text variant="meta" tone="muted" tabular>
@@ -75,9 +83,13 @@ export function MessageMarks({
           label={t(`bubble.${transport}`)}
         />
       )}
-      {timerMs !== null && <Mark icon={Timer} label={formatTimer(timerMs, t)} />}
+      {timerMs !== null && (
+        <Mark icon={Timer} label={formatTimer(timerMs, t)} />
+      )}
       {editedAt !== null && <Mark icon={Pencil} label={t('bubble.edited')} />}
-      {isIncomplete && <Mark icon={CircleAlert} label={t('bubble.incomplete')} tone="danger" />}
+      {isIncomplete && (
+        <Mark icon={CircleAlert} label={t('bubble.incomplete')} tone="danger" />
+      )}
       {isOutgoing && deletedAt === null && (
         <Mark
           icon={ICON_BY_STATUS[status]}

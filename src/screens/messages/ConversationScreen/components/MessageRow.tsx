@@ -2,7 +2,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { GestureResponderEvent } from 'react-native';
 import { Text, Touchable } from '../../../../components';
-import type { Conversation, MessageCursor, TimelineMessage } from '../../../../modules/messages/types';
+import type {
+  Conversation,
+  MessageCursor,
+  TimelineMessage,
+} from '../../../../modules/messages/types';
 import { createStyles } from '../../../../theme';
 import { LocationBubble, MediaBubble } from '../../../media';
 import { CopyCodeButton } from '../../../texts';
@@ -39,7 +43,8 @@ export function MessageRow({
 }: MessageRowProps): ReactElement {
   const context = useFormatContext();
   const styles = useStyles();
-  const { id, fileId, isOutgoing, location, quote, text, failureCode } = message;
+  const { id, fileId, isOutgoing, location, quote, text, failureCode } =
+    message;
   const isPlaceholder = message.deletedAt !== null || message.kind === 'gap';
 
   function selectMessage({ nativeEvent }: GestureResponderEvent): void {
@@ -47,33 +52,89 @@ export function MessageRow({
   }
 
   return (
-    <View style={[styles.row, isOutgoing && styles.outgoing, isHighlighted && styles.highlighted]} testID="message">
+    <View
+      style={[
+        styles.row,
+        isOutgoing && styles.outgoing,
+        isHighlighted && styles.highlighted,
+      ]}
+      testID="message"
+    >
       {isGroup && startsRun && !isOutgoing && (
-        <Text variant="metaStrong" tone="accent" numberOfLines={1} style={styles.sender}>{context.getName(message.sender)}</Text>
+        <Text
+          variant="metaStrong"
+          tone="accent"
+          numberOfLines={1}
+          style={styles.sender}
+        >
+          {context.getName(message.sender)}
+        </Text>
       )}
       {message.quotedContentId !== null && (
-        <Touchable disabled={!quote} onPress={() => quote && onShowMessage({ sequence: quote.sequence, position: quote.position })} style={styles.bubble}>
+        <Touchable
+          disabled={!quote}
+          onPress={() =>
+            quote &&
+            onShowMessage({
+              sequence: quote.sequence,
+              position: quote.position,
+            })
+          }
+          style={styles.bubble}
+        >
           <QuoteBlock quote={quote} />
         </Touchable>
       )}
       {/* The list recycles rows, and these bubbles have state of their own. */}
-      {fileId !== null && <MediaBubble key={id} fileId={fileId} isOutgoing={isOutgoing} onLongPress={selectMessage} />}
-      {location && <LocationBubble key={id} coordinates={location} isOutgoing={isOutgoing} onLongPress={selectMessage} />}
+      {fileId !== null && (
+        <MediaBubble
+          key={id}
+          fileId={fileId}
+          isOutgoing={isOutgoing}
+          onLongPress={selectMessage}
+        />
+      )}
+      {location && (
+        <LocationBubble
+          key={id}
+          coordinates={location}
+          isOutgoing={isOutgoing}
+          onLongPress={selectMessage}
+        />
+      )}
       {(isPlaceholder || text !== '') && (
-        <Touchable accessibilityHint={context.t('bubble.hint')} onLongPress={selectMessage} style={styles.bubble}>
-          {isPlaceholder ? <PlaceholderBubble isOutgoing={isOutgoing} text={describeMessage(message, context)} /> : <TextBubble message={message} />}
+        <Touchable
+          accessibilityHint={context.t('bubble.hint')}
+          onLongPress={selectMessage}
+          style={styles.bubble}
+        >
+          {isPlaceholder ? (
+            <PlaceholderBubble
+              isOutgoing={isOutgoing}
+              text={describeMessage(message, context)}
+            />
+          ) : (
+            <TextBubble message={message} />
+          )}
         </Touchable>
       )}
       <Reactions reactions={message.reactions} />
       {transport === 'plain' && !isOutgoing && <CopyCodeButton text={text} />}
       <MessageMarks message={message} transport={transport} />
-      {failureCode && !closedReason && <SendFailure messageId={id} failureCode={failureCode} />}
+      {failureCode && !closedReason && (
+        <SendFailure messageId={id} failureCode={failureCode} />
+      )}
     </View>
   );
 }
 
 const useStyles = createStyles(({ colours, spacing }) => ({
-  row: { alignItems: 'flex-start', gap: spacing.xs, paddingVertical: spacing.xs, paddingHorizontal: spacing.md },
+  row: {
+    alignItems: 'flex-start',
+    gap: spacing.xs,
+    paddingVertical: spacing.xs,
+    paddingHorizontal: spacing.md,
+  },
   outgoing: { alignItems: 'flex-end' },
   highlighted: { backgroundColor: colours.warning.tint },
   sender: { paddingHorizontal: spacing.xs, paddingTop: spacing.xs },

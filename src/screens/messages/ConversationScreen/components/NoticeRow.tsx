@@ -18,7 +18,11 @@ export function NoticeRow({ message }: { message: Message }): ReactElement {
       {notice?.type === 'keyChanged' ? (
         <Notice tone="warning" icon={ShieldAlert} message={text} />
       ) : (
-        <Text variant="meta" tone="muted" align="center">{status === 'sending' ? `${text} · ${context.t('status.sending')}` : text}</Text>
+        <Text variant="meta" tone="muted" align="center">
+          {status === 'sending'
+            ? `${text} · ${context.t('status.sending')}`
+            : text}
+        </Text>
       )}
       {failureCode && <SendFailure messageId={id} failureCode={failureCode} />}
     </View>
@@ -26,5 +30,9 @@ export function NoticeRow({ message }: { message: Message }): ReactElement {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  row: { gap: spacing.xs, paddingVertical: spacing.sm, paddingHorizontal: spacing.md },
+  row: {
+    gap: spacing.xs,
+    paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.md,
+  },
 }));

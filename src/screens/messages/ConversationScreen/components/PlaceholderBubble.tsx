@@ -4,12 +4,15 @@ import { createStyles } from '../../../../theme';
 import { Bubble } from './Bubble';
 
 interface PlaceholderBubbleProps {
- isOutgoing: boolean;
- text: string;
+  isOutgoing: boolean;
+  text: string;
 }
 
 /** Stands for a message that was deleted or could not be decrypted. */
-export function PlaceholderBubble({ isOutgoing, text }: PlaceholderBubbleProps): ReactElement {
+export function PlaceholderBubble({
+  isOutgoing,
+  text,
+}: PlaceholderBubbleProps): ReactElement {
   const styles = useStyles();
   return (
     <Bubble isOutgoing={isOutgoing} style={styles.outline}>

@@ -13,15 +13,34 @@ export function QuoteBlock({ quote }: { quote: Quote | null }): ReactElement {
     <View style={styles.block}>
       <View style={styles.rule} />
       <View style={styles.texts}>
-        {quote && <Text variant="metaStrong" tone="accent" numberOfLines={1}>{formatSender(quote, context)}</Text>}
-        <Text variant="label" tone="muted" numberOfLines={2}>{quote ? formatPreview(quote, context) : context.t('bubble.missingQuote')}</Text>
+        {quote && (
+          <Text variant="metaStrong" tone="accent" numberOfLines={1}>
+            {formatSender(quote, context)}
+          </Text>
+        )}
+        <Text variant="label" tone="muted" numberOfLines={2}>
+          {quote
+            ? formatPreview(quote, context)
+            : context.t('bubble.missingQuote')}
+        </Text>
       </View>
     </View>
   );
 }
 
 const useStyles = createStyles(({ colours, radii, spacing }) => ({
-  block: { flexDirection: 'row', gap: spacing.sm, padding: spacing.sm, paddingEnd: 12, borderRadius: radii.thumbnail, backgroundColor: colours.background.muted },
-  rule: { width: 3, borderRadius: radii.pill, backgroundColor: colours.accent.fill },
+  block: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    padding: spacing.sm,
+    paddingEnd: 12,
+    borderRadius: radii.thumbnail,
+    backgroundColor: colours.background.muted,
+  },
+  rule: {
+    width: 3,
+    borderRadius: radii.pill,
+    backgroundColor: colours.accent.fill,
+  },
   texts: { flexShrink: 1 },
 }));

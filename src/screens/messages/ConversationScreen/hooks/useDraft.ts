@@ -7,7 +7,10 @@ import type { Conversation } from '../../../../modules/messages/types';
 const SAVE_DELAY_MS = 500;
 
 /** The composer's text. It is stored after a pause, when it is cleared, and on leaving the screen or the app. */
-export function useDraft({ id, draft }: Conversation): [string, Dispatch<SetStateAction<string>>] {
+export function useDraft({
+  id,
+  draft,
+}: Conversation): [string, Dispatch<SetStateAction<string>>] {
   const { appState } = useDevice();
   const { mutate: saveDraft } = useSaveDraft(id);
   const [text, setText] = useState(draft);
