@@ -14,6 +14,7 @@ import {
 import type { Box, BoxHeader } from './boxes';
 import { getTimeFieldSize, readHandlerType, stripBox } from './mp4Boxes';
 import { listChunkRanges, listRunRanges } from './mp4Samples';
+import { getTotalLength } from './segments';
 import type {
   ByteRange,
   ByteSource,
@@ -21,6 +22,8 @@ import type {
   Segment,
   StrippedMedia,
 } from './types';
+import { replaceUserData } from './videoUserData';
+import type { SampleRange } from './videoUserData';
 
 interface TopLevelBox extends BoxHeader, ByteRange {}
 
@@ -75,11 +78,17 @@ function readDurationMs(moov: Box): number {
   return Math.round((duration / timescale) * SECOND_MS);
 }
 
-/** Returns a function that strips a `moof` box in place and lists the samples of the tracks left in `moov`. */
-function createFragmentStripper(
+/** The sample ranges of each track left in `moov`, by track id. Erases the fragments of other tracks. */
+function listTrackRanges(
   moov: Box,
-): (moof: Box, moofStart: number) => ByteRange[] {
-  const trackIds = new Set(findBoxes(moov.payload, 'trak').map(readTrackId));
+  moofsByStart: Map<number, Box>,
+): Map<number, ByteRange[]> {
+  const rangesByTrackId = new Map(
+    findBoxes(moov.payload, 'trak').map(trak => [
+      readTrackId(trak),
+      listChunkRanges(requirePayload(trak.payload, 'mdia', 'minf', 'stbl')),
+    ]),
+  );
   const defaultSampleSizes = new Map(
     findBoxes(moov.payload, 'mvex')
       .flatMap(mvex => findBoxes(mvex.payload, 'trex'))
@@ -88,10 +97,9 @@ function createFragmentStripper(
         readUint(payload, 16, 4),
       ]),
   );
-  return (moof, moofStart) => {
-    stripBox(moof);
+  for (const [moofStart, moof] of moofsByStart) {
     let previousEnd = moofStart;
-    return findBoxes(moof.payload, 'traf').flatMap(traf => {
+    for (const traf of findBoxes(moof.payload, 'traf')) {
       const trackId = readUint(requirePayload(traf.payload, 'tfhd'), 4, 4);
       const ranges = listRunRanges(traf.payload, {
         moofStart,
@@ -99,23 +107,58 @@ function createFragmentStripper(
         defaultSampleSize: defaultSampleSizes.get(trackId) ?? 0,
       });
       previousEnd = ranges[ranges.length - 1]?.end ?? previousEnd;
-      if (trackIds.has(trackId)) {
-        return ranges;
+      const trackRanges = rangesByTrackId.get(trackId);
+      if (trackRanges) {
+        trackRanges.push(...ranges);
+      } else {
+        eraseBox(traf);
       }
-      eraseBox(traf);
-      return [];
-    });
-  };
+    }
+  }
+  return rangesByTrackId;
+}
+
+/** Sorted by descending offset. */
+async function listKeptSamples(
+  source: ByteSource,
+  moov: Box,
+  moofsByStart: Map<number, Box>,
+): Promise<SampleRange[]> {
+  const tracks = findBoxes(moov.payload, 'trak');
+  const rangeLists = [...listTrackRanges(moov, moofsByStart).values()];
+  const allRanges = rangeLists.flat();
+  assertFormat(rangeLists.length === tracks.length, 'two tracks share an id');
+  assertFormat(
+    getTotalLength(allRanges) <= source.size &&
+      allRanges.every(range => range.end <= source.size),
+    'samples overlap or lie past the end of the file',
+  );
+  const sampleLists: SampleRange[][] = [];
+  for (const [index, trak] of tracks.entries()) {
+    sampleLists.push(
+      await replaceUserData(source, trak.payload, rangeLists[index]),
+    );
+  }
+  return sampleLists
+    .flat()
+    .filter(range => range.end > range.start)
+    .sort((first, second) => second.start - first.start);
 }
 
 /** `samples` is sorted by descending offset. Those inside `mdat` are removed from it. */
-function buildMdatSegments(mdat: TopLevelBox, samples: ByteRange[]): Segment[] {
+function buildMdatSegments(
+  mdat: TopLevelBox,
+  samples: SampleRange[],
+): Segment[] {
   let offset = mdat.start + mdat.headerSize;
   const segments: Segment[] = [{ start: mdat.start, end: offset }];
   while (samples.length > 0 && samples[samples.length - 1].end <= mdat.end) {
     const [range] = samples.splice(-1);
     assertFormat(range.start >= offset, 'samples overlap or lie outside mdat');
-    segments.push({ zeroCount: range.start - offset }, range);
+    segments.push(
+      { zeroCount: range.start - offset },
+      range.replacement ?? range,
+    );
     offset = range.end;
   }
   segments.push({ zeroCount: mdat.end - offset });
@@ -139,19 +182,12 @@ export async function stripMp4(source: ByteSource): Promise<StrippedMedia> {
   const moovPosition = boxes.find(box => box.type === 'moov');
   assertFormat(moovPosition, 'the moov box is missing');
   const moov = await loadBox(moovPosition);
-  stripBox(moov);
-  const tracks = findBoxes(moov.payload, 'trak');
-  const rangeLists = tracks.map(trak =>
-    listChunkRanges(requirePayload(trak.payload, 'mdia', 'minf', 'stbl')),
-  );
-  const stripFragment = createFragmentStripper(moov);
+  const moofsByStart = new Map<number, Box>();
   for (const box of boxes.filter(({ type }) => type === 'moof')) {
-    rangeLists.push(stripFragment(await loadBox(box), box.start));
+    moofsByStart.set(box.start, await loadBox(box));
   }
-  const samples = rangeLists
-    .flat()
-    .filter(range => range.end > range.start)
-    .sort((first, second) => second.start - first.start);
+  [moov, ...moofsByStart.values()].forEach(stripBox);
+  const samples = await listKeptSamples(source, moov, moofsByStart);
   assertFormat(samples.length > 0, 'the file has no audio or video samples');
 
   const segments = boxes.flatMap((box, index): Segment[] => {
@@ -170,7 +206,7 @@ export async function stripMp4(source: ByteSource): Promise<StrippedMedia> {
   });
   assertFormat(samples.length === 0, 'samples lie past the last mdat box');
 
-  const videoTrack = tracks.find(
+  const videoTrack = findBoxes(moov.payload, 'trak').find(
     trak => readHandlerType(trak.payload) === 'vide',
   );
   const isQuickTime =

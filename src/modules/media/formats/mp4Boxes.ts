@@ -20,11 +20,14 @@ const REQUIRED_CHILDREN: Partial<Record<string, RegExp>> = {
 const VIDEO_CODEC = /avc[13]|hvc1|hev1|dvh[1e]|av01|vp0[89]|mp4v|s263/;
 const VIDEO_CONFIGURATION =
   /avcC|hvcC|lhvC|av1C|vpcC|dv[cv]C|esds|d263|colr|pasp|clap|fiel|mdcv|clli/;
-const VIDEO_ENTRY_BYTES = 78;
+export const VIDEO_ENTRY_BYTES = 78;
 const UNDETERMINED_LANGUAGE = [0x55, 0xc4];
 
 export const readHandlerType = (trak: Uint8Array): string =>
   readLatin1(requirePayload(trak, 'mdia', 'hdlr'), 8, 4);
+
+export const listSampleEntries = (trak: Uint8Array): Box[] =>
+  parseBoxes(requirePayload(trak, 'mdia', 'minf', 'stbl', 'stsd').subarray(8));
 
 /** The size of the time and duration fields in `mvhd`, `tkhd` and `mdhd`. */
 export const getTimeFieldSize = (payload: Uint8Array): number =>
@@ -72,8 +75,7 @@ export function stripBox(box: Box): void {
       eraseBox(box);
       return;
     }
-    const stsd = requirePayload(box.payload, 'mdia', 'minf', 'stbl', 'stsd');
-    for (const entry of parseBoxes(stsd.subarray(8))) {
+    for (const entry of listSampleEntries(box.payload)) {
       stripSampleEntry(entry, handlerType === 'vide');
     }
   }
