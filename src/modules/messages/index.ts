@@ -17,6 +17,7 @@ import { createIncomingStore } from './incoming/incomingStore';
 import { registerMessageHandler } from './incoming/receiving';
 import { registerUpdateHandlers } from './incoming/updateHandlers';
 import { createKeyChanges } from './keyChanges';
+import { createBacklogGuard } from './outgoing/backlogGuard';
 import { createComposing } from './outgoing/composing';
 import { createContentSource } from './outgoing/contentSource';
 import { createEncryptedTransport } from './outgoing/encryptedTransport';
@@ -86,8 +87,10 @@ export function createMessagesModule(
   });
   registerUpdateHandlers(context, dispatcher, notifications);
 
+  const backlogGuard = createBacklogGuard(context);
   const contentSource = createContentSource(context, contacts, media);
   const encryptedTransport = createEncryptedTransport(context, {
+    backlogGuard,
     contentSource,
     keyChanges,
     sessions,
@@ -97,6 +100,7 @@ export function createMessagesModule(
     { contacts, incomingStore, routing },
   );
   const sending = createSending(context, {
+    backlogGuard,
     encryptedTransport,
     expiry,
     media,

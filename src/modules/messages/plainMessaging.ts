@@ -1,5 +1,5 @@
-import { isFullNumber } from '../../../common/dialling';
 import { AppError } from '../../../common/errors';
+import { listTextSenderParties } from '../../../common/texting';
 import type { ClientContext } from '../../app/clientContext';
 import type { ContactsModule } from '../contacts/types';
 import { getOwnNumber } from './conversationRules';
@@ -49,7 +49,7 @@ export function createPlainMessaging(
       const verdict = await contacts.screenParties(
         transaction,
         line.personaId,
-        [{ kind: isFullNumber(sender) ? 'number' : 'senderName', value: sender }],
+        listTextSenderParties(sender),
       );
       if (verdict === 'blocked') {
         return;

@@ -9,9 +9,11 @@ import type {
   SendResult,
   SessionsModule,
 } from '../../sessions/types';
+import { findGroup } from '../groups/groupRepository';
 import type { KeyChanges } from '../keyChanges';
 import { findConversation } from '../repositories/conversations';
 import { deleteRecipient } from '../repositories/recipients';
+import type { BacklogGuard } from './backlogGuard';
 import type { ContentKey, ContentSource } from './contentSource';
 
 export interface EncryptedTransport {
@@ -41,6 +43,7 @@ const isPermanentRefusal = (result: SendResult): boolean =>
   result !== 'accepted' && !isRetryableError(result);
 
 interface TransportDependencies {
+  backlogGuard: BacklogGuard;
   contentSource: ContentSource;
   keyChanges: KeyChanges;
   sessions: SessionsModule;
@@ -48,7 +51,7 @@ interface TransportDependencies {
 
 export function createEncryptedTransport(
   { database, device, outbox }: ClientContext,
-  { contentSource, keyChanges, sessions }: TransportDependencies,
+  { backlogGuard, contentSource, keyChanges, sessions }: TransportDependencies,
 ): EncryptedTransport {
   const enqueueRedelivery = outbox.register<{ key: ContentKey; peer: Peer }>(
     'messages.redeliver',
@@ -96,6 +99,9 @@ export function createEncryptedTransport(
 
   return {
     async sendToPeers(conversationId, key) {
+      if (await findGroup(database, conversationId)) {
+        await backlogGuard.assertBacklogProcessed();
+      }
       const outgoing = await contentSource.findContent(database, key);
       const results = outgoing ? await sessions.sendContent(outgoing) : [];
       if (!outgoing || results.every(result => result === 'accepted')) {

@@ -26,6 +26,7 @@ import type { Routing } from '../routing';
 import { MESSAGES_TOPIC } from '../types';
 import type { Message, PlainTransport } from '../types';
 import { applyNotice } from './applyNotice';
+import type { BacklogGuard } from './backlogGuard';
 import type { EncryptedTransport } from './encryptedTransport';
 
 /** Takes stored `sending` messages through the outbox, in order for each conversation. */
@@ -34,6 +35,7 @@ export interface Sending {
 }
 
 interface SendingDependencies {
+  backlogGuard: BacklogGuard;
   encryptedTransport: EncryptedTransport;
   expiry: Expiry;
   media: MediaModule;
@@ -44,6 +46,7 @@ interface SendingDependencies {
 export function createSending(
   { changes, clock, database, outbox, socket }: ClientContext,
   {
+    backlogGuard,
     encryptedTransport,
     expiry,
     media,
@@ -92,6 +95,9 @@ export function createSending(
     if (message.sequence === PENDING_SEQUENCE) {
       if (fileId && transport === 'encrypted') {
         await media.uploadFile(fileId);
+      }
+      if (conversation.isGroup) {
+        await backlogGuard.assertBacklogProcessed();
       }
       await assignSequence(message);
     }

@@ -1,0 +1,113 @@
+import fc from 'fast-check';
+import { sql } from 'kysely';
+import { randomUUID } from 'node:crypto';
+import { createMemoryDatabaseFile } from '../../../dev/phone/device/memoryStorage';
+import {
+  insertMessage,
+  updateMessage,
+} from '../../../src/modules/messages/repositories/messages';
+import { searchMessages } from '../../../src/modules/messages/repositories/search';
+import { getExcerpt } from '../../../src/screens/messages/ConversationListScreen/searchText';
+import { openDatabase } from '../../../src/services/database/openDatabase';
+
+const [SELLING, DATING] = [randomUUID(), randomUUID()];
+let database;
+
+beforeEach(async () => {
+  database = await openDatabase(createMemoryDatabaseFile(), new Uint8Array(32));
+  for (const id of [SELLING, DATING]) {
+    await database
+      .insertInto('personas')
+      .values({ id, name: '', colour: '', note: '', createdAt: 0 })
+      .execute();
+    await database
+      .insertInto('conversations')
+      .values({ id, personaId: id, ownLineId: id, threadKey: id })
+      .execute();
+  }
+});
+afterEach(() => database.destroy());
+
+function storeText(text, personaId = SELLING) {
+  const id = randomUUID();
+  return insertMessage(database, {
+    id,
+    contentId: id,
+    personaId,
+    conversationId: personaId,
+    text,
+    kind: 'text',
+    authorId: '',
+    sender: '',
+    status: 'sent',
+    sequence: 1,
+    isOutgoing: 0,
+    isUnread: 0,
+    sentAt: 0,
+  });
+}
+
+const searchTexts = async query =>
+  (await searchMessages(database, SELLING, query)).map(({ text }) => text);
+
+async function readIndex() {
+  const { rows } = await sql`select block from message_search_data`.execute(
+    database,
+  );
+  return Buffer.concat(rows.map(row => row.block)).toString('latin1');
+}
+
+describe('searchMessages', () => {
+  it.each(['cafe', 'CAFÉ', 'cafe\u0301', 'ecole caf', '"l’école"'])(
+    'finds a message by %s',
+    async query => {
+      await storeText('Au café de l’École');
+      await storeText('Ailleurs');
+
+      expect(await searchTexts(query)).toEqual(['Au café de l’École']);
+    },
+  );
+
+  it('stays within the persona', async () => {
+    await storeText('Dinner', DATING);
+
+    expect(await searchTexts('dinner')).toEqual([]);
+  });
+
+  it('reads no query as FTS5 syntax', async () => {
+    const query = fc.string({
+      unit: fc.oneof(
+        fc.constantFrom('"', '*', ' OR ', ')', ':', '\0'),
+        fc.string({ unit: 'binary' }),
+      ),
+    });
+
+    await fc.assert(
+      fc.asyncProperty(query, async input => {
+        expect(await searchTexts(input)).toEqual([]);
+      }),
+      { seed: 5 },
+    );
+  });
+
+  it.each([
+    ['an edit', ({ id }) => updateMessage(database, id, { text: 'Other' })],
+    ['deleting the persona', () => database.deleteFrom('personas').execute()],
+  ])(
+    'leaves no word in the index after %s',
+    async (_description, removeText) => {
+      const message = await storeText('Zanzibar');
+      expect(await readIndex()).toContain('anzibar');
+
+      await removeText(message);
+
+      expect(await readIndex()).not.toContain('anzibar');
+    },
+  );
+});
+
+test('an excerpt starts shortly before the match', () => {
+  expect(getExcerpt('I will be there by six at the Café Central', 'cafe')).toBe(
+    '… at the Café Central',
+  );
+});
