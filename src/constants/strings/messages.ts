@@ -48,7 +48,7 @@ export const messagesStrings = defineStrings({
       details: 'Conversation details',
       showLatest: 'Latest messages',
     },
-    kind: mediaStrings.en.kinds,
+    kind: { ...mediaStrings.en.kinds, location: mediaStrings.en.location.title },
     bubble: {
       encrypted: 'Encrypted',
       plain: 'Plain',
@@ -163,7 +163,7 @@ export const messagesStrings = defineStrings({
       details: 'Détails de la conversation',
       showLatest: 'Derniers messages',
     },
-    kind: mediaStrings.fr.kinds,
+    kind: { ...mediaStrings.fr.kinds, location: mediaStrings.fr.location.title },
     bubble: {
       encrypted: 'Chiffré',
       plain: 'En clair',

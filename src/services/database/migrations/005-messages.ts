@@ -8,6 +8,19 @@ const unindexOldText = `
   insert into message_search (message_search, rowid, text, persona_id)
     select 'delete', old.position, old.text, old.persona_id where old.text <> '';`;
 
+const BULK_DELETION_ROW_COUNT = 100;
+
+/** Secure-delete costs milliseconds a row. For many rows, one full merge erases their words sooner. */
+const createBulkDeletionTrigger = (name: string, event: string, filter: string): string => `
+  create trigger ${name} before ${event}
+  when exists (select 1 from messages where ${filter} limit 1 offset ${BULK_DELETION_ROW_COUNT})
+  begin
+    insert into message_search (message_search, rank) values ('secure-delete', 0);
+    delete from messages where ${filter};
+    insert into message_search (message_search) values ('optimize');
+    insert into message_search (message_search, rank) values ('secure-delete', 1);
+  end`;
+
 export const messagesMigration: string[] = [
   // own_line_id has no foreign key, so that history outlives a change of number.
   `create table conversations (
@@ -85,6 +98,8 @@ export const messagesMigration: string[] = [
   `create trigger reindex_message after update of text on messages
     begin ${unindexOldText} ${indexNewText} end`,
   `create trigger unindex_message after delete on messages begin ${unindexOldText} end`,
+  createBulkDeletionTrigger('delete_persona_messages', 'delete on personas', 'persona_id = old.id'),
+  createBulkDeletionTrigger('delete_conversation_messages', 'delete on conversations', 'conversation_id = old.id'),
   `create table message_reactions (
     message_id text not null references messages (id) on delete cascade,
     author_id text not null,
