@@ -42,6 +42,9 @@ export const mailStrings = defineStrings({
     },
     mailbox: {
       compose: 'New mail',
+      failures_one: '{{count}} mail wasn’t delivered.',
+      failures_other: '{{count}} mails weren’t delivered.',
+      openSent: 'Open Sent',
       search: 'Search mail',
       closeSearch: 'Close search',
       copyAddress: 'Copy {{address}}',
@@ -78,6 +81,7 @@ export const mailStrings = defineStrings({
     actions: {
       more: 'More actions',
       select: 'Select',
+      addContact: 'Add to contacts',
       undo: 'Undo',
       trash: 'Move to Trash',
       restore: 'Restore',
@@ -133,8 +137,7 @@ export const mailStrings = defineStrings({
       retry: 'Retry',
       goneTitle: 'This mail was deleted',
       unreadableTitle: 'This mail can’t be opened',
-      unreadableMessage:
-        'It’s damaged, or needs a newer version of Selvary. Ask the sender to send it again.',
+      unreadableMessage: 'It’s damaged. Ask the sender to send it again.',
     },
     attachment: {
       unnamed: 'Attachment',
@@ -233,6 +236,9 @@ export const mailStrings = defineStrings({
     },
     mailbox: {
       compose: 'Nouvel e-mail',
+      failures_one: '{{count}} e-mail n’a pas été distribué.',
+      failures_other: '{{count}} e-mails n’ont pas été distribués.',
+      openSent: 'Ouvrir Envoyés',
       search: 'Rechercher un e-mail',
       closeSearch: 'Fermer la recherche',
       copyAddress: 'Copier {{address}}',
@@ -270,6 +276,7 @@ export const mailStrings = defineStrings({
     actions: {
       more: 'Autres actions',
       select: 'Sélectionner',
+      addContact: 'Ajouter aux contacts',
       undo: 'Annuler',
       trash: 'Mettre à la corbeille',
       restore: 'Restaurer',
@@ -326,7 +333,7 @@ export const mailStrings = defineStrings({
       goneTitle: 'Cet e-mail a été supprimé',
       unreadableTitle: 'Impossible d’ouvrir cet e-mail',
       unreadableMessage:
-        'Il est endommagé ou nécessite une version plus récente de Selvary. Demandez à l’expéditeur de le renvoyer.',
+        'Il est endommagé. Demandez à l’expéditeur de le renvoyer.',
     },
     attachment: {
       unnamed: 'Pièce jointe',

@@ -40,10 +40,14 @@ export async function loadBody(
   if (!mail.body) {
     throw new AppError('NOT_FOUND', 'the summary of mailId did not decrypt');
   }
-  const body = mailBodySchema.parse(
+  const received = mailBodySchema.parse(
     decodeJson(await downloadPart(context, mailId, mail.body)),
   );
-  const text = body.text ?? extractText(getBodyHtml(body));
+  const htmlText = extractText(received.html ?? '');
+  // Some senders put the whole message in the text part, beside an empty HTML part.
+  const isHtmlEmpty = htmlText === '' && !/<img/i.test(received.html ?? '');
+  const body = isHtmlEmpty ? { ...received, html: null } : received;
+  const text = htmlText || (body.text ?? '');
   await runTransaction(database, transaction =>
     insertBody(transaction, mailId, body, text),
   );

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { AppError } from '../../../common/errors';
 import { mailEndpoints } from '../../../common/wire/mail';
 import { mailAddressSchema } from '../../../common/wire/mailContent';
+import { toSqlBoolean } from '../../services/database/tables';
 import { runTransaction } from '../../services/database/transaction';
 import type { Transaction } from '../../services/database/transaction';
 import { buildOutgoingMail } from './buildOutgoingMail';
@@ -42,6 +43,7 @@ export function createSending(
       .set({
         deliveryStatus: failures.length > 0 ? 'failed' : 'sending',
         failures: JSON.stringify(failures),
+        isRead: toSqlBoolean(failures.length === 0),
       })
       .where('id', '=', mailId)
       .where('unsentRecipients', 'is not', null)

@@ -48,6 +48,19 @@ async function announceArrival(
   }
 }
 
+/** Unread mail in Sent is what makes the mailbox report a failure. */
+async function markNewFailureUnread(
+  transaction: Transaction,
+  mailId: string,
+): Promise<void> {
+  await transaction
+    .updateTable('mails')
+    .set({ isRead: 0 })
+    .where('id', '=', mailId)
+    .where('deliveryStatus', '!=', 'failed')
+    .execute();
+}
+
 /** Applies one record of the change feed. A local change that is still pending wins. */
 export async function storeRecord(
   context: MailContext,
@@ -62,6 +75,9 @@ export async function storeRecord(
     failures: JSON.stringify(openFailures(context.device.sodium, line, record)),
     unsentRecipients: null,
   };
+  if (record.deliveryStatus === 'failed') {
+    await markNewFailureUnread(transaction, id);
+  }
   const pendingChange = await transaction
     .selectFrom('mailPendingChanges')
     .select('position')

@@ -24,6 +24,7 @@ function buildContentSecurityPolicy(script: string | undefined): string {
 const buildBaseCss = ({ colours, spacing, typography }: Theme): string => `
   html { background: ${colours.background.surface}; color: ${colours.text.primary}; -webkit-text-size-adjust: 100%; }
   body { margin: 0; padding: ${spacing.md}px; font: ${typography.body.fontSize}px/1.45 system-ui, sans-serif; overflow-wrap: break-word; }
+  @supports (font: -apple-system-body) { body { font: -apple-system-body; line-height: 1.45; } }
   * { min-width: 0 !important; }
   a { color: ${colours.text.accent}; overflow-wrap: anywhere; }
   div, table { box-sizing: border-box; max-width: 100%; }

@@ -19,6 +19,8 @@ export interface MailEditorViewProps extends HtmlViewProps {
   ref: Ref<MailEditorViewHandle>;
   /** Receives what the document passes to `ReactNativeWebView.postMessage`. */
   onMessage(data: string): void;
+  /** The system ended the view's process to free memory. The view must be mounted again. */
+  onTerminate(): void;
 }
 
 /** Neither view navigates, stores anything or reads files. */

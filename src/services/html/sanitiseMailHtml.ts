@@ -78,6 +78,14 @@ function rewriteLink({ properties }: Element, { links }: References): void {
   }
 }
 
+function replaceWithAltText(image: Element): void {
+  image.tagName = 'span';
+  image.children = [
+    { type: 'text', value: String(image.properties.alt ?? '').trim() },
+  ];
+  image.properties = { dataMissingImage: true };
+}
+
 function rewriteImage(
   image: Element,
   references: References,
@@ -96,6 +104,9 @@ function rewriteImage(
     references.trackerUrls.add(url);
   } else if (REMOTE_URL.test(url)) {
     references.remoteImageUrls.add(url);
+  }
+  if (!properties.src) {
+    replaceWithAltText(image);
   }
 }
 

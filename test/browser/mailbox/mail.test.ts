@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { readFile } from 'node:fs/promises';
 import { createServer } from 'node:net';
 import { simpleParser } from 'mailparser';
 import { HOUR_MS } from '../../../common/clock';
@@ -84,7 +85,7 @@ test('several selected mails move to Trash, and Undo brings them back', async ()
   await phone.page.mouse.down();
   await phone.waitForText('1 selected');
   await phone.page.mouse.up();
-  await phone.tap(/Second/, 'checkbox');
+  await getRow('Second').click();
   await phone.tap('Move to Trash');
   await phone.waitForText('No mail yet');
 
@@ -156,6 +157,22 @@ test('rich text and an attachment survive as a draft and reach an outside mailbo
   expect(attachments).toMatchObject([
     { filename: 'terms.txt', content: Buffer.from('Cash only') },
   ]);
+});
+
+test('an attachment is saved with its name and content', async () => {
+  await deliverMail({
+    attachments: [{ filename: 'offer.txt', content: 'Ninety' }],
+  });
+  await getRow('Your bike').click();
+  await phone.tap('Options for offer.txt');
+
+  const [download] = await Promise.all([
+    phone.page.waitForEvent('download'),
+    phone.tap('Save to phone', 'menuitem'),
+  ]);
+
+  expect(download.suggestedFilename()).toBe('offer.txt');
+  expect(await readFile(await download.path(), 'utf8')).toBe('Ninety');
 });
 
 test('a reply asks before it reveals a changed address', async () => {

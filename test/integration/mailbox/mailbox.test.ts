@@ -1,5 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { simpleParser } from 'mailparser';
+import sharp from 'sharp';
+import { buildNewsletter } from '../../../dev/outside/mail/newsletter';
 import { mailCommands } from '../../../dev/phone/commands/mail';
 import { dumpRows } from '../../support/databaseRows';
 import { findPlaintexts } from '../../support/findPlaintexts';
@@ -120,6 +122,47 @@ describe('receiving', () => {
 
     expect(await persona.listMails('inbox')).toEqual([]);
     expect(showNotification).not.toHaveBeenCalled();
+  });
+
+  it('shows the text part when the HTML part is empty', async () => {
+    const { id } = await persona.receiveMail({
+      text: 'Undeliverable',
+      html: '<br>',
+    });
+
+    expect((await mail.loadContent(id)).html).toContain('Undeliverable');
+  });
+
+  it('embeds an inline image', async () => {
+    const content = await sharp({
+      create: { width: 4, height: 4, channels: 3, background: 'red' },
+    })
+      .png()
+      .toBuffer();
+    const { id } = await persona.receiveMail({
+      html: '<img src="cid:logo@outside.test">',
+      attachments: [
+        { cid: 'logo@outside.test', filename: 'logo.png', content },
+      ],
+    });
+
+    expect((await mail.loadContent(id)).html).toContain(
+      `data:image/png;base64,${content.toString('base64')}`,
+    );
+  });
+
+  it('loads images through the server, but not the tracking pixel', async () => {
+    const { id } = await persona.receiveMail(
+      buildNewsletter(persona.address),
+      'promotions',
+    );
+
+    const content = await mail.loadContent(id, { loadsImages: true });
+
+    expect(content).toMatchObject({ blockedImageCount: 0, trackerCount: 1 });
+    expect(backend.outside.mail.webRequests.splice(0)).toEqual([
+      expect.stringContaining('banner'),
+    ]);
   });
 
   it('searches a body once it has been opened', async () => {
@@ -243,7 +286,7 @@ describe('sending', () => {
     });
     await waitForRelayedMail();
     await persona.waitForFailure(mailId);
-    backend.outside.mail.relayRefusals.clear();
+    backend.outside.mail.relayRefusals.delete('full@outside.test');
 
     await mail.retryMail(mailId);
 
@@ -288,6 +331,27 @@ describe('sending', () => {
       from: { text: persona.address },
       inReplyTo: '<1@outside.test>',
     });
+  });
+
+  it('counts a failed mail as unread in Sent', async () => {
+    await persona.waitForFailure(
+      await persona.sendMail({ to: 'unknown@outside.test' }),
+    );
+
+    expect(await mail.getUnreadCounts('sent')).toEqual({ [persona.id]: 1 });
+  });
+
+  it('unsubscribes with one request through the server', async () => {
+    const { id } = await persona.receiveMail(
+      buildNewsletter(persona.address),
+      'promotions',
+    );
+
+    await mail.unsubscribe(id);
+
+    expect(backend.outside.mail.webRequests.splice(0)).toEqual([
+      expect.stringMatching(/^POST /),
+    ]);
   });
 
   it('unsubscribes by mail', async () => {

@@ -120,7 +120,7 @@ export function MailboxScreen({
                 mailsQuery.hasNextPage &&
                 mailsQuery.fetchNextPage({ cancelRefetch: false })
               }
-              onOpenTrash={() => setView('trash')}
+              onOpenList={setView}
             />
           )}
         </QueryBoundary>

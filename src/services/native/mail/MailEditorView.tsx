@@ -4,7 +4,13 @@ import { WebView } from 'react-native-webview';
 import type { MailEditorViewProps } from '../../device/mailViews';
 import { DOCUMENT_URL, ISOLATED_WEB_VIEW_PROPS } from './isolatedWebView';
 
-export function MailEditorView({ accessibilityLabel, html, onMessage, ref }: MailEditorViewProps): ReactElement {
+export function MailEditorView({
+  accessibilityLabel,
+  html,
+  onMessage,
+  onTerminate,
+  ref,
+}: MailEditorViewProps): ReactElement {
   const webViewRef = useRef<ComponentRef<typeof WebView>>(null);
   useImperativeHandle(ref, () => ({
     postMessage: data => webViewRef.current?.postMessage(data),
@@ -18,6 +24,8 @@ export function MailEditorView({ accessibilityLabel, html, onMessage, ref }: Mai
       hideKeyboardAccessoryView
       keyboardDisplayRequiresUserAction={false}
       nestedScrollEnabled
+      onContentProcessDidTerminate={onTerminate}
+      onRenderProcessGone={onTerminate}
       onMessage={event => onMessage(event.nativeEvent.data)}
       onShouldStartLoadWithRequest={({ url }) => url === DOCUMENT_URL}
     />

@@ -115,7 +115,7 @@ export function DraftForm({
         onExpand={() => setIsEditorFocused(false)}
       />
       <RichTextEditor
-        initialHtml={html}
+        html={draft.html}
         onChange={value => form.setValue('html', value)}
         onFocusChange={setIsEditorFocused}
         onAttach={() => setSheet('attach')}

@@ -12,7 +12,8 @@ import { AddLinkSheet } from './AddLinkSheet';
 import { FormatToolbar } from './FormatToolbar';
 
 interface RichTextEditorProps {
-  initialHtml: string;
+  /** Read only when the web view mounts. */
+  html: string;
   onChange(html: string): void;
   onFocusChange(isFocused: boolean): void;
   onAttach(): void;
@@ -21,7 +22,7 @@ interface RichTextEditorProps {
 }
 
 export function RichTextEditor({
-  initialHtml,
+  html,
   onChange,
   onFocusChange,
   onAttach,
@@ -34,14 +35,17 @@ export function RichTextEditor({
   const viewRef = useRef<MailEditorViewHandle>(null);
   const [activeFormats, setActiveFormats] = useState<Format[]>([]);
   const [isAddingLink, setIsAddingLink] = useState(false);
-  // Built once, because loading another document would drop the typed text.
-  const [editorDocument] = useState(() =>
+  const buildCurrentDocument = (): string =>
     buildEditorDocument(theme, {
-      html: sanitiseEditorHtml(initialHtml),
+      html: sanitiseEditorHtml(html),
       label: t('composer.body'),
       placeholder: t('composer.placeholder'),
-    }),
-  );
+    });
+  // Kept in state, because loading a document resets the caret and the undo history.
+  const [view, setView] = useState(() => ({
+    key: 0,
+    html: buildCurrentDocument(),
+  }));
 
   function runCommand(command: EditorCommand): void {
     viewRef.current?.postMessage(JSON.stringify(command));
@@ -68,9 +72,13 @@ export function RichTextEditor({
     <>
       <View style={styles.editor}>
         <MailEditorView
+          key={view.key}
           ref={viewRef}
           accessibilityLabel={t('composer.body')}
-          html={editorDocument}
+          html={view.html}
+          onTerminate={() =>
+            setView({ key: view.key + 1, html: buildCurrentDocument() })
+          }
           onMessage={handleMessage}
         />
       </View>

@@ -10,9 +10,8 @@ import { LinkSheet } from './LinkSheet';
 
 const OWN_COLOURS = /(color|background)\s*[:=]/i;
 const IMAGE_CSS = `
-  img { max-width: 100% !important; }
-  img[src] { height: auto !important; }
-  img:not([src]) { width: auto !important; height: auto !important; }`;
+  img { max-width: 100% !important; height: auto !important; }
+  [data-missing-image]:not(:empty) { display: inline-block; padding: 2px 6px; border: 1px dashed; border-radius: 6px; font: 12px system-ui, sans-serif; }`;
 
 export function MailBodyView({
   content,

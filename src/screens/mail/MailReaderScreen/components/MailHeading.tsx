@@ -9,6 +9,7 @@ import { createStyles } from '../../../../theme';
 import { formatDateTime, formatListTimestamp } from '../../../../utils';
 import { EncryptionMark, Mark } from '../../components/Marks';
 import { formatAddresses } from '../../formatParties';
+import { useSenderName } from '../../hooks/useSenderName';
 
 interface MailHeadingProps {
   mail: Mail;
@@ -20,7 +21,8 @@ export function MailHeading({ mail, content }: MailHeadingProps): ReactElement {
   const { t } = useTranslation('mail');
   const styles = useStyles();
   const [isExpanded, setIsExpanded] = useState(false);
-  const { name, address } = mail.from;
+  const name = useSenderName(mail);
+  const { address } = mail.from;
   const recipients = {
     to: content?.body.to ?? mail.to,
     cc: content?.body.cc ?? [],

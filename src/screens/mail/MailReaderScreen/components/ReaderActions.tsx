@@ -5,12 +5,14 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import MailIcon from 'lucide-react-native/icons/mail';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Trash from 'lucide-react-native/icons/trash';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ContextMenu, IconButton } from '../../../../components';
 import type { ContextMenuItem } from '../../../../components';
 import {
+  useContactLookup,
   useIsBlocked,
   useUnblockParty,
 } from '../../../../modules/contacts/hooks';
@@ -38,6 +40,7 @@ export function ReaderActions({ mail }: { mail: Mail }): ReactElement {
   );
   const isSenderBlocked = useIsBlocked(mail.personaId, address);
   const isDomainBlocked = useIsBlocked(mail.personaId, domain);
+  const contact = useContactLookup(mail.personaId)(address.toLowerCase());
   const unblockParty = useUnblockParty(mail.personaId);
   const moveMails = useMoveMails();
   const moveWithUndo = useMoveWithUndo();
@@ -46,7 +49,7 @@ export function ReaderActions({ mail }: { mail: Mail }): ReactElement {
   const mailIds = [mail.id];
   const isTrashed = mail.folder === 'trash';
   const isReceived = mail.deliveryStatus === null;
-  const canBlock = isReceived && address.includes('@');
+  const hasSender = isReceived && address.includes('@');
 
   const closeAfter = (action: () => void) => (): void => {
     action();
@@ -93,7 +96,17 @@ export function ReaderActions({ mail }: { mail: Mail }): ReactElement {
             }),
         },
     mail.folder === 'blocked' && restoreAction,
-    canBlock &&
+    hasSender &&
+      !contact && {
+        icon: UserPlus,
+        label: t('actions.addContact'),
+        onPress: () =>
+          navigation.navigate('ContactForm', {
+            name: mail.from.name,
+            email: address,
+          }),
+      },
+    hasSender &&
       !isDomainBlocked && {
         icon: Ban,
         label: t(
@@ -101,7 +114,7 @@ export function ReaderActions({ mail }: { mail: Mail }): ReactElement {
         ),
         onPress: () => toggleBlock(address, isSenderBlocked),
       },
-    canBlock && {
+    hasSender && {
       icon: Ban,
       label: t(
         isDomainBlocked ? 'actions.unblockDomain' : 'actions.blockDomain',

@@ -18,7 +18,7 @@ interface MailListProps {
   listName: MailListName | 'search';
   selection: MailSelection;
   onEndReached(): void;
-  onOpenTrash(): void;
+  onOpenList(listName: MailListName): void;
 }
 
 export function MailList({
@@ -26,7 +26,7 @@ export function MailList({
   listName,
   selection,
   onEndReached,
-  onOpenTrash,
+  onOpenList,
 }: MailListProps): ReactElement {
   const { t } = useTranslation('mail');
   const styles = useStyles();
@@ -53,7 +53,7 @@ export function MailList({
           <MailListHeader
             listName={listName}
             hasMail={mails.length > 0}
-            onOpenTrash={onOpenTrash}
+            onOpenList={onOpenList}
           />
         )
       }

@@ -61,8 +61,8 @@ export function MailRow({
     >
       <View style={[styles.surface, isSelected && styles.selected]}>
         <Pressable
-          accessibilityRole={isSelecting ? 'checkbox' : 'button'}
-          aria-checked={isSelected}
+          accessibilityRole="button"
+          accessibilityState={{ selected: isSelected }}
           accessibilityActions={[
             { name: 'move', label: moveLabel },
             { name: 'select', label: t('actions.select') },

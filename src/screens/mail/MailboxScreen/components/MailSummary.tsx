@@ -11,6 +11,7 @@ import type { Mail } from '../../../../modules/mail/types';
 import { createStyles, fonts } from '../../../../theme';
 import { formatListTimestamp } from '../../../../utils';
 import { formatAddresses } from '../../formatParties';
+import { useSenderName } from '../../hooks/useSenderName';
 
 interface MailSummaryProps {
   mail: Mail;
@@ -53,9 +54,10 @@ export function MailSummary({
 }: MailSummaryProps): ReactElement {
   const { t } = useTranslation('mail');
   const styles = useStyles();
+  const senderName = useSenderName(mail);
   const party = mail.deliveryStatus
     ? formatAddresses(mail.to)
-    : mail.from.name || mail.from.address;
+    : senderName || mail.from.address;
   return (
     <View style={styles.summary}>
       {isSelected === undefined ? (
