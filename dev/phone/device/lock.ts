@@ -1,7 +1,23 @@
-import type { LockDevice } from '../../../src/services/device/lock';
+import type {
+  AuthenticationResult,
+  Biometrics,
+  LockDevice,
+} from '../../../src/services/device/lock';
 
-export interface NodeLockDevice extends LockDevice {}
+export interface SwitchableBiometrics extends Biometrics {
+  /** What every prompt resolves with. */
+  result: AuthenticationResult;
+}
+
+export interface NodeLockDevice extends LockDevice {
+  biometrics: SwitchableBiometrics;
+}
 
 export function createNodeLockDevice(): NodeLockDevice {
-  return {};
+  const biometrics: SwitchableBiometrics = {
+    result: 'passed',
+    isAvailable: async () => biometrics.result !== 'unavailable',
+    authenticate: async () => biometrics.result,
+  };
+  return { biometrics };
 }

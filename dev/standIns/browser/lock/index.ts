@@ -3,8 +3,20 @@ import type { StandInContext } from '../standInContext';
 
 export interface BrowserLockDevice extends LockDevice {}
 
-export function createBrowserLockDevice(
-  _context: StandInContext,
-): BrowserLockDevice {
-  return {};
+const RESULT_BY_SWITCH = {
+  pass: 'passed',
+  fail: 'failed',
+  unavailable: 'unavailable',
+} as const;
+
+export function createBrowserLockDevice({
+  switches,
+}: StandInContext): BrowserLockDevice {
+  return {
+    biometrics: {
+      isAvailable: async () => switches.getState().biometrics !== 'unavailable',
+      authenticate: async () =>
+        RESULT_BY_SWITCH[switches.getState().biometrics],
+    },
+  };
 }

@@ -2,6 +2,9 @@ import type { ServerContext } from '../../context';
 import type { AccountsModule } from '../accounts';
 import type { PersonasModule } from '../personas';
 import type { PushModule } from '../push';
+import { registerBackupRoutes } from './backupRoutes';
+import { registerDeletionRoute } from './deletionRoute';
+import { registerOwnershipRoutes } from './ownershipRoutes';
 
 export interface RecoveryModule {}
 
@@ -12,8 +15,11 @@ interface Dependencies {
 }
 
 export function createRecoveryModule(
-  _context: ServerContext,
-  _dependencies: Dependencies,
+  context: ServerContext,
+  { accounts, personas, push }: Dependencies,
 ): RecoveryModule {
+  registerOwnershipRoutes(context, push);
+  registerBackupRoutes(context, accounts);
+  registerDeletionRoute(context, personas);
   return {};
 }

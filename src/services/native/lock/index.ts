@@ -1,5 +1,6 @@
 import type { LockDevice } from '../../device/lock';
+import { createNativeBiometrics } from './biometrics';
 
 export function createNativeLockDevice(): LockDevice {
-  return {};
+  return { biometrics: createNativeBiometrics() };
 }
