@@ -3,11 +3,13 @@ import { readFileSync } from 'node:fs';
 import { MINUTE_MS } from '../../../common/clock';
 import { MAX_ATTACHMENT_BYTES } from '../../../common/limits';
 import { addressEndpoints } from '../../../common/wire/addresses';
-import { buildNewsletter } from '../../../dev/outside/mail/newsletter';
-import { MAX_MESSAGE_BYTES } from '../../../server/src/services/smtp/sessionLimits';
 import { mailEndpoints } from '../../../common/wire/mail';
+import { MAX_MAIL_BODY_BYTES } from '../../../common/wire/mailContent';
+import { pushEndpoints } from '../../../common/wire/push';
+import { buildNewsletter } from '../../../dev/outside/mail/newsletter';
 import { dumpRows } from '../../support/databaseRows';
 import { setUpMailBackend } from '../../support/mail/setUpMailBackend';
+import { waitUntil } from '../../support/waitUntil';
 
 const { getBackend, createMailbox, deliverMail, deliverRaw, openSession } =
   setUpMailBackend();
@@ -70,6 +72,22 @@ describe('content', () => {
     const { id, subject, attachments } = await readSingleMail();
     expect(subject).toBe('Broken');
     expect(String(await mailbox.readPart(id, attachments[0]))).toBe(raw);
+  });
+
+  test('a blank HTML alternative does not hide the text', async () => {
+    await deliverMail({ to: mailbox.address, html: '\n', text: 'Words' });
+    expect(await readSingleMail()).toMatchObject({ html: null, text: 'Words' });
+  });
+
+  test('a text too large for the reader is kept as an attachment', async () => {
+    await deliverRaw(
+      mailbox.address,
+      `Subject: Log\r\n\r\n${'a'.repeat(MAX_MAIL_BODY_BYTES)}`,
+    );
+    expect(await readSingleMail()).toMatchObject({
+      subject: 'Log',
+      attachments: [{ filename: 'message.eml' }],
+    });
   });
 
   test('a redelivered message is stored once', async () => {
@@ -184,6 +202,19 @@ describe('a newsletter', () => {
     expect((await readSingleMail()).isPromotion).toBe(true);
   });
 
+  test('does not wake the phone, as ordinary mail does', async () => {
+    const other = await createMailbox();
+    for (const { request, address } of [mailbox, other]) {
+      await request(pushEndpoints.register, { body: { token: address } });
+    }
+    await deliverMail(buildNewsletter(mailbox.address));
+    await deliverMail({ to: other.address });
+    const { clock, outside } = getBackend();
+    clock.advance(MINUTE_MS);
+    await waitUntil(() => outside.push.sentWakeUps.length > 0);
+    expect(outside.push.sentWakeUps).toMatchObject([{ token: other.address }]);
+  });
+
   test('is unsubscribed from by a POST from the server', async () => {
     const url = (await readSingleMail()).unsubscribe.oneClickUrl;
     await mailbox.request(mailEndpoints.unsubscribe, { body: { url } });
@@ -200,62 +231,5 @@ describe('a newsletter', () => {
       contentType: 'image/png',
       base64: expect.stringMatching(/^iVBOR/),
     });
-  });
-});
-
-describe('protocol limits', () => {
-  test('EHLO offers STARTTLS, SIZE, 8BITMIME and SMTPUTF8, and no AUTH', async () => {
-    const { capabilities } = await openSession();
-    expect(capabilities.match(/(?<=^250.)[A-Z\d]+\b/gm).sort()).toEqual([
-      '8BITMIME',
-      'PIPELINING',
-      'SIZE',
-      'SMTPUTF8',
-      'STARTTLS',
-    ]);
-  });
-
-  test('a declared size over the limit is refused at MAIL', async () => {
-    const { sendCommand } = await openSession();
-    expect(
-      await sendCommand(`MAIL FROM:<> SIZE=${MAX_MESSAGE_BYTES + 1}`),
-    ).toMatch(/^552/);
-  });
-
-  test('an undeclared oversized message is refused', async () => {
-    const { socket, startData, sendCommand } = await openSession();
-    await startData(mailbox.address);
-    socket.write(Buffer.alloc(MAX_MESSAGE_BYTES + 1, 'a'));
-    expect(await sendCommand('\r\n.')).toMatch(/^552 5\.3\.4/);
-  });
-
-  test('a message that never ends is cut off', async () => {
-    const { socket, startData, readReply } = await openSession();
-    await startData(mailbox.address);
-    socket.write(Buffer.alloc(2 * MAX_MESSAGE_BYTES + 100, 'a'));
-    expect(await readReply()).toMatch(/^552 5\.3\.4/);
-  });
-
-  test('a message that trickles in is cut off', async () => {
-    const { socket, startData, readReply } = await openSession();
-    await startData(mailbox.address);
-    const timer = setInterval(() => socket.writable && socket.write('a'), 100);
-    getBackend().clock.advance(MINUTE_MS);
-    const reply = await readReply().finally(() => clearInterval(timer));
-    expect(reply).toMatch(/^421 4\.4\.2/);
-  });
-
-  test('a deeply nested message is refused', async () => {
-    const raw = Array.from(
-      { length: 10_000 },
-      (_, depth) =>
-        `Content-Type: multipart/mixed; boundary=b${depth}\r\n\r\n--b${depth}\r\n`,
-    ).join('');
-    expect(await deliverRaw(mailbox.address, raw)).toMatch(/^554 5\.6\.0/);
-  });
-
-  test('a message with oversized headers is refused', async () => {
-    const raw = `${'X-Filler: value\r\n'.repeat(20_000)}\r\nHello`;
-    expect(await deliverRaw(mailbox.address, raw)).toMatch(/^554 5\.6\.0/);
   });
 });

@@ -86,16 +86,24 @@ describe('the storage limit', () => {
     expect((await mailbox.getStorage()).isFull).toBe(false);
   });
 
-  test('a nearly full recipient is deferred to a transaction of its own', async () => {
-    const other = await createMailbox();
-    await fillStorage(1000);
-    const { sendCommand } = await openSession();
-    await sendCommand('MAIL FROM:<>');
-    await sendCommand(`RCPT TO:<${other.address}>`);
-    expect(await sendCommand(`RCPT TO:<${mailbox.address}>`)).toMatch(
-      /^452 4\.5\.3/,
-    );
-  });
+  test.each([
+    ['inbox', /^452 4\.5\.3/],
+    ['blocked', /^250/],
+  ])(
+    'a second recipient that is nearly full of %s mail gets %s',
+    async (folder, expectedReply) => {
+      const other = await createMailbox();
+      await fillStorage(1000);
+      const [{ id }] = await mailbox.listMails();
+      await mailbox.updateMail({ id, folder });
+      const { sendCommand } = await openSession();
+      await sendCommand('MAIL FROM:<>');
+      await sendCommand(`RCPT TO:<${other.address}>`);
+      expect(await sendCommand(`RCPT TO:<${mailbox.address}>`)).toMatch(
+        expectedReply,
+      );
+    },
+  );
 
   test("deleting a persona frees exactly its mail's size and blobs", async () => {
     const sibling = await createMailbox({ account: mailbox.account });

@@ -7,7 +7,10 @@ export function setUpMailBackend(settings = {}) {
   let backend;
   const sessions = [];
   beforeAll(async () => {
-    backend = await startTestBackend({ serviceNames: ['mail'], settings });
+    backend = await startTestBackend({
+      serviceNames: ['mail', 'push'],
+      settings,
+    });
   });
   afterEach(() => sessions.splice(0).forEach(({ socket }) => socket.destroy()));
   afterAll(() => backend?.close());

@@ -19,8 +19,8 @@ export async function openSmtpSession(port) {
     return readReply();
   }
 
-  await readReply();
-  const capabilities = await sendCommand('EHLO outside.test');
+  const isAccepted = (await readReply()).startsWith('220');
+  const capabilities = isAccepted ? await sendCommand('EHLO outside.test') : '';
   return {
     socket,
     capabilities,

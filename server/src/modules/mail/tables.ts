@@ -41,7 +41,7 @@ interface MailStorageTable {
   hasBounced: Generated<boolean>;
 }
 
-/** A message that waits for the relay. Its envelope and blob are under the server key. */
+/** A message that waits for the relay. Its envelope, under the server key, holds the blob's key. */
 interface QueuedMailsTable extends MailKey {
   lineId: string;
   encryptedEnvelope: Buffer;

@@ -37,6 +37,25 @@ export async function getFreeBytes(
   return freeBytes;
 }
 
+/** Blocked mail counts as free space, or a blocked sender could change the answer for another address. */
+export async function fitsEveryAccount(
+  database: Database,
+  accountIds: string[],
+  sizeBytes: number,
+): Promise<boolean> {
+  const maxUsedBytes = MAIL_STORAGE_BYTES - sizeBytes;
+  const { rows } = await sql`
+    select account_id from mail_storage
+    where account_id = any(${accountIds})
+      and used_bytes > ${maxUsedBytes}
+      and used_bytes > ${maxUsedBytes} + (
+        select coalesce(sum(size_bytes), 0) from mails
+        where account_id = mail_storage.account_id and folder = 'blocked'
+      )
+  `.execute(database);
+  return rows.length === 0;
+}
+
 /**
  * Deletes the oldest blocked mail until `requiredBytes` are free, and resolves to
  * the bytes freed. Deletes nothing if all of it would not be enough.

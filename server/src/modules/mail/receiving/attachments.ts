@@ -1,10 +1,10 @@
-import type { Attachment } from 'mailparser';
 import { MAX_MAIL_ATTACHMENTS } from '../../../../../common/wire/mailContent';
 import type {
   MailAttachment,
   MailPart,
 } from '../../../../../common/wire/mailContent';
 import { toSingleLine } from '../singleLine';
+import type { MimeAttachment } from './parseMime';
 
 const MAX_LABEL_LENGTH = 255;
 const EXTENDED_FILENAME_PARAMETER = 'filename*=';
@@ -39,7 +39,7 @@ function restorePercentSigns(filenames: string[], raw: Buffer): string[] {
 }
 
 export function describeAttachments(
-  attachments: Attachment[],
+  attachments: MimeAttachment[],
   { html, raw }: { html: string; raw: Buffer },
 ): ParsedAttachment[] {
   const filenames = restorePercentSigns(

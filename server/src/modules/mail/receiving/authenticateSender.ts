@@ -7,6 +7,7 @@ import type { SmtpTransaction } from '../../../services/smtp/listener';
 import { getAddressDomain } from '../../../services/smtp/relayClient';
 import { SmtpRefusal } from '../../../services/smtp/replies';
 import { toTimeSlicedInput } from '../../../services/timeSlicing';
+import { getHeaderBlock } from './parseMessage';
 
 const MAX_DKIM_SIGNATURES = 5;
 /** The minimum that RFC 7208 recommends. */
@@ -41,7 +42,11 @@ export async function authenticateSender(
   { raw, fromAddress, transaction }: ReceivedMessage,
   { internet, mailDomain }: { internet: Internet; mailDomain: string },
 ): Promise<Authentication> {
-  const result = await authenticate(toTimeSlicedInput(raw), {
+  const headerBlock = getHeaderBlock(raw);
+  // Only a signature covers the body.
+  const isSigned = /dkim-signature/i.test(headerBlock.toString('latin1'));
+  const input = toTimeSlicedInput(isSigned ? raw : headerBlock);
+  const result = await authenticate(input, {
     ip: transaction.remoteAddress,
     helo: transaction.heloName,
     sender: transaction.sender,

@@ -19,7 +19,7 @@ import { MAX_MESSAGE_BYTES } from '../../../services/smtp/sessionLimits';
 import { iterateSlices } from '../../../services/timeSlicing';
 import type { LinesModule, LiveLine } from '../../lines';
 import type { Delivery, DeliveryOutcome, NewMail } from '../mailbox/delivery';
-import { getFreeBytes } from '../mailbox/storage';
+import { fitsEveryAccount } from '../mailbox/storage';
 import { authenticateSender } from './authenticateSender';
 import { encryptMessage } from './encryptMessage';
 import { parseMessage } from './parseMessage';
@@ -105,13 +105,10 @@ export function startReceiving(
       return recipient;
     }
     // An account that the message might not fit needs a reply to DATA of its own.
-    const freeBytes = await getFreeBytes(
-      database,
-      selectLines([acceptedRecipients[0], recipient]).map(
-        line => line.accountId,
-      ),
+    const accountIds = selectLines([acceptedRecipients[0], recipient]).map(
+      line => line.accountId,
     );
-    if (Math.min(...freeBytes.values()) < MAX_MESSAGE_BYTES) {
+    if (!(await fitsEveryAccount(database, accountIds, MAX_MESSAGE_BYTES))) {
       throw new SmtpRefusal('separateTransaction');
     }
     return recipient;

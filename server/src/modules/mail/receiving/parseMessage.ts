@@ -1,9 +1,4 @@
-import { simpleParser } from 'mailparser';
-import type {
-  AddressObject,
-  ParsedMail,
-  SimpleParserOptions,
-} from 'mailparser';
+import type { AddressObject } from 'mailparser';
 import {
   MAIL_FORMAT_VERSION,
   MAX_MAIL_ADDRESS_LENGTH,
@@ -18,30 +13,20 @@ import type {
   MailParty,
 } from '../../../../../common/wire/mailContent';
 import { SmtpRefusal } from '../../../services/smtp/replies';
-import { toTimeSlicedInput } from '../../../services/timeSlicing';
 import { toSingleLine } from '../singleLine';
 import { describeAttachments } from './attachments';
 import type { ParsedAttachment } from './attachments';
 import { isPromotion, parseUnsubscribe } from './bulkMail';
+import { parseMime } from './parseMime';
+import type { MimeHeaders } from './parseMime';
 
-const MAX_HEADER_BYTES = 128 * 2 ** 10;
-const MAX_MIME_PARTS = 200;
+const HEADER_TERMINATOR = '\r\n\r\n';
 /** Leaves room in the body for the header fields and the list of attachments. */
 const MAX_TEXT_BYTES = MAX_MAIL_BODY_BYTES - 2 * 2 ** 20;
 const MAX_JSON_BYTES_PER_CHARACTER = 6;
 const MAX_CONVERTED_TEXT_LENGTH = 250_000;
 /** What mailparser puts between the parts of `html`. */
 const HTML_PART_SEPARATOR = '<br/>\n';
-
-const PARSER_OPTIONS: SimpleParserOptions = {
-  checksumAlgo: false,
-  keepCidLinks: true,
-  maxChildNodes: MAX_MIME_PARTS,
-  maxHeadSize: MAX_HEADER_BYTES,
-  skipHtmlToText: true,
-  skipTextLinks: true,
-  skipTextToHtml: true,
-};
 
 export interface ParsedMessage {
   from: MailParty;
@@ -54,10 +39,8 @@ export interface ParsedMessage {
 type Content = Pick<MailBody, 'html' | 'text'> &
   Pick<ParsedMessage, 'attachments'>;
 
-const listParties = (
-  header: AddressObject | AddressObject[] = [],
-): MailParty[] =>
-  [header]
+const listParties = ({ headers }: MimeHeaders, key: string): MailParty[] =>
+  [(headers.get(key) ?? []) as AddressObject | AddressObject[]]
     .flat()
     .flatMap(({ value }) => value)
     .flatMap(entry => entry.group ?? entry)
@@ -67,32 +50,45 @@ const listParties = (
       address: toSingleLine(address, MAX_MAIL_ADDRESS_LENGTH),
     }));
 
+const listStrings = ({ headers }: MimeHeaders, key: string): string[] =>
+  [(headers.get(key) || []) as string | string[]].flat();
+
 function buildMessage(
-  headers: Partial<ParsedMail>,
+  mime: MimeHeaders,
   { html, text, attachments }: Content,
 ): ParsedMessage {
-  const { headerLines = [], references = [] } = headers;
-  const subject = toSingleLine(headers.subject ?? '', MAX_MAIL_SUBJECT_LENGTH);
-  const authors = listParties(headers.from);
+  const subject = toSingleLine(
+    listStrings(mime, 'subject')[0] ?? '',
+    MAX_MAIL_SUBJECT_LENGTH,
+  );
+  const authors = listParties(mime, 'from');
   return {
     from: authors.find(({ address }) => address) ??
       authors[0] ?? { name: '', address: '' },
     subject,
-    isPromotion: isPromotion(headerLines, subject),
+    isPromotion: isPromotion(mime.headerLines, subject),
     body: {
       version: MAIL_FORMAT_VERSION,
-      to: listParties(headers.to),
-      cc: listParties(headers.cc),
-      replyTo: listParties(headers.replyTo),
-      messageId: headers.messageId || null,
-      inReplyTo: headers.inReplyTo || null,
-      references: [references].flat().slice(-MAX_MAIL_HEADER_ENTRIES),
+      to: listParties(mime, 'to'),
+      cc: listParties(mime, 'cc'),
+      replyTo: listParties(mime, 'reply-to'),
+      messageId: listStrings(mime, 'message-id')[0] ?? null,
+      inReplyTo: listStrings(mime, 'in-reply-to')[0] ?? null,
+      references: listStrings(mime, 'references').slice(
+        -MAX_MAIL_HEADER_ENTRIES,
+      ),
       html,
       text,
-      unsubscribe: parseUnsubscribe(headerLines),
+      unsubscribe: parseUnsubscribe(mime.headerLines),
     },
     attachments,
   };
+}
+
+/** With the blank line that ends it. All of `raw` if there is none. */
+export function getHeaderBlock(raw: Buffer): Buffer {
+  const offset = raw.indexOf(HEADER_TERMINATOR);
+  return offset < 0 ? raw : raw.subarray(0, offset + HEADER_TERMINATOR.length);
 }
 
 function fitsInBody(text: string): boolean {
@@ -105,39 +101,47 @@ function fitsInBody(text: string): boolean {
   );
 }
 
-async function parseMimeParts(raw: Buffer): Promise<ParsedMessage> {
-  let mail = await simpleParser(toTimeSlicedInput(raw), PARSER_OPTIONS);
-  const text = mail.text ?? '';
-  if (
-    !fitsInBody(text + (mail.html || '')) ||
-    mail.attachments.length > MAX_MAIL_ATTACHMENTS
-  ) {
-    return wrapAsAttachment(raw);
-  }
+/** Null if the content does not fit the body format. */
+async function parseContent(raw: Buffer): Promise<ParsedMessage | null> {
+  let mime = await parseMime(raw);
   // An empty part is plain text shown beside the HTML. Its conversion is too slow to run on all mail.
-  if (text && mail.html && mail.html.split(HTML_PART_SEPARATOR).includes('')) {
-    if (text.length > MAX_CONVERTED_TEXT_LENGTH) {
-      return wrapAsAttachment(raw);
+  if (
+    mime.text &&
+    mime.html &&
+    mime.html.split(HTML_PART_SEPARATOR).includes('')
+  ) {
+    if (mime.text.length > MAX_CONVERTED_TEXT_LENGTH) {
+      return null;
     }
-    mail = await simpleParser(toTimeSlicedInput(raw), {
-      ...PARSER_OPTIONS,
-      skipTextToHtml: false,
-    });
+    mime = await parseMime(raw, { convertTextToHtml: true });
   }
-  const html = mail.html || '';
-  return buildMessage(mail, {
+  const { html, text, attachments } = mime;
+  // A multipart message whose boundary never appears parses to nothing, without an error.
+  const hasLostContent =
+    !html &&
+    !text &&
+    attachments.length === 0 &&
+    raw.toString('latin1', getHeaderBlock(raw).length).trim() !== '';
+  if (
+    hasLostContent ||
+    !fitsInBody(text + html) ||
+    attachments.length > MAX_MAIL_ATTACHMENTS
+  ) {
+    return null;
+  }
+  return buildMessage(mime, {
     // A blank HTML alternative must not hide the text.
-    html: (text ? html.trim() : html) || null,
+    html: html.trim() ? html : null,
     text: text || null,
-    attachments: describeAttachments(mail.attachments, { html, raw }),
+    attachments: describeAttachments(attachments, { html, raw }),
   });
 }
 
 async function wrapAsAttachment(raw: Buffer): Promise<ParsedMessage> {
-  const headerBlock = raw.subarray(0, Math.max(0, raw.indexOf('\r\n\r\n')));
-  const headers = await simpleParser(headerBlock, PARSER_OPTIONS).catch(
-    () => ({}),
-  );
+  const mime = await parseMime(getHeaderBlock(raw)).catch(() => ({
+    headers: new Map(),
+    headerLines: [],
+  }));
   const attachment = {
     filename: 'message.eml',
     contentType: 'message/rfc822',
@@ -145,32 +149,20 @@ async function wrapAsAttachment(raw: Buffer): Promise<ParsedMessage> {
     isInline: false,
     content: raw,
   };
-  return buildMessage(headers, {
+  return buildMessage(mime, {
     html: null,
     text: null,
     attachments: [attachment],
   });
 }
 
-/** A multipart message whose boundary never appears parses to nothing, without an error. */
-function hasLostContent(message: ParsedMessage, raw: Buffer): boolean {
-  const { body, attachments } = message;
-  if (body.html || body.text || attachments.length > 0) {
-    return false;
-  }
-  const bodyOffset = raw.indexOf('\r\n\r\n');
-  return bodyOffset >= 0 && raw.toString('latin1', bodyOffset).trim() !== '';
-}
-
 /** A message that does not parse is kept whole, as an attachment. Throws `SmtpRefusal` past the MIME limits. */
 export async function parseMessage(raw: Buffer): Promise<ParsedMessage> {
-  try {
-    const message = await parseMimeParts(raw);
-    return hasLostContent(message, raw) ? wrapAsAttachment(raw) : message;
-  } catch (error) {
-    if ((error as NodeJS.ErrnoException).code === 'EMAXLEN') {
+  const message = await parseContent(raw).catch(error => {
+    if (error.code === 'EMAXLEN') {
       throw new SmtpRefusal('tooComplex');
     }
-    return wrapAsAttachment(raw);
-  }
+    return null;
+  });
+  return message ?? wrapAsAttachment(raw);
 }

@@ -3,13 +3,15 @@ import { DAY_MS } from '../../../../../common/clock';
 import { decodeJson, encodeJson } from '../../../../../common/encoding';
 import type { MailFailure } from '../../../../../common/wire/mailContent';
 import type { ServerContext } from '../../../context';
+import { toBuffer } from '../../../services/crypto';
 import type { ServerCrypto } from '../../../services/crypto';
 import type { Transaction } from '../../../services/database';
+import { isUnexpired } from '../../../services/database/expiry';
 import type {
   RelayClient,
   RelayRefusal,
 } from '../../../services/smtp/relayClient';
-import { isUnexpired } from '../../../services/database/expiry';
+import { decryptStream } from '../../../services/streamCipher';
 import type { Delivery } from '../mailbox/delivery';
 import { lockAccounts, updateMail } from '../mailbox/repository';
 import type { MailKey, MailsTable } from '../tables';
@@ -19,11 +21,12 @@ interface Envelope {
   /** Those that the relay has neither accepted nor refused for good. */
   recipients: string[];
   failures: MailFailure[];
+  /** The base64 STREAM key of the blob that holds the MIME message. */
+  messageKey: string;
 }
 
 interface QueuedMail extends MailKey {
   lineId: string;
-  /** The MIME message under the server key. */
   blobId: string;
   envelope: Envelope;
 }
@@ -82,7 +85,10 @@ export function createOutgoingQueue(
       if (!encryptedMessage) {
         throw new Error('the blob of a queued mail is missing');
       }
-      const raw = crypto.decrypt(encryptedMessage);
+      const raw = await decryptStream(
+        Buffer.from(envelope.messageKey, 'base64'),
+        toBuffer(encryptedMessage),
+      );
       return await relayClient.sendMessage(envelope, raw);
     } catch (error) {
       logger.warn({ err: error }, 'mail could not be handed to the relay');

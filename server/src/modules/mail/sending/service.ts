@@ -1,23 +1,19 @@
-import { randomUUID } from 'node:crypto';
 import { DAY_MS, HOUR_MS } from '../../../../../common/clock';
-import { encodeJson } from '../../../../../common/encoding';
 import { AppError } from '../../../../../common/errors';
 import type { OutgoingMail } from '../../../../../common/wire/mail';
 import { MAX_MAIL_RECIPIENTS } from '../../../../../common/wire/mailContent';
-import type {
-  MailFailure,
-  MailSender,
-} from '../../../../../common/wire/mailContent';
 import type { ServerContext } from '../../../context';
 import type { Transaction } from '../../../services/database';
 import type { RateLimit } from '../../../services/rateLimits';
 import type { RelayClient } from '../../../services/smtp/relayClient';
-import type { LinesModule, LiveLine } from '../../lines';
-import type { Delivery, NewMail } from '../mailbox/delivery';
+import { encryptStream } from '../../../services/streamCipher';
+import type { LinesModule } from '../../lines';
+import type { Delivery } from '../mailbox/delivery';
 import { hasStoredMail, lockAccounts, updateMail } from '../mailbox/repository';
-import type { StoredChunk } from '../tables';
 import { createComposer } from './composeMessage';
 import { buildDeliveryResult, createOutgoingQueue } from './outgoingQueue';
+import { storeCopies } from './storeCopies';
+import type { AddressLine, Submission } from './storeCopies';
 import { deleteUploads, requireUploads } from './uploads';
 
 /** Counted in recipients. */
@@ -33,12 +29,9 @@ const COMPOSITION_LIMIT: RateLimit = {
   windowMs: HOUR_MS,
 };
 
-type AddressLine = LiveLine & { address: string };
-
-interface Submission {
-  sender: AddressLine;
-  mail: OutgoingMail;
-  chunks: StoredChunk[];
+interface StoredMessage {
+  blobId: string;
+  key: string;
 }
 
 export interface SendingService {
@@ -77,12 +70,11 @@ export function createSendingService(
     return { ...line, address: line.address };
   }
 
-  /** Resolves to the id of a blob that holds the MIME message under the server key. */
   async function storeOutsideMessage({
     sender,
     mail,
     chunks,
-  }: Submission): Promise<string | null> {
+  }: Submission): Promise<StoredMessage | null> {
     if (!mail.outside) {
       return null;
     }
@@ -96,77 +88,14 @@ export function createSendingService(
       summary: mail.outside.summary,
       chunks,
     });
-    return blobs.put(crypto.encrypt(raw));
-  }
-
-  function buildCopy(
-    { sender, chunks }: Submission,
-    line: LiveLine,
-    sealedSummary: string,
-  ): NewMail {
-    const { address, id: lineId, identityPublicKey } = sender;
-    const statement: MailSender = { address, lineId, identityPublicKey };
-    return {
-      line,
-      senderAddress: address,
-      isPromotion: false,
-      chunks,
-      fields: {
-        id: randomUUID(),
-        sealedSummary: Buffer.from(sealedSummary, 'base64'),
-        sealedSender: crypto.sealToInbox(
-          line.inboxPublicKey,
-          encodeJson(statement),
-        ),
-      },
-    };
-  }
-
-  /** Stores the Sent copy and each local recipient's, and resolves to the recipients that failed. */
-  async function storeCopies(
-    transaction: Transaction,
-    submission: Submission,
-    recipientLines: LiveLine[],
-  ): Promise<MailFailure[]> {
-    const { sender, mail } = submission;
-    const sentCopy = buildCopy(submission, sender, mail.sealedSummary);
-    sentCopy.fields.id = mail.id;
-    sentCopy.fields.deliveryStatus = 'sending';
-    const copies: NewMail[] = [];
-    const failures: MailFailure[] = [];
-    for (const { address, lineId, sealedSummary } of mail.localRecipients) {
-      const line = recipientLines.find(({ id }) => id === lineId);
-      if (line?.address !== address.toLowerCase()) {
-        failures.push({ address, code: 'MAIL_ADDRESS_UNKNOWN' });
-      } else if (!copies.some(copy => copy.line === line)) {
-        copies.push(buildCopy(submission, line, sealedSummary));
-      }
-    }
-    const [sentOutcome, ...outcomes] = await delivery.deliverMails(
-      transaction,
-      [sentCopy, ...copies],
-    );
-    if (sentOutcome !== 'stored') {
-      throw new AppError(
-        sentOutcome === 'full' ? 'MAIL_STORAGE_FULL' : 'MAIL_SENDER_STOPPED',
-      );
-    }
-    outcomes.forEach((outcome, index) => {
-      if (outcome !== 'stored') {
-        failures.push({
-          address: copies[index].line.address!,
-          code:
-            outcome === 'full' ? 'MAIL_RECIPIENT_FULL' : 'MAIL_ADDRESS_UNKNOWN',
-        });
-      }
-    });
-    return failures;
+    const { key, encrypted } = await encryptStream(raw);
+    return { blobId: await blobs.put(encrypted), key: key.toString('base64') };
   }
 
   async function commitSubmission(
     transaction: Transaction,
     submission: Submission,
-    blobId: string | null,
+    message: StoredMessage | null,
   ): Promise<void> {
     const { sender, mail } = submission;
     const key = { accountId: sender.accountId, mailId: mail.id };
@@ -185,15 +114,25 @@ export function createSendingService(
       const count = countRecipients(mail);
       await rateLimits.consume(limit, key.accountId, { count, transaction });
     }
-    const failures = await storeCopies(transaction, submission, recipientLines);
+    const failures = await storeCopies(
+      { crypto, delivery },
+      transaction,
+      submission,
+      recipientLines,
+    );
     await deleteUploads(transaction, { lineId: sender.id, mailId: mail.id });
-    if (outgoing && blobId) {
+    if (outgoing && message) {
       const recipients = [...new Set(mail.outside?.recipients)];
       await outgoing.enqueueMail(transaction, {
         ...key,
         lineId: sender.id,
-        blobId,
-        envelope: { sender: sender.address, recipients, failures },
+        blobId: message.blobId,
+        envelope: {
+          sender: sender.address,
+          recipients,
+          failures,
+          messageKey: message.key,
+        },
       });
     } else {
       await updateMail(
@@ -223,11 +162,11 @@ export function createSendingService(
       sender: await requireSender(accountId, lineId),
       chunks: await requireUploads(database, { lineId, mailId }, partLengths),
     };
-    const blobId = await storeOutsideMessage(submission);
+    const message = await storeOutsideMessage(submission);
     await database
       .transaction()
       .execute(transaction =>
-        commitSubmission(transaction, submission, blobId),
+        commitSubmission(transaction, submission, message),
       );
   }
 
