@@ -33,15 +33,16 @@ async function clearGroup(
   transaction: Transaction,
   conversationId: string,
 ): Promise<void> {
+  // Unlisting comes first, because its trigger deletes a long history in bulk.
+  await updateConversation(transaction, conversationId, {
+    lastPosition: null,
+    draft: '',
+  });
   await transaction
     .deleteFrom('messages')
     .where('conversationId', '=', conversationId)
     .where(({ and, not }) => not(and({ kind: 'notice', status: 'sending' })))
     .execute();
-  await updateConversation(transaction, conversationId, {
-    lastPosition: null,
-    draft: '',
-  });
 }
 
 export function createConversationActions(

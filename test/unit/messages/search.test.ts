@@ -106,6 +106,28 @@ describe('searchMessages', () => {
   );
 });
 
+test.each([
+  ['the persona is deleted', 'delete from personas'],
+  ['it is deleted', 'delete from conversations'],
+  ['it is unlisted', 'update conversations set last_position = null'],
+])(
+  'a long conversation leaves no word in the index when %s',
+  async (_description, statement) => {
+    await storeText('Dinner', DATING);
+    await Promise.all(Array.from({ length: 120 }, () => storeText('Zanzibar')));
+
+    await sql`${sql.raw(statement)} where id = ${SELLING}`.execute(database);
+
+    const { rows } =
+      await sql`select v from message_search_config where k = 'secure-delete'`.execute(
+        database,
+      );
+    expect(await readIndex()).not.toContain('anzibar');
+    expect(await searchMessages(database, DATING, 'dinner')).toHaveLength(1);
+    expect(rows).toEqual([{ v: 1 }]);
+  },
+);
+
 test('an excerpt starts shortly before the match', () => {
   expect(getExcerpt('I will be there by six at the Café Central', 'cafe')).toBe(
     '… at the Café Central',

@@ -11,7 +11,11 @@ const unindexOldText = `
 const BULK_DELETION_ROW_COUNT = 100;
 
 /** Secure-delete costs milliseconds a row. For many rows, one full merge erases their words sooner. */
-const createBulkDeletionTrigger = (name: string, event: string, filter: string): string => `
+const createBulkDeletionTrigger = (
+  name: string,
+  event: string,
+  filter: string,
+): string => `
   create trigger ${name} before ${event}
   when exists (select 1 from messages where ${filter} limit 1 offset ${BULK_DELETION_ROW_COUNT})
   begin
@@ -98,8 +102,21 @@ export const messagesMigration: string[] = [
   `create trigger reindex_message after update of text on messages
     begin ${unindexOldText} ${indexNewText} end`,
   `create trigger unindex_message after delete on messages begin ${unindexOldText} end`,
-  createBulkDeletionTrigger('delete_persona_messages', 'delete on personas', 'persona_id = old.id'),
-  createBulkDeletionTrigger('delete_conversation_messages', 'delete on conversations', 'conversation_id = old.id'),
+  createBulkDeletionTrigger(
+    'delete_persona_messages',
+    'delete on personas',
+    'persona_id = old.id',
+  ),
+  createBulkDeletionTrigger(
+    'delete_conversation_messages',
+    'delete on conversations',
+    'conversation_id = old.id',
+  ),
+  createBulkDeletionTrigger(
+    'delete_unlisted_messages',
+    'update of last_position on conversations',
+    "new.last_position is null and conversation_id = old.id and kind <> 'notice'",
+  ),
   `create table message_reactions (
     message_id text not null references messages (id) on delete cascade,
     author_id text not null,
