@@ -1,6 +1,16 @@
 import { sql } from 'kysely';
 import type { Kysely, Migration } from 'kysely';
 
+const chunkColumns = sql`
+  mail_id uuid not null,
+  part_index smallint not null,
+  chunk_index smallint not null,
+  size_bytes integer not null,
+  bytes bytea,
+  blob_id uuid references blobs on delete cascade,
+  check (num_nonnulls(bytes, blob_id) = 1)
+`;
+
 const mailboxSchema = sql`
   -- Drawn only under the account's lock, so an account's revisions commit in order.
   create sequence mail_revisions;
@@ -32,15 +42,9 @@ const mailboxSchema = sql`
 
   create table mail_chunks (
     account_id uuid not null,
-    mail_id uuid not null,
-    part_index smallint not null,
-    chunk_index smallint not null,
-    size_bytes integer not null,
-    bytes bytea,
-    blob_id uuid references blobs on delete cascade,
+    ${chunkColumns},
     primary key (account_id, mail_id, part_index, chunk_index),
-    foreign key (account_id, mail_id) references mails on delete cascade,
-    check (num_nonnulls(bytes, blob_id) = 1)
+    foreign key (account_id, mail_id) references mails on delete cascade
   );
   -- Ciphertext does not compress.
   alter table mail_chunks alter bytes set storage external;
@@ -99,15 +103,9 @@ const storageSchema = sql`
 const sendingSchema = sql`
   create table mail_uploads (
     line_id uuid not null references lines on delete cascade,
-    mail_id uuid not null,
-    part_index smallint not null,
-    chunk_index smallint not null,
-    size_bytes integer not null,
-    bytes bytea,
-    blob_id uuid references blobs on delete cascade,
+    ${chunkColumns},
     expires_at timestamptz not null,
-    primary key (line_id, mail_id, part_index, chunk_index),
-    check (num_nonnulls(bytes, blob_id) = 1)
+    primary key (line_id, mail_id, part_index, chunk_index)
   );
   create index on mail_uploads (blob_id) where blob_id is not null;
   create index on mail_uploads (expires_at);

@@ -80,6 +80,9 @@
   label:focus-within span {
     color: var(--link);
   }
+  ::placeholder {
+    color: var(--muted);
+  }
   input,
   textarea {
     background: none;
