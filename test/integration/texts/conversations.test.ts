@@ -44,6 +44,7 @@ beforeEach(async () => {
 });
 
 afterEach(async () => {
+  jest.restoreAllMocks();
   const { personas } = phone.modules;
   for (const { id } of await personas.listPersonas()) {
     await personas.deletePersona(id);
@@ -57,8 +58,10 @@ afterAll(async () => {
   await backend.close();
 });
 
-const listMessages = ({ id } = persona) =>
-  listPersonaMessages(phone.modules.messages, id);
+const listMessages = async ({ id } = persona) =>
+  (await listPersonaMessages(phone.modules.messages, id)).filter(
+    ({ kind }) => kind !== 'notice',
+  );
 const waitForMessages = (expected, owner = persona) =>
   waitUntil(async () =>
     expect(await listMessages(owner)).toMatchObject(expected),
@@ -112,8 +115,13 @@ describe('sending', () => {
     await sendMessage(MOBILE, { text: 'Hello' });
     await waitForMessages([{ status: 'delivered' }]);
     const usedCount = await fetchUsedCount();
+    const { credit } = backend.server.modules;
+    const { chargeText } = credit;
+    jest.spyOn(credit, 'chargeText').mockImplementationOnce((...parameters) => {
+      proxy.dropReplies();
+      return chargeText(...parameters);
+    });
 
-    proxy.dropReplies();
     await sendMessage(MOBILE, { text: 'Still available?' });
     await waitUntil(() => listCarrierMessages().length === 2);
     proxy.resetConnections();
@@ -365,7 +373,6 @@ describe('screening', () => {
     });
 
     expect(spies.flatMap(spy => spy.mock.calls)).toEqual([]);
-    jest.restoreAllMocks();
   });
 
   test('a stranger’s group text is held silently under contacts-only', async () => {
