@@ -25,7 +25,9 @@ export async function createGroup([creator, ...others], title = 'Flat share') {
     others.map(({ e164 }) => e164),
     title,
   );
-  await Promise.all([creator, ...others].map(acceptGroup));
+  for (const member of [creator, ...others]) {
+    await acceptGroup(member);
+  }
 }
 
 export const sendToGroup = (member, text) =>

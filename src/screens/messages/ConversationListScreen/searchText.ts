@@ -20,5 +20,7 @@ export function getExcerpt(text: string, query: string): string {
     splitTerms(word).some(part => part.startsWith(term)),
   );
   const startIndex = matchIndex - CONTEXT_WORD_COUNT;
-  return startIndex > 0 ? `… ${words.slice(startIndex).join(' ')}` : text;
+  return startIndex > CONTEXT_WORD_COUNT
+    ? `… ${words.slice(startIndex).join(' ')}`
+    : text;
 }

@@ -32,7 +32,11 @@ export function MessageList({
 }: MessageListProps): ReactElement {
   const { t } = useTranslation('messages');
   const query = useMessages(conversation.id, target);
-  const timeline = useMemo(() => buildTimeline(query.data ?? []), [query.data]);
+  // The list holds its place by its first row, and a leading date goes when an older page loads.
+  const timeline = useMemo(
+    () => buildTimeline(query.data ?? []).slice(query.hasNextPage ? 1 : 0),
+    [query.data, query.hasNextPage],
+  );
   const scrollProps = useFollowLatestMessage(query.data?.at(-1), !target);
   const loadOlderMessages = usePageRequest(query, 'older');
   const loadNewerMessages = usePageRequest(query, 'newer');
