@@ -1,24 +1,30 @@
-import { Mutex } from 'async-mutex';
 import { AppError } from '../../common/errors';
 import type { ClientConfig } from '../config/app.config';
+import { pendingStepItem } from '../modules/account/pendingStep';
 import { registerAccount } from '../modules/account/registerAccount';
+import {
+  chosenServerItem,
+  verifyServerAddress,
+} from '../modules/account/serverChoice';
+import { ACCOUNT_TOPIC } from '../modules/account/types';
 import type { AccountStatus } from '../modules/account/types';
-import { eraseAllFiles } from '../modules/media/fileStore';
+import { recoverAccountKeys } from '../modules/recovery/restore/ownership';
 import { createServerClock } from '../services/clock/serverClock';
-import { NewerDatabaseError } from '../services/database/openDatabase';
 import type { Device } from '../services/device';
 import { createChangeFeed } from '../services/events/changeFeed';
-import { createEmitter } from '../services/events/createEmitter';
 import { createKeyStore } from '../services/keys/keyStore';
-import { RETRY_SCHEDULE_KEY } from '../services/outbox/retrySchedule';
+import { requireRecoveryKey } from '../services/keys/writtenKey';
+import { createAccountLifecycle } from './accountLifecycle';
 import type { Client } from './client';
 import type { ClientEnvironment } from './clientContext';
-import { openAccount } from './openAccount';
-import type { OpenAccount } from './openAccount';
 
-const KEYCHAIN_RETRY_DELAY_MS = 300;
-
-export function createClient(config: ClientConfig, device: Device): Client {
+export function createClient(
+  buildConfig: ClientConfig,
+  device: Device,
+): Client {
+  const { preferences } = device;
+  const defaultServerUrl = buildConfig.serverUrl;
+  const config = { ...buildConfig };
   const changes = createChangeFeed();
   const clock = createServerClock(device.clock);
   const keyStore = createKeyStore(device.secrets);
@@ -29,100 +35,90 @@ export function createClient(config: ClientConfig, device: Device): Client {
     device,
     keyStore,
   };
-  const statusChanges = createEmitter();
-  const lifecycleMutex = new Mutex();
-  let status: AccountStatus = 'loading';
-  let account: OpenAccount | null = null;
+  const lifecycle = createAccountLifecycle(environment);
 
-  function setStatus(newStatus: AccountStatus): void {
-    status = newStatus;
-    statusChanges.emit();
+  const runInStatus = (
+    allowedStatuses: AccountStatus[],
+    operation: () => Promise<void>,
+  ): Promise<void> =>
+    lifecycle.runExclusive(async () => {
+      const status = lifecycle.getStatus();
+      if (!allowedStatuses.includes(status)) {
+        throw new AppError(
+          'INVALID_REQUEST',
+          `status must be ${allowedStatuses.join(' or ')}; it is ${status}`,
+        );
+      }
+      await operation();
+    });
+
+  function setServerUrl(chosenUrl: string | null): void {
+    config.serverUrl = chosenUrl ?? defaultServerUrl;
+    changes.publish(ACCOUNT_TOPIC);
   }
 
-  /** A keychain can read as empty for a moment after the phone is unlocked. */
-  async function loadKeys(): Promise<boolean> {
-    if (await keyStore.load()) {
-      return true;
-    }
-    await new Promise<void>(resolve =>
-      setTimeout(resolve, KEYCHAIN_RETRY_DELAY_MS),
+  const saveServerUrl = (): Promise<void> =>
+    chosenServerItem.write(
+      preferences,
+      config.serverUrl === defaultServerUrl ? null : config.serverUrl,
     );
-    return keyStore.load();
-  }
 
-  async function openStoredAccount(): Promise<AccountStatus> {
-    try {
-      // The database decides, because the iOS keychain outlives an uninstalled app.
-      if (!(await device.databaseFile.exists())) {
-        return 'absent';
-      }
-      if (!(await loadKeys())) {
-        return 'keysUnavailable';
-      }
-      account = await openAccount(environment);
-      return 'ready';
-    } catch (error) {
-      if (error instanceof NewerDatabaseError) {
-        return 'updateRequired';
-      }
-      device.reportError(error);
-      return 'keysUnavailable';
-    }
-  }
-
-  async function closeAccount(): Promise<void> {
-    setStatus('loading');
-    await account?.close();
-    account = null;
+  async function removeAccount(
+    firstStep: 'delete.queueRequest' | 'delete.erasePhone',
+  ): Promise<void> {
+    await pendingStepItem.write(preferences, firstStep);
+    await lifecycle.closeAccount();
+    await lifecycle.loadAccount();
   }
 
   return {
     changes,
     clock,
     config,
+    defaultServerUrl,
     device,
     get modules() {
-      if (!account) {
-        throw new AppError(
-          'UNKNOWN_DEVICE',
-          `modules need status "ready"; status is "${status}"`,
-        );
-      }
-      return account.modules;
+      return lifecycle.getModules();
     },
-    getStatus: () => status,
-    onStatusChange: statusChanges.subscribe,
+    restoreMonitor: lifecycle.restoreMonitor,
+    getStatus: lifecycle.getStatus,
+    onStatusChange: lifecycle.onStatusChange,
+    getRemovalNotice: lifecycle.getRemovalNotice,
+    close: lifecycle.close,
     load: () =>
-      lifecycleMutex.runExclusive(async () => {
-        if (!account) {
-          setStatus(await openStoredAccount());
+      lifecycle.runExclusive(async () => {
+        if (lifecycle.getStatus() !== 'ready') {
+          setServerUrl(await chosenServerItem.read(preferences));
+          await lifecycle.loadAccount();
+        }
+      }),
+    chooseServer: address =>
+      runInStatus(['absent', 'keysUnavailable'], async () => {
+        setServerUrl(
+          address === null ? null : await verifyServerAddress(device, address),
+        );
+        // A stored account keeps its server until a recovery key is accepted.
+        if (lifecycle.getStatus() === 'absent') {
+          await saveServerUrl();
         }
       }),
     createAccount: () =>
-      lifecycleMutex.runExclusive(async () => {
-        if (status !== 'absent') {
-          throw new AppError(
-            'INVALID_REQUEST',
-            `createAccount needs status "absent"; status is "${status}"`,
-          );
-        }
+      runInStatus(['absent'], async () => {
         await registerAccount(environment);
-        account = await openAccount(environment);
-        setStatus('ready');
+        await lifecycle.openNewAccount();
       }),
+    restoreAccount: writtenKey =>
+      runInStatus(['absent', 'keysUnavailable'], async () => {
+        await keyStore.save(
+          await recoverAccountKeys(environment, requireRecoveryKey(writtenKey)),
+        );
+        await saveServerUrl();
+        await pendingStepItem.write(preferences, 'restore.eraseOldData');
+        await lifecycle.runRestore();
+      }),
+    deleteAccount: () =>
+      runInStatus(['ready'], () => removeAccount('delete.queueRequest')),
     eraseLocalData: () =>
-      lifecycleMutex.runExclusive(async () => {
-        await closeAccount();
-        // Keys go first, so that an interrupted erase leaves nothing readable.
-        await keyStore.erase();
-        await eraseAllFiles(device.files);
-        await device.preferences.removeItem(RETRY_SCHEDULE_KEY);
-        await device.databaseFile.delete();
-        await device.notifier.cancelAll();
-        // Not awaited, so that an unreachable push network cannot delay the erase.
-        device.pushGateway?.unregister().catch(device.reportError);
-        setStatus('absent');
-      }),
-    close: () => lifecycleMutex.runExclusive(closeAccount),
+      lifecycle.runExclusive(() => removeAccount('delete.erasePhone')),
   };
 }

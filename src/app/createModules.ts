@@ -95,12 +95,7 @@ export function createModules(context: ClientContext): Modules {
     sessions,
   });
   const cards = createCardsModule(context);
-  const recovery = createRecoveryModule(context, {
-    contacts,
-    media,
-    personas,
-    sessions,
-  });
+  const recovery = createRecoveryModule(context);
   const lock = createLockModule(context);
   return {
     account,

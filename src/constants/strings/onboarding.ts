@@ -8,6 +8,13 @@ export const onboardingStrings = defineStrings({
         'No sign-up, no password, no personal details. Your keys are made on this phone, and everything in the app is encrypted.',
       start: 'Start',
       privacyLink: 'How Selvary protects you',
+      restore: 'Restore with a recovery key',
+      otherServer: 'Use another server',
+      chosenServer: 'Server: {{address}}',
+      revoked:
+        'Your account was restored on another phone, so it was erased from this one. If that wasn’t you, restore it now and replace your recovery key.',
+      deletionPending:
+        'Everything is erased from this phone. Keep Selvary installed until it can reach the server and delete your account there too.',
     },
     keys: {
       title: 'Selvary can’t reach its keys',
@@ -34,6 +41,13 @@ export const onboardingStrings = defineStrings({
         'Ni inscription, ni mot de passe, ni données personnelles. Vos clés sont créées sur ce téléphone, et tout est chiffré dans l’app.',
       start: 'Commencer',
       privacyLink: 'Comment Selvary vous protège',
+      restore: 'Restaurer avec une clé',
+      otherServer: 'Utiliser un autre serveur',
+      chosenServer: 'Serveur : {{address}}',
+      revoked:
+        'Votre compte a été restauré sur un autre téléphone, et donc effacé de celui-ci. Si ce n’était pas vous, restaurez-le et remplacez votre clé de récupération.',
+      deletionPending:
+        'Tout est effacé de ce téléphone. Gardez Selvary installée jusqu’à ce qu’elle puisse joindre le serveur et y supprimer votre compte.',
     },
     keys: {
       title: 'Selvary n’accède pas à ses clés',

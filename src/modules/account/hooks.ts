@@ -2,7 +2,13 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { useClient, useModules } from '../../hooks';
-import type { AccountStatus, ConnectionStatus, ServerInfo } from './types';
+import { ACCOUNT_TOPIC } from './types';
+import type {
+  AccountStatus,
+  ConnectionStatus,
+  RemovalNotice,
+  ServerInfo,
+} from './types';
 
 export function useAccountStatus(): AccountStatus {
   const client = useClient();
@@ -18,7 +24,38 @@ export function useConnectionStatus(): ConnectionStatus {
 }
 
 export function useServerUrl(): string {
-  return useClient().config.serverUrl;
+  const { changes, config } = useClient();
+  return useSyncExternalStore(changes.subscribe, () => config.serverUrl);
+}
+
+/** The server's address as a person writes it. */
+export function useServerAddress(): string {
+  return useServerUrl().replace(/^https:\/\//, '');
+}
+
+export function useChooseServer(): UseMutationResult<
+  void,
+  Error,
+  string | null
+> {
+  const client = useClient();
+  return useMutation({
+    mutationFn: address => client.chooseServer(address),
+    meta: { suppressErrorToast: true },
+  });
+}
+
+export function useIsDefaultServer(): boolean {
+  const { defaultServerUrl } = useClient();
+  return useServerUrl() === defaultServerUrl;
+}
+
+export function useRemovalNotice(): UseQueryResult<RemovalNotice | null> {
+  const client = useClient();
+  return useQuery({
+    queryKey: [ACCOUNT_TOPIC, 'removalNotice'],
+    queryFn: () => client.getRemovalNotice(),
+  });
 }
 
 export function useServerInfo(): UseQueryResult<ServerInfo> {

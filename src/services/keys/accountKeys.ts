@@ -8,20 +8,34 @@ import type { KeyPair, Sodium } from '../device/sodium';
 
 const DATABASE_KEY_BYTES = 32;
 
-export interface AccountKeys {
-  deviceKeyPair: KeyPair;
-  databaseKey: Uint8Array;
+export interface RecoveryKeys {
   recoveryKey: Uint8Array;
   backupKeyring: BackupKeyring;
 }
 
+export interface AccountKeys extends RecoveryKeys {
+  deviceKeyPair: KeyPair;
+  databaseKey: Uint8Array;
+  /** Confirmed by the user, and not yet acknowledged by the server. */
+  pendingReplacement?: RecoveryKeys;
+}
+
+export const keyPairSchema = z.object({
+  publicKey: bytesCodec,
+  privateKey: bytesCodec,
+});
+
+const recoveryKeysSchema = z.object({
+  recoveryKey: bytesCodec,
+  backupKeyring: z.array(bytesCodec),
+});
+
 const storedKeysSchema = z.object({
   version: z.literal(1),
-  keys: z.object({
-    deviceKeyPair: z.object({ publicKey: bytesCodec, privateKey: bytesCodec }),
+  keys: recoveryKeysSchema.extend({
+    deviceKeyPair: keyPairSchema,
     databaseKey: bytesCodec,
-    recoveryKey: bytesCodec,
-    backupKeyring: z.array(bytesCodec),
+    pendingReplacement: recoveryKeysSchema.optional(),
   }),
 });
 

@@ -8,10 +8,13 @@ import {
   useEraseLocalData,
   useReloadAccount,
 } from '../../../modules/account/hooks';
+import type { OnboardingScreenProps } from '../../../navigation/types';
 import { showErrorToast } from '../../../services/toast';
 import { BlockingMessage } from '../components/BlockingMessage';
 
-export function KeysUnavailableScreen(): ReactElement {
+export function KeysUnavailableScreen({
+  navigation,
+}: OnboardingScreenProps<'KeysUnavailable'>): ReactElement {
   const { t } = useTranslation('onboarding');
   const [isConfirmingErase, setIsConfirmingErase] = useState(false);
   const reloadAccount = useReloadAccount();
@@ -38,6 +41,12 @@ export function KeysUnavailableScreen(): ReactElement {
             loading={reloadAccount.isPending}
             disabled={eraseLocalData.isPending}
             onPress={retryLoad}
+          />
+          <Button
+            variant="secondary"
+            label={t('welcome.restore')}
+            disabled={reloadAccount.isPending || eraseLocalData.isPending}
+            onPress={() => navigation.navigate('Restore')}
           />
           <Button
             variant="plain"

@@ -4,11 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StatusBar, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { WelcomeArt, WelcomeCards, Wordmark } from '../../../assets';
-import { Button, Text, Touchable } from '../../../components';
-import { useCreateAccount } from '../../../modules/account/hooks';
+import { Button, Notice, Text, Touchable } from '../../../components';
+import {
+  useCreateAccount,
+  useIsDefaultServer,
+  useRemovalNotice,
+  useServerAddress,
+} from '../../../modules/account/hooks';
 import type { OnboardingScreenProps } from '../../../navigation/types';
 import { useTheme } from '../../../theme';
 import { useStyles } from './styles';
+import { WelcomeLink } from './WelcomeLink';
 
 export function WelcomeScreen({
   navigation,
@@ -18,6 +24,9 @@ export function WelcomeScreen({
   const theme = useTheme();
   const isFocused = useIsFocused();
   const createAccount = useCreateAccount();
+  const removalNotice = useRemovalNotice().data;
+  const isDefaultServer = useIsDefaultServer();
+  const address = useServerAddress();
   return (
     <View style={styles.screen}>
       {isFocused && <StatusBar barStyle="light-content" />}
@@ -30,7 +39,13 @@ export function WelcomeScreen({
           <View style={styles.wordmark}>
             <Wordmark size={32} colour={theme.colours.text.onAccent} />
           </View>
-          <WelcomeCards />
+          {removalNotice ? (
+            <View style={styles.notice}>
+              <Notice tone="warning" message={t(`welcome.${removalNotice}`)} />
+            </View>
+          ) : (
+            <WelcomeCards />
+          )}
           <View style={styles.statement}>
             <Text
               variant="heading2"
@@ -51,17 +66,27 @@ export function WelcomeScreen({
           />
           <Touchable
             style={styles.link}
-            onPress={() => navigation.navigate('Privacy')}
+            disabled={createAccount.isPending}
+            onPress={() => navigation.navigate('Restore')}
           >
-            <Text
-              variant="label"
-              tone="onAccent"
-              align="center"
-              style={styles.linkLabel}
-            >
-              {t('welcome.privacyLink')}
+            <Text variant="row" tone="onAccent" align="center">
+              {t('welcome.restore')}
             </Text>
           </Touchable>
+          <View style={styles.links}>
+            <WelcomeLink
+              label={t('welcome.privacyLink')}
+              onPress={() => navigation.navigate('Privacy')}
+            />
+            <WelcomeLink
+              label={
+                isDefaultServer
+                  ? t('welcome.otherServer')
+                  : t('welcome.chosenServer', { address })
+              }
+              onPress={() => navigation.navigate('Server')}
+            />
+          </View>
         </ScrollView>
       </SafeAreaView>
     </View>

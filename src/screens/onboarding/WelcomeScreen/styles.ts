@@ -10,6 +10,13 @@ export const useStyles = createStyles(theme => ({
   },
   wordmark: { alignItems: 'center', paddingTop: theme.spacing.lg },
   statement: { gap: theme.spacing.sm, marginBottom: theme.spacing.md },
+  notice: { flexGrow: 1, justifyContent: 'center' },
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: theme.spacing.lg,
+  },
   link: { minHeight: theme.sizes.target, justifyContent: 'center' },
   linkLabel: { textDecorationLine: 'underline' },
 }));

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { IconTile, Text } from '../../../components';
 import type { IconComponent } from '../../../components';
@@ -8,6 +8,7 @@ interface BlockingMessageProps {
   icon: IconComponent;
   title: string;
   message: string;
+  children?: ReactNode;
 }
 
 /** Explains why the stored account can't be opened. */
@@ -15,6 +16,7 @@ export function BlockingMessage({
   icon,
   title,
   message,
+  children,
 }: BlockingMessageProps): ReactElement {
   const styles = useStyles();
   return (
@@ -26,6 +28,7 @@ export function BlockingMessage({
       <Text tone="muted" align="center">
         {message}
       </Text>
+      {children && <View style={styles.details}>{children}</View>}
     </View>
   );
 }
@@ -37,5 +40,10 @@ const useStyles = createStyles(theme => ({
     justifyContent: 'center',
     gap: theme.spacing.md,
     paddingVertical: theme.spacing.lg,
+  },
+  details: {
+    alignSelf: 'stretch',
+    gap: theme.spacing.md,
+    paddingTop: theme.spacing.md,
   },
 }));
