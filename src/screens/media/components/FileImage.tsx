@@ -15,6 +15,9 @@ interface FileImageProps {
 /** Larger pictures show only their thumbnail until they are opened. */
 const MAX_INLINE_BYTES = 8 * 2 ** 20;
 
+/** Hides a stranger's unwanted picture until the user downloads it. */
+const PREVIEW_BLUR_RADIUS = 20;
+
 /** Fills its parent with the best of the picture, its thumbnail and an icon. */
 export function FileImage({
   file,
@@ -35,6 +38,7 @@ export function FileImage({
       {file.thumbnail !== null && (
         <Image
           source={{ uri: `data:image/jpeg;base64,${file.thumbnail}` }}
+          blurRadius={file.state === 'stored' ? 0 : PREVIEW_BLUR_RADIUS}
           style={StyleSheet.absoluteFill}
         />
       )}

@@ -8,10 +8,20 @@ import type { BubbleProps } from './bubbleStyles';
 import { FileBubble } from './FileBubble';
 import { PictureBubble } from './PictureBubble';
 
+interface MediaBubbleProps extends BubbleProps {
+  fileId: string;
+  /** Sizes the placeholder while the file's row loads. */
+  kind?: string;
+}
+
+const isPicture = (kind?: string): boolean =>
+  kind === 'photo' || kind === 'video' || kind === 'gif';
+
 export function MediaBubble({
   fileId,
+  kind,
   ...bubbleProps
-}: BubbleProps & { fileId: string }): ReactElement {
+}: MediaBubbleProps): ReactElement {
   const styles = useStyles();
   const bubbleStyles = useBubbleStyles();
   const { t } = useTranslation(['media', 'common']);
@@ -27,6 +37,7 @@ export function MediaBubble({
             ? bubbleStyles.outgoing
             : bubbleStyles.incoming,
           styles.placeholder,
+          isPicture(kind) && styles.picturePlaceholder,
         ]}
       >
         {isError && (
@@ -37,14 +48,15 @@ export function MediaBubble({
       </Touchable>
     );
   }
-  return file.kind === 'voice' || file.kind === 'document' ? (
-    <FileBubble {...bubbleProps} file={file} />
-  ) : (
+  return isPicture(file.kind) ? (
     <PictureBubble {...bubbleProps} file={file} />
+  ) : (
+    <FileBubble {...bubbleProps} file={file} />
   );
 }
 
 const useStyles = createStyles(({ colours }) => ({
+  picturePlaceholder: { minHeight: 180 },
   placeholder: {
     width: BUBBLE_WIDTH,
     minHeight: 64,
