@@ -1,5 +1,5 @@
 import { execFile, execFileSync } from 'node:child_process';
-import { randomBytes } from 'node:crypto';
+import { randomBytes, randomInt } from 'node:crypto';
 import { promisify } from 'node:util';
 import { findFreePort } from '../../../dev/rig/ports';
 import { fillMailStorage } from '../../support/mail/fillMailStorage';
@@ -21,7 +21,8 @@ let postfix;
 let mailbox;
 
 beforeAll(async () => {
-  postfixPort = await findFreePort();
+  // Below the ephemeral range, so that no outgoing connection takes it before Postfix starts.
+  postfixPort = await findFreePort(randomInt(20_000, 32_000));
   settings.MAIL_RELAY_URL = `smtp://127.0.0.1:${postfixPort}`;
 });
 
