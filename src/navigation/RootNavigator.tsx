@@ -4,7 +4,7 @@ import { useAccountStatus } from '../modules/account/hooks';
 import { CallBarLayout } from '../screens/calls/CallBarLayout';
 import { CallManager } from '../screens/calls/CallManager';
 import { DialManager } from '../screens/calls/DialManager';
-import { KeysUnavailableScreen } from '../screens/onboarding/KeysUnavailableScreen';
+import { RestoreProgressScreen } from '../screens/onboarding/RestoreProgressScreen';
 import { SplashScreen } from '../screens/onboarding/SplashScreen';
 import { UpdateRequiredScreen } from '../screens/onboarding/UpdateRequiredScreen';
 import { useNavigationTheme } from '../theme';
@@ -12,8 +12,12 @@ import { HomeTabNavigator } from './HomeTabNavigator';
 import { flushPendingNavigation, navigationRef } from './navigationRef';
 import { NotificationManager } from './NotificationManager';
 import { PersonaNavigator } from './PersonaNavigator';
-import { onboardingScreens } from './routes/onboardingRoutes';
+import {
+  keysUnavailableScreens,
+  onboardingScreens,
+} from './routes/onboardingRoutes';
 import { personaCreationScreens } from './routes/personaRoutes';
+import { recoveryScreens } from './routes/recoveryRoutes';
 import { settingsScreens } from './routes/settingsRoutes';
 import { ScreenStack } from './ScreenStack';
 import type { ScreenTable } from './ScreenStack';
@@ -25,6 +29,7 @@ const rootScreens: ScreenTable<RootStackParamList> = {
   Persona: PersonaNavigator,
   ...personaCreationScreens,
   ...creditScreens,
+  ...recoveryScreens,
   ...settingsScreens,
 };
 
@@ -36,7 +41,13 @@ export function RootNavigator(): ReactElement {
     case 'loading':
       return <SplashScreen />;
     case 'keysUnavailable':
-      return <KeysUnavailableScreen />;
+      return (
+        <NavigationContainer key={status} theme={theme}>
+          <ScreenStack screens={keysUnavailableScreens} />
+        </NavigationContainer>
+      );
+    case 'restoring':
+      return <RestoreProgressScreen />;
     case 'updateRequired':
       return <UpdateRequiredScreen />;
     case 'absent':

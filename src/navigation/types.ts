@@ -13,6 +13,7 @@ import type {
   PersonaCreationParamList,
   PersonaParamList,
 } from './routes/personaRoutes';
+import type { RecoveryParamList } from './routes/recoveryRoutes';
 import type { SettingsParamList } from './routes/settingsRoutes';
 import type { ContactParamList } from './routes/contactRoutes';
 import type { MediaParamList } from './routes/mediaRoutes';
@@ -50,6 +51,7 @@ export type RootStackParamList = {
   Persona: { personaId: string } & NavigatorScreenParams<PersonaStackParamList>;
 } & PersonaCreationParamList &
   CreditParamList &
+  RecoveryParamList &
   SettingsParamList;
 
 export type RootNavigation = NativeStackNavigationProp<RootStackParamList>;

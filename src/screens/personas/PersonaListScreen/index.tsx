@@ -18,6 +18,8 @@ import { usePersonas } from '../../../modules/personas/hooks';
 import type { HomeTabScreenProps } from '../../../navigation/types';
 import { AccentProvider } from '../../../theme';
 import { ConnectionBanner } from '../../hub/components';
+import { KeyReplacementOffer } from '../../recovery/KeyReplacementOffer';
+import { RecoveryReminder } from '../../recovery/RecoveryReminder';
 import { PersonaCard } from './components/PersonaCard';
 import { useStyles } from './styles';
 
@@ -86,6 +88,7 @@ export function PersonaListScreen({
             />
           ) : (
             <View style={styles.cards}>
+              <RecoveryReminder />
               {data.map(persona => (
                 <AccentProvider key={persona.id} colour={persona.colour}>
                   <PersonaCard
@@ -104,6 +107,7 @@ export function PersonaListScreen({
           )
         }
       </QueryBoundary>
+      <KeyReplacementOffer />
     </Screen>
   );
 }
