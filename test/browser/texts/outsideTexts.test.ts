@@ -1,0 +1,101 @@
+import sharp from 'sharp';
+import {
+  createAccount,
+  createPersonaWithNumber,
+} from '../../support/browser/clientSteps';
+import {
+  openPersona,
+  sendText,
+  startConversation,
+} from '../../support/browser/screenSteps';
+import { setUpBrowserRig } from '../../support/browser/setUpBrowserRig';
+import { waitUntil } from '../../support/waitUntil';
+
+const MOBILE = '+447700900123';
+
+const rig = setUpBrowserRig();
+let phone;
+let persona;
+let panel;
+
+const getBubble = text =>
+  phone.page.getByTestId('message').filter({ hasText: text });
+const fetchCarrierTexts = async () =>
+  (await fetch(`${rig.stageUrl}/outside/texts`)).json();
+
+async function replyFromPanel(text) {
+  await panel.getByLabel('Text message').fill(text);
+  await panel.getByRole('button', { name: 'Send text' }).click();
+}
+
+beforeAll(async () => {
+  phone = await rig.openPhone('A');
+  panel = (await rig.openStage()).getByLabel('Texts', { exact: true });
+  await createAccount(phone);
+  persona = await createPersonaWithNumber(phone, 'Selling', { country: 'GB' });
+  await openPersona(phone, 'Selling');
+  await startConversation(phone, '07700 900123');
+});
+
+test('Acceptance check 6: Outside text', async () => {
+  await phone.waitForText(/^100 free texts left/);
+
+  await sendText(phone, 'Still available?');
+
+  await getBubble('Still available?').getByText('Plain').waitFor();
+  await phone.waitForText(/^99 free texts left/);
+  await panel.getByText('Still available?').waitFor();
+  expect(await fetchCarrierTexts()).toEqual([
+    {
+      from: persona.e164,
+      to: MOBILE,
+      text: 'Still available?',
+      encoding: 'GSM-7',
+      segments: 1,
+    },
+  ]);
+
+  await replyFromPanel('Yes, until Friday');
+
+  await getBubble('Yes, until Friday').getByText('Plain').waitFor();
+});
+
+test('a verification code can be copied', async () => {
+  await rig.outside.texts.sms.deliverText({
+    from: MOBILE,
+    to: persona.e164,
+    text: 'Your code is 482-913',
+  });
+
+  await phone.tap('Copy code');
+
+  await waitUntil(async () =>
+    expect(await phone.page.evaluate('navigator.clipboard.readText()')).toBe(
+      '482913',
+    ),
+  );
+});
+
+test('a photo from a number without MMS goes, once confirmed, as a link that a browser opens', async () => {
+  const buffer = await sharp({
+    create: { width: 320, height: 240, channels: 3, background: 'teal' },
+  })
+    .jpeg()
+    .toBuffer();
+  const chooser = phone.page.waitForEvent('filechooser');
+  await phone.tap('Attach');
+  await phone.tap('Library');
+  await (
+    await chooser
+  ).setFiles({ name: 'bike.jpg', mimeType: 'image/jpeg', buffer });
+  await phone.tap('Send');
+
+  await phone.tap('Send link');
+
+  const popup = panel.page().waitForEvent('popup');
+  await panel.getByRole('link').click();
+  const picture = (await popup).getByRole('img');
+  await waitUntil(async () =>
+    expect(await picture.evaluate(image => image.naturalWidth)).toBe(320),
+  );
+});
