@@ -111,6 +111,34 @@ test('texts past the limit for a minute are refused', async () => {
   });
 });
 
+test('a server without a carrier says so', async () => {
+  const { databaseUrl, clock } = apiServer;
+  const server = await startTestServer({
+    databaseUrl,
+    gateways: { clock },
+    env: { ROLES: 'api' },
+  });
+  const { sendText } = await createTextSender(server);
+
+  await expect(
+    sendText(MOBILE, 'Hello').finally(server.close),
+  ).rejects.toMatchObject({ code: 'TEXTING_UNAVAILABLE' });
+});
+
+test('a database failure after the carrier’s answer does not repeat the text', async () => {
+  const spies = carrierServers.map(({ context }) =>
+    jest.spyOn(context.database, 'transaction').mockImplementationOnce(() => {
+      throw new Error('connection terminated');
+    }),
+  );
+
+  await sender.sendText(MOBILE, 'Hello');
+
+  await waitForStates(['delivered']);
+  spies.forEach(spy => spy.mockRestore());
+  expect(listSentTexts()).toEqual(['Hello']);
+});
+
 test('a refused submit is refunded', async () => {
   carrier.sms.refuseSubmits([smpp.errors.ESME_RINVDSTADR]);
 

@@ -28,6 +28,32 @@ describe('MM4', () => {
     );
   });
 
+  test('reads a handset’s layout: SMIL, a picture and text named as a file', async () => {
+    const raw = [
+      'X-Mms-Message-Type: mm4_forward.req',
+      'X-Mms-Transaction-ID: "t1"',
+      'From: 3035550142/TYPE=PLMN',
+      'To: +12025550143/TYPE=PLMN,',
+      ' +12025550144/TYPE=PLMN',
+      'Cc: +12025550145/TYPE=PLMN',
+      'Content-Type: multipart/related; boundary=b; type="application/smil"',
+      '',
+      '--b\r\nContent-Type: application/smil\r\n\r\n<smil/>',
+      '--b\r\nContent-Type: image/gif\r\n\r\nGIF89a',
+      '--b\r\nContent-Type: text/plain; charset=iso-8859-1',
+      'Content-Disposition: attachment; filename=text_0.txt\r\n\r\ncafé',
+      '--b--',
+    ].join('\r\n');
+
+    expect(await parseMm4Message(Buffer.from(raw, 'latin1'))).toMatchObject({
+      type: 'MM4_forward.REQ',
+      from: '3035550142',
+      to: ['+12025550143', '+12025550144', '+12025550145'],
+      text: 'café',
+      files: [{ contentType: 'image/gif' }],
+    });
+  });
+
   test.each([
     '+13035550142/TYPE=PLMN',
     '<+13035550142/type=plmn@mms.carrier.test>',

@@ -1,3 +1,4 @@
+import { getErrorCode, isRetryableError } from '../../../../common/errors';
 import type { TextOutcome } from '../../../../common/wire/texts';
 import type { ServerContext } from '../../context';
 import { createMm4Client } from '../../services/mm4/client';
@@ -92,7 +93,12 @@ export function connectMmsCarrier(
         await receiver.receiveMms(message, recipient);
       }
     }
-    await client.sendResponse(message);
+    await client.sendResponse(message).catch(error => {
+      if (isRetryableError(getErrorCode(error))) {
+        throw error;
+      }
+      logger.warn('the carrier refused an MM4 response');
+    });
   }
 
   const dispatcher = createDispatcher(context, outcomes, {

@@ -1,6 +1,6 @@
 // MM4 (3GPP TS 23.140, section 8.4) is MIME mail with X-Mms headers.
 import { simpleParser } from 'mailparser';
-import type { ParsedMail } from 'mailparser';
+import type { Attachment, ParsedMail, StructuredHeader } from 'mailparser';
 import MimeNode from 'nodemailer/lib/mime-node';
 import { AppError } from '../../../../common/errors';
 
@@ -32,6 +32,7 @@ export const MM4_TYPES = {
 } as const;
 
 const MMS_VERSION = '6.10.0';
+const KNOWN_CHARSET = /^(utf-16(be|le)?|iso-8859-1|windows-1252)$/i;
 const MAX_HEADER_LENGTH = 250;
 
 export const formatMm4Address = (party: string, domain?: string): string =>
@@ -108,6 +109,18 @@ const listHeaderValues = (mail: ParsedMail, name: string): string[] =>
         .trim(),
     );
 
+/** Handsets name their text part as a file, which makes it an attachment. */
+const isTextPart = ({ contentType }: Attachment): boolean =>
+  contentType === 'text/plain';
+
+function decodeTextPart({ content, headers }: Attachment): string {
+  const { charset = '' } =
+    (headers.get('content-type') as StructuredHeader | undefined)?.params ?? {};
+  return new TextDecoder(
+    KNOWN_CHARSET.test(charset) ? charset : 'utf-8',
+  ).decode(content);
+}
+
 /** Throws INVALID_REQUEST unless `raw` has MM4's mandatory headers. */
 export async function parseMm4Message(raw: Buffer): Promise<Mm4Message> {
   const mail = await simpleParser(raw, {
@@ -149,8 +162,14 @@ export async function parseMm4Message(raw: Buffer): Promise<Mm4Message> {
     status:
       getHeader('x-mms-request-status-code') ||
       getHeader('x-mms-mm-status-code'),
-    text: mail.text?.trim() ?? '',
+    text: [
+      mail.text ?? '',
+      ...mail.attachments.filter(isTextPart).map(decodeTextPart),
+    ]
+      .join('\n')
+      .trim(),
     files: mail.attachments
+      .filter(part => !isTextPart(part))
       .filter(
         ({ contentType, size }) =>
           contentType !== 'application/smil' && size > 0,

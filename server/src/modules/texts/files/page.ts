@@ -35,7 +35,7 @@ async function showFile() {
   const keyBytes = Uint8Array.from(keyText, character => character.charCodeAt(0));
   const key = await crypto.subtle.importKey('raw', keyBytes, algorithm, false, ['decrypt']);
   const bytes = await crypto.subtle.decrypt(algorithm, key, (await response.arrayBuffer()).slice(1));
-  const isSafe = /^(jpeg|png|gif|webp|heic|mp4|quicktime|3gpp|webm|mpeg|pdf)$/.test(subtype);
+  const isSafe = /^(jpeg|png|gif|webp|heic|mp4|quicktime|3gpp|webm|mpeg|pdf|zip|msword|rtf|plain|csv|vcard|calendar|vnd[.][a-z.-]+)$/.test(subtype);
   const url = URL.createObjectURL(new Blob([bytes], { type: isSafe ? type.replace(/[^a-z]/g, '') + '/' + subtype : 'application/octet-stream' }));
   main.replaceChildren(createElement('a', { href: url, download: 'file', textContent: strings.save }));
   const tagName = isSafe && { image: 'img', video: 'video', audio: 'audio' }[type];

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
 import type { TextOutcome, TextStatus } from '../../../../../common/wire/texts';
 import type { ServerContext } from '../../../context';
@@ -30,6 +31,7 @@ export interface Outcomes {
   failText(text: TextKey, outcome: TextOutcome): Promise<void>;
 }
 
+const RETRY_DELAYS_MS = [100, 500, 2000, 5000];
 const ERASED_CONTENT = { encryptedContent: null, threadHash: null };
 
 /** Taken first by every transaction that changes the state of a message's texts. */
@@ -44,7 +46,7 @@ export const lockMessage = (
   );
 
 export function createOutcomes(
-  { clock, crypto, database }: ServerContext,
+  { clock, crypto, database, logger }: ServerContext,
   { credit, relay }: TextsDependencies,
 ): Outcomes {
   const runWithLock = <Result>(
@@ -55,6 +57,22 @@ export function createOutcomes(
       await lockMessage(transaction, crypto, text);
       return operation(transaction);
     });
+
+  /** An acceptance that is not recorded is sent again, so a dropped connection is retried here. */
+  async function runWithRetries<Result>(
+    text: MessageKey,
+    operation: (transaction: Transaction) => Promise<Result>,
+  ): Promise<Result> {
+    for (const delayMs of RETRY_DELAYS_MS) {
+      try {
+        return await runWithLock(text, operation);
+      } catch (error) {
+        logger.warn({ err: error }, 'acceptance not recorded yet');
+        await sleep(delayMs);
+      }
+    }
+    return runWithLock(text, operation);
+  }
 
   const buildReceiptRow = (
     channel: CarrierChannel,
@@ -135,7 +153,7 @@ export function createOutcomes(
 
   return {
     recordAcceptance: (text, { carrierId, acceptedSegmentCount, isLast }) =>
-      runWithLock(text, async transaction => {
+      runWithRetries(text, async transaction => {
         const updated = await transaction
           .updateTable('outgoingTexts')
           .set({
@@ -158,8 +176,8 @@ export function createOutcomes(
           .onConflict(conflict =>
             conflict.column('carrierIdHash').doUpdateSet({
               textId: text.id,
-              // A row that has a text already means that the carrier reused an id.
-              outcome: sql`case when text_receipts.text_id is null then text_receipts.outcome end`,
+              // A row that has another text means that the carrier reused an id.
+              outcome: sql`case when coalesce(text_receipts.text_id, ${text.id}) = ${text.id} then text_receipts.outcome end`,
             }),
           )
           .returning('outcome')

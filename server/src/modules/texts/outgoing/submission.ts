@@ -99,6 +99,9 @@ export function createSubmission(
     if (plan.protocol === 'sms' && !fitsOneText(text)) {
       throw new AppError('TEXT_TOO_LONG');
     }
+    await rateLimits.consume(TEXTS_LIMIT, line.accountId, {
+      count: recipients.length,
+    });
     const routedTexts: RoutedText[] = [];
     for (const to of recipients) {
       routedTexts.push(
@@ -150,7 +153,6 @@ export function createSubmission(
     if (!inserted) {
       return;
     }
-    await rateLimits.consume(TEXTS_LIMIT, accountId, { transaction });
     if (text.channel === 'internal') {
       await text.delivery?.store(transaction);
     } else {
