@@ -8,7 +8,7 @@ import {
 } from '../../../common/wire/calls';
 import type { CallStatus } from '../../../common/wire/calls';
 import type { ClientContext } from '../../app/clientContext';
-import { requireMicrophone } from './callPlan';
+import { requireConnection, requireMicrophone } from './callPlan';
 import type { CallPlan } from './callPlan';
 import { createNegotiator } from './negotiator';
 import type { CallUpdate } from './stateMachine';
@@ -110,6 +110,7 @@ export function createCallDriver(
   async function answerCall(): Promise<void> {
     startTimer('server', CONNECTION_TIMEOUT_MS, expireCall);
     await requireMicrophone(device.permissions);
+    await requireConnection(socket);
     await negotiator.start();
   }
 
@@ -124,6 +125,8 @@ export function createCallDriver(
       startTimer('media', CONNECTION_TIMEOUT_MS, () =>
         dispatch({ type: 'failed', failure: 'CALL_MEDIA_FAILED' }),
       );
+      // The network may have changed while the call rang.
+      startTimer('restart', ICE_RESTART_INTERVAL_MS, restartIce);
       if (call.direction === 'in') {
         tasks.run(() => answerCall().catch(failCall));
       }

@@ -60,8 +60,8 @@ export async function requireMicrophone(
   }
 }
 
-/** A redial that launched the app arrives while the socket is still connecting. */
-async function requireConnection(socket: SocketClient): Promise<void> {
+/** A redial or an answer that resumed the app arrives while the socket is still connecting. */
+export async function requireConnection(socket: SocketClient): Promise<void> {
   if (socket.getStatus() === 'connecting') {
     await new Promise<void>(resolve => {
       const stopWaiting = (): void => {

@@ -4,6 +4,7 @@ import { callEvents, callRequests } from '../../../common/wire/calls';
 import type { IncomingCall } from '../../../common/wire/calls';
 import type { ClientContext } from '../../app/clientContext';
 import type { SystemCallAction } from '../../services/device/calls';
+import { PERSONAS_TOPIC } from '../personas/types';
 import { createCallPlanner } from './callPlan';
 import type { CallPlan } from './callPlan';
 import { createCallStore } from './callStore';
@@ -40,7 +41,7 @@ export function createCallController(
   context: ClientContext,
   dependencies: Dependencies,
 ): CallController {
-  const { device, socket, tasks } = context;
+  const { changes, database, device, socket, tasks } = context;
   const planner = createCallPlanner(context, dependencies);
   const endOnServer = createRetryingTask(context, callId =>
     socket.request(callRequests.end, { callId }).catch(ignoreEndedCall),
@@ -101,6 +102,13 @@ export function createCallController(
     sendDigits: digits => store.findDriver()?.sendDigits(digits),
   };
 
+  async function endCallOfDeletedLine(): Promise<void> {
+    const call = store.getCall();
+    if (call && !(await dependencies.lines.findLine(database, call.lineId))) {
+      controller.endCall();
+    }
+  }
+
   function applySystemAction(action: SystemCallAction): void {
     switch (action.type) {
       case 'answer':
@@ -153,6 +161,11 @@ export function createCallController(
   tasks.onStop(
     dependencies.notifications.onWake(
       wakeUp => wakeUp.kind === 'call' && checkWakeUp(wakeUp.callId),
+    ),
+  );
+  tasks.onStop(
+    changes.subscribe(
+      topic => topic === PERSONAS_TOPIC && tasks.run(endCallOfDeletedLine),
     ),
   );
   tasks.onStop(controller.endCall);

@@ -123,9 +123,10 @@ export function useCallWarning(warning: CallWarning): {
 function useAccessQuery(
   name: string,
   checkAccess: () => Promise<boolean>,
+  enabled = true,
 ): UseQueryResult<boolean> {
   const { appState } = useDevice();
-  const query = useQuery({ queryKey: [name], queryFn: checkAccess });
+  const query = useQuery({ queryKey: [name], queryFn: checkAccess, enabled });
   const { refetch } = query;
   useEffect(() => appState.onChange(() => refetch()), [appState, refetch]);
   return query;
@@ -144,7 +145,8 @@ export function useSystemCallAccess(): {
   return { isMissing: access.data === false, requestAccess: () => mutate() };
 }
 
-export function useAddressBook(): {
+/** Access is checked each time `isEnabled` becomes true. */
+export function useAddressBook(isEnabled: boolean): {
   isAvailable: boolean;
   saveContact(contact: { e164: string; name: string }): void;
 } {
@@ -152,6 +154,7 @@ export function useAddressBook(): {
   const access = useAccessQuery(
     'addressBookAccess',
     async () => (await permissions.check('contacts')) !== 'denied',
+    isEnabled,
   );
   const { mutate } = useMutation({
     async mutationFn(contact: { e164: string; name: string }) {

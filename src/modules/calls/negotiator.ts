@@ -141,9 +141,13 @@ export function createNegotiator(
         await (firstSignal ? applySignal(firstSignal) : sendOffer());
       }),
     restartIce: () =>
-      mutex.runExclusive(() =>
-        isOfferer ? sendOffer() : sendSignal({ kind: 'restartRequest' }),
-      ),
+      mutex.runExclusive(async () => {
+        if (hasSentSignal) {
+          await (isOfferer
+            ? sendOffer()
+            : sendSignal({ kind: 'restartRequest' }));
+        }
+      }),
     receiveSignal: text =>
       mutex.runExclusive(async () => {
         if (session) {

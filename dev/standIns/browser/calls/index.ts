@@ -21,7 +21,7 @@ export interface BrowserCallsDevice extends CallsDevice {
 
 export function createBrowserCallsDevice(
   { phoneName, dialogs, switches }: StandInContext,
-  suspension?: Suspension,
+  suspension: Suspension,
 ): BrowserCallsDevice {
   // Like the system's, Recents outlives the app.
   const store = createStore<SystemCallState>()(
@@ -33,7 +33,7 @@ export function createBrowserCallsDevice(
   let releaseWakeLock: Unsubscribe | undefined;
   store.subscribe(({ call }) => {
     releaseWakeLock?.();
-    releaseWakeLock = call ? suspension?.acquireWakeLock() : undefined;
+    releaseWakeLock = call ? suspension.acquireWakeLock() : undefined;
   });
 
   return {

@@ -44,7 +44,7 @@ export function CallMenu({ call, ...menuProps }: CallMenuProps): ReactElement {
   );
   const contact = useContactLookup(personaId)(e164);
   const isBlocked = useIsBlocked(personaId, e164);
-  const addressBook = useAddressBook();
+  const addressBook = useAddressBook(menuProps.visible);
   const warning = useCallWarning('addressBook');
   const copyText = useCopyText();
   const deleteCall = useDeleteCall();

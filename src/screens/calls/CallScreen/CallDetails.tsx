@@ -18,6 +18,8 @@ import { useStyles } from './styles';
 interface CallDetailsProps {
   call: LiveCall;
   title: string;
+  /** Leaves room for the keypad. */
+  isCompact: boolean;
   /** Called before another screen opens. */
   onLeave(): void;
 }
@@ -66,6 +68,7 @@ function CreditWarning({
 export function CallDetails({
   call,
   title,
+  isCompact,
   onLeave,
 }: CallDetailsProps): ReactElement {
   const { t } = useTranslation('calls');
@@ -84,7 +87,7 @@ export function CallDetails({
         >
           {title}
         </Text>
-        {number && number !== title ? (
+        {!isCompact && number && number !== title ? (
           <Text tone="muted" tabular>
             {number}
           </Text>
@@ -99,12 +102,14 @@ export function CallDetails({
         </Text>
       </View>
       <View style={styles.centred}>
-        <View style={styles.inline}>
-          <Icon icon={isEncrypted ? Lock : LockOpen} size={16} tone="muted" />
-          <Text variant="label" tone="muted">
-            {t(isEncrypted ? 'screen.encrypted' : 'screen.plain')}
-          </Text>
-        </View>
+        {!isCompact && (
+          <View style={styles.inline}>
+            <Icon icon={isEncrypted ? Lock : LockOpen} size={16} tone="muted" />
+            <Text variant="label" tone="muted">
+              {t(isEncrypted ? 'screen.encrypted' : 'screen.plain')}
+            </Text>
+          </View>
+        )}
         {!isEncrypted && <Balance />}
       </View>
       {call.creditEndsAt !== null && call.phase !== 'ended' && (

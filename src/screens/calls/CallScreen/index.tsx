@@ -45,7 +45,7 @@ function TopBar({ call, onMinimise }: CallScreenProps): ReactElement {
             >
               {persona.name}
             </Text>
-            <Text variant="label" tone="onAccent" tabular>
+            <Text variant="meta" tone="onAccent" tabular>
               {formatNumber(persona.number.e164)}
             </Text>
           </View>
@@ -98,6 +98,7 @@ function CallLayout({ call, onMinimise }: CallScreenProps): ReactElement {
         <CallDetails
           call={call}
           title={showsKeypad && digits ? digits : remoteName}
+          isCompact={showsKeypad}
           onLeave={onMinimise}
         />
         {showsKeypad && <Keypad onPressKey={sendDigit} />}

@@ -13,14 +13,13 @@ export const useStyles = createStyles(({ colours, radii, spacing }) => ({
   persona: { flex: 1, alignItems: 'center' },
   personaPill: {
     maxWidth: '100%',
-    flexDirection: 'row',
-    gap: spacing.sm,
-    paddingVertical: spacing.sm,
-    paddingHorizontal: spacing.md,
+    alignItems: 'center',
+    paddingVertical: 6,
+    paddingHorizontal: spacing.lg,
     borderRadius: radii.pill,
     backgroundColor: colours.accent.fill,
   },
-  personaName: { flexShrink: 1 },
+  personaName: { maxWidth: '100%' },
   content: { flexGrow: 1, justifyContent: 'center', gap: spacing.md },
   halo: {
     alignSelf: 'center',

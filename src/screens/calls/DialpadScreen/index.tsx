@@ -43,11 +43,12 @@ export function DialpadScreen({
     onSuccess: text => updateInput(parsePastedText(text, country)),
   });
 
+  const formattedInput = formatInput(input, country);
   const dialled = parseDialledNumber(input, country);
   const caption =
     dialled.kind === 'number'
       ? [findContact(dialled.e164)?.name, formatNumber(dialled.e164)]
-          .filter(Boolean)
+          .filter(part => part && part !== formattedInput)
           .join(' · ')
       : '';
   // These are refused with a way to the phone's own dialler, so they stay enabled offline.
@@ -71,7 +72,7 @@ export function DialpadScreen({
           cursorColor={colours.text.accent}
           placeholder={t('dialpad.placeholder')}
           placeholderTextColor={colours.text.muted}
-          value={formatInput(input, country)}
+          value={formattedInput}
           onChangeText={text => updateInput(applyEdit(input, text, country))}
           style={styles.input}
         />

@@ -12,6 +12,7 @@ import { createBufferedEmitter } from '../../events/createBufferedEmitter';
 import { createEmitter } from '../../events/createEmitter';
 import { i18n } from '../../i18n';
 import { logError } from '../errorLog';
+import { buildOptions, registerWithSystem } from './callKeepSetup';
 
 const IS_IOS = Platform.OS === 'ios';
 const { FAILED, MISSED, REMOTE_ENDED, UNANSWERED } = CONSTANTS.END_CALL_REASONS;
@@ -25,52 +26,12 @@ const PLACEHOLDER_HANDLE = IS_IOS ? 'Selvary' : '0';
 const VIBRATION_PATTERN_MS = [0, 800, 1200];
 const UNLIMITED_DURATION = -1;
 
-function buildOptions(
-  includesCallsInRecents: boolean,
-): Parameters<typeof RNCallKeep.setup>[0] {
-  const t = i18n.getFixedT(null, ['calls', 'common']);
-  return {
-    ios: {
-      appName: t('common:appName'),
-      supportsVideo: false,
-      maximumCallGroups: '1',
-      maximumCallsPerCallGroup: '1',
-      includesCallsInRecents,
-    },
-    android: {
-      alertTitle: t('system.accessTitle'),
-      alertDescription: t('system.accessMessage'),
-      cancelButton: t('common:cancel'),
-      okButton: t('common:continue'),
-      additionalPermissions: [],
-      selfManaged: false,
-      foregroundService: {
-        channelId: 'ongoing-call',
-        channelName: t('system.call'),
-        notificationTitle: t('system.call'),
-      },
-    },
-  };
-}
-
-function registerWithSystem(): void {
-  if (IS_IOS) {
-    RNCallKeep.setup(buildOptions(false)).catch(logError);
-    return;
-  }
-  // On Android, `setup` also prompts, so it waits for `requestAccess`.
-  RNCallKeep.registerPhoneAccount(buildOptions(false));
-  RNCallKeep.registerAndroidEvents();
-  RNCallKeep.setAvailable(true);
-  RNCallKeep.setReachable();
-  RNCallKeep.canMakeMultipleCalls(false);
-}
-
 export function createCallKeepSystemCalls(): SystemCalls {
   const actions = createEmitter<SystemCallAction>();
   const redials = createBufferedEmitter<string>();
   const knownCallIds = new Set<string>();
   let currentCall: SystemCall | null = null;
+  let isSystemMuted = false;
   let answeredCallId: string | null = null;
   /** The last action on a call that native code rang before JavaScript reported it. */
   let earlyAction: SystemCallAction | null = null;
@@ -97,12 +58,14 @@ export function createCallKeepSystemCalls(): SystemCalls {
     handle,
   }: EventsPayload['didReceiveStartCallAction']): void {
     if (callUUID) {
+      // Android opens a connection before a persona is chosen, or after a quick cancel.
+      if (callUUID !== currentCall?.id) {
+        RNCallKeep.reportEndCallWithUUID(callUUID, REMOTE_ENDED);
+      }
       if (knownCallIds.has(callUUID)) {
         return;
       }
-      // Android has already opened a connection, but no persona has been chosen yet.
       knownCallIds.add(callUUID);
-      RNCallKeep.reportEndCallWithUUID(callUUID, REMOTE_ENDED);
       RNCallKeep.backToForeground();
     }
     redials.emit(handle);
@@ -138,13 +101,14 @@ export function createCallKeepSystemCalls(): SystemCalls {
   RNCallKeep.addEventListener('didReceiveStartCallAction', handleStart);
   RNCallKeep.addEventListener('answerCall', handleAnswer);
   RNCallKeep.addEventListener('endCall', handleEnd);
-  RNCallKeep.addEventListener('didPerformSetMutedCallAction', event =>
+  RNCallKeep.addEventListener('didPerformSetMutedCallAction', event => {
+    isSystemMuted = event.muted;
     actions.emit({
       type: 'mute',
       callId: event.callUUID,
       isMuted: event.muted,
-    }),
-  );
+    });
+  });
   RNCallKeep.addEventListener('didToggleHoldCallAction', event =>
     actions.emit({
       type: 'hold',
@@ -181,6 +145,7 @@ export function createCallKeepSystemCalls(): SystemCalls {
       const handle = e164 ?? PLACEHOLDER_HANDLE;
       const handleType = e164 ? 'number' : 'generic';
       currentCall = call;
+      isSystemMuted = false;
       knownCallIds.add(id);
       RNCallKeep.setSettings(buildOptions(call.showsInRecents));
       if (call.direction === 'out') {
@@ -211,7 +176,13 @@ export function createCallKeepSystemCalls(): SystemCalls {
       }
       RNCallKeep.setCurrentCallActive(callId);
     },
-    reportMuted: (callId, isMuted) => RNCallKeep.setMutedCall(callId, isMuted),
+    reportMuted(callId, isMuted) {
+      // Android's setMutedCall never reaches Telecom, so the next route change would unmute the call.
+      if (IS_IOS && isMuted !== isSystemMuted) {
+        isSystemMuted = isMuted;
+        RNCallKeep.setMutedCall(callId, isMuted);
+      }
+    },
     reportResumed: callId => RNCallKeep.setOnHold(callId, false),
     reportEnded(callId, outcome) {
       if (currentCall?.id === callId) {
