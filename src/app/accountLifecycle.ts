@@ -1,12 +1,14 @@
 import { Mutex } from 'async-mutex';
 import { AppError } from '../../common/errors';
 import { createDeletionQueue } from '../modules/account/deletionQueue';
+import type { DeletionQueue } from '../modules/account/deletionQueue';
 import { erasePhone } from '../modules/account/erasure';
 import { pendingStepItem } from '../modules/account/pendingStep';
 import type { AccountStatus, RemovalNotice } from '../modules/account/types';
 import type { RestoreMonitor } from '../modules/recovery/types';
 import { NewerDatabaseError } from '../services/database/openDatabase';
 import { createBackgroundTasks } from '../services/events/backgroundTasks';
+import type { BackgroundTasks } from '../services/events/backgroundTasks';
 import { createEmitter } from '../services/events/createEmitter';
 import { createRetryingTask } from '../services/events/retryingTask';
 import type { KeyStore } from '../services/keys/keyStore';
@@ -34,6 +36,13 @@ export interface AccountLifecycle extends Pick<
   closeAccount(): Promise<void>;
 }
 
+interface BackgroundWork {
+  tasks: BackgroundTasks;
+  shutdown: AbortController;
+  deletionQueue: DeletionQueue;
+  startRestore(): void;
+}
+
 /** A keychain can read as empty for a moment after the phone is unlocked. */
 async function loadKeys(keyStore: KeyStore): Promise<boolean> {
   if (await keyStore.load()) {
@@ -49,21 +58,14 @@ export function createAccountLifecycle(
   environment: ClientEnvironment,
 ): AccountLifecycle {
   const { device, keyStore } = environment;
-  const tasks = createBackgroundTasks(device.reportError);
-  const shutdown = new AbortController();
-  const deletionQueue = createDeletionQueue(
-    environment,
-    tasks,
-    shutdown.signal,
-  );
   const statusChanges = createEmitter();
   const mutex = new Mutex();
   let status: AccountStatus = 'loading';
   let account: OpenAccount | null = null;
+  let backgroundWork: BackgroundWork | null = null;
   let wasRevoked = false;
 
   const restorer = createRestorer(environment, {
-    signal: shutdown.signal,
     onRevoked: handleRevocation,
     async onImported() {
       account ??= await openAccount(environment, handleRevocation);
@@ -71,14 +73,29 @@ export function createAccountLifecycle(
     },
   });
 
-  const startRestore = createRetryingTask({ device, tasks }, () =>
-    mutex.runExclusive(async () => {
-      if (status === 'restoring') {
-        await restorer.resumeRestore();
-        setStatus('ready');
-      }
-    }),
-  );
+  /** Created on demand, because a closed client can be loaded again. */
+  function getBackgroundWork(): BackgroundWork {
+    if (!backgroundWork) {
+      const tasks = createBackgroundTasks(device.reportError);
+      const shutdown = new AbortController();
+      backgroundWork = {
+        tasks,
+        shutdown,
+        deletionQueue: createDeletionQueue(environment, tasks, shutdown.signal),
+        startRestore: createRetryingTask({ device, tasks }, () =>
+          mutex.runExclusive(resumeRestore),
+        ),
+      };
+    }
+    return backgroundWork;
+  }
+
+  async function resumeRestore(): Promise<void> {
+    if (status === 'restoring') {
+      await restorer.resumeRestore(getBackgroundWork().shutdown.signal);
+      setStatus('ready');
+    }
+  }
 
   function setStatus(newStatus: AccountStatus): void {
     status = newStatus;
@@ -93,7 +110,7 @@ export function createAccountLifecycle(
   }
 
   function handleRevocation(): void {
-    tasks.run(() =>
+    getBackgroundWork().tasks.run(() =>
       mutex.runExclusive(async () => {
         await closeAccount();
         await erasePhone(environment);
@@ -117,7 +134,7 @@ export function createAccountLifecycle(
       return 'keysUnavailable';
     }
     if (step === 'delete.queueRequest') {
-      await deletionQueue.enqueueAccount();
+      await getBackgroundWork().deletionQueue.enqueueAccount();
       await erasePhone(environment);
       return 'absent';
     }
@@ -155,12 +172,14 @@ export function createAccountLifecycle(
       if (wasRevoked) {
         return 'revoked';
       }
-      return (await deletionQueue.hasDeletions()) ? 'deletionPending' : null;
+      return (await getBackgroundWork().deletionQueue.hasDeletions())
+        ? 'deletionPending'
+        : null;
     },
     async loadAccount() {
       setStatus(await openStoredAccount().catch(getFailureStatus));
-      deletionQueue.startSending();
-      startRestore();
+      getBackgroundWork().deletionQueue.startSending();
+      getBackgroundWork().startRestore();
     },
     async openNewAccount() {
       account = await openAccount(environment, handleRevocation);
@@ -169,16 +188,19 @@ export function createAccountLifecycle(
     async runRestore() {
       setStatus('restoring');
       try {
-        await restorer.resumeRestore();
+        await resumeRestore();
       } catch (error) {
-        startRestore();
+        getBackgroundWork().startRestore();
         throw error;
       }
-      setStatus('ready');
     },
     async close() {
-      shutdown.abort();
-      await Promise.all([mutex.runExclusive(closeAccount), tasks.stop()]);
+      backgroundWork?.shutdown.abort();
+      await Promise.all([
+        mutex.runExclusive(closeAccount),
+        backgroundWork?.tasks.stop(),
+      ]);
+      backgroundWork = null;
     },
   };
 }

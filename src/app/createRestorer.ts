@@ -17,11 +17,10 @@ const INITIAL_PROGRESS: RestoreProgress = { stage: 'connecting', fraction: 0 };
 
 export interface Restorer extends RestoreMonitor {
   /** Runs the pending step and those after it, with the loaded keys. */
-  resumeRestore(): Promise<void>;
+  resumeRestore(signal: AbortSignal): Promise<void>;
 }
 
 interface RestorerOptions {
-  signal: AbortSignal;
   /** Runs after the import and before the restore counts as finished, so it must be safe to repeat. */
   onImported(): Promise<void>;
   /** Another phone restored the account during this restore. */
@@ -30,7 +29,7 @@ interface RestorerOptions {
 
 export function createRestorer(
   environment: ClientEnvironment,
-  { signal, onImported, onRevoked }: RestorerOptions,
+  { onImported, onRevoked }: RestorerOptions,
 ): Restorer {
   const { device, keyStore } = environment;
   const { preferences } = device;
@@ -42,7 +41,7 @@ export function createRestorer(
     progressChanges.emit();
   }
 
-  async function runSteps(): Promise<void> {
+  async function runSteps(signal: AbortSignal): Promise<void> {
     if ((await pendingStepItem.read(preferences)) === 'restore.eraseOldData') {
       await eraseAccountData(device);
       await pendingStepItem.write(preferences, 'restore.replaceDevice');
@@ -66,10 +65,10 @@ export function createRestorer(
   return {
     getProgress: () => progress,
     onProgress: progressChanges.subscribe,
-    async resumeRestore() {
+    async resumeRestore(signal) {
       setProgress(INITIAL_PROGRESS);
       try {
-        await runSteps();
+        await runSteps(signal);
       } catch (error) {
         setProgress({ ...progress, error });
         const api = createSignedApi(

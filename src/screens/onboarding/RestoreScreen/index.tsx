@@ -16,7 +16,9 @@ import {
   useServerAddress,
 } from '../../../modules/account/hooks';
 import { useRestoreAccount } from '../../../modules/recovery/hooks';
+import { DiscardConfirmation } from '../../../navigation/DiscardConfirmation';
 import type { OnboardingScreenProps } from '../../../navigation/types';
+import { useDiscardGuard } from '../../../navigation/useDiscardGuard';
 import { getErrorMessage } from '../../../utils';
 import { KeyField } from '../../recovery/components/KeyField';
 import { RestoredItems } from '../../recovery/components/RestoredItems';
@@ -36,6 +38,7 @@ export function RestoreScreen({
     formState: { isValid },
   } = useKeyForm();
   const writtenKey = useWatch({ control, name: 'writtenKey' });
+  const discardGuard = useDiscardGuard(writtenKey !== '');
   const isRefused = restore.isError && restore.variables === writtenKey;
 
   function openServerScreen(): void {
@@ -81,6 +84,7 @@ export function RestoreScreen({
           <RestoredItems />
         </Card>
       </View>
+      <DiscardConfirmation guard={discardGuard} />
     </Screen>
   );
 }
