@@ -9,7 +9,7 @@ import { createNativeDevice } from './src/services/native/createNativeDevice';
 import { nativeViews } from './src/services/native/nativeViews';
 
 const config = readClientConfig();
-const client = createClient(config, createNativeDevice(config));
+const client = createClient(config, createNativeDevice());
 void client.load();
 
 function Root() {

@@ -1,5 +1,4 @@
 import { systemClock } from '../../../common/clock';
-import type { ClientConfig } from '../../config/app.config';
 import type { Device } from '../device';
 import { nativeAppState } from './appState';
 import { asyncStoragePreferences } from './asyncStorage';
@@ -16,7 +15,7 @@ import { createNativeMediaDevice } from './media';
 import { createNativeCallsDevice } from './calls';
 import { createNativeLockDevice } from './lock';
 
-export function createNativeDevice(config: ClientConfig): Device {
+export function createNativeDevice(): Device {
   return {
     ...createNativeNotificationsDevice(),
     ...createNativeMediaDevice(),
@@ -26,7 +25,7 @@ export function createNativeDevice(config: ClientConfig): Device {
     clipboard: nativeClipboard,
     clock: systemClock,
     databaseFile: sqlCipherDatabaseFile,
-    network: createNetworkMonitor(config.serverUrl),
+    network: createNetworkMonitor(),
     permissions: nativePermissions,
     preferences: asyncStoragePreferences,
     secrets: keychainSecrets,

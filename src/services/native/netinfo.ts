@@ -2,22 +2,17 @@ import NetInfo from '@react-native-community/netinfo';
 import type { NetworkMonitor } from '../device/system';
 import { createEmitter } from '../events/createEmitter';
 
-export function createNetworkMonitor(serverUrl: string): NetworkMonitor {
+export function createNetworkMonitor(): NetworkMonitor {
   // Must precede the first listener: the default probe goes to a Google host.
-  NetInfo.configure({
-    reachabilityUrl: `${serverUrl}/health`,
-    reachabilityMethod: 'GET',
-    reachabilityTest: async response => response.status === 200,
-    // Android's own result is false on a network that reaches only our server.
-    useNativeReachability: false,
-  });
+  // No probe is needed, because the socket retries until its server answers.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
 
   const changes = createEmitter<boolean>();
   let isOnline = true;
 
-  NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
+  NetInfo.addEventListener(({ isConnected }) => {
     // null means not yet known, which must not delay a connection attempt.
-    const isOnlineNow = isConnected !== false && isInternetReachable !== false;
+    const isOnlineNow = isConnected !== false;
     if (isOnlineNow !== isOnline) {
       isOnline = isOnlineNow;
       changes.emit(isOnline);

@@ -6,23 +6,20 @@ jest.mock('@react-native-community/netinfo', () => ({
   configure: jest.fn(),
 }));
 
-const SERVER_URL = 'https://selvary.example';
+test('turns off the reachability probe', () => {
+  createNetworkMonitor();
 
-test('probes the Selvary server instead of the default host', () => {
-  createNetworkMonitor(SERVER_URL);
-
-  expect(NetInfo.configure).toHaveBeenLastCalledWith(
-    expect.objectContaining({ reachabilityUrl: `${SERVER_URL}/health` }),
-  );
+  const [configuration] = NetInfo.configure.mock.lastCall;
+  expect(configuration.reachabilityShouldRun()).toBe(false);
 });
 
 test('reports each change once, and treats an unknown result as online', () => {
   const listener = jest.fn();
-  createNetworkMonitor(SERVER_URL).onChange(listener);
+  createNetworkMonitor().onChange(listener);
   const [emitState] = NetInfo.addEventListener.mock.lastCall;
 
-  for (const isInternetReachable of [null, true, false, false, true]) {
-    emitState({ isConnected: true, isInternetReachable });
+  for (const isConnected of [null, true, false, false, true]) {
+    emitState({ isConnected, isInternetReachable: false });
   }
 
   expect(listener.mock.calls).toEqual([[false], [true]]);
