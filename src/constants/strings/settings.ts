@@ -3,6 +3,7 @@ import { defineStrings } from './defineStrings';
 export const settingsStrings = defineStrings({
   en: {
     title: 'Settings',
+    sections: { privacy: 'Privacy', account: 'Account' },
     server: 'Server',
     version: 'Version {{version}}',
     privacy: {
@@ -35,6 +36,7 @@ export const settingsStrings = defineStrings({
   },
   fr: {
     title: 'Réglages',
+    sections: { privacy: 'Confidentialité', account: 'Compte' },
     server: 'Serveur',
     version: 'Version {{version}}',
     privacy: {

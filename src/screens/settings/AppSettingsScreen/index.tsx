@@ -6,9 +6,17 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { version } from '../../../../app.json';
 import { Wordmark } from '../../../assets';
-import { Header, Screen, SettingsRow, Text } from '../../../components';
-import { useServerUrl } from '../../../modules/account/hooks';
+import {
+  Header,
+  Screen,
+  SectionTitle,
+  SettingsRow,
+  Text,
+} from '../../../components';
+import { useServerAddress } from '../../../modules/account/hooks';
 import type { HomeTabScreenProps } from '../../../navigation/types';
+import { DeleteEverythingRow } from '../../recovery/DeleteEverythingRow';
+import { RecoverySettingsRows } from '../../recovery/RecoverySettingsRows';
 import { useStyles } from './styles';
 
 export function AppSettingsScreen({
@@ -16,10 +24,11 @@ export function AppSettingsScreen({
 }: HomeTabScreenProps<'AppSettings'>): ReactElement {
   const { t } = useTranslation(['settings', 'notifications']);
   const styles = useStyles();
-  const serverUrl = useServerUrl();
+  const serverAddress = useServerAddress();
   return (
     <Screen header={<Header title={t('title')} />} scroll gutter="list">
       <View style={styles.rows}>
+        <SectionTitle>{t('sections.privacy')}</SectionTitle>
         <SettingsRow
           icon={Bell}
           label={t('notifications:title')}
@@ -30,11 +39,10 @@ export function AppSettingsScreen({
           label={t('privacy.title')}
           onPress={() => navigation.navigate('Privacy')}
         />
-        <SettingsRow
-          icon={Server}
-          label={t('server')}
-          value={serverUrl.replace(/^https:\/\//, '')}
-        />
+        <SectionTitle>{t('sections.account')}</SectionTitle>
+        <RecoverySettingsRows />
+        <SettingsRow icon={Server} label={t('server')} value={serverAddress} />
+        <DeleteEverythingRow />
       </View>
       <View style={styles.footer}>
         <Wordmark size={24} />
