@@ -22,7 +22,7 @@ let mailbox;
 
 beforeAll(async () => {
   // Below the ephemeral range, so that no outgoing connection takes it before Postfix starts.
-  postfixPort = await findFreePort(randomInt(20_000, 32_000));
+  postfixPort = await findFreePort();
   settings.MAIL_RELAY_URL = `smtp://127.0.0.1:${postfixPort}`;
 });
 
