@@ -1,4 +1,4 @@
-import { cleanup } from 'node-datachannel';
+
 import { startTestBackend } from '../testBackend';
 import type { TestBackendOptions } from '../testBackend';
 import { waitUntil } from '../waitUntil';
@@ -54,7 +54,7 @@ export async function startCallFixture(
     async close() {
       closePhones();
       await backend.close();
-      cleanup();
+      
     },
   };
 }

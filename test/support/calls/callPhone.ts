@@ -17,7 +17,7 @@ import { buildNewLine } from '../apiAccount';
 import { createSocketAccount, openSocket } from '../socketAccount';
 import type { RawSocket } from '../socketAccount';
 import { createWebRtcPeer } from './webRtcPeer';
-import type { WebRtcPeer } from './webRtcPeer';
+import type { CallPeer } from './webRtcPeer';
 
 export type CallPhone = Awaited<ReturnType<typeof createCallPhone>>;
 
@@ -36,7 +36,7 @@ export async function createCallPhone(server: { url: string; clock: Clock }) {
   const incomingCalls: IncomingCall[] = [];
   const statuses: CallStatus[] = [];
   const signals: z.output<typeof callEvents.signal.payload>[] = [];
-  const peersByCall = new Map<string, WebRtcPeer>();
+  const peersByCall = new Map<string, CallPeer>();
   let connection: RawSocket;
   let answeredPingCount = 0;
 
@@ -100,9 +100,9 @@ export async function createCallPhone(server: { url: string; clock: Clock }) {
   /** A new WebRTC connection for `callId`, which takes the server's next answer. */
   async function createPeer(
     callId: string,
-    options?: Parameters<typeof createWebRtcPeer>[0],
+    givenPeer?: CallPeer,
   ) {
-    const peer = await createWebRtcPeer(options);
+    const peer = givenPeer ?? (await createWebRtcPeer());
     peersByCall.get(callId)?.close();
     peersByCall.set(callId, peer);
     return peer;
@@ -140,18 +140,18 @@ export async function createCallPhone(server: { url: string; clock: Clock }) {
       startCall({ type: 'app', lineId }, 'offer', callId),
     async callNumber(
       number: string,
-      options?: Parameters<typeof createWebRtcPeer>[0],
+      givenPeer?: CallPeer,
     ) {
       const callId: string = randomUUID();
-      const peer = await createPeer(callId, options);
+      const peer = await createPeer(callId, givenPeer);
       await startCall({ type: 'outside', number }, peer.offer, callId);
       return { callId, peer };
     },
     async answerOutsideCall(
       callId: string,
-      options?: Parameters<typeof createWebRtcPeer>[0],
+      givenPeer?: CallPeer,
     ) {
-      const peer = await createPeer(callId, options);
+      const peer = await createPeer(callId, givenPeer);
       await answerCall(callId, peer.offer);
       return peer;
     },

@@ -1,5 +1,5 @@
 import { Audio, PeerConnection } from 'node-datachannel';
-import type { RtcConfig } from 'node-datachannel';
+
 import { createAudioMeter } from '../../../dev/outside/calls/audioMeter';
 import {
   FRAME_SAMPLES,
@@ -9,20 +9,21 @@ import { startPlayback } from '../../../server/src/services/media/playback';
 import { parseRtp, serialiseRtp } from '../../../server/src/services/media/rtp';
 import type { RtpPacket } from '../../../server/src/services/media/rtp';
 
-export type WebRtcPeer = Awaited<ReturnType<typeof createWebRtcPeer>>;
-
-interface PeerOptions {
-  config?: Partial<RtcConfig>;
-  onPacket?(packet: RtpPacket): void;
+export interface CallPeer {
+  offer: string;
+  acceptAnswer(sdp: string): unknown;
+  getHeardHz(): number | null | Promise<number | null>;
+  playTone(toneHz: number): unknown;
+  close(): unknown;
 }
 
 /** A phone's WebRTC connection in Node. It offers Opus and PCMU, and plays and hears PCMU. */
-export async function createWebRtcPeer({ config, onPacket }: PeerOptions = {}) {
+export async function createWebRtcPeer(onPacket?: (packet: RtpPacket) => void) {
   const connection = new PeerConnection('test', {
     iceServers: [],
     bindAddress: '127.0.0.1',
     disableAutoNegotiation: true,
-    ...config,
+    
   });
   const audio = new Audio('0', 'SendRecv');
   audio.addOpusCodec(111);
@@ -31,6 +32,9 @@ export async function createWebRtcPeer({ config, onPacket }: PeerOptions = {}) {
   const meter = createAudioMeter();
   let stopPlayback: (() => void) | undefined;
 
+  // Without these two callbacks the library keeps the process alive.
+  connection.onStateChange(state => state === 'closed' && stopPlayback?.());
+  track.onClosed(() => stopPlayback?.());
   track.onMessage(message => {
     const packet = parseRtp(message);
     if (packet && onPacket) {

@@ -1,4 +1,4 @@
-import { cleanup } from 'node-datachannel';
+
 import { openPhoneLeg } from './phoneLeg';
 import type { PhoneLeg } from './phoneLeg';
 import { openRtpEndpoint } from './rtpEndpoint';
@@ -58,9 +58,9 @@ export function createBridges(network: MediaNetwork): MediaEngine {
     sendDigits: async (bridgeId, digits) =>
       requireBridge(bridgeId).carrier.sendDigits(digits),
     closeBridge,
-    async close() {
+    // The library's cleanup() crashes once a closed track has been garbage collected.
+async close() {
       await Promise.all([...bridges.keys()].map(closeBridge));
-      cleanup();
     },
   };
 }

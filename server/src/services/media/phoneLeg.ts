@@ -29,8 +29,14 @@ export async function openPhoneLeg(
   const rebasePacket = createRtpRebaser();
   let track: Track | undefined;
 
+  const detachTrack = (): void => {
+    track = undefined;
+  };
+  // The library releases a connection and a track only from these two callbacks.
+  connection.onStateChange(state => state === 'closed' && detachTrack());
   connection.onTrack(newTrack => {
     track = newTrack;
+    track.onClosed(detachTrack);
     track.onMessage(message => {
       const packet = parseRtp(message);
       if (packet?.payloadType === PAYLOAD_TYPES.PCMU) {
@@ -41,7 +47,6 @@ export async function openPhoneLeg(
 
   function close(): void {
     track?.close();
-    track = undefined;
     connection.close();
   }
 
@@ -70,7 +75,7 @@ export async function openPhoneLeg(
         }
       } catch {
         // The library's own thread can close the track between the two calls.
-        track = undefined;
+        detachTrack();
       }
     },
     close,

@@ -42,6 +42,8 @@ export function restrictToPcmu(
     audio.payloads = formats.map(format => format.payload).join(' ');
     audio.rtp = formats;
     audio.fmtp = [];
+    // The phone is not renegotiated with when the carrier answers or ends a hold.
+    audio.direction = 'sendrecv';
     delete audio.rtcpFb;
     delete audio.ext;
     delete audio.ssrcs;

@@ -17,7 +17,10 @@ const TOWARD_CARRIER = {
   SDES: ['off'],
   'rtcp-mux': ['demux'],
   codec: { transcode: ['PCMA'] },
-  flags: ['inject-DTMF', 'trust-address'],
+  replace: ['zero-address'],
+  // These two apply to the phone, but must be set in the offer.
+  'ICE-lite': 'backward',
+  'DTLS-reverse': 'passive',
 };
 
 const TOWARD_PHONE = {
@@ -26,14 +29,10 @@ const TOWARD_PHONE = {
   ICE: 'force',
   SDES: ['off'],
   'rtcp-mux': ['require'],
-  flags: [
-    'generate-mid',
-    'inject-DTMF',
-    'trust-address',
-    'asymmetric',
-    'strict-source',
-  ],
-};
+  };
+
+/** Together these accept RTP only from the address in the carrier's SDP. */
+const CARRIER_SOURCE_FLAGS = ['asymmetric', 'strict-source'];
 
 /** Stands for the carrier until it answers, so that the phone can connect while the call rings. */
 const PENDING_MEDIA: RemoteMedia = {
@@ -47,6 +46,8 @@ const PENDING_MEDIA: RemoteMedia = {
 interface Bridge {
   phoneOffer: string;
   carrierMedia: RemoteMedia;
+  /** Injection makes rtpengine re-encode every packet, so it starts with the first digit. */
+  canInjectDtmf: boolean;
 }
 
 interface RtpengineOptions {
@@ -84,24 +85,21 @@ export function createRtpengine(options: RtpengineOptions): MediaEngine {
     bridgeId: string,
     change: Partial<Bridge>,
   ): ReturnType<MediaEngine['openBridge']> {
-    const { phoneOffer = '', carrierMedia = PENDING_MEDIA } = {
+    const { phoneOffer = '', carrierMedia = PENDING_MEDIA, canInjectDtmf = false } = {
       ...bridges.get(bridgeId),
       ...change,
     };
-    bridges.set(bridgeId, { phoneOffer, carrierMedia });
+    bridges.set(bridgeId, { phoneOffer, carrierMedia, canInjectDtmf });
+ const flags = canInjectDtmf ? ['inject-DTMF'] : [];
     const carrierOffer = await sendCommand('offer', bridgeId, {
-      ...TOWARD_CARRIER,
-      'ICE-lite': 'backward',
+      ...TOWARD_CARRIER, flags,
       sdp: restrictToPcmu(phoneOffer, carrierMedia),
     });
-    const carrierSession = createSdpSession({
-      address: (carrierMedia.isReceiving ? carrierMedia : PENDING_MEDIA)
-        .address,
-      port: carrierMedia.port,
-    });
+    
     const phoneAnswer = await sendCommand('answer', bridgeId, {
       ...TOWARD_PHONE,
-      sdp: carrierSession.buildOffer(carrierMedia),
+      flags: [...flags, ...CARRIER_SOURCE_FLAGS, 'generate-mid'],
+sdp: createSdpSession(carrierMedia).buildOffer(carrierMedia, carrierMedia.isReceiving ? 'sendrecv' : 'sendonly'),
     });
     const localMedia = parseRemoteMedia(carrierOffer);
     if (!localMedia) {
@@ -125,7 +123,10 @@ export function createRtpengine(options: RtpengineOptions): MediaEngine {
       await negotiateBridge(bridgeId, { carrierMedia });
     },
     async sendDigits(bridgeId, digits) {
-      for (const code of digits) {
+      if (!bridges.get(bridgeId)?.canInjectDtmf) {
+await negotiateBridge(bridgeId, { canInjectDtmf: true });
+}
+for (const code of digits) {
         await sendCommand('playDTMF', bridgeId, {
           code,
           duration: DTMF_TONE_MS,
