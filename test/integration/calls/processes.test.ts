@@ -4,7 +4,12 @@ import { seedRates } from '../../../dev/outside/billing/rates';
 import { startVoiceCarrier } from '../../../dev/outside/calls';
 import { CARRIER_TONE_HZ } from '../../../dev/outside/calls/types';
 import { findFreePort } from '../../../dev/rig/ports';
-import { OUTSIDE_NUMBER, waitForRecords, waitForRing, waitForState } from '../../support/calls/callFixture';
+import {
+  OUTSIDE_NUMBER,
+  waitForRecords,
+  waitForRing,
+  waitForState,
+} from '../../support/calls/callFixture';
 import { createCallPhone } from '../../support/calls/callPhone';
 import { spawnServerProcess } from '../../support/serverProcess';
 import { startTestServer } from '../../support/testServer';
@@ -18,7 +23,9 @@ let carrierProcess;
 beforeAll(async () => {
   carrier = await startVoiceCarrier({ allocatePort: findFreePort });
   carrier.setBehaviour('answer');
-  apiServer = await startTestServer({ env: { ...carrier.settings, ROLES: 'api' } });
+  apiServer = await startTestServer({
+    env: { ...carrier.settings, ROLES: 'api' },
+  });
   await seedRates(apiServer.context.database);
   Object.assign(process.env, carrier.settings, { ROLES: 'api,carrier' });
   carrierProcess = await spawnServerProcess(apiServer.databaseUrl);
@@ -58,14 +65,23 @@ test('a callee that connects to another process mid-ring answers from there', as
 
 test("a carrier process's refusal reaches a phone on another process", async () => {
   const phone = await createPhone(apiServer);
-  await expect(phone.callNumber('911')).rejects.toMatchObject({ code: 'EMERGENCY_NUMBER' });
+  await expect(phone.callNumber('911')).rejects.toMatchObject({
+    code: 'EMERGENCY_NUMBER',
+  });
 });
 
 test('a killed media process ends its call, and the next call starts a new one', async () => {
   const { phone } = await startOutsideCall();
-  const mediaProcessId = execFileSync('pgrep', ['-P', String(carrierProcess.processId), '-f', 'childMain']);
+  const mediaProcessId = execFileSync('pgrep', [
+    '-P',
+    String(carrierProcess.processId),
+    '-f',
+    'childMain',
+  ]);
   process.kill(Number(mediaProcessId), 'SIGKILL');
-  expect(await waitForRecords(phone)).toMatchObject([{ endReason: 'serverFailure' }]);
+  expect(await waitForRecords(phone)).toMatchObject([
+    { endReason: 'serverFailure' },
+  ]);
   const next = await startOutsideCall();
   await next.phone.endCall(next.callId);
 });
@@ -78,11 +94,16 @@ test("a killed process's calls are ended, recorded and billed for the time used"
   await carrierProcess.kill('SIGKILL');
 
   const { authenticator, database } = apiServer.context;
-  await database.updateTable('callLegs').set({ expiresAt: new Date(0) }).execute();
+  await database
+    .updateTable('callLegs')
+    .set({ expiresAt: new Date(0) })
+    .execute();
   apiServer.clock.advance(600 * SECOND_MS);
   await waitForState(phone, callId, 'ended');
   await waitForState(callee, incoming.callId, 'missed');
   expect(await waitForRecords(callee)).toMatchObject([{ state: 'missed' }]);
   const accountId = await authenticator.requireAccountId(phone.publicKey);
-  expect(await apiServer.modules.credit.getUsage(accountId)).toMatchObject({ minutesUsed: 1 });
+  expect(await apiServer.modules.credit.getUsage(accountId)).toMatchObject({
+    minutesUsed: 1,
+  });
 });

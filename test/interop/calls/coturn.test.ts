@@ -23,7 +23,10 @@ beforeAll(async () => {
      --no-cli --no-tls --no-dtls --log-file=stdout --pidfile=turn.pid --db=turn.db`,
     { readyText: 'SQLite DB connection success' },
   );
-  fixture = await startCallFixture({ TURN_URLS: `turn:127.0.0.1:${port}`, TURN_SECRET: secret });
+  fixture = await startCallFixture({
+    TURN_URLS: `turn:127.0.0.1:${port}`,
+    TURN_SECRET: secret,
+  });
   browser = await launchChromium();
   page = await browser.newPage();
 });
@@ -34,17 +37,28 @@ afterAll(async () => {
 });
 
 const createRelayedPeer = (iceServers, remoteOffer?) =>
-  createBrowserPeer(page, { iceServers, iceTransportPolicy: 'relay' }, remoteOffer);
-const fetchIceServers = phone => phone.getConnection().request(callRequests.getIceServers, {});
+  createBrowserPeer(
+    page,
+    { iceServers, iceTransportPolicy: 'relay' },
+    remoteOffer,
+  );
+const fetchIceServers = phone =>
+  phone.getConnection().request(callRequests.getIceServers, {});
 const listCandidateTypes = sdp => [...new Set(sdp.match(/(?<= typ )\w+/g))];
 
 test('an app call carries a tone each way through coturn alone', async () => {
   const caller = await fixture.createPhone();
   const callee = await fixture.createPhone();
   const callerPeer = await createRelayedPeer(await fetchIceServers(caller));
-  await caller.startCall({ type: 'app', lineId: callee.lineId }, callerPeer.offer);
+  await caller.startCall(
+    { type: 'app', lineId: callee.lineId },
+    callerPeer.offer,
+  );
   const { callId, signal } = await waitForRing(callee);
-  const calleePeer = await createRelayedPeer(await fetchIceServers(callee), signal);
+  const calleePeer = await createRelayedPeer(
+    await fetchIceServers(callee),
+    signal,
+  );
   await callee.answerCall(callId, calleePeer.offer);
   const answer = await waitUntil(() => caller.listSignals(callId)[0] ?? false);
   await callerPeer.acceptAnswer(answer);
@@ -52,7 +66,10 @@ test('an app call carries a tone each way through coturn alone', async () => {
   await calleePeer.playTone(1200);
 
   await waitUntil(async () =>
-    expect([await callerPeer.getHeardHz(), await calleePeer.getHeardHz()]).toEqual([1200, 500]),
+    expect([
+      await callerPeer.getHeardHz(),
+      await calleePeer.getHeardHz(),
+    ]).toEqual([1200, 500]),
   );
   expect(listCandidateTypes(signal + answer)).toEqual(['relay']);
 });

@@ -1,4 +1,3 @@
-
 import { startTestBackend } from '../testBackend';
 import type { TestBackendOptions } from '../testBackend';
 import { waitUntil } from '../waitUntil';
@@ -54,7 +53,6 @@ export async function startCallFixture(
     async close() {
       closePhones();
       await backend.close();
-      
     },
   };
 }

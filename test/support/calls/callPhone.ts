@@ -98,10 +98,7 @@ export async function createCallPhone(server: { url: string; clock: Clock }) {
     });
 
   /** A new WebRTC connection for `callId`, which takes the server's next answer. */
-  async function createPeer(
-    callId: string,
-    givenPeer?: CallPeer,
-  ) {
+  async function createPeer(callId: string, givenPeer?: CallPeer) {
     const peer = givenPeer ?? (await createWebRtcPeer());
     peersByCall.get(callId)?.close();
     peersByCall.set(callId, peer);
@@ -138,19 +135,13 @@ export async function createCallPhone(server: { url: string; clock: Clock }) {
       })),
     callLine: ({ lineId }: { lineId: string }, callId?: string) =>
       startCall({ type: 'app', lineId }, 'offer', callId),
-    async callNumber(
-      number: string,
-      givenPeer?: CallPeer,
-    ) {
+    async callNumber(number: string, givenPeer?: CallPeer) {
       const callId: string = randomUUID();
       const peer = await createPeer(callId, givenPeer);
       await startCall({ type: 'outside', number }, peer.offer, callId);
       return { callId, peer };
     },
-    async answerOutsideCall(
-      callId: string,
-      givenPeer?: CallPeer,
-    ) {
+    async answerOutsideCall(callId: string, givenPeer?: CallPeer) {
       const peer = await createPeer(callId, givenPeer);
       await answerCall(callId, peer.offer);
       return peer;

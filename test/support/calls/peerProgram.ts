@@ -12,7 +12,10 @@ interface ProgramOptions {
 }
 
 /** Runs a program in a directory of its own. `commandLine` is split at white space. */
-export async function startProgram(commandLine: string, { files = {}, readyText = '' }: ProgramOptions) {
+export async function startProgram(
+  commandLine: string,
+  { files = {}, readyText = '' }: ProgramOptions,
+) {
   const directory = await mkdtemp(join(tmpdir(), 'selvary-peer-'));
   for (const [name, content] of Object.entries(files)) {
     await writeFile(join(directory, name), content);

@@ -23,7 +23,6 @@ export async function createWebRtcPeer(onPacket?: (packet: RtpPacket) => void) {
     iceServers: [],
     bindAddress: '127.0.0.1',
     disableAutoNegotiation: true,
-    
   });
   const audio = new Audio('0', 'SendRecv');
   audio.addOpusCodec(111);

@@ -1,8 +1,15 @@
 import fc from 'fast-check';
 import { countBilledMinutes } from '../../../common/charging';
 import { MINUTE_MS } from '../../../common/clock';
-import { CALL_PING_INTERVAL_MS, MAX_UNANSWERED_CALL_PINGS } from '../../../common/wire/calls';
-import { createCallState, getDurationMs, reduceCall } from '../../../server/src/modules/calls/callMachine';
+import {
+  CALL_PING_INTERVAL_MS,
+  MAX_UNANSWERED_CALL_PINGS,
+} from '../../../common/wire/calls';
+import {
+  createCallState,
+  getDurationMs,
+  reduceCall,
+} from '../../../server/src/modules/calls/callMachine';
 import type { CallEvent } from '../../../server/src/modules/calls/types';
 
 const SETTINGS = { seed: 6, numRuns: 300 };
@@ -12,8 +19,19 @@ const sideArbitrary = fc.constantFrom('caller', 'callee');
 const stepsArbitrary = fc.array(
   fc.tuple(
     fc.oneof(
-      { weight: 12, arbitrary: fc.record({ type: fc.constantFrom('tick', 'answered', 'earlyMedia') }) },
-      { weight: 6, arbitrary: fc.record({ type: fc.constant('seen'), side: sideArbitrary }) },
+      {
+        weight: 12,
+        arbitrary: fc.record({
+          type: fc.constantFrom('tick', 'answered', 'earlyMedia'),
+        }),
+      },
+      {
+        weight: 6,
+        arbitrary: fc.record({
+          type: fc.constant('seen'),
+          side: sideArbitrary,
+        }),
+      },
       fc.record({ type: fc.constant('hungUp'), side: sideArbitrary }),
       fc.constant({ type: 'failed', reason: 'serverFailure' }),
     ),
@@ -24,17 +42,34 @@ const stepsArbitrary = fc.array(
 
 /** Drives the reducer, and answers its charges from `fundedMinutes`. */
 function createSimulation(kind, fundedMinutes = Infinity) {
-  const simulation = { state: createCallState(kind, 0), now: 0, effects: [], dispatch };
+  const simulation = {
+    state: createCallState(kind, 0),
+    now: 0,
+    effects: [],
+    dispatch,
+  };
   function dispatch(event: CallEvent, delayMs = 0) {
     simulation.now += delayMs;
-    const { state, effects } = reduceCall(Object.freeze(simulation.state), event, simulation.now);
+    const { state, effects } = reduceCall(
+      Object.freeze(simulation.state),
+      event,
+      simulation.now,
+    );
     simulation.state = state;
-    simulation.effects.push(...effects.map(effect => ({ ...effect, at: simulation.now })));
-    const minuteCount = effects.find(effect => effect.type === 'charge')?.minuteCount;
+    simulation.effects.push(
+      ...effects.map(effect => ({ ...effect, at: simulation.now })),
+    );
+    const minuteCount = effects.find(
+      effect => effect.type === 'charge',
+    )?.minuteCount;
     if (minuteCount > fundedMinutes) {
       dispatch({ type: 'chargeRefused' });
     } else if (minuteCount) {
-      dispatch({ type: 'charged', minuteCount, remainingMinutes: fundedMinutes - minuteCount });
+      dispatch({
+        type: 'charged',
+        minuteCount,
+        remainingMinutes: fundedMinutes - minuteCount,
+      });
     }
   }
   return simulation;
@@ -62,14 +97,19 @@ test('only an answered outbound call is charged, each minute once and never befo
       .filter(effect => effect.type === 'charge')
       .forEach(({ minuteCount, at }, index) => {
         expect([state.kind, minuteCount]).toEqual(['outbound', index + 1]);
-        expect(at).toBeGreaterThanOrEqual((state.answeredAt ?? Infinity) + index * MINUTE_MS);
+        expect(at).toBeGreaterThanOrEqual(
+          (state.answeredAt ?? Infinity) + index * MINUTE_MS,
+        );
       }),
   ));
 
 test('a callee is never pinged before it answers', () =>
   checkEveryHistory(({ state, effects }) => {
     const earlyPings = effects.filter(
-      ({ type, side, at }) => type === 'ping' && side === 'callee' && at < (state.answeredAt ?? Infinity),
+      ({ type, side, at }) =>
+        type === 'ping' &&
+        side === 'callee' &&
+        at < (state.answeredAt ?? Infinity),
     );
     expect(earlyPings).toEqual([]);
   }));
@@ -85,7 +125,10 @@ test('every call ends once its phones fall silent', () =>
 function simulateTalking(simulation, durationMs) {
   const endsAt = simulation.now + durationMs;
   while (simulation.now < endsAt) {
-    simulation.dispatch({ type: 'tick' }, Math.min(997, endsAt - simulation.now));
+    simulation.dispatch(
+      { type: 'tick' },
+      Math.min(997, endsAt - simulation.now),
+    );
     simulation.dispatch({ type: 'seen', side: 'caller' });
   }
 }
@@ -102,22 +145,31 @@ test('around each minute boundary, a call lasts until the hang-up or the end of 
       simulation.dispatch({ type: 'answered' }, 7000);
       simulateTalking(simulation, talkMs);
       simulation.dispatch({ type: 'hungUp', side: 'caller' });
-      expect(getDurationMs(simulation.state)).toBe(Math.min(talkMs, fundedMinutes * MINUTE_MS));
-      expect(simulation.state.isLastPaidMinute).toBe(talkMs >= (fundedMinutes - 1) * MINUTE_MS);
+      expect(getDurationMs(simulation.state)).toBe(
+        Math.min(talkMs, fundedMinutes * MINUTE_MS),
+      );
+      expect(simulation.state.isLastPaidMinute).toBe(
+        talkMs >= (fundedMinutes - 1) * MINUTE_MS,
+      );
     },
   );
   fc.assert(property, SETTINGS);
 });
 
 test('a phone that dies is not billed for the wait', () => {
-  const property = fc.property(fc.integer({ min: 1, max: 3 * MINUTE_MS }), talkMs => {
-    const simulation = createSimulation('outbound');
-    simulation.dispatch({ type: 'answered' });
-    simulateTalking(simulation, talkMs);
-    while (!simulation.state.end) {
-      simulation.dispatch({ type: 'tick' }, CALL_PING_INTERVAL_MS);
-    }
-    expect(countBilledMinutes(getDurationMs(simulation.state))).toBe(countBilledMinutes(talkMs));
-  });
+  const property = fc.property(
+    fc.integer({ min: 1, max: 3 * MINUTE_MS }),
+    talkMs => {
+      const simulation = createSimulation('outbound');
+      simulation.dispatch({ type: 'answered' });
+      simulateTalking(simulation, talkMs);
+      while (!simulation.state.end) {
+        simulation.dispatch({ type: 'tick' }, CALL_PING_INTERVAL_MS);
+      }
+      expect(countBilledMinutes(getDurationMs(simulation.state))).toBe(
+        countBilledMinutes(talkMs),
+      );
+    },
+  );
   fc.assert(property, SETTINGS);
 });

@@ -18,7 +18,12 @@ async function startPair(options = {}) {
   const port = await findFreePort();
   peer = await openRawSipPeer(port);
   onError = jest.fn();
-  listener = { onRemoteMedia: jest.fn(), onEnded: jest.fn(), onAnswered: jest.fn(), onRejected: jest.fn() };
+  listener = {
+    onRemoteMedia: jest.fn(),
+    onEnded: jest.fn(),
+    onAnswered: jest.fn(),
+    onRejected: jest.fn(),
+  };
   userAgent = await startSipUserAgent(
     {
       protocol: 'udp',
@@ -44,7 +49,12 @@ afterEach(async () => {
 });
 
 const placeCall = () =>
-  userAgent.placeCall({ ...listener, from: '+12025550100', to: '+13055550143', localMedia: LOCAL_MEDIA });
+  userAgent.placeCall({
+    ...listener,
+    from: '+12025550100',
+    to: '+13055550143',
+    localMedia: LOCAL_MEDIA,
+  });
 const computeMd5 = text => createHash('md5').update(text).digest('hex');
 const computeDigest = ({ method, uri }) =>
   `"${computeMd5(`${computeMd5('trunk:carrier:secret')}:abc:${computeMd5(`${method}:${uri}`)}`)}"`;
@@ -52,26 +62,36 @@ const computeDigest = ({ method, uri }) =>
 test('a challenged INVITE is acknowledged and sent again with a digest', async () => {
   await startPair();
   placeCall();
-  peer.respond(await peer.receive('INVITE'), 407, { 'proxy-authenticate': CHALLENGE });
+  peer.respond(await peer.receive('INVITE'), 407, {
+    'proxy-authenticate': CHALLENGE,
+  });
   await peer.receive('ACK', 1);
   const invite = await peer.receive('INVITE', 2);
-  expect(invite.headers['proxy-authorization'][0].response).toBe(computeDigest(invite));
+  expect(invite.headers['proxy-authorization'][0].response).toBe(
+    computeDigest(invite),
+  );
 });
 
 test('a wrong password fails the call instead of looping', async () => {
   await startPair();
   placeCall();
   for (const seq of [1, 2, 3]) {
-    peer.respond(await peer.receive('INVITE', seq), 401, { 'www-authenticate': CHALLENGE });
+    peer.respond(await peer.receive('INVITE', seq), 401, {
+      'www-authenticate': CHALLENGE,
+    });
   }
   await waitUntil(() => expect(listener.onRejected).toHaveBeenCalledWith(401));
 });
 
 test('a registration authenticates and is refreshed before it expires', async () => {
   await startPair({ shouldRegister: true });
-  peer.respond(await peer.receive('REGISTER'), 401, { 'www-authenticate': CHALLENGE });
+  peer.respond(await peer.receive('REGISTER'), 401, {
+    'www-authenticate': CHALLENGE,
+  });
   const register = await peer.receive('REGISTER', 2);
-  expect(register.headers.authorization[0].response).toBe(computeDigest(register));
+  expect(register.headers.authorization[0].response).toBe(
+    computeDigest(register),
+  );
   peer.respond(register, 200, { expires: '1' });
   await peer.receive('REGISTER', 3);
 });
@@ -97,7 +117,10 @@ test('a session is refreshed along its route set, and ends when the carrier has 
     'record-route': '<sip:far.invalid;lr>, <sip:near.invalid;lr>',
   });
   const refresh = await peer.receive('INVITE', 2);
-  expect(refresh.headers.route.map(route => route.uri.host)).toEqual(['near.invalid', 'far.invalid']);
+  expect(refresh.headers.route.map(route => route.uri.host)).toEqual([
+    'near.invalid',
+    'far.invalid',
+  ]);
   peer.respond(refresh, 481);
   await waitUntil(() => expect(listener.onEnded).toHaveBeenCalledTimes(1));
 });
@@ -105,7 +128,10 @@ test('a session is refreshed along its route set, and ends when the carrier has 
 test('a session that the carrier fails to refresh ends', async () => {
   await startPair();
   placeCall();
-  peer.respond(await peer.receive('INVITE'), 200, { content: buildSdp(), 'session-expires': '1;refresher=uas' });
+  peer.respond(await peer.receive('INVITE'), 200, {
+    content: buildSdp(),
+    'session-expires': '1;refresher=uas',
+  });
   await peer.receive('BYE');
   expect(listener.onEnded).toHaveBeenCalledTimes(1);
 });
@@ -114,7 +140,9 @@ test("the session interval rises to the carrier's minimum", async () => {
   await startPair();
   placeCall();
   peer.respond(await peer.receive('INVITE'), 422, { 'min-se': '1800' });
-  expect((await peer.receive('INVITE', 2)).headers['session-expires']).toBe('1800');
+  expect((await peer.receive('INVITE', 2)).headers['session-expires']).toBe(
+    '1800',
+  );
 });
 
 test('an INVITE with no offer takes its answer from the ACK', async () => {
@@ -122,7 +150,11 @@ test('an INVITE with no offer takes its answer from the ACK', async () => {
   peer.sendRequest('INVITE');
   const { to } = (await peer.receive(200)).headers;
   peer.sendRequest('ACK', { to, content: buildSdp('8') });
-  await waitUntil(() => expect(listener.onRemoteMedia.mock.lastCall).toMatchObject([{ codec: 'PCMA' }]));
+  await waitUntil(() =>
+    expect(listener.onRemoteMedia.mock.lastCall).toMatchObject([
+      { codec: 'PCMA' },
+    ]),
+  );
 });
 
 test('a re-INVITE puts the call on hold', async () => {
@@ -130,9 +162,15 @@ test('a re-INVITE puts the call on hold', async () => {
   peer.sendRequest('INVITE', { content: buildSdp() });
   const { to } = (await peer.receive(200)).headers;
   peer.sendRequest('ACK', { to });
-  peer.sendRequest('INVITE', { to, seq: 2, content: buildSdp('0', 'a=sendonly') });
+  peer.sendRequest('INVITE', {
+    to,
+    seq: 2,
+    content: buildSdp('0', 'a=sendonly'),
+  });
   expect((await peer.receive(200, 2)).content).toContain('a=recvonly');
-  expect(listener.onRemoteMedia.mock.lastCall).toMatchObject([{ isReceiving: false }]);
+  expect(listener.onRemoteMedia.mock.lastCall).toMatchObject([
+    { isReceiving: false },
+  ]);
 });
 
 test.each([
@@ -159,7 +197,10 @@ test("nothing is accepted from outside the carrier's addresses", async () => {
 });
 
 test('a refused TCP connection fails the call at once', async () => {
-  await startPair({ protocol: 'tcp', peer: { address: '127.0.0.1', port: await findFreePort() } });
+  await startPair({
+    protocol: 'tcp',
+    peer: { address: '127.0.0.1', port: await findFreePort() },
+  });
   placeCall();
   await waitUntil(() => expect(listener.onRejected).toHaveBeenCalledWith(503));
 });
@@ -172,9 +213,16 @@ test('malformed requests raise no error, and the user agent keeps answering', as
     'record-route': '<sip:proxy.invalid;lr>',
     'session-expires': '300;refresher=uac',
   });
-  const texts = fc.sample(createMutationArbitrary(invite), { seed: 6, numRuns: 1000 });
+  const texts = fc.sample(createMutationArbitrary(invite), {
+    seed: 6,
+    numRuns: 1000,
+  });
   for (let seq = 100; texts.length > 0; seq += 1) {
-    texts.splice(0, 50).forEach((text, index) => peer.sendText(text.replace(': ID', `: ${seq}-${index}`)));
+    texts
+      .splice(0, 50)
+      .forEach((text, index) =>
+        peer.sendText(text.replace(': ID', `: ${seq}-${index}`)),
+      );
     peer.sendRequest('OPTIONS', { seq });
     await peer.receive(200, seq);
   }

@@ -1,13 +1,12 @@
-import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
 import { z } from 'zod';
-import { COUNTRIES, requireDialledNumber } from '../../../../common/dialling';
-import type { Country } from '../../../../common/dialling';
+import { requireDialledNumber } from '../../../../common/dialling';
 import { AppError } from '../../../../common/errors';
 import { callRequests } from '../../../../common/wire/calls';
 import type { CallEndReason, CallStatus } from '../../../../common/wire/calls';
 import { isAppCallingEnabled } from '../../config/calls';
 import type { ServerContext } from '../../context';
 import { validatePhoneOffer } from '../../services/media/phoneSdp';
+import { getHomeCountry } from '../../services/sip/numbers';
 import type { CreditModule } from '../credit';
 import type { LinesModule, LiveLine } from '../lines';
 import type { OpenCall } from './callOpener';
@@ -45,11 +44,6 @@ interface Dependencies {
   trunk: Trunk;
 }
 
-function getLineCountry({ e164 }: NumberLine): Country {
-  const country = parsePhoneNumberFromString(e164)?.country;
-  return COUNTRIES.find(candidate => candidate === country) ?? 'US';
-}
-
 /** Starts a phone's call on this process. */
 export function createDialler(
   { config }: ServerContext,
@@ -78,7 +72,7 @@ export function createDialler(
     caller: NumberLine,
     number: string,
   ): Promise<LiveCall> {
-    const e164 = requireDialledNumber(number, getLineCountry(caller));
+    const e164 = requireDialledNumber(number, getHomeCountry(caller.e164));
     const userAgent = trunk.requireUserAgent();
     if (await lines.findByNumber(e164)) {
       throw new AppError(

@@ -70,6 +70,7 @@ export function createTrunk(
     requireUserAgent: () => requireStarted(userAgent),
     createLeg(options) {
       const leg = createOutsideLeg(requireStarted(engine), logger, options);
+      engine?.warmUp?.();
       return {
         sendDigits: leg.sendDigits,
         answerOffer(offer) {

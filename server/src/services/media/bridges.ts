@@ -1,4 +1,3 @@
-
 import { openPhoneLeg } from './phoneLeg';
 import type { PhoneLeg } from './phoneLeg';
 import { openRtpEndpoint } from './rtpEndpoint';
@@ -59,7 +58,7 @@ export function createBridges(network: MediaNetwork): MediaEngine {
       requireBridge(bridgeId).carrier.sendDigits(digits),
     closeBridge,
     // The library's cleanup() crashes once a closed track has been garbage collected.
-async close() {
+    async close() {
       await Promise.all([...bridges.keys()].map(closeBridge));
     },
   };

@@ -9,7 +9,7 @@ import type { MediaEngine, MediaNetwork } from './types';
 const CHILD_ENTRY_POINT = join(__dirname, 'childMain.ts');
 const REQUEST_TIMEOUT_MS = 30 * SECOND_MS;
 
-type Method = Exclude<keyof MediaEngine, 'close'>;
+type Method = Exclude<keyof MediaEngine, 'close' | 'warmUp'>;
 
 export interface ChildRequest {
   requestId: string;
@@ -72,6 +72,9 @@ export function createChildProcessEngine(
   }
 
   return {
+    warmUp() {
+      child ??= startChild();
+    },
     openBridge: (...parameters) => callChild('openBridge', parameters),
     reconnectPhone: (...parameters) => callChild('reconnectPhone', parameters),
     setCarrierMedia: (...parameters) =>

@@ -29,7 +29,7 @@ const TOWARD_PHONE = {
   ICE: 'force',
   SDES: ['off'],
   'rtcp-mux': ['require'],
-  };
+};
 
 /** Together these accept RTP only from the address in the carrier's SDP. */
 const CARRIER_SOURCE_FLAGS = ['asymmetric', 'strict-source'];
@@ -85,21 +85,29 @@ export function createRtpengine(options: RtpengineOptions): MediaEngine {
     bridgeId: string,
     change: Partial<Bridge>,
   ): ReturnType<MediaEngine['openBridge']> {
-    const { phoneOffer = '', carrierMedia = PENDING_MEDIA, canInjectDtmf = false } = {
+    const {
+      phoneOffer = '',
+      carrierMedia = PENDING_MEDIA,
+      canInjectDtmf = false,
+    } = {
       ...bridges.get(bridgeId),
       ...change,
     };
     bridges.set(bridgeId, { phoneOffer, carrierMedia, canInjectDtmf });
- const flags = canInjectDtmf ? ['inject-DTMF'] : [];
+    const flags = canInjectDtmf ? ['inject-DTMF'] : [];
     const carrierOffer = await sendCommand('offer', bridgeId, {
-      ...TOWARD_CARRIER, flags,
+      ...TOWARD_CARRIER,
+      flags,
       sdp: restrictToPcmu(phoneOffer, carrierMedia),
     });
-    
+
     const phoneAnswer = await sendCommand('answer', bridgeId, {
       ...TOWARD_PHONE,
       flags: [...flags, ...CARRIER_SOURCE_FLAGS, 'generate-mid'],
-sdp: createSdpSession(carrierMedia).buildOffer(carrierMedia, carrierMedia.isReceiving ? 'sendrecv' : 'sendonly'),
+      sdp: createSdpSession(carrierMedia).buildOffer(
+        carrierMedia,
+        carrierMedia.isReceiving ? 'sendrecv' : 'sendonly',
+      ),
     });
     const localMedia = parseRemoteMedia(carrierOffer);
     if (!localMedia) {
@@ -124,9 +132,9 @@ sdp: createSdpSession(carrierMedia).buildOffer(carrierMedia, carrierMedia.isRece
     },
     async sendDigits(bridgeId, digits) {
       if (!bridges.get(bridgeId)?.canInjectDtmf) {
-await negotiateBridge(bridgeId, { canInjectDtmf: true });
-}
-for (const code of digits) {
+        await negotiateBridge(bridgeId, { canInjectDtmf: true });
+      }
+      for (const code of digits) {
         await sendCommand('playDTMF', bridgeId, {
           code,
           duration: DTMF_TONE_MS,

@@ -1,6 +1,7 @@
 import { createDialog } from './dialog';
 import type { Dialog, DialogContext } from './dialog';
-import { listTokens, parseUriNumber, SDP_HEADERS } from './messages';
+import { listTokens, SDP_HEADERS } from './messages';
+import { getHomeCountry, parseUriNumber } from './numbers';
 import { createSdpSession, parseRemoteMedia } from './sdp';
 import type { ServerTransaction } from './serverTransactions';
 import type { IncomingSipCall, SipCallListener } from './types';
@@ -46,7 +47,10 @@ export function receiveCall(
   respond(100);
 
   return {
-    from: isWithheld ? null : parseUriNumber(headers.from.uri),
+    from:
+      isWithheld || !to
+        ? null
+        : parseUriNumber(headers.from.uri, getHomeCountry(to)),
     to,
     offeredMedia: parseRemoteMedia(offer),
     isEnded: () => isEnded,

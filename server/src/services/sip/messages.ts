@@ -1,7 +1,6 @@
 import { randomBytes } from 'node:crypto';
-import { makeResponse, parse, stringifyUri } from 'sip';
+import { makeResponse, parse } from 'sip';
 import type { Headers, Message, Request, Response, Uri } from 'sip';
-import { e164Schema } from '../../../../common/wire/primitives';
 
 export const MAX_MESSAGE_BYTES = 16 * 2 ** 10;
 
@@ -81,14 +80,3 @@ export const listTokens = ({ headers }: Message, name: string): string[] =>
     .toLowerCase()
     .split(/[\s,;]+/)
     .filter(Boolean);
-
-/** Reads a sip:, sips: or tel: URI. Some carriers omit the plus sign, and some send 00. */
-export function parseUriNumber(uri: string | Uri): string | null {
-  const match = /^(?:sips?|tel):(?:\+|%2B|00)?([\d.()-]+)(?:[@;]|$)/i.exec(
-    stringifyUri(uri),
-  );
-  const isHostOnly = /^sips?:[^@]*$/i.test(stringifyUri(uri));
-  return match && !isHostOnly
-    ? (e164Schema.safeParse(`+${match[1].replace(/\D/g, '')}`).data ?? null)
-    : null;
-}

@@ -72,7 +72,10 @@ function buildAudioLines(
 
 /** Our side of one call's offers and answers. Nothing in them comes from the phone. */
 export interface SdpSession {
-  buildOffer(format: AudioFormat | null, direction?: 'sendrecv' | 'sendonly'): string;
+  buildOffer(
+    format: AudioFormat | null,
+    direction?: 'sendrecv' | 'sendonly',
+  ): string;
   buildAnswer(offer: string): string;
 }
 
@@ -99,7 +102,8 @@ export function createSdpSession({ address, port }: SocketAddress): SdpSession {
   }
 
   return {
-    buildOffer: (format, direction) => buildSdp(buildAudioLines(port, format, direction)),
+    buildOffer: (format, direction) =>
+      buildSdp(buildAudioLines(port, format, direction)),
     buildAnswer(offer) {
       const session = parse(offer);
       const audio = session.media.find(isPlainAudio);
