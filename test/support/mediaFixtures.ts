@@ -46,6 +46,15 @@ export async function createGif() {
   ]);
 }
 
+export async function createAnimatedWebp() {
+  const gif = (await createGif()).subarray(0, -SECRET.length);
+  const webp = await sharp(gif, { animated: true })
+    .withXmp(XMP)
+    .webp()
+    .toBuffer();
+  return Buffer.concat([webp, SECRET]);
+}
+
 function encodeWords(...values) {
   const bytes = Buffer.alloc(values.length * 4);
   values.forEach((value, index) => bytes.writeUInt32BE(value, index * 4));

@@ -84,11 +84,10 @@ export function createImporter(
         maxSide,
       );
       // The phone's encoder rotates the pixels, and then copies the source's EXIF.
-      const { segments } = stripJpeg(jpeg, DEFAULT_ORIENTATION);
+      const source = createMemorySource(jpeg);
+      const { segments } = await stripJpeg(source, DEFAULT_ORIENTATION);
       if (getTotalLength(segments) <= MAX_THUMBNAIL_BYTES) {
-        return encodeBase64(
-          await readSegments(createMemorySource(jpeg), segments),
-        );
+        return encodeBase64(await readSegments(source, segments));
       }
     }
     return null;

@@ -7,6 +7,7 @@ import {
 } from '../../../src/modules/media/formats/segments';
 import {
   containsSecret,
+  createAnimatedWebp,
   createGif,
   createMovie,
   createPicture,
@@ -23,6 +24,7 @@ const PICTURES = [
   ['WebP', () => createPicture('webp')],
   ['AVIF', () => createPicture('avif', { effort: 0 })],
   ['GIF', createGif],
+  ['animated WebP', createAnimatedWebp],
 ];
 const FIXTURES = [
   ...PICTURES,

@@ -1,5 +1,5 @@
 import { AppError } from '../../../../common/errors';
-import type { Dimensions } from './types';
+import type { ByteRange, ByteSource, Dimensions } from './types';
 
 export function assertFormat(
   condition: unknown,
@@ -16,11 +16,29 @@ export function readBytes(
   offset: number,
   length: number,
 ): Uint8Array {
+  const { start, end } = createRange(offset, length, bytes.length);
+  return bytes.subarray(start, end);
+}
+
+/** The range of `length` bytes from `start`, which must end by `containerEnd`. */
+export function createRange(
+  start: number,
+  length: number,
+  containerEnd: number,
+): ByteRange {
   assertFormat(
-    length >= 0 && offset + length <= bytes.length,
+    length >= 0 && start + length <= containerEnd,
     'a field extends past the end of its container',
   );
-  return bytes.subarray(offset, offset + length);
+  return { start, end: start + length };
+}
+
+export function readSource(
+  source: ByteSource,
+  offset: number,
+  length: number,
+): Promise<Uint8Array> {
+  return source.read(createRange(offset, length, source.size).start, length);
 }
 
 /** Big-endian. */

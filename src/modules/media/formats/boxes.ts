@@ -7,16 +7,19 @@ import {
   readLatin1,
   readUint,
 } from './binary';
+import type { ByteRange, ByteSource } from './types';
 
 export const BOX_HEADER_BYTES = 8;
-export const LARGE_BOX_HEADER_BYTES = 16;
-export const MAX_BOX_COUNT = 20_000;
+const LARGE_BOX_HEADER_BYTES = 16;
+const MAX_BOX_COUNT = 20_000;
 
-export interface BoxHeader {
+interface BoxHeader {
   type: string;
   size: number;
   headerSize: number;
 }
+
+export interface TopLevelBox extends BoxHeader, ByteRange {}
 
 /** `bytes` and `payload` are views, so writing to them edits the parsed buffer. */
 export interface Box {
@@ -26,7 +29,7 @@ export interface Box {
 }
 
 /** Null unless `bytes` starts a box that fits in `availableSize`. */
-export function parseBoxHeader(
+function parseBoxHeader(
   bytes: Uint8Array,
   availableSize: number,
 ): BoxHeader | null {
@@ -40,6 +43,27 @@ export function parseBoxHeader(
   return size >= headerSize && size <= availableSize
     ? { type: readLatin1(bytes, 4, 4), size, headerSize }
     : null;
+}
+
+/** Stops at bytes that are not a box, because some cameras append such a trailer. */
+export async function listTopLevelBoxes(
+  source: ByteSource,
+): Promise<TopLevelBox[]> {
+  const boxes: TopLevelBox[] = [];
+  for (let start = 0; start < source.size;) {
+    const remaining = source.size - start;
+    const header = parseBoxHeader(
+      await source.read(start, Math.min(LARGE_BOX_HEADER_BYTES, remaining)),
+      remaining,
+    );
+    if (!header) {
+      break;
+    }
+    assertFormat(boxes.length < MAX_BOX_COUNT, 'the file has too many boxes');
+    boxes.push({ ...header, start, end: start + header.size });
+    start += header.size;
+  }
+  return boxes;
 }
 
 /** Ignores a remainder shorter than a header, such as QuickTime's 4-byte terminator. */

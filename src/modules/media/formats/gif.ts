@@ -1,11 +1,11 @@
 import {
   assertFormat,
   hasFlag,
-  readLatin1,
-  readUint,
+  readSource,
   readUintLe,
+  startsWith,
 } from './binary';
-import type { StrippedMedia } from './types';
+import type { ByteSource, Segment, StrippedMedia } from './types';
 
 const HEADER_BYTES = 13;
 const IMAGE_DESCRIPTOR_BYTES = 10;
@@ -18,42 +18,59 @@ const LOOP_EXTENSION = '!\xff\x0bNETSCAPE2.0';
 const getColourTableLength = (flags: number): number =>
   hasFlag(flags, 0x80) ? 3 * 2 ** ((flags % 8) + 1) : 0;
 
-function skipSubBlocks(bytes: Uint8Array, startOffset: number): number {
+const readByte = async (source: ByteSource, offset: number): Promise<number> =>
+  (await readSource(source, offset, 1))[0];
+
+async function skipSubBlocks(
+  source: ByteSource,
+  startOffset: number,
+): Promise<number> {
   let offset = startOffset;
-  while (readUint(bytes, offset, 1) > 0) {
-    offset += bytes[offset] + 1;
-  }
-  return offset + 1;
+  let length: number;
+  do {
+    length = await readByte(source, offset);
+    offset += length + 1;
+  } while (length > 0);
+  return offset;
 }
 
-export function stripGif(bytes: Uint8Array): StrippedMedia {
-  let offset = HEADER_BYTES + getColourTableLength(readUint(bytes, 10, 1));
-  const segments = [bytes.subarray(0, offset)];
-  while (readUint(bytes, offset, 1) !== TRAILER) {
-    const start = offset;
-    if (bytes[start] === IMAGE) {
-      const tableLength = getColourTableLength(readUint(bytes, start + 9, 1));
+export async function stripGif(source: ByteSource): Promise<StrippedMedia> {
+  const header = await readSource(source, 0, HEADER_BYTES);
+  let end = HEADER_BYTES + getColourTableLength(header[10]);
+  const segments: Segment[] = [{ start: 0, end }];
+  let blockType = await readByte(source, end);
+  while (blockType !== TRAILER) {
+    const start = end;
+    if (blockType === IMAGE) {
+      const tableLength = getColourTableLength(
+        await readByte(source, start + 9),
+      );
       const codeSizeOffset = start + IMAGE_DESCRIPTOR_BYTES + tableLength;
-      offset = skipSubBlocks(bytes, codeSizeOffset + 1);
-      segments.push(bytes.subarray(start, offset));
-      continue;
+      end = await skipSubBlocks(source, codeSizeOffset + 1);
+      segments.push({ start, end });
+    } else {
+      assertFormat(blockType === EXTENSION, 'the GIF has an unknown block');
+      end = await skipSubBlocks(source, start + 2);
+      const prefix = await source.read(
+        start,
+        Math.min(end - start, LOOP_EXTENSION.length),
+      );
+      if (
+        prefix[1] === GRAPHIC_CONTROL_LABEL ||
+        startsWith(prefix, LOOP_EXTENSION)
+      ) {
+        segments.push({ start, end });
+      }
     }
-    assertFormat(bytes[start] === EXTENSION, 'the GIF has an unknown block');
-    offset = skipSubBlocks(bytes, start + 2);
-    if (
-      bytes[start + 1] === GRAPHIC_CONTROL_LABEL ||
-      readLatin1(bytes, start, LOOP_EXTENSION.length) === LOOP_EXTENSION
-    ) {
-      segments.push(bytes.subarray(start, offset));
-    }
+    blockType = await readByte(source, end);
   }
   segments.push(Uint8Array.of(TRAILER));
   return {
     mimeType: 'image/gif',
     segments,
     dimensions: {
-      width: readUintLe(bytes, 6, 2),
-      height: readUintLe(bytes, 8, 2),
+      width: readUintLe(header, 6, 2),
+      height: readUintLe(header, 8, 2),
     },
   };
 }

@@ -12,8 +12,8 @@ import {
   BOX_HEADER_BYTES,
   buildBox,
   buildBoxHeader,
+  listTopLevelBoxes,
   parseBoxes,
-  parseBoxHeader,
   requirePayload,
 } from './boxes';
 import type { Box } from './boxes';
@@ -27,12 +27,12 @@ import {
 import type { ItemReference, PropertyAssociation } from './heifItems';
 import { stripIccProfile } from './icc';
 import { getTotalLength } from './segments';
-import type { Dimensions, StrippedMedia } from './types';
+import type { ByteSource, Dimensions, Segment, StrippedMedia } from './types';
 
 interface Item {
   id: number;
   type: string;
-  extents: Uint8Array[];
+  extents: Segment[];
   associations: PropertyAssociation[];
 }
 
@@ -71,7 +71,7 @@ function stripProperty({ type, bytes, payload }: Box): Uint8Array {
 }
 
 /** Selects the primary image, its alpha plane and their tiles. */
-function selectImage(meta: Uint8Array, file: Uint8Array): HeifImage {
+function selectImage(meta: Uint8Array, fileSize: number): HeifImage {
   const properties = parseBoxes(requirePayload(meta, 'iprp', 'ipco')).flatMap(
     property => parseBoxes(stripProperty(property)),
   );
@@ -101,7 +101,7 @@ function selectImage(meta: Uint8Array, file: Uint8Array): HeifImage {
   ids.forEach(id => inputIds.get(id)?.forEach(inputId => ids.add(inputId)));
 
   const types = readItemTypes(meta);
-  const data = readItemData(meta, file);
+  const data = readItemData(meta, fileSize);
   const items = [...ids].map(id => {
     const type = types.get(id) ?? '';
     assertFormat(
@@ -194,31 +194,29 @@ function readDimensions({ items, properties }: HeifImage): Dimensions {
   );
 }
 
-/** Stops at the box, because some cameras append a trailer that is not a box. */
-function findTopLevelPayload(file: Uint8Array, type: string): Uint8Array {
-  let remainder = file;
-  for (;;) {
-    const header = parseBoxHeader(remainder, remainder.length);
-    assertFormat(header, `the ${type} box is missing`);
-    if (header.type === type) {
-      return remainder.subarray(header.headerSize, header.size);
-    }
-    remainder = remainder.subarray(header.size);
-  }
+async function readTopLevelPayload(
+  source: ByteSource,
+  type: string,
+): Promise<Uint8Array> {
+  const box = (await listTopLevelBoxes(source)).find(
+    candidate => candidate.type === type,
+  );
+  assertFormat(box, `the ${type} box is missing`);
+  return source.read(box.start + box.headerSize, box.size - box.headerSize);
 }
 
 /**
  * Handles HEIC and AVIF. Writes a new file from the primary image alone, which
  * leaves out EXIF, XMP, thumbnails, depth maps and motion-photo video.
  */
-export function stripHeif(bytes: Uint8Array): StrippedMedia {
-  const ftyp = buildBox('ftyp', findTopLevelPayload(bytes, 'ftyp'));
-  const meta = findTopLevelPayload(bytes, 'meta').subarray(4);
-  const image = selectImage(meta, bytes);
+export async function stripHeif(source: ByteSource): Promise<StrippedMedia> {
+  const ftyp = buildBox('ftyp', await readTopLevelPayload(source, 'ftyp'));
+  const meta = (await readTopLevelPayload(source, 'meta')).subarray(4);
+  const image = selectImage(meta, source.size);
   const extents = image.items.flatMap(item => item.extents);
   const dataLength = getTotalLength(extents);
   assertFormat(
-    dataLength > 0 && dataLength <= bytes.length,
+    dataLength > 0 && dataLength <= source.size,
     'the item extents are empty or overlap',
   );
   const metaSize = buildMeta(image, 0).length;

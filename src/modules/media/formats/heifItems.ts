@@ -1,5 +1,6 @@
 import {
   assertFormat,
+  createRange,
   createUintReader,
   hasFlag,
   readBytes,
@@ -7,9 +8,11 @@ import {
   readUint,
 } from './binary';
 import { findPayload, parseBoxes, requirePayload } from './boxes';
+import type { Segment } from './types';
 
 const MAX_ITEM_COUNT = 2000;
 const MAX_EXTENT_COUNT = 16;
+const IDAT_METHOD = 1;
 
 export interface ItemReference {
   type: string;
@@ -79,13 +82,13 @@ export function readAssociations(
   );
 }
 
-/** Each item's extents, as views of `file`. */
+/** Each item's extents, as ranges of the file or as bytes of the `idat` box. */
 export function readItemData(
   meta: Uint8Array,
-  file: Uint8Array,
-): Map<number, Uint8Array[]> {
+  fileSize: number,
+): Map<number, Segment[]> {
   const iloc = requirePayload(meta, 'iloc');
-  const containersByMethod = [file, findPayload(meta, 'idat')];
+  const idat = findPayload(meta, 'idat') ?? new Uint8Array(0);
   const version = iloc[0];
   const idSize = version < 2 ? 2 : 4;
   const readNext = createUintReader(iloc, 4);
@@ -99,10 +102,10 @@ export function readItemData(
   return new Map(
     readList(readNext(idSize), () => {
       const id = readNext(idSize);
-      const container = containersByMethod[readNext(version === 0 ? 0 : 2)];
+      const constructionMethod = readNext(version === 0 ? 0 : 2);
       const dataReferenceIndex = readNext(2);
       assertFormat(
-        container && dataReferenceIndex === 0,
+        constructionMethod <= IDAT_METHOD && dataReferenceIndex === 0,
         'an item is stored outside the file',
       );
       const baseOffset = readNext(baseOffsetSize);
@@ -114,7 +117,10 @@ export function readItemData(
       const extents = readList(extentCount, () => {
         readNext(version === 0 ? 0 : indexSize);
         const offset = baseOffset + readNext(offsetSize);
-        return readBytes(container, offset, readNext(lengthSize));
+        const length = readNext(lengthSize);
+        return constructionMethod === IDAT_METHOD
+          ? readBytes(idat, offset, length)
+          : createRange(offset, length, fileSize);
       });
       return [id, extents];
     }),

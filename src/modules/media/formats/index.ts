@@ -7,15 +7,16 @@ import { stripPng } from './png';
 import type { ByteSource, StrippedMedia } from './types';
 import { stripWebp } from './webp';
 
-const IMAGE_STRIPPERS = {
+const STRIPPERS = {
   gif: stripGif,
   heif: stripHeif,
   jpeg: stripJpeg,
+  mp4: stripMp4,
   png: stripPng,
   webp: stripWebp,
 };
 
-export type MediaFormat = keyof typeof IMAGE_STRIPPERS | 'mp4';
+export type MediaFormat = keyof typeof STRIPPERS;
 
 /** Enough for three MPEG transport stream packets. */
 const SIGNATURE_BYTES = 512;
@@ -79,11 +80,9 @@ export async function detectFormat(
 }
 
 /** Rejects with MEDIA_UNSUPPORTED if the file is malformed. `source` is not modified. */
-export async function stripMetadata(
+export function stripMetadata(
   source: ByteSource,
   format: MediaFormat,
 ): Promise<StrippedMedia> {
-  return format === 'mp4'
-    ? stripMp4(source)
-    : IMAGE_STRIPPERS[format](await source.read(0, source.size));
+  return STRIPPERS[format](source);
 }

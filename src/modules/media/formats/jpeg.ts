@@ -3,7 +3,7 @@ import {
   assertFormat,
   encodeLatin1,
   encodeUint,
-  readBytes,
+  readSource,
   readUint,
   startsWith,
 } from './binary';
@@ -15,7 +15,7 @@ import {
   readOrientation,
 } from './exif';
 import { stripIccProfile } from './icc';
-import type { Dimensions, StrippedMedia } from './types';
+import type { ByteRange, ByteSource, Dimensions, StrippedMedia } from './types';
 
 const MARKER_PREFIX = 0xff;
 const START_OF_IMAGE = 0xd8;
@@ -29,6 +29,7 @@ const FRAME_MARKERS = [0xc0, 0xc1, 0xc2, 0xc3, 0xc9, 0xca, 0xcb];
 /** Huffman, arithmetic and quantisation tables, line count and restart interval. */
 const TABLE_MARKERS = [0xc4, 0xcc, 0xdb, 0xdc, 0xdd];
 const MAX_SEGMENT_COUNT = 10_000;
+const SCAN_WINDOW_BYTES = 4096;
 /** Version 1.1, square pixels, no thumbnail. */
 const NEUTRAL_JFIF = 'JFIF\0\x01\x01\0\0\x01\0\x01\0\0';
 /** Segment 1 of 1. */
@@ -48,18 +49,27 @@ function buildSegment(
 }
 
 /** Skips stuffed bytes, fill bytes and restart markers. */
-function findMarker(bytes: Uint8Array, startOffset: number): number {
-  let offset = bytes.indexOf(MARKER_PREFIX, startOffset);
-  while (offset !== -1) {
-    const marker = bytes[offset + 1];
-    const isRestart = marker >= 0xd0 && marker <= 0xd7;
-    if (marker !== 0 && marker !== MARKER_PREFIX && !isRestart) {
-      break;
+async function findMarker(
+  source: ByteSource,
+  startOffset: number,
+): Promise<{ offset: number; marker: number }> {
+  // Windows overlap by one byte, because a marker has two.
+  for (let start = startOffset; ; start += SCAN_WINDOW_BYTES - 1) {
+    assertFormat(start < source.size, 'the JPEG has no end-of-image marker');
+    const bytes = await source.read(
+      start,
+      Math.min(SCAN_WINDOW_BYTES, source.size - start),
+    );
+    let index = bytes.indexOf(MARKER_PREFIX);
+    while (index !== -1 && index + 1 < bytes.length) {
+      const marker = bytes[index + 1];
+      const isRestart = marker >= 0xd0 && marker <= 0xd7;
+      if (marker !== 0 && marker !== MARKER_PREFIX && !isRestart) {
+        return { offset: start + index, marker };
+      }
+      index = bytes.indexOf(MARKER_PREFIX, index + 1);
     }
-    offset = bytes.indexOf(MARKER_PREFIX, offset + 1);
   }
-  assertFormat(offset !== -1, 'the JPEG has no end-of-image marker');
-  return offset;
 }
 
 /** Null unless the application segment affects how colours are decoded. */
@@ -84,40 +94,39 @@ function rebuildColourSegment(
  * Stops at the first image's end, which drops trailers and appended images.
  * `knownOrientation` overrides the one in the file.
  */
-export function stripJpeg(
-  bytes: Uint8Array,
+export async function stripJpeg(
+  source: ByteSource,
   knownOrientation?: number,
-): StrippedMedia {
+): Promise<StrippedMedia> {
   const applicationSegments = new Map<number, Uint8Array>();
-  const imageSegments: Uint8Array[] = [];
+  const imageSegments: ByteRange[] = [];
   let orientation = knownOrientation;
   let dimensions: Dimensions | undefined;
-  let offset = findMarker(bytes, 2);
+  let next = await findMarker(source, 2);
 
-  for (let count = 0; bytes[offset + 1] !== END_OF_IMAGE; count++) {
+  for (let count = 0; next.marker !== END_OF_IMAGE; count++) {
     assertFormat(count < MAX_SEGMENT_COUNT, 'the JPEG has too many segments');
-    const marker = bytes[offset + 1];
-    const length = readUint(bytes, offset + 2, 2);
-    const payload = readBytes(bytes, offset + 4, length - 2);
+    const { marker, offset } = next;
+    const length = readUint(await readSource(source, offset + 2, 2), 0, 2);
+    const payload = await readSource(source, offset + 4, length - 2);
     const end = offset + 2 + length;
-    const nextOffset = findMarker(bytes, end);
+    next = await findMarker(source, end);
     const colourSegment = rebuildColourSegment(marker, payload);
     if (colourSegment) {
       applicationSegments.set(marker, colourSegment);
     } else if (marker === APP1 && startsWith(payload, EXIF_PREFIX)) {
       orientation ??= readOrientation(payload);
     } else if (marker === START_OF_SCAN) {
-      imageSegments.push(bytes.subarray(offset, nextOffset));
+      imageSegments.push({ start: offset, end: next.offset });
     } else if (TABLE_MARKERS.includes(marker)) {
-      imageSegments.push(bytes.subarray(offset, end));
+      imageSegments.push({ start: offset, end });
     } else if (FRAME_MARKERS.includes(marker)) {
-      imageSegments.push(bytes.subarray(offset, end));
+      imageSegments.push({ start: offset, end });
       dimensions = {
         height: readUint(payload, 1, 2),
         width: readUint(payload, 3, 2),
       };
     }
-    offset = nextOffset;
   }
 
   assertFormat(dimensions, 'the JPEG has no frame header');

@@ -5,13 +5,11 @@ import {
   buildBoxHeader,
   eraseBox,
   findBoxes,
-  LARGE_BOX_HEADER_BYTES,
-  MAX_BOX_COUNT,
+  listTopLevelBoxes,
   parseBoxes,
-  parseBoxHeader,
   requirePayload,
 } from './boxes';
-import type { Box, BoxHeader } from './boxes';
+import type { Box, TopLevelBox } from './boxes';
 import { getTimeFieldSize, readHandlerType, stripBox } from './mp4Boxes';
 import { listChunkRanges, listRunRanges } from './mp4Samples';
 import { getTotalLength } from './segments';
@@ -25,31 +23,13 @@ import type {
 import { replaceUserData } from './videoUserData';
 import type { SampleRange } from './videoUserData';
 
-interface TopLevelBox extends BoxHeader, ByteRange {}
-
 const CONTENT_TYPES = ['moov', 'moof', 'mdat'];
 
 /** Ends at the last box with content, which drops trailers. */
-async function listTopLevelBoxes(source: ByteSource): Promise<TopLevelBox[]> {
-  const boxes: TopLevelBox[] = [];
-  let keptCount = 0;
-  for (let start = 0; start < source.size;) {
-    const remaining = source.size - start;
-    const header = parseBoxHeader(
-      await source.read(start, Math.min(LARGE_BOX_HEADER_BYTES, remaining)),
-      remaining,
-    );
-    if (!header) {
-      break;
-    }
-    assertFormat(boxes.length < MAX_BOX_COUNT, 'the file has too many boxes');
-    boxes.push({ ...header, start, end: start + header.size });
-    if (CONTENT_TYPES.includes(header.type)) {
-      keptCount = boxes.length;
-    }
-    start += header.size;
-  }
-  return boxes.slice(0, keptCount);
+async function listKeptBoxes(source: ByteSource): Promise<TopLevelBox[]> {
+  const boxes = await listTopLevelBoxes(source);
+  const hasContent = boxes.map(box => CONTENT_TYPES.includes(box.type));
+  return boxes.slice(0, hasContent.lastIndexOf(true) + 1);
 }
 
 function readTrackId(trak: Box): number {
@@ -171,7 +151,7 @@ function buildMdatSegments(
  * audio and video samples.
  */
 export async function stripMp4(source: ByteSource): Promise<StrippedMedia> {
-  const boxes = await listTopLevelBoxes(source);
+  const boxes = await listKeptBoxes(source);
   const loadedBoxes = new Map<TopLevelBox, Uint8Array>();
   async function loadBox(box: TopLevelBox): Promise<Box> {
     const copy = new Uint8Array(await source.read(box.start, box.size));

@@ -2,10 +2,11 @@ import { concatBytes } from '@noble/hashes/utils.js';
 import crc32 from 'crc-32';
 import {
   assertFormat,
+  createRange,
   encodeLatin1,
   encodeUint,
-  readBytes,
   readLatin1,
+  readSource,
   readUint,
 } from './binary';
 import {
@@ -14,7 +15,7 @@ import {
   DEFAULT_ORIENTATION,
   readOrientation,
 } from './exif';
-import type { StrippedMedia } from './types';
+import type { ByteSource, Segment, StrippedMedia } from './types';
 
 const SIGNATURE_BYTES = 8;
 /** Length, type and CRC. */
@@ -29,22 +30,28 @@ function buildChunk(type: string, data: Uint8Array): Uint8Array {
   return concatBytes(encodeUint(data.length, 4), body, checksum);
 }
 
-export function stripPng(bytes: Uint8Array): StrippedMedia {
-  assertFormat(readLatin1(bytes, 12, 4) === 'IHDR', 'the PNG has no IHDR');
-  const segments = [bytes.subarray(0, SIGNATURE_BYTES)];
+export async function stripPng(source: ByteSource): Promise<StrippedMedia> {
+  const header = await readSource(source, 0, 24);
+  assertFormat(readLatin1(header, 12, 4) === 'IHDR', 'the PNG has no IHDR');
+  const segments: Segment[] = [{ start: 0, end: SIGNATURE_BYTES }];
   let orientation = DEFAULT_ORIENTATION;
   let offset = SIGNATURE_BYTES;
   let type: string;
   do {
-    const length = readUint(bytes, offset, 4);
-    const chunk = readBytes(bytes, offset, length + CHUNK_OVERHEAD_BYTES);
-    type = readLatin1(chunk, 4, 4);
+    const chunkHeader = await readSource(source, offset, 8);
+    const length = readUint(chunkHeader, 0, 4);
+    const chunk = createRange(
+      offset,
+      length + CHUNK_OVERHEAD_BYTES,
+      source.size,
+    );
+    type = readLatin1(chunkHeader, 4, 4);
     if (IMAGE_CHUNK_TYPE.test(type)) {
       segments.push(chunk);
     } else if (type === 'eXIf') {
-      orientation = readOrientation(readBytes(chunk, 8, length));
+      orientation = readOrientation(await source.read(offset + 8, length));
     }
-    offset += chunk.length;
+    offset = chunk.end;
   } while (type !== 'IEND');
 
   if (orientation !== DEFAULT_ORIENTATION) {
@@ -55,7 +62,7 @@ export function stripPng(bytes: Uint8Array): StrippedMedia {
     mimeType: 'image/png',
     segments,
     dimensions: applyOrientation(
-      { width: readUint(bytes, 16, 4), height: readUint(bytes, 20, 4) },
+      { width: readUint(header, 16, 4), height: readUint(header, 20, 4) },
       orientation,
     ),
   };

@@ -26,6 +26,15 @@ export function createBufferedSource(source: ByteSource): ByteSource {
   return {
     size: source.size,
     async read(offset, length) {
+      if (
+        offset >= cacheStart &&
+        offset + length <= cacheStart + cache.length
+      ) {
+        return cache.subarray(
+          offset - cacheStart,
+          offset - cacheStart + length,
+        );
+      }
       const bytes = new Uint8Array(length);
       for (let filled = 0; filled < length;) {
         const position = offset + filled;

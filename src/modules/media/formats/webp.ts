@@ -1,10 +1,12 @@
 import {
   assertFormat,
+  createRange,
   encodeLatin1,
   encodeUint,
   hasFlag,
   readBytes,
   readLatin1,
+  readSource,
   readUintLe,
 } from './binary';
 import {
@@ -14,11 +16,19 @@ import {
   readOrientation,
 } from './exif';
 import { getTotalLength } from './segments';
-import type { Dimensions, StrippedMedia } from './types';
+import type {
+  ByteRange,
+  ByteSource,
+  Dimensions,
+  Segment,
+  StrippedMedia,
+} from './types';
 
 interface Chunk {
   type: string;
-  data: Uint8Array;
+  data: ByteRange;
+  /** The first bytes of `data`, which hold its header fields. */
+  prefix: Uint8Array;
 }
 
 const BITSTREAM_TYPES = ['VP8 ', 'VP8L', 'ALPH'];
@@ -29,39 +39,48 @@ const ALPHA_FLAG = 0x10;
 /** Bitstream headers hold each dimension in 14 bits. */
 const DIMENSION_MODULUS = 2 ** 14;
 
-function parseChunks(bytes: Uint8Array): Chunk[] {
+async function listChunks(
+  source: ByteSource,
+  { start, end }: ByteRange,
+): Promise<Chunk[]> {
   const chunks: Chunk[] = [];
-  let offset = 0;
-  while (offset < bytes.length) {
-    const length = readUintLe(bytes, offset + 4, 4);
+  for (let offset = start; offset < end;) {
+    const header = await readSource(source, offset, 8);
+    const length = readUintLe(header, 4, 4);
+    const data = createRange(offset + 8, length, end);
+    const prefix = await source.read(
+      data.start,
+      Math.min(length, FRAME_HEADER_BYTES),
+    );
     chunks.push({
-      type: readLatin1(bytes, offset, 4),
-      data: readBytes(bytes, offset + 8, length),
+      type: readLatin1(header, 0, 4),
+      data,
+      prefix: new Uint8Array(prefix),
     });
-    offset += 8 + length + (length % 2);
+    offset = data.end + (length % 2);
   }
   return chunks;
 }
 
-function buildChunk(type: string, parts: Uint8Array[]): Uint8Array[] {
+function buildChunk(type: string, parts: Segment[]): Segment[] {
   const length = getTotalLength(parts);
   return [
     encodeLatin1(type),
     encodeUint(length, 4).reverse(),
     ...parts,
-    new Uint8Array(length % 2),
+    { zeroCount: length % 2 },
   ];
 }
 
-function readDimensions({ type, data }: Chunk): Dimensions {
+function readDimensions({ type, prefix }: Chunk): Dimensions {
   if (type === 'VP8X') {
     return {
-      width: readUintLe(data, 4, 3) + 1,
-      height: readUintLe(data, 7, 3) + 1,
+      width: readUintLe(prefix, 4, 3) + 1,
+      height: readUintLe(prefix, 7, 3) + 1,
     };
   }
   if (type === 'VP8L') {
-    const bits = readUintLe(data, 1, 4);
+    const bits = readUintLe(prefix, 1, 4);
     return {
       width: (bits % DIMENSION_MODULUS) + 1,
       height: (Math.floor(bits / DIMENSION_MODULUS) % DIMENSION_MODULUS) + 1,
@@ -69,34 +88,38 @@ function readDimensions({ type, data }: Chunk): Dimensions {
   }
   assertFormat(type === 'VP8 ', 'the WebP starts with an unknown chunk');
   return {
-    width: readUintLe(data, 6, 2) % DIMENSION_MODULUS,
-    height: readUintLe(data, 8, 2) % DIMENSION_MODULUS,
+    width: readUintLe(prefix, 6, 2) % DIMENSION_MODULUS,
+    height: readUintLe(prefix, 8, 2) % DIMENSION_MODULUS,
   };
 }
 
-const keepBitstream = ({ type, data }: Chunk): Uint8Array[] =>
+const keepBitstream = ({ type, data }: Chunk): Segment[] =>
   BITSTREAM_TYPES.includes(type) ? buildChunk(type, [data]) : [];
 
-function rebuildChunk(chunk: Chunk, orientation: number): Uint8Array[] {
-  const { type, data } = chunk;
+async function rebuildChunk(
+  source: ByteSource,
+  chunk: Chunk,
+  orientation: number,
+): Promise<Segment[]> {
+  const { type, data, prefix } = chunk;
   const hasExif = orientation !== DEFAULT_ORIENTATION;
   switch (type) {
     case 'VP8X': {
       const flags = [ANIMATION_FLAG, ALPHA_FLAG]
-        .filter(flag => hasFlag(data[0], flag))
+        .filter(flag => hasFlag(prefix[0], flag))
         .reduce((sum, flag) => sum + flag, hasExif ? EXIF_FLAG : 0);
-      const canvasSize = readBytes(data, 4, 6);
+      const canvasSize = readBytes(prefix, 4, 6);
       return buildChunk(type, [Uint8Array.of(flags, 0, 0, 0), canvasSize]);
     }
     case 'ANIM':
-      return buildChunk(type, [data]);
-    case 'ANMF':
-      return buildChunk(type, [
-        readBytes(data, 0, FRAME_HEADER_BYTES),
-        ...parseChunks(data.subarray(FRAME_HEADER_BYTES)).flatMap(
-          keepBitstream,
-        ),
-      ]);
+      return buildChunk(type, [prefix]);
+    case 'ANMF': {
+      const frameChunks = await listChunks(source, {
+        ...data,
+        start: data.start + FRAME_HEADER_BYTES,
+      });
+      return buildChunk(type, [prefix, ...frameChunks.flatMap(keepBitstream)]);
+    }
     case 'EXIF':
       return hasExif
         ? buildChunk(type, [buildOrientationExif(orientation)])
@@ -106,17 +129,27 @@ function rebuildChunk(chunk: Chunk, orientation: number): Uint8Array[] {
   }
 }
 
-export function stripWebp(bytes: Uint8Array): StrippedMedia {
-  const chunks = parseChunks(readBytes(bytes, 12, readUintLe(bytes, 4, 4) - 4));
+export async function stripWebp(source: ByteSource): Promise<StrippedMedia> {
+  const riffLength = readUintLe(await readSource(source, 4, 4), 0, 4);
+  const chunks = await listChunks(
+    source,
+    createRange(12, riffLength - 4, source.size),
+  );
   assertFormat(chunks.length > 0, 'the WebP has no chunks');
-  const exif = chunks.find(chunk => chunk.type === 'EXIF');
-  const orientation = exif ? readOrientation(exif.data) : DEFAULT_ORIENTATION;
+  const exif = chunks.find(chunk => chunk.type === 'EXIF')?.data;
+  const orientation = exif
+    ? readOrientation(await source.read(exif.start, exif.end - exif.start))
+    : DEFAULT_ORIENTATION;
+  const rebuiltChunks: Segment[][] = [];
+  for (const chunk of chunks) {
+    rebuiltChunks.push(await rebuildChunk(source, chunk, orientation));
+  }
   return {
     mimeType: 'image/webp',
     dimensions: applyOrientation(readDimensions(chunks[0]), orientation),
     segments: buildChunk('RIFF', [
       encodeLatin1('WEBP'),
-      ...chunks.flatMap(chunk => rebuildChunk(chunk, orientation)),
+      ...rebuiltChunks.flat(),
     ]),
   };
 }
