@@ -69,7 +69,6 @@ export function createModules(context: ServerContext): Modules {
   const calls = createCallsModule(context, {
     credit,
     lines,
-    personas,
     push,
     relay,
     screening,

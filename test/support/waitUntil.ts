@@ -3,7 +3,10 @@ import { setTimeout as sleep } from 'node:timers/promises';
 const POLL_INTERVAL_MS = 15;
 
 /** Polls until `check` neither throws nor returns false, and returns its result. */
-export async function waitUntil(check, timeoutMs = 45_000) {
+export async function waitUntil<Result>(
+  check: () => Result | false | Promise<Result | false>,
+  timeoutMs = 45_000,
+): Promise<Result> {
   const deadline = Date.now() + timeoutMs;
   for (;;) {
     try {
