@@ -18,15 +18,17 @@ const ROWS_BY_EVENT = {
 const getTriggerPrefix = ({ name }: BackupTable): string => `backup__${name}__`;
 
 /**
- * Statements that queue the rows called `rowName` in `source`. They use no
- * conflict clause, because SQLite replaces a trigger's with the outer statement's.
+ * Statements that queue a trigger's `old` or `new` row, or the table's rows that satisfy `condition`.
+ * They use no conflict clause, because SQLite replaces a trigger's with the outer statement's.
  */
 function buildEnqueueStatements(
-  { name, key }: BackupTable,
+  { name, key, filter }: BackupTable,
   rowName: string,
-  source = '',
+  condition = 'true',
 ): string[] {
   const rowKey = `json_array(${key.map(column => `${rowName}.${column}`).join(', ')})`;
+  const source = `${rowName === name ? `from ${name}` : ''}
+    where ${condition} and ${filter?.buildCondition(rowName) ?? 'true'}`;
   return [
     `delete from backup_changes where table_name = '${name}' and row_key in (select ${rowKey} ${source})`,
     `insert into backup_changes (table_name, row_key) select '${name}', ${rowKey} ${source}`,
@@ -53,7 +55,7 @@ function buildOwnerTriggers(
         buildEnqueueStatements(
           table,
           table.name,
-          `from ${table.name} where ${ownedColumn} = ${rowName}.${column}`,
+          `${ownedColumn} = ${rowName}.${column}`,
         ),
       ),
     ),
@@ -112,7 +114,7 @@ export async function reconcileCapture(
         ...(isCaptured
           ? triggerNames.map(name => `drop trigger ${name}`)
           : buildTriggers(table)),
-        ...buildEnqueueStatements(table, table.name, `from ${table.name}`),
+        ...buildEnqueueStatements(table, table.name),
       ]);
     }
   }

@@ -32,7 +32,7 @@ function buildInclusionCondition({
       where ${table.name}.${column} = ${name}.${ownedColumn} and ${buildInclusionCondition(table)}
     )`,
   );
-  return `(${filter?.sql ?? 'true'}) and (${ownerConditions?.join(' or ') ?? 'true'})`;
+  return `(${filter?.buildCondition(name) ?? 'true'}) and (${ownerConditions?.join(' or ') ?? 'true'})`;
 }
 
 async function selectCurrentRows(

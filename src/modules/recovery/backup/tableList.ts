@@ -17,8 +17,8 @@ export interface BackupTable {
   key: string[];
   /** The persona with which the server deletes the record. */
   personaId: string;
-  /** Only rows that satisfy `sql` are backed up. Updating one of `columns` re-evaluates the rows they own. */
-  filter?: { sql: string; columns: string[] };
+  /** Only rows that satisfy the condition are backed up. Updating one of `columns` re-evaluates the rows they own. */
+  filter?: { buildCondition(rowName: string): string; columns: string[] };
   /** If given, a row is backed up only while one of its owners is. */
   owners?: RowOwner[];
   /** Runs once, after a restore has imported every table. */
@@ -43,7 +43,10 @@ const selectPersonaId = (parentTable: string, column: string): string =>
   `(select persona_id from ${parentTable} where ${parentTable}.id = ${column})`;
 
 const messages = defineTable('history', 'messages', {
-  filter: { sql: 'messages.timer_ms is null', columns: ['timer_ms'] },
+  filter: {
+    buildCondition: rowName => `${rowName}.timer_ms is null`,
+    columns: ['timer_ms'],
+  },
   // Days may have passed, so the user decides whether an unsent message still goes out.
   afterRestore: `update messages set
       status = 'failed',
@@ -81,7 +84,8 @@ export const BACKUP_TABLES: BackupTable[] = [
     key: ['key'],
     personaId: 'null',
     filter: {
-      sql: `settings.key not like 'device.%' and settings.key not in ('serverInfo', 'mailStorage')`,
+      buildCondition: rowName =>
+        `${rowName}.key not like 'device.%' and ${rowName}.key not in ('serverInfo', 'mailStorage')`,
       columns: [],
     },
   }),
