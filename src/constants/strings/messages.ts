@@ -1,4 +1,4 @@
-import { conversationDetailsStrings } from './conversationDetails';
+import { conversationDetailsStrings } from './parts/conversationDetails';
 import { defineStrings } from './defineStrings';
 import { mediaStrings } from './media';
 
@@ -48,7 +48,10 @@ export const messagesStrings = defineStrings({
       details: 'Conversation details',
       showLatest: 'Latest messages',
     },
-    kind: { ...mediaStrings.en.kinds, location: mediaStrings.en.location.title },
+    kind: {
+      ...mediaStrings.en.kinds,
+      location: mediaStrings.en.location.title,
+    },
     bubble: {
       encrypted: 'Encrypted',
       plain: 'Plain',
@@ -163,7 +166,10 @@ export const messagesStrings = defineStrings({
       details: 'Détails de la conversation',
       showLatest: 'Derniers messages',
     },
-    kind: { ...mediaStrings.fr.kinds, location: mediaStrings.fr.location.title },
+    kind: {
+      ...mediaStrings.fr.kinds,
+      location: mediaStrings.fr.location.title,
+    },
     bubble: {
       encrypted: 'Chiffré',
       plain: 'En clair',

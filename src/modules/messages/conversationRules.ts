@@ -5,7 +5,10 @@ import { MAX_MESSAGE_LENGTH } from '../../../common/limits';
 import type { ScreenedParty } from '../../../common/screening';
 import type { Database } from '../../services/database/transaction';
 import type { Peer } from '../sessions/types';
-import { getConversation } from './repositories/conversations';
+import {
+  getConversation,
+  listSharedConversations,
+} from './repositories/conversations';
 import type { ClosedReason, Conversation, ConversationMember } from './types';
 
 const ERROR_CODE_BY_CLOSED_REASON: Record<ClosedReason, ErrorCode> = {
@@ -28,6 +31,19 @@ export async function getWritableConversation(
     );
   }
   return conversation;
+}
+
+/** The one-to-one conversation in which `ownLineId` can write to `party`. A plain one comes last. */
+export async function findOpenConversation(
+  database: Database,
+  ownLineId: string,
+  party: string,
+): Promise<Conversation | undefined> {
+  const shared = await listSharedConversations(database, ownLineId, party);
+  const open = shared.filter(
+    ({ isGroup, closedReason }) => !isGroup && !closedReason,
+  );
+  return open.find(({ transport }) => transport !== 'plain') ?? open[0];
 }
 
 export function assertNotPlain({ transport }: Conversation): void {

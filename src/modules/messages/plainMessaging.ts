@@ -9,7 +9,7 @@ import {
   recordSendOutcome,
   updateMessage,
 } from './repositories/messages';
-import { getPlainRoute } from './routing';
+import { getPlainRoute } from './routes';
 import type { Routing } from './routing';
 import { MESSAGES_TOPIC } from './types';
 import type { PlainMessaging, PlainTransport } from './types';

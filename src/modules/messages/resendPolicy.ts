@@ -7,7 +7,7 @@ import type { KeyChanges } from './keyChanges';
 import type { ContentSource } from './outgoing/contentSource';
 import { listSharedConversations } from './repositories/conversations';
 import { findMessage } from './repositories/messages';
-import { getPeerRoute } from './routing';
+import { getPeerRoute } from './routes';
 import type { Routing } from './routing';
 import type { Conversation } from './types';
 

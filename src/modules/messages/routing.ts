@@ -9,7 +9,11 @@ import type { Delivery } from '../../services/inbox/types';
 import { generateId } from '../../services/keys/generateId';
 import type { PersonasModule } from '../personas/types';
 import type { Peer, SessionsModule } from '../sessions/types';
-import { getOwnNumber, toMember } from './conversationRules';
+import {
+  findOpenConversation,
+  getOwnNumber,
+  toMember,
+} from './conversationRules';
 import { saveGroup } from './groups/groupRepository';
 import { EMPTY_GROUP_STATE, toMemberRegisters } from './groups/groupState';
 import type { KeyChanges } from './keyChanges';
@@ -17,30 +21,15 @@ import {
   findConversation,
   getConversation,
   insertConversation,
-  listSharedConversations,
   mergeConversations,
   replaceMembers,
   updateConversation,
 } from './repositories/conversations';
-import {
-  getGroupThreadKey,
-  getPeerThreadKey,
-  getPlainThreadKey,
-  getUnresolvedThreadKey,
-} from './threadKeys';
+import { getPeerRoute, getPlainRoute } from './routes';
+import type { Route } from './routes';
+import { getGroupThreadKey, getUnresolvedThreadKey } from './threadKeys';
 import { MESSAGES_TOPIC } from './types';
-import type {
-  Conversation,
-  ConversationMember,
-  MessagesModule,
-  TransportName,
-} from './types';
-
-interface Route {
-  transport: TransportName;
-  threadKey: string;
-  members: ConversationMember[];
-}
+import type { Conversation, MessagesModule } from './types';
 
 /** Decides which conversation a typed number or an incoming item belongs to. */
 export interface Routing extends Pick<MessagesModule, 'startConversation'> {
@@ -62,18 +51,6 @@ export interface Routing extends Pick<MessagesModule, 'startConversation'> {
   ): Promise<Conversation>;
 }
 
-export const getPeerRoute = (peer: Peer): Route => ({
-  transport: 'encrypted',
-  threadKey: getPeerThreadKey(peer.lineId),
-  members: [toMember(peer)],
-});
-
-export const getPlainRoute = (parties: string[]): Route => ({
-  transport: 'plain',
-  threadKey: getPlainThreadKey(parties),
-  members: parties.map(party => ({ party, lineId: null })),
-});
-
 interface RoutingDependencies {
   keyChanges: KeyChanges;
   personas: PersonasModule;
@@ -81,7 +58,7 @@ interface RoutingDependencies {
 }
 
 export function createRouting(
-  { changes, database, device, tasks }: ClientContext,
+  { changes, database, device, socket, tasks }: ClientContext,
   { keyChanges, personas, sessions }: RoutingDependencies,
 ): Routing {
   async function applyRoute(
@@ -171,6 +148,18 @@ export function createRouting(
     });
   }
 
+  /** Anyone can put an app user's number on a text, which must not keep the user from an encrypted thread. */
+  async function isForgedThread({
+    isAccepted,
+    members,
+  }: Conversation): Promise<boolean> {
+    return (
+      !isAccepted &&
+      socket.getStatus() === 'connected' &&
+      (await sessions.lookUpPeer(members[0].party)) !== null
+    );
+  }
+
   const parseRecipients: Routing['parseRecipients'] = async (
     personaId,
     inputs,
@@ -191,29 +180,24 @@ export function createRouting(
     async startConversation(personaId, input) {
       const { ownLineId, parties } = await parseRecipients(personaId, [input]);
       const [party] = parties;
+      const open = await findOpenConversation(database, ownLineId, party);
+      if (open?.transport === 'plain' && !(await isForgedThread(open))) {
+        return open;
+      }
       const conversation = await runTransaction(database, async transaction => {
-        const shared = await listSharedConversations(
+        const current = await findOpenConversation(
           transaction,
           ownLineId,
           party,
         );
-        const open = shared.filter(
-          ({ isGroup, closedReason }) => !isGroup && !closedReason,
-        );
-        // A text with a forged sender must not draw replies out of an encrypted thread.
-        return (
-          open.find(({ transport }) => transport !== 'plain') ??
-          open[0] ??
-          insertConversation(
-            transaction,
-            {
-              id: generateId(device.sodium),
-              personaId,
-              ownLineId,
-              threadKey: getUnresolvedThreadKey(party),
-            },
-            [{ party, lineId: null }],
-          )
+        if (current && current.transport !== 'plain') {
+          return current;
+        }
+        const threadKey = getUnresolvedThreadKey(party);
+        return insertConversation(
+          transaction,
+          { id: generateId(device.sodium), personaId, ownLineId, threadKey },
+          [{ party, lineId: null }],
         );
       });
       tasks.run(() => resolveConversation(conversation));

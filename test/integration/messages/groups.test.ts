@@ -76,6 +76,24 @@ describe('a removed member', () => {
     expect(await tenant.listTexts()).not.toContain('Still here');
     await waitForGroup(tenant, { members: [{ lineId: landlord.lineId }] });
   });
+
+  it('cannot post by editing an earlier message', async () => {
+    const [landlord, tenant, removed] = await startGroupOfThree();
+    const { contentId } = await sendToGroup(removed, 'Hello');
+    await waitUntilSettled(fixture, [removed]);
+    await getMessages(landlord).removeMember(landlord.groupId, removed.lineId);
+    await waitUntilSettled(fixture, [landlord, tenant]);
+
+    await sendRawContent(fixture, removed, tenant, {
+      type: 'edit',
+      contentId,
+      revision: 1,
+      text: 'Still here',
+      timerMs: null,
+    });
+
+    expect(await tenant.listTexts()).toEqual(['', 'Hello', '']);
+  });
 });
 
 describe('a group', () => {

@@ -1,5 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { MINUTE_MS } from '../../../common/clock';
+import { messageCommands } from '../../../dev/phone/commands/messages';
 import { exchangeGreetings } from '../../support/correspondent';
 import {
   getMessages,
@@ -201,4 +205,80 @@ test('a number that writes from another line gets a new thread with a key change
     { text: 'It is me' },
     { notice: { type: 'keyChanged' } },
   ]);
+});
+
+test('a text that bears an app user’s number does not make a new conversation plain', async () => {
+  await buyer.phone.query(
+    "update conversations set transport = 'plain', thread_key = 'plain', is_accepted = 0",
+  );
+
+  const { id } = await buyer.sendText(seller, 'Private');
+
+  expect(await buyer.waitForMessage({ id, status: 'delivered' })).toMatchObject(
+    { conversation: { transport: 'encrypted' } },
+  );
+});
+
+test('a message whose upload was cancelled fails, and Retry delivers its file', async () => {
+  const { media, messages } = seller.phone.modules;
+  const bytes = new TextEncoder().encode('Receipt for one bicycle');
+  const file = await media.importFile(seller.persona.id, {
+    bytes,
+    name: 'receipt.txt',
+  });
+  const [conversation] = await seller.listConversations();
+  const unsubscribe = media.onTransferChange(() => {
+    unsubscribe();
+    media.cancelTransfer(file.id);
+  });
+  const { id } = await messages.sendMessage(conversation.id, {
+    fileId: file.id,
+  });
+  await seller.waitForMessage({ id, failureCode: 'TRANSFER_CANCELLED' });
+
+  await messages.retryMessage(id);
+
+  const { fileId } = await buyer.waitForMessage({ contentId: id });
+  await buyer.phone.modules.media.downloadFile(fileId);
+  expect([...(await buyer.phone.modules.media.readBytes(fileId))]).toEqual([
+    ...bytes,
+  ]);
+});
+
+test('the scriptable phone sends a file, edits its caption, saves it and deletes it', async () => {
+  const directory = await mkdtemp(join(tmpdir(), 'selvary-'));
+  fixture.closeAfterTest({ close: () => rm(directory, { recursive: true }) });
+  const [source, copy] = ['source.txt', 'copy.txt'].map(name =>
+    join(directory, name),
+  );
+  await writeFile(source, 'Receipt');
+  async function runCommand({ phone, persona }, name, fields) {
+    await settle();
+    return messageCommands[name](phone.client, {
+      persona: persona.id,
+      ...fields,
+    });
+  }
+
+  const { id } = await runCommand(seller, 'send', {
+    to: [buyer.e164],
+    file: source,
+  });
+  await runCommand(seller, 'edit', { id, text: 'Paid' });
+  await runCommand(buyer, 'saveMedia', { id, file: copy });
+  const edited = (await runCommand(buyer, 'messages')).at(-1);
+  await runCommand(seller, 'delete', { id });
+
+  expect(await readFile(copy, 'utf8')).toBe('Receipt');
+  expect(edited).toMatchObject({
+    id,
+    text: 'Paid',
+    edited: true,
+    encrypted: true,
+  });
+  expect((await runCommand(buyer, 'messages')).at(-1)).toMatchObject({
+    id,
+    text: '',
+    status: 'deleted',
+  });
 });

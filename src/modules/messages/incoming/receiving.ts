@@ -11,7 +11,7 @@ import {
   toJsonColumn,
 } from '../repositories/messages';
 import type { MessageIdentity } from '../repositories/messages';
-import { getPeerRoute } from '../routing';
+import { getPeerRoute } from '../routes';
 import type { Routing } from '../routing';
 import type { Conversation, Message } from '../types';
 import { getMessageDependencyKey } from './dispatcher';

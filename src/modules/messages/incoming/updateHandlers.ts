@@ -51,6 +51,17 @@ export function registerUpdateHandlers(
       await dispatcher.deferContent(arrival, content, dependencyKey);
       return null;
     }
+    const conversation = await getConversation(
+      transaction,
+      message.conversationId,
+    );
+    // A former member may take a message back, but an edit would be a way to post.
+    if (
+      content.type !== 'delete' &&
+      !hasMemberLine(conversation, peer.lineId)
+    ) {
+      return null;
+    }
     changes.publish(MESSAGES_TOPIC, transaction);
     return message.deletedAt === null && message.kind !== 'notice'
       ? message
@@ -93,13 +104,7 @@ export function registerUpdateHandlers(
     async (arrival, content) => {
       const { transaction, peer } = arrival;
       const message = await findTarget(arrival, content);
-      if (
-        message &&
-        hasMemberLine(
-          await getConversation(transaction, message.conversationId),
-          peer.lineId,
-        )
-      ) {
+      if (message) {
         await saveReaction(transaction, {
           messageId: message.id,
           authorId: peer.lineId,

@@ -174,6 +174,7 @@ export function createMessageActions(
           );
         }
         await cancelSend(transaction, message);
+        await updateRecipients(transaction, message, 'delete');
         if (
           message.sequence === PENDING_SEQUENCE ||
           message.status === 'failed'
@@ -183,7 +184,6 @@ export function createMessageActions(
           await eraseMessageContent(transaction, messageId, clock.now());
           await updateMessage(transaction, messageId, { status: 'sent' });
         }
-        await updateRecipients(transaction, message, 'delete');
       }),
 
     deleteLocalMessage: messageId =>

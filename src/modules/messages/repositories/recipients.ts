@@ -2,6 +2,26 @@ import type { Database } from '../../../services/database/transaction';
 import type { OwnLine } from '../../../services/inbox/types';
 import type { Peer } from '../../sessions/types';
 
+/** A message is `delivered` once it has recipients and all of them have confirmed it. */
+async function markConfirmedMessages(
+  database: Database,
+  messageIds: string[],
+): Promise<void> {
+  await database
+    .updateTable('messages')
+    .set({ status: 'delivered', failureCode: null })
+    .where('id', 'in', messageIds)
+    .where(
+      ({ selectFrom }) =>
+        selectFrom('messageRecipients')
+          .select(({ fn }) => fn.min('isDelivered').as('isDelivered'))
+          .whereRef('messageId', '=', 'messages.id'),
+      '=',
+      1,
+    )
+    .execute();
+}
+
 export async function replaceRecipients(
   database: Database,
   messageId: string,
@@ -29,6 +49,7 @@ export async function deleteRecipient(
     .deleteFrom('messageRecipients')
     .where(builder => builder.and({ messageId, lineId }))
     .execute();
+  await markConfirmedMessages(database, [messageId]);
 }
 
 export function listRecipients(
@@ -42,7 +63,7 @@ export function listRecipients(
     .execute();
 }
 
-/** Applies one recipient's receipt. A message is `delivered` once all of its recipients have confirmed it. */
+/** Applies one recipient's receipt. */
 export async function recordDeliveries(
   database: Database,
   authorLine: OwnLine,
@@ -63,23 +84,8 @@ export async function recordDeliveries(
     )
     .returning('messageId')
     .execute();
-  await database
-    .updateTable('messages')
-    .set({ status: 'delivered', failureCode: null })
-    .where(
-      'id',
-      'in',
-      confirmed.map(row => row.messageId),
-    )
-    .where(({ not, exists, selectFrom }) =>
-      not(
-        exists(
-          selectFrom('messageRecipients')
-            .select('lineId')
-            .whereRef('messageId', '=', 'messages.id')
-            .where('isDelivered', '=', 0),
-        ),
-      ),
-    )
-    .execute();
+  await markConfirmedMessages(
+    database,
+    confirmed.map(row => row.messageId),
+  );
 }

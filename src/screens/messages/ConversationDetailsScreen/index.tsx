@@ -36,7 +36,7 @@ export function ConversationDetailsScreen({
             </Text>
           )}
         </View>
-        {isGroup && !closedReason && (
+        {isGroup && transport && !closedReason && (
           <GroupNameRow conversation={conversation} />
         )}
         {transport === 'encrypted' && !closedReason && (

@@ -76,10 +76,9 @@ export function Composer({
     onError?: () => void,
   ): void {
     onClearQuote();
-    sendMessages.mutate([{ ...first, quotedMessageId }, ...others], {
-      onSuccess: onSent,
-      onError,
-    });
+    sendMessages
+      .mutateAsync([{ ...first, quotedMessageId }, ...others])
+      .then(onSent, () => onError?.());
   }
 
   /** Each file is a message of its own, and the text is the first one's caption. */

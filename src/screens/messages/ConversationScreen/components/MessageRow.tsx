@@ -90,6 +90,7 @@ export function MessageRow({
         <MediaBubble
           key={id}
           fileId={fileId}
+          kind={message.kind}
           isOutgoing={isOutgoing}
           onLongPress={selectMessage}
         />

@@ -1,4 +1,4 @@
-import { defineStrings } from './defineStrings';
+import { defineStrings } from '../defineStrings';
 
 /** Part of the `messages` namespace. */
 export const conversationDetailsStrings = defineStrings({
