@@ -63,14 +63,14 @@ describe('starting a conversation', () => {
     expect(await seller.listConversations()).toEqual([]);
   });
 
-  it('fails a message to a number that no app user has', async () => {
+  it('fails a text to an outside number on a server with no carrier', async () => {
     const seller = await fixture.startCorrespondent();
 
     await seller.sendText(OUTSIDE_PARTY, 'Hello');
 
     expect(await seller.waitForMessage({ status: 'failed' })).toMatchObject({
-      failureCode: 'NOT_AN_APP_USER',
-      conversation: { transport: null },
+      failureCode: 'TEXTING_UNAVAILABLE',
+      conversation: { transport: 'plain' },
     });
   });
 });
@@ -176,7 +176,12 @@ describe('message identity', () => {
       eventName: 'message.new',
       senderLineId: buyer.lineId,
       peers: [{ lineId: seller.lineId, e164: seller.e164 }],
-      content: { type: 'message', kind: 'text', text: 'The price is 20' },
+      content: {
+        type: 'message',
+        sequence: 2 ** 50,
+        revision: 0,
+        text: 'The price is 20',
+      },
     });
     await seller.waitForMessage({ text: 'The price is 20' });
 

@@ -142,6 +142,7 @@ describe('order', () => {
     await buyer.sendText(seller, 'A');
     await seller.waitForMessage({ text: 'A' });
     await seller.sendText(buyer, 'Reply');
+    await buyer.waitForMessage({ text: 'Reply' });
 
     seller.phone.device.clock.offsetMs = 0;
     await buyer.sendText(seller, 'B');

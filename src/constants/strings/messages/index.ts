@@ -1,6 +1,6 @@
-import { conversationDetailsStrings } from './parts/conversationDetails';
-import { defineStrings } from './defineStrings';
-import { mediaStrings } from './media';
+import { conversationDetailsStrings } from './conversationDetails';
+import { defineStrings } from '../defineStrings';
+import { mediaStrings } from '../media';
 
 export const messagesStrings = defineStrings({
   en: {
