@@ -7,6 +7,7 @@ import { LanguageProvider } from './src/app/LanguageProvider';
 import { QueryProvider } from './src/app/QueryProvider';
 import { ThemeProvider } from './src/app/ThemeProvider';
 import { ToastHost } from './src/components';
+import { Concealable } from './src/components/layout/Concealable';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import type { DeviceViews } from './src/services/device/views';
 
@@ -24,7 +25,9 @@ export function App({ client, views }: AppProps): ReactElement {
             <QueryProvider>
               <ThemeProvider>
                 <RootNavigator />
-                <ToastHost />
+                <Concealable>
+                  <ToastHost />
+                </Concealable>
               </ThemeProvider>
             </QueryProvider>
           </ClientProvider>

@@ -4,12 +4,20 @@ import { AppRegistry } from 'react-native';
 import { App } from './App';
 import { name as appName } from './app.json';
 import { createClient } from './src/app/createClient';
-import { readClientConfig } from './src/config/env';
+import { readClientConfig, readSentryDsn } from './src/config/env';
+import {
+  reportError,
+  startCrashReports,
+} from './src/services/native/crashReports';
 import { createNativeDevice } from './src/services/native/createNativeDevice';
 import { nativeViews } from './src/services/native/nativeViews';
+import { trackSystemPrompts } from './src/services/systemPrompts';
+
+startCrashReports(readSentryDsn());
 
 const config = readClientConfig();
-const client = createClient(config, createNativeDevice());
+const device = trackSystemPrompts({ ...createNativeDevice(), reportError });
+const client = createClient(config, device);
 void client.load();
 
 function Root() {

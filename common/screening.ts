@@ -5,6 +5,9 @@ import { encodeBase64, encodeUtf8 } from './encoding';
 export const SCREENING_KEY_BYTES = 32;
 export const PARTY_HASH_BYTES = 32;
 
+/** The most that a DNS name can have. */
+const MAX_DOMAIN_LABELS = 127;
+
 /** One identifier of a sender or caller. */
 export interface ScreenedParty {
   /** `number` is E.164; `senderName` is a short code or a name such as `MyBank`. */
@@ -27,11 +30,19 @@ export function hashParty(key: Uint8Array, party: ScreenedParty): string {
   return encodeBase64(hmac(sha256, key, input));
 }
 
-/** A mail sender is blocked by its address or by its domain. */
+/** A mail sender is blocked by its address, its domain or any parent domain. */
 export function listMailParties(address: string): ScreenedParty[] {
+  const labels = address
+    .slice(address.lastIndexOf('@') + 1)
+    .split('.')
+    .filter(Boolean)
+    .slice(-MAX_DOMAIN_LABELS);
+  const domains = labels
+    .slice(0, -1)
+    .map((_, index) => labels.slice(index).join('.'));
   return [
     { kind: 'mailAddress', value: address },
-    { kind: 'mailDomain', value: address.slice(address.lastIndexOf('@') + 1) },
+    ...domains.map((value): ScreenedParty => ({ kind: 'mailDomain', value })),
   ];
 }
 

@@ -9,16 +9,22 @@ import { createBufferedEmitter } from '../../src/services/events/createBufferedE
 export interface NotificationTray {
   /** Newest first. */
   notifications: LocalNotification[];
+  scheduled: { notification: LocalNotification; displayAt: number }[];
 }
 
 export interface TrayNotifier extends Notifier {
   tray: StoreApi<NotificationTray>;
   listDisplayed(): Promise<LocalNotification[]>;
+  /** Acts as the system's alarm at the time `now`. */
+  displayDueNotifications(now: number): void;
   /** Acts as a tap by the user. */
   pressNotification(notification: LocalNotification): void;
 }
 
-export const createEmptyTray = (): NotificationTray => ({ notifications: [] });
+export const createEmptyTray = (): NotificationTray => ({
+  notifications: [],
+  scheduled: [],
+});
 
 export function createTrayNotifier(
   tray: StoreApi<NotificationTray>,
@@ -26,16 +32,44 @@ export function createTrayNotifier(
   const presses = createBufferedEmitter<NotificationTarget>();
   const listExcept = (ids: string[]): LocalNotification[] =>
     tray.getState().notifications.filter(({ id }) => !ids.includes(id));
+  const listScheduledExcept = (ids: string[]): NotificationTray['scheduled'] =>
+    tray
+      .getState()
+      .scheduled.filter(({ notification }) => !ids.includes(notification.id));
+
+  function displayNotification(notification: LocalNotification): void {
+    tray.setState({
+      notifications: [notification, ...listExcept([notification.id])],
+      scheduled: listScheduledExcept([notification.id]),
+    });
+  }
+
   return {
     tray,
     listDisplayed: async () => tray.getState().notifications,
-    async display(notification) {
+    display: async notification => displayNotification(notification),
+    async schedule(notification, displayAt) {
       tray.setState({
-        notifications: [notification, ...listExcept([notification.id])],
+        scheduled: [
+          ...listScheduledExcept([notification.id]),
+          { notification, displayAt },
+        ],
       });
     },
+    listScheduledIds: async () =>
+      tray.getState().scheduled.map(({ notification }) => notification.id),
+    displayDueNotifications(now) {
+      for (const { notification, displayAt } of tray.getState().scheduled) {
+        if (displayAt <= now) {
+          displayNotification(notification);
+        }
+      }
+    },
     async cancel(ids) {
-      tray.setState({ notifications: listExcept(ids) });
+      tray.setState({
+        notifications: listExcept(ids),
+        scheduled: listScheduledExcept(ids),
+      });
     },
     async cancelAll() {
       tray.setState(createEmptyTray());

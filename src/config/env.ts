@@ -1,4 +1,4 @@
-import { SERVER_URL } from '@env';
+import { SENTRY_DSN, SERVER_URL } from '@env';
 import type { ClientConfig } from './app.config';
 
 export function readClientConfig(): ClientConfig {
@@ -9,4 +9,9 @@ export function readClientConfig(): ClientConfig {
     );
   }
   return { serverUrl };
+}
+
+/** Empty if this build sends no crash reports. */
+export function readSentryDsn(): string {
+  return SENTRY_DSN.trim();
 }

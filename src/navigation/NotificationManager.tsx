@@ -4,6 +4,12 @@ import type { NotificationTarget } from '../modules/notifications/types';
 import { usePersonas } from '../modules/personas/hooks';
 import { openPersonaScreen } from './navigationRef';
 
+const HUB_TAB_BY_KIND = {
+  mail: 'Email',
+  call: 'Calls',
+  expiry: 'PersonaSettings',
+} as const;
+
 function openTarget(target: NotificationTarget): void {
   if (target.kind === 'message') {
     openPersonaScreen(target.personaId, 'Conversation', {
@@ -11,7 +17,7 @@ function openTarget(target: NotificationTarget): void {
     });
   } else {
     openPersonaScreen(target.personaId, 'Hub', {
-      screen: target.kind === 'mail' ? 'Email' : 'Calls',
+      screen: HUB_TAB_BY_KIND[target.kind],
     });
   }
 }

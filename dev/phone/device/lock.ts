@@ -3,6 +3,9 @@ import type {
   Biometrics,
   LockDevice,
 } from '../../../src/services/device/lock';
+import { createSystemPrompts } from '../../../src/services/systemPrompts';
+import { createStandInMonotonicClock } from '../../standIns/monotonicClock';
+import type { StandInMonotonicClock } from '../../standIns/monotonicClock';
 
 export interface SwitchableBiometrics extends Biometrics {
   /** What every prompt resolves with. */
@@ -11,6 +14,7 @@ export interface SwitchableBiometrics extends Biometrics {
 
 export interface NodeLockDevice extends LockDevice {
   biometrics: SwitchableBiometrics;
+  monotonicClock: StandInMonotonicClock;
 }
 
 export function createNodeLockDevice(): NodeLockDevice {
@@ -19,5 +23,9 @@ export function createNodeLockDevice(): NodeLockDevice {
     isAvailable: async () => biometrics.result !== 'unavailable',
     authenticate: async () => biometrics.result,
   };
-  return { biometrics };
+  return {
+    biometrics,
+    monotonicClock: createStandInMonotonicClock(),
+    systemPrompts: createSystemPrompts(),
+  };
 }

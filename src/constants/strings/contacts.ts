@@ -21,6 +21,8 @@ export const contactsStrings = defineStrings({
     },
     actions: {
       message: 'Send a message',
+      call: 'Call',
+      email: 'Send an email',
       copyNumber: 'Copy number',
       copyEmail: 'Copy email address',
     },
@@ -88,6 +90,8 @@ export const contactsStrings = defineStrings({
     },
     actions: {
       message: 'Envoyer un message',
+      call: 'Appeler',
+      email: 'Envoyer un e-mail',
       copyNumber: 'Copier le numéro',
       copyEmail: 'Copier l’adresse e-mail',
     },

@@ -8,8 +8,19 @@ export const notificationsStrings = defineStrings({
       message: 'New message',
       mail: 'New email',
       call: 'Missed call',
+      expiry: 'Something you set up ends within a day',
     },
-    channels: { message: 'Messages', mail: 'Email', call: 'Missed calls' },
+    expiry: {
+      persona: 'A persona will be deleted within a day',
+      address: 'A temporary address stops within a day',
+    },
+    hiddenByLock: 'App lock is on, so notifications show no names or text.',
+    channels: {
+      message: 'Messages',
+      mail: 'Email',
+      call: 'Missed calls',
+      expiry: 'Reminders',
+    },
     preview: {
       title: 'Preview',
       persona: 'Selling',
@@ -21,7 +32,7 @@ export const notificationsStrings = defineStrings({
     showsText: 'Message text and email subject',
     showsPersona: 'Persona name',
     warning:
-      'Anyone who can see your screen may read what you turn on, even while the phone or the app is locked.',
+      'Anyone who can see your screen may read what you turn on, even while the phone is locked.',
     permission: {
       message: 'Notifications are off, so you won’t hear about new messages.',
       action: 'Turn on',
@@ -34,8 +45,20 @@ export const notificationsStrings = defineStrings({
       message: 'Nouveau message',
       mail: 'Nouvel e-mail',
       call: 'Appel manqué',
+      expiry: 'Une échéance arrive dans moins d’un jour',
     },
-    channels: { message: 'Messages', mail: 'E-mails', call: 'Appels manqués' },
+    expiry: {
+      persona: 'Un persona sera supprimé dans moins d’un jour',
+      address: 'Une adresse temporaire expire dans moins d’un jour',
+    },
+    hiddenByLock:
+      'Avec le verrouillage de l’app, les notifications n’affichent ni nom ni texte.',
+    channels: {
+      message: 'Messages',
+      mail: 'E-mails',
+      call: 'Appels manqués',
+      expiry: 'Rappels',
+    },
     preview: {
       title: 'Aperçu',
       persona: 'Ventes',
@@ -47,7 +70,7 @@ export const notificationsStrings = defineStrings({
     showsText: 'Texte du message et objet de l’e-mail',
     showsPersona: 'Nom du persona',
     warning:
-      'Toute personne qui voit votre écran peut lire ce que vous activez, même si le téléphone ou l’app est verrouillé.',
+      'Toute personne qui voit votre écran peut lire ce que vous activez, même si le téléphone est verrouillé.',
     permission: {
       message:
         'Les notifications sont désactivées : rien ne signalera les nouveaux messages.',

@@ -4,7 +4,7 @@ import { useCallback, useMemo } from 'react';
 import { z } from 'zod';
 import type { ScreeningSwitches } from '../../../common/screening';
 import { useModules } from '../../hooks';
-import { getErrorMessage } from '../../utils';
+import { createFieldSchema } from '../../utils/createFieldSchema';
 import type { PersonaNumber } from '../personas/types';
 import {
   formatParty,
@@ -54,16 +54,6 @@ export function useDisplayNames(personaId: string): (party: string) => string {
     party => findContact(party)?.name ?? formatParty(party),
     [findContact],
   );
-}
-
-function createFieldSchema(parse: (input: string) => unknown): z.ZodString {
-  return z.string().superRefine((input, context) => {
-    try {
-      parse(input);
-    } catch (error) {
-      context.addIssue({ code: 'custom', message: getErrorMessage(error) });
-    }
-  });
 }
 
 export function useContactSchema(

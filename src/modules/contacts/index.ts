@@ -14,11 +14,13 @@ import {
   listContactParties,
   parseContactInput,
   parseParties,
+  parseTextSender,
 } from './parsing';
 import {
   deleteBlockedParty,
   insertBlockedParty,
   isAnyPartyBlocked,
+  isKnownTextSender,
   screenParties,
   selectBlockedParties,
   selectSwitches,
@@ -57,7 +59,10 @@ export function createContactsModule(
     input: string,
   ): Promise<Party[]> {
     const { number } = await personas.getPersona(personaId);
-    const parties = parseParties(input, number);
+    const parties =
+      input && (await isKnownTextSender(database, personaId, input))
+        ? parseTextSender(input)
+        : parseParties(input, number);
     const contacts = await Promise.all(
       parties.map(({ value }) => findContact(database, personaId, value)),
     );

@@ -6,6 +6,7 @@ import {
 } from '../../../common/dialling';
 import { AppError } from '../../../common/errors';
 import { requireRecipientNumber } from '../../../common/recipients';
+import { listTextSenderParties } from '../../../common/texting';
 import type { PersonaNumber } from '../personas/types';
 import { MAX_CONTACT_NAME_LENGTH } from './types';
 import type { Contact, ContactInput, Party } from './types';
@@ -16,7 +17,7 @@ type OwnNumber = Pick<PersonaNumber, 'e164' | 'country'> | null;
 const MAX_SENDER_NAME_LENGTH = 11;
 const MAX_ADDRESS_LENGTH = 254;
 
-const normaliseText = (input: string): string =>
+export const normaliseText = (input: string): string =>
   input
     .normalize('NFKC')
     .replace(/\p{Cf}/gu, '')
@@ -101,6 +102,21 @@ export function parseParties(input: string, ownNumber: OwnNumber): Party[] {
     throw new AppError('INVALID_PARTY');
   }
   return [{ kind: 'number', value: parseNumber(text, ownNumber) }];
+}
+
+/** A sender as a carrier delivered it, which need not follow any format. */
+export function parseTextSender(sender: string): Party[] {
+  if (z.regexes.email.test(sender)) {
+    return [{ kind: 'mailAddress', value: sender.toLowerCase() }];
+  }
+  const isName = listTextSenderParties(sender)[0].kind === 'senderName';
+  const party: Party = {
+    kind: isName ? 'senderName' : 'number',
+    value: sender,
+  };
+  return isDomain(sender)
+    ? [party, { kind: 'mailDomain', value: sender.toLowerCase() }]
+    : [party];
 }
 
 export function listContactParties(contact: Contact | null): Party[] {

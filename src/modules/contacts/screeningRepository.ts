@@ -117,6 +117,28 @@ export async function deleteBlockedParty(
     .execute();
 }
 
+/** Whether a text came from exactly `sender`, or a block on it has outlived its conversation. */
+export async function isKnownTextSender(
+  database: Database,
+  personaId: string,
+  sender: string,
+): Promise<boolean> {
+  const member = await database
+    .selectFrom('conversationMembers')
+    .innerJoin('conversations', 'conversations.id', 'conversationId')
+    .select('party')
+    .where('party', '=', sender)
+    .where('personaId', '=', personaId)
+    .executeTakeFirst();
+  return (
+    member !== undefined ||
+    isAnyPartyBlocked(database, personaId, [
+      { kind: 'number', value: sender },
+      { kind: 'senderName', value: sender },
+    ])
+  );
+}
+
 export async function isAnyPartyBlocked(
   database: Database,
   personaId: string,

@@ -11,6 +11,8 @@ interface ContentSource {
   text?: string;
 }
 
+type Content = Pick<LocalNotification, 'channelName' | 'title' | 'body'>;
+
 // A wake-up has no screen mounted, and so no i18next instance.
 const { locale } = new Intl.DateTimeFormat().resolvedOptions();
 const strings =
@@ -20,7 +22,7 @@ const strings =
 export function buildContent(
   { kind, personaName, senderName, text = '' }: ContentSource,
   { showsPersona, showsSender, showsText }: NotificationSettings,
-): Pick<LocalNotification, 'channelName' | 'title' | 'body'> {
+): Content {
   const title = [showsSender && senderName, showsPersona && personaName]
     .filter(Boolean)
     .join(' · ');
@@ -30,4 +32,16 @@ export function buildContent(
     title: title || strings.defaultTitle,
     body: body || strings.defaultBodies[kind],
   };
+}
+
+export function buildExpiryContent(
+  subject: 'persona' | 'address',
+  personaName: string,
+  settings: NotificationSettings,
+): Content {
+  const text = strings.expiry[subject];
+  return buildContent(
+    { kind: 'expiry', personaName, senderName: '', text },
+    settings,
+  );
 }

@@ -3,18 +3,20 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useDevice, useModules } from '../../hooks';
+import { useIsUnlocked } from '../lock/hooks';
 import { NOTIFICATIONS_TOPIC } from './types';
 import type { NotificationSettings, NotificationTarget } from './types';
 
 export { buildContent } from './content';
 
-/** Suppresses notifications for `target` while the calling screen is focused. */
+/** Suppresses notifications for `target` while the calling screen is focused and unlocked. */
 export function useVisibleTarget(target: NotificationTarget): void {
   const { notifications } = useModules();
-  const isFocused = useIsFocused();
+  const isUnlocked = useIsUnlocked();
+  const isVisible = useIsFocused() && isUnlocked;
   useEffect(
-    () => (isFocused ? notifications.registerVisibleTarget(target) : undefined),
-    [isFocused, notifications, target],
+    () => (isVisible ? notifications.registerVisibleTarget(target) : undefined),
+    [isVisible, notifications, target],
   );
 }
 

@@ -5,9 +5,12 @@ import { defineSetting } from '../../services/database/settings';
 import type { LocalNotification } from '../../services/device/notifications';
 import { createBufferedEmitter } from '../../services/events/createBufferedEmitter';
 import type { ContactsModule } from '../contacts/types';
+import { lockSetting } from '../lock/settings';
+import { LOCK_TOPIC } from '../lock/types';
 import { PERSONAS_TOPIC } from '../personas/types';
 import type { PersonasModule } from '../personas/types';
 import { buildContent } from './content';
+import { scheduleExpiryReminders } from './expiryReminders';
 import { registerPushToken } from './pushRegistration';
 import { getTargetKey, listSenderParties } from './targets';
 import { NOTIFICATIONS_TOPIC } from './types';
@@ -22,14 +25,13 @@ interface Dependencies {
   personas: PersonasModule;
 }
 
-const contentSetting = defineSetting<NotificationSettings>(
-  'notifications.content',
-  {
-    showsPersona: false,
-    showsSender: false,
-    showsText: false,
-  },
-);
+const HIDDEN_CONTENT: NotificationSettings = {
+  showsPersona: false,
+  showsSender: false,
+  showsText: false,
+};
+
+const contentSetting = defineSetting('notifications.content', HIDDEN_CONTENT);
 
 /** A preference and not a setting, because a restored phone has to ask again. */
 const PERMISSION_REQUESTED_KEY = 'notifications.permissionRequested';
@@ -51,6 +53,21 @@ export function createNotificationsModule(
   const isOnScreen = (targetKey: string): boolean =>
     device.appState.isForeground() &&
     [...visibleTargets].some(({ key }) => key === targetKey);
+
+  async function getSettings(): Promise<NotificationSettings> {
+    const lockSettings = await lockSetting.read(database);
+    return lockSettings.isEnabled
+      ? HIDDEN_CONTENT
+      : contentSetting.read(database);
+  }
+
+  async function scheduleReminders(): Promise<void> {
+    await scheduleExpiryReminders(
+      context,
+      await personas.listPersonas(),
+      await getSettings(),
+    );
+  }
 
   async function displayNotification({
     id: itemId,
@@ -78,7 +95,7 @@ export function createNotificationsModule(
       const senderName = await contacts.getDisplayName(personaId, sender);
       const content = buildContent(
         { kind, personaName: persona.name, senderName, text },
-        await contentSetting.read(database),
+        await getSettings(),
       );
       await notifier.display({ id: targetKey, itemId, target, ...content });
     }
@@ -102,12 +119,25 @@ export function createNotificationsModule(
     );
   }
 
+  async function applyLockSettings(): Promise<void> {
+    if ((await lockSetting.read(database)).isEnabled) {
+      await cancelMatching(() => true);
+    }
+    await scheduleReminders();
+  }
+
   tasks.onStop(
-    changes.subscribe(
-      topic =>
-        topic === PERSONAS_TOPIC && enqueueTask(cancelForDeletedPersonas),
-    ),
+    changes.subscribe(topic => {
+      if (topic === PERSONAS_TOPIC) {
+        enqueueTask(cancelForDeletedPersonas);
+        enqueueTask(scheduleReminders);
+      } else if (topic === LOCK_TOPIC) {
+        enqueueTask(applyLockSettings);
+      }
+    }),
   );
+  // The permission or the phone's clock may have changed.
+  tasks.onStop(device.appState.onChange(() => enqueueTask(scheduleReminders)));
 
   if (pushGateway) {
     socket.onConnected(() => registerPushToken(context, pushGateway));
@@ -135,7 +165,7 @@ export function createNotificationsModule(
     },
     onOpen: listener => notifier.onPress(listener),
     onWake: wakeUps.subscribe,
-    getSettings: () => contentSetting.read(database),
+    getSettings,
     updateSettings: settings =>
       mutex.runExclusive(async () => {
         await contentSetting.write(database, {
@@ -144,13 +174,15 @@ export function createNotificationsModule(
         });
         changes.publish(NOTIFICATIONS_TOPIC);
         if (Object.values(settings).includes(false)) {
-          await notifier.cancelAll();
+          await cancelMatching(() => true);
         }
+        await scheduleReminders();
       }),
     async requestPermissionOnce() {
       if (!(await device.preferences.getItem(PERMISSION_REQUESTED_KEY))) {
         await device.preferences.setItem(PERMISSION_REQUESTED_KEY, 'true');
         await device.permissions.request('notifications');
+        enqueueTask(scheduleReminders);
       }
     },
   };

@@ -1,5 +1,6 @@
 import { listMailParties } from '../../../common/screening';
 import type { ScreenedParty } from '../../../common/screening';
+import { listTextSenderParties } from '../../../common/texting';
 import type { NotificationTarget } from './types';
 
 /** A target has one notification, for its newest item, and this is its id. */
@@ -11,15 +12,7 @@ export function listSenderParties(
   kind: NotificationTarget['kind'],
   sender: string,
 ): ScreenedParty[] {
-  if (kind === 'mail') {
-    return listMailParties(sender);
-  }
-  return sender
-    ? [
-        {
-          kind: sender.startsWith('+') ? 'number' : 'senderName',
-          value: sender,
-        },
-      ]
-    : [];
+  return kind === 'mail'
+    ? listMailParties(sender)
+    : listTextSenderParties(sender);
 }

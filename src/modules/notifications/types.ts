@@ -41,6 +41,7 @@ export interface NotificationsModule {
   onOpen(listener: (target: NotificationTarget) => void): Unsubscribe;
   /** Reports each push wake-up. The socket is already connecting. */
   onWake(listener: (wakeUp: WakeUp) => void): Unsubscribe;
+  /** Everything is off while the app lock is enabled. */
   getSettings(): Promise<NotificationSettings>;
   updateSettings(settings: Partial<NotificationSettings>): Promise<void>;
   /** Shows the system's permission prompt, at most once on this phone. */

@@ -1,3 +1,9 @@
-export type CardParamList = {};
+import { CardLinkScreen } from '../../screens/cards/CardLinkScreen';
 
-export const cardScreens = {};
+export type CardParamList = {
+  CardLink: undefined;
+};
+
+export const cardScreens = {
+  CardLink: CardLinkScreen,
+};

@@ -5,7 +5,8 @@ import type { WakeUp } from '../../../common/wire/push';
 export type NotificationTarget =
   | { kind: 'message'; personaId: string; conversationId: string }
   | { kind: 'mail'; personaId: string }
-  | { kind: 'call'; personaId: string };
+  | { kind: 'call'; personaId: string }
+  | { kind: 'expiry'; personaId: string };
 
 export interface LocalNotification {
   id: string;
@@ -25,6 +26,10 @@ export interface Notifier {
   listDisplayed(): Promise<
     Pick<LocalNotification, 'id' | 'itemId' | 'target'>[]
   >;
+  /** Displays it at `displayAt` by the phone's clock. Replaces a scheduled notification that has the same `id`. */
+  schedule(notification: LocalNotification, displayAt: number): Promise<void>;
+  listScheduledIds(): Promise<string[]>;
+  /** Cancels displayed and scheduled notifications, as does `cancelAll`. */
   cancel(ids: string[]): Promise<void>;
   cancelAll(): Promise<void>;
   /** A press that came before any listener, as on a cold start, goes to the next listener. */

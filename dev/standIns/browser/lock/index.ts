@@ -1,4 +1,6 @@
 import type { LockDevice } from '../../../../src/services/device/lock';
+import { createSystemPrompts } from '../../../../src/services/systemPrompts';
+import { createStandInMonotonicClock } from '../../monotonicClock';
 import type { StandInContext } from '../standInContext';
 
 export interface BrowserLockDevice extends LockDevice {}
@@ -18,5 +20,7 @@ export function createBrowserLockDevice({
       authenticate: async () =>
         RESULT_BY_SWITCH[switches.getState().biometrics],
     },
+    monotonicClock: createStandInMonotonicClock(),
+    systemPrompts: createSystemPrompts(),
   };
 }

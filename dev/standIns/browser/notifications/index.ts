@@ -1,5 +1,6 @@
 import { persist } from 'zustand/middleware';
 import { createStore } from 'zustand/vanilla';
+import { SECOND_MS } from '../../../../common/clock';
 import type { NotificationsDevice } from '../../../../src/services/device/notifications';
 import type { NetworkMonitor } from '../../../../src/services/device/system';
 import { createEmptyTray, createTrayNotifier } from '../../notifier';
@@ -27,9 +28,14 @@ export function createBrowserNotificationsDevice({
     }),
   );
   const suspension = createSuspension(switches);
+  const notifier = createTrayNotifier(tray);
+  window.setInterval(
+    () => notifier.displayDueNotifications(Date.now()),
+    SECOND_MS,
+  );
   return {
     network: suspension.network,
-    notifier: createTrayNotifier(tray),
+    notifier,
     pushGateway: createBrowserPushGateway(switches, suspension.resumeForWakeUp),
     suspension,
   };

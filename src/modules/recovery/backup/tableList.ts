@@ -91,6 +91,7 @@ export const BACKUP_TABLES: BackupTable[] = [
   }),
   defineTable('essentials', 'contacts'),
   defineTable('essentials', 'blocked_parties'),
+  defineTable('essentials', 'linked_cards', { key: ['persona_id'] }),
   defineTable('essentials', 'screening_switches', { key: ['persona_id'] }),
   defineTable('essentials', 'call_settings', { key: ['persona_id'] }),
   defineTable('essentials', 'mail_pinned_keys', {

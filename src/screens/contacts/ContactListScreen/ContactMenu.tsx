@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
 import Copy from 'lucide-react-native/icons/copy';
+import Mail from 'lucide-react-native/icons/mail';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Phone from 'lucide-react-native/icons/phone';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import type { ComponentProps, ReactElement } from 'react';
@@ -16,8 +18,10 @@ import {
 } from '../../../modules/contacts/hooks';
 import type { Contact } from '../../../modules/contacts/types';
 import { useStartConversation } from '../../../modules/messages/hooks';
+import { useActivePersona } from '../../../modules/personas/hooks';
 import type { PersonaNavigation } from '../../../navigation/types';
 import { showToast } from '../../../services/toast';
+import { useDial } from '../../calls/hooks';
 import { BlockConfirmation } from '../components/BlockConfirmation';
 
 type ContextMenuProps = ComponentProps<typeof ContextMenu>;
@@ -38,22 +42,41 @@ export function ContactMenu({
     null,
   );
   const isBlocked = useIsBlocked(personaId, party);
+  const persona = useActivePersona();
+  const dial = useDial();
   const copyText = useCopyText();
   const startConversation = useStartConversation(personaId);
   const unblockParty = useUnblockParty(personaId);
   const deleteContact = useDeleteContact(() => showToast(t('delete.done')));
 
   const items: ContextMenuProps['items'][number][] = [];
-  if (e164 && !isBlocked) {
+  if (e164 && persona.number && !isBlocked) {
+    items.push(
+      {
+        icon: MessageCircle,
+        label: t('actions.message'),
+        onPress: () =>
+          startConversation.mutate(e164, {
+            onSuccess: conversation =>
+              navigation.navigate('Conversation', {
+                conversationId: conversation.id,
+              }),
+          }),
+      },
+      {
+        icon: Phone,
+        label: t('actions.call'),
+        onPress: () => dial.mutate({ personaId, input: e164 }),
+      },
+    );
+  }
+  if (email && persona.address && !isBlocked) {
     items.push({
-      icon: MessageCircle,
-      label: t('actions.message'),
+      icon: Mail,
+      label: t('actions.email'),
       onPress: () =>
-        startConversation.mutate(e164, {
-          onSuccess: conversation =>
-            navigation.navigate('Conversation', {
-              conversationId: conversation.id,
-            }),
+        navigation.navigate('MailComposer', {
+          source: { kind: 'new', to: email },
         }),
     });
   }

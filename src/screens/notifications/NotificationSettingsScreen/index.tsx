@@ -1,6 +1,7 @@
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -15,6 +16,7 @@ import {
   SectionTitle,
   SwitchRow,
 } from '../../../components';
+import { useLockState } from '../../../modules/lock/hooks';
 import {
   buildContent,
   useNotificationPermission,
@@ -35,6 +37,7 @@ export function NotificationSettingsScreen({
   const settingsQuery = useNotificationSettings();
   const updateSettings = useUpdateNotificationSettings();
   const permission = useNotificationPermission();
+  const isLockEnabled = useLockState().settings.isEnabled;
 
   function renderSettings(settings: NotificationSettings): ReactElement {
     const preview = buildContent(
@@ -72,11 +75,15 @@ export function NotificationSettingsScreen({
               key={name}
               label={t(name)}
               value={settings[name]}
+              disabled={isLockEnabled}
               onValueChange={value => updateSettings.mutate({ [name]: value })}
             />
           ))}
         </Card>
-        <Notice icon={Eye} message={t('warning')} />
+        <Notice
+          icon={isLockEnabled ? EyeOff : Eye}
+          message={t(isLockEnabled ? 'hiddenByLock' : 'warning')}
+        />
       </View>
     );
   }

@@ -6,7 +6,7 @@ import { i18n } from '../../i18n';
 const TEMPORARY_SENSOR_ERROR = 'BIOMETRIC_ERROR_HW_UNAVAILABLE';
 
 export function createNativeBiometrics(): Biometrics {
-  // The library ignores allowDeviceCredentials on Android 10 and earlier.
+  // Our patch makes allowDeviceCredentials work on Android 10 and earlier too.
   const sensor = new ReactNativeBiometrics({ allowDeviceCredentials: true });
 
   async function isAvailable(): Promise<boolean> {

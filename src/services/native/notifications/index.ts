@@ -1,8 +1,10 @@
 import { Platform } from 'react-native';
 import notifee, {
+  AlarmType,
   AndroidImportance,
   AndroidVisibility,
   EventType,
+  TriggerType,
 } from 'react-native-notify-kit';
 import type { Event, Notification } from 'react-native-notify-kit';
 import type {
@@ -20,12 +22,13 @@ function parsePayload(notification?: Notification): Payload | null {
   return typeof json === 'string' ? (JSON.parse(json) as Payload) : null;
 }
 
-async function displayNotification({
+/** Also creates the notification's Android channel. */
+async function prepareNotification({
   channelName,
   title,
   body,
   ...payload
-}: LocalNotification): Promise<void> {
+}: LocalNotification): Promise<Notification> {
   // Channels are by kind, because one for each persona would name it in the system's settings.
   const channelId = payload.target.kind;
   await notifee.createChannel({
@@ -34,7 +37,7 @@ async function displayNotification({
     importance: AndroidImportance.HIGH,
     sound: 'default',
   });
-  await notifee.displayNotification({
+  return {
     id: payload.id,
     title: escapeAndroidMarkup(title),
     body: escapeAndroidMarkup(body),
@@ -46,7 +49,7 @@ async function displayNotification({
       visibility: AndroidVisibility.PRIVATE,
     },
     ios: { sound: 'default' },
-  });
+  };
 }
 
 /** The library renders titles and bodies as HTML on Android. */
@@ -76,13 +79,29 @@ export function createNativeNotificationsDevice(): NotificationsDevice {
   notifee.onBackgroundEvent(handleEvent);
 
   const notifier: Notifier = {
-    display: displayNotification,
+    async display(notification) {
+      await notifee.displayNotification(
+        await prepareNotification(notification),
+      );
+    },
+    async schedule(notification, displayAt) {
+      await notifee.createTriggerNotification(
+        await prepareNotification(notification),
+        {
+          type: TriggerType.TIMESTAMP,
+          timestamp: displayAt,
+          // An inexact alarm needs no permission.
+          alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+        },
+      );
+    },
+    listScheduledIds: () => notifee.getTriggerNotificationIds(),
     listDisplayed: async () =>
       (await notifee.getDisplayedNotifications()).flatMap(
         ({ notification }) => parsePayload(notification) ?? [],
       ),
-    cancel: ids => notifee.cancelDisplayedNotifications(ids),
-    cancelAll: () => notifee.cancelDisplayedNotifications(),
+    cancel: ids => notifee.cancelAllNotifications(ids),
+    cancelAll: () => notifee.cancelAllNotifications(),
     onPress(listener) {
       // iOS reports the press that launched the app as an event; Android may not.
       if (Platform.OS === 'android' && !presses.hasBufferedValue()) {

@@ -1,0 +1,30 @@
+import { useEffect } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { Keyboard, Modal, Platform } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
+
+interface FullScreenOverlayProps {
+  /** Called for Android's back button. */
+  onRequestClose(): void;
+  children: ReactNode;
+}
+
+/** Draws `children` above every screen and open sheet, and closes the keyboard. */
+export function FullScreenOverlay({
+  onRequestClose,
+  children,
+}: FullScreenOverlayProps): ReactElement {
+  useEffect(() => Keyboard.dismiss(), []);
+  // iOS cannot present a modal while a sheet is open.
+  return Platform.OS === 'ios' ? (
+    <FullWindowOverlay>{children}</FullWindowOverlay>
+  ) : (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onRequestClose}
+    >
+      {children}
+    </Modal>
+  );
+}

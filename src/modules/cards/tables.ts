@@ -1,0 +1,7 @@
+import type { LinkedCard } from './types';
+
+declare module '../../services/database/tables' {
+  interface Tables {
+    linkedCards: LinkedCard;
+  }
+}
