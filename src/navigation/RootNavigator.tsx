@@ -4,6 +4,7 @@ import { useAccountStatus } from '../modules/account/hooks';
 import { CallBarLayout } from '../screens/calls/CallBarLayout';
 import { CallManager } from '../screens/calls/CallManager';
 import { DialManager } from '../screens/calls/DialManager';
+import { LockGate, UnlockedOnly } from '../screens/lock/LockGate';
 import { RestoreProgressScreen } from '../screens/onboarding/RestoreProgressScreen';
 import { SplashScreen } from '../screens/onboarding/SplashScreen';
 import { UpdateRequiredScreen } from '../screens/onboarding/UpdateRequiredScreen';
@@ -59,18 +60,22 @@ export function RootNavigator(): ReactElement {
     case 'ready':
       return (
         <>
-          <CallBarLayout>
-            <NavigationContainer
-              key={status}
-              ref={navigationRef}
-              theme={theme}
-              onReady={flushPendingNavigation}
-            >
-              <ScreenStack screens={rootScreens} />
-              <NotificationManager />
-              <DialManager />
-            </NavigationContainer>
-          </CallBarLayout>
+          <LockGate>
+            <CallBarLayout>
+              <NavigationContainer
+                key={status}
+                ref={navigationRef}
+                theme={theme}
+                onReady={flushPendingNavigation}
+              >
+                <ScreenStack screens={rootScreens} />
+                <UnlockedOnly>
+                  <NotificationManager />
+                  <DialManager />
+                </UnlockedOnly>
+              </NavigationContainer>
+            </CallBarLayout>
+          </LockGate>
           <CallManager />
         </>
       );

@@ -9,7 +9,9 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import type { SharedValue } from 'react-native-reanimated';
+import { useConcealmentStore } from '../../store/concealment.store';
 import { useTheme } from '../../theme';
+import { Concealable } from '../layout/Concealable';
 
 export interface OverlayControlProps {
   visible: boolean;
@@ -59,13 +61,15 @@ export function Overlay({
     setContent(children);
   }
 
+  // A modal presented under the app lock would be above the lock screen.
+  const isConcealed = useConcealmentStore(state => state.isConcealed);
   useEffect(() => {
-    if (visible) {
+    if (visible && !isConcealed) {
       Keyboard.dismiss();
       setIsPresented(true);
       progress.set(withSpring(1, OPEN_SPRING));
     }
-  }, [visible, progress]);
+  }, [visible, isConcealed, progress]);
 
   const isClosing = isPresented && !visible;
   useEffect(() => {
@@ -84,30 +88,32 @@ export function Overlay({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      aria-label={label}
+      aria-label={isConcealed ? undefined : label}
       visible={isPresented}
       onRequestClose={onClose}
     >
-      <GestureHandlerRootView
-        onAccessibilityEscape={onClose}
-        style={[styles.fill, isClosing && styles.closing]}
-      >
-        <Animated.View
-          style={[
-            StyleSheet.absoluteFill,
-            { backgroundColor: colours.scrim[scrim] },
-            scrimStyle,
-          ]}
+      <Concealable>
+        <GestureHandlerRootView
+          onAccessibilityEscape={onClose}
+          style={[styles.fill, isClosing && styles.closing]}
         >
-          <Pressable
-            role="button"
-            aria-label={t('close')}
-            onPress={onClose}
-            style={styles.fill}
-          />
-        </Animated.View>
-        {content}
-      </GestureHandlerRootView>
+          <Animated.View
+            style={[
+              StyleSheet.absoluteFill,
+              { backgroundColor: colours.scrim[scrim] },
+              scrimStyle,
+            ]}
+          >
+            <Pressable
+              role="button"
+              aria-label={t('close')}
+              onPress={onClose}
+              style={styles.fill}
+            />
+          </Animated.View>
+          {content}
+        </GestureHandlerRootView>
+      </Concealable>
       <UnmountListener onUnmount={onClosed} />
     </Modal>
   );

@@ -19,6 +19,7 @@ import {
 import { useActivePersona } from '../../../modules/personas/hooks';
 import type { HubTabScreenProps } from '../../../navigation/types';
 import { formatDateTime } from '../../../utils';
+import { LinkedCardRow } from '../../cards/LinkedCardRow';
 import { ScreeningRows } from '../../contacts/components/ScreeningRows';
 import { ConnectionBanner, HubHeader } from '../../hub/components';
 import { AddressCard } from '../components/AddressCard';
@@ -88,6 +89,7 @@ export function PersonaSettingsScreen({
           }
         />
 
+        <LinkedCardRow />
         <ScreeningRows />
       </View>
       <DeletePersonaRow />
