@@ -60,6 +60,7 @@ const NON_SHARED_PACKAGES = {
     '/[a-z]*',
     '/@*/*',
     '!/@exodus/bytes',
+    '!/@noble/hashes',
     '!/libphonenumber-js',
     '!/zod',
   ],
