@@ -29,6 +29,7 @@ const ESM_PACKAGES = [
 const REACT_NATIVE_PACKAGES = [
   '@react-native[^/]*',
   '@react-navigation',
+  '@sentry',
   '@shopify/flash-list',
   'lucide-react-native',
   'react-native[^/]*',
