@@ -26,6 +26,7 @@ interface Dependencies extends AppDependencies {
 interface Claim<Caller> {
   caller: Caller;
   credentials?: Credentials;
+  recheckCaller?(): Promise<unknown>;
 }
 
 const CLAIM_DECORATOR = 'claim';
@@ -93,12 +94,14 @@ export function createHttp(dependencies: Dependencies): Http {
         onRequest: async request =>
           request.setDecorator(CLAIM_DECORATOR, await readClaim(request)),
         preValidation: async request => {
-          const { credentials } = getClaim(request);
+          const { credentials, recheckCaller } = getClaim(request);
           const body = (request.body as Buffer | undefined) ?? EMPTY_BODY;
           if (credentials) {
             const content = { method: request.method, path: request.url, body };
             await authenticator.verifyRequest(credentials, content);
           }
+          // A stolen phone could hold a request open until after its revocation.
+          await recheckCaller?.();
           request.body = parseBody(endpoint, body);
         },
         handler: async (request, reply) => {
@@ -122,10 +125,13 @@ export function createHttp(dependencies: Dependencies): Http {
   return {
     route: createRouteAdder(async request => {
       const credentials = authenticator.readCredentials(request.headers);
-      const accountId = await authenticator.requireAccountId(
-        credentials.publicKey,
-      );
-      return { caller: { accountId }, credentials };
+      const requireAccountId = (): Promise<string> =>
+        authenticator.requireAccountId(credentials.publicKey);
+      return {
+        caller: { accountId: await requireAccountId() },
+        credentials,
+        recheckCaller: requireAccountId,
+      };
     }),
     selfSignedRoute: createRouteAdder(async request => {
       const credentials = authenticator.readCredentials(request.headers);
