@@ -14,6 +14,7 @@ import {
   findFileId,
   insertBody,
   insertFileId,
+  MAX_INDEXED_LENGTH,
 } from './repositories/bodies';
 import { getMail } from './repositories/mails';
 import type { MailAttachment, MailBody, MailContent } from './types';
@@ -43,9 +44,11 @@ export async function loadBody(
   const received = mailBodySchema.parse(
     decodeJson(await downloadPart(context, mailId, mail.body)),
   );
-  const htmlText = extractText(received.html ?? '');
+  const html = received.html ?? '';
+  const htmlText = extractText(html.slice(0, MAX_INDEXED_LENGTH));
   // Some senders put the whole message in the text part, beside an empty HTML part.
-  const isHtmlEmpty = htmlText === '' && !/<img/i.test(received.html ?? '');
+  const isHtmlEmpty =
+    htmlText === '' && html.length <= MAX_INDEXED_LENGTH && !/<img/i.test(html);
   const body = isHtmlEmpty ? { ...received, html: null } : received;
   const text = htmlText || (body.text ?? '');
   await runTransaction(database, transaction =>

@@ -12,7 +12,7 @@ import type { MailContext } from './dependencies';
 import { encryptReadState } from './records';
 import { toIdList } from './repositories/mails';
 import { storageSetting } from './storage';
-import { storeRecord } from './storeRecord';
+import { storeRecords } from './storeRecords';
 import { MAIL_TOPIC } from './types';
 
 export interface MailSync {
@@ -97,13 +97,12 @@ export function createMailSync(context: MailContext): MailSync {
     await runTransaction(database, async transaction => {
       const isLive = state.isFilled === 1;
       const linesById = await findLines(transaction, mails);
-      for (const record of mails) {
+      const records = mails.flatMap(record => {
         const line = linesById.get(record.lineId);
         // A line that is still unknown belongs to a persona deleted on this phone.
-        if (line) {
-          await storeRecord(context, transaction, { record, line, isLive });
-        }
-      }
+        return line ? { ...record, line } : [];
+      });
+      await storeRecords(context, transaction, records, isLive);
       await transaction
         .deleteFrom('mails')
         .where('id', 'in', toIdList(deletedIds))

@@ -18,6 +18,8 @@ const BUYER = 'buyer@outside.test';
 
 const rig = setUpBrowserRig({ serviceNames: ['mail'] });
 let phone, persona;
+// Each name is new, so that a tap cannot land on the card of the persona just deleted.
+let personaCount = 0;
 
 beforeAll(async () => {
   phone = await rig.openPhone('A');
@@ -25,7 +27,7 @@ beforeAll(async () => {
 });
 
 beforeEach(async () => {
-  persona = await openNewMailbox(phone, 'Selling');
+  persona = await openNewMailbox(phone, `Selling ${++personaCount}`);
 });
 
 afterEach(() =>

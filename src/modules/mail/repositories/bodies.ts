@@ -2,7 +2,7 @@ import type { Database } from '../../../services/database/transaction';
 import type { MailBody } from '../types';
 
 /** Bounds the index entry of one mail. */
-const MAX_INDEXED_LENGTH = 100_000;
+export const MAX_INDEXED_LENGTH = 150_000;
 
 export async function findBody(
   database: Database,

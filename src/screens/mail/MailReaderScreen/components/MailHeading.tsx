@@ -93,7 +93,7 @@ export function MailHeading({ mail, content }: MailHeadingProps): ReactElement {
 const useStyles = createStyles(({ spacing }) => ({
   heading: { gap: spacing.sm },
   sender: { flexDirection: 'row', gap: 12 },
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   marks: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
 }));
