@@ -50,8 +50,21 @@ async function trackResource(starting) {
   return resource;
 }
 
+/** baresip also binds the port above its SIP port. */
+async function findPortPair() {
+  let port = await findFreePort();
+  for (
+    let nextPort = await findFreePort();
+    nextPort !== port + 1;
+    nextPort = await findFreePort()
+  ) {
+    port = nextPort;
+  }
+  return port;
+}
+
 async function startScenario({ engine, codec, transport = 'udp' }) {
-  const sipPort = await findFreePort();
+  const sipPort = await findPortPair();
   const isTls = transport === 'tls';
   const certificate = isTls ? readFileSync(certificatePath, 'utf8') : '';
   const baresip = await trackResource(

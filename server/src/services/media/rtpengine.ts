@@ -114,7 +114,7 @@ export function createRtpengine(options: RtpengineOptions): MediaEngine {
       throw new Error('rtpengine offered the carrier no usable audio');
     }
     return {
-      localMedia,
+      localMedia: { address: localMedia.address, port: localMedia.port },
       phoneAnswer: restrictToPcmu(phoneAnswer, { keepCandidates: true }),
     };
   }
