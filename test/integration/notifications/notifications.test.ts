@@ -1,3 +1,4 @@
+import { DAY_MS, MINUTE_MS } from '../../../common/clock';
 import { createCorrespondent } from '../../support/correspondent';
 import { startTestBackend } from '../../support/testBackend';
 import { startTestPhone } from '../../support/testPhone';
@@ -176,5 +177,78 @@ describe('push', () => {
     expect(await owner.waitForMessage({ text: 'Hello' })).toMatchObject({
       sender: sender.e164,
     });
+  });
+});
+
+describe('with the app lock', () => {
+  const enableLock = () =>
+    phone.modules.lock.updateSettings({ isEnabled: true }, 'reason');
+
+  beforeEach(() =>
+    phone.modules.notifications.updateSettings({
+      showsPersona: true,
+      showsSender: true,
+      showsText: true,
+    }),
+  );
+
+  test('a notification reveals nothing', async () => {
+    await enableLock();
+    expect(await showAndList()).toMatchObject([
+      { title: 'Selvary', body: 'New message' },
+    ]);
+  });
+
+  test('enabling it withdraws the displayed notifications', async () => {
+    expect(await showAndList()).toHaveLength(1);
+    await enableLock();
+    expect(await drainAndList()).toEqual([]);
+  });
+});
+
+describe('expiry reminders', () => {
+  const expiresAt = Date.now() + 3 * DAY_MS;
+
+  const setEndDate = endDate =>
+    phone.modules.personas.updatePersona(owner.persona.id, {
+      ...owner.persona,
+      expiresAt: endDate,
+    });
+
+  async function listDisplayedAt(time) {
+    await drainAndList();
+    phone.device.notifier.displayDueNotifications(time);
+    return listDisplayed();
+  }
+
+  test('a persona is announced 24 hours before its end, without its name', async () => {
+    await setEndDate(expiresAt);
+    expect(await listDisplayedAt(expiresAt - DAY_MS - MINUTE_MS)).toEqual([]);
+    expect(await listDisplayedAt(expiresAt - DAY_MS + MINUTE_MS)).toMatchObject(
+      [{ title: 'Selvary', body: 'Something you set up ends within a day' }],
+    );
+  });
+
+  test('a temporary address schedules a reminder', async () => {
+    await phone.modules.addresses.assignAddress(owner.persona.id, {
+      localPart: 'temporary',
+      expiresAt,
+    });
+    await waitUntil(async () =>
+      expect(await phone.device.notifier.listScheduledIds()).toHaveLength(1),
+    );
+  });
+
+  test.each([
+    ['removing the end date', () => setEndDate(null)],
+    [
+      'deleting the persona',
+      () => phone.modules.personas.deletePersona(owner.persona.id),
+    ],
+  ])('%s cancels the reminder', async (_name, applyChange) => {
+    await setEndDate(expiresAt);
+    await drainAndList();
+    await applyChange();
+    expect(await listDisplayedAt(expiresAt)).toEqual([]);
   });
 });
