@@ -32,18 +32,20 @@ export function setUpRecoveryFixture() {
     phones.push(phone);
     return phone;
   };
+  const startPhone = () => startTestPhone(fixture.server.url).then(trackPhone);
   const fixture = {
     server: null,
     createPhone: (serverUrl = fixture.server.url) =>
       createTestPhone(serverUrl).then(trackPhone),
-    createOwner: () =>
-      startTestPhone(fixture.server.url)
-        .then(trackPhone)
-        .then(createCorrespondent),
+    /** Has no number, because prekeys cost most of a test's time. */
+    async createOwner() {
+      const phone = await startPhone();
+      return { phone, persona: await phone.createPersona({ country: null }) };
+    },
     /** Two accounts that have exchanged "Hello" and "Hi". */
     async createPair() {
-      const owner = await fixture.createOwner();
-      const contact = await fixture.createOwner();
+      const owner = await createCorrespondent(await startPhone());
+      const contact = await createCorrespondent(await startPhone());
       await exchangeGreetings(owner, contact);
       const [{ id: conversationId }] = await owner.listConversations();
       return { owner, contact, conversationId };

@@ -21,7 +21,7 @@ export interface BackupTable {
   filter?: { buildCondition(rowName: string): string; columns: string[] };
   /** If given, a row is backed up only while one of its owners is. */
   owners?: RowOwner[];
-  /** Runs once, after a restore has imported every table. */
+  /** Runs after a restore has imported every table. Its changes are not uploaded. */
   afterRestore?: string;
 }
 
@@ -98,6 +98,8 @@ export const BACKUP_TABLES: BackupTable[] = [
     key: ['persona_id', 'address'],
   }),
   defineTable('history', 'media_files', {
+    afterRestore:
+      "update media_files set state = 'remote' where state = 'stored'",
     owners: [
       { table: messages, column: 'file_id', ownedColumn: 'id' },
       { table: calls, column: 'voicemail_file_id', ownedColumn: 'id' },

@@ -123,11 +123,11 @@ async function importTables(
 
 async function finishImport(transaction: Transaction): Promise<void> {
   await transaction.deleteFrom('restoreRecords').execute();
-  await startCaptureWithoutUpload(transaction);
   await executeStatements(
     transaction,
     BACKUP_TABLES.flatMap(({ afterRestore }) => afterRestore ?? []),
   );
+  await startCaptureWithoutUpload(transaction);
   await replacementOfferedSetting.write(transaction, true);
   await keyStateSetting.write(transaction, 'exported');
 }
