@@ -18,7 +18,7 @@ import { useDial } from '../hooks';
 export function RedialChooser(): ReactElement {
   const { t } = useTranslation(['calls', 'errors']);
   const { systemCalls } = useDevice();
-  const personas = usePersonas().data ?? [];
+  const personas = usePersonas().data;
   const dial = useDial();
   const options = useFindRedialOptions();
   const [isVisible, setIsVisible] = useState(false);
@@ -44,7 +44,7 @@ export function RedialChooser(): ReactElement {
       onClose={closeSheet}
       onClosed={runPendingAction}
     >
-      {personas.map(
+      {personas?.map(
         ({ id, name, colour, number }) =>
           number && (
             <ListCard
@@ -63,7 +63,7 @@ export function RedialChooser(): ReactElement {
             />
           ),
       )}
-      {personas.every(({ number }) => !number) && (
+      {personas?.every(({ number }) => !number) && (
         <Text tone="muted">{t('errors:PERSONA_HAS_NO_NUMBER')}</Text>
       )}
     </BottomSheet>
