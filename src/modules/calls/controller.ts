@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { AppError, getErrorCode } from '../../../common/errors';
 import { callEvents, callRequests } from '../../../common/wire/calls';
-import type { IncomingCall } from '../../../common/wire/calls';
+import type { CallStatus, IncomingCall } from '../../../common/wire/calls';
 import type { ClientContext } from '../../app/clientContext';
 import type { SystemCallAction } from '../../services/device/calls';
 import { PERSONAS_TOPIC } from '../personas/types';
@@ -69,6 +69,15 @@ export function createCallController(
     }
   }
 
+  function receiveStatus(status: CallStatus): void {
+    const driver = store.findDriver(status.callId);
+    if (driver) {
+      driver.receiveStatus(status);
+    } else if (store.getCall()?.id === status.callId) {
+      store.updateCall({ type: 'statusReceived', status });
+    }
+  }
+
   /** A PushKit gateway has to ring before JavaScript has checked the call. */
   function stopNativeRing(callId: string): void {
     if (!store.findDriver(callId)) {
@@ -130,11 +139,7 @@ export function createCallController(
     ),
   );
   socket.subscribe(callEvents.status, status =>
-    tasks.run(() =>
-      eventMutex.runExclusive(() =>
-        store.findDriver(status.callId)?.receiveStatus(status),
-      ),
-    ),
+    tasks.run(() => eventMutex.runExclusive(() => receiveStatus(status))),
   );
   socket.subscribe(callEvents.signal, ({ callId, sequence, signal }) =>
     store.findDriver(callId)?.receiveSignal(sequence, signal),

@@ -66,9 +66,6 @@ function getPhaseAfterStatus(call: LiveCall, { state }: CallStatus): CallPhase {
 }
 
 function applyStatus(call: LiveCall, status: CallStatus): LiveCall {
-  if (status.revision < call.revision) {
-    return call;
-  }
   const { revision, hasEarlyMedia, answeredAt, creditEndsAt } = status;
   const phase = getPhaseAfterStatus(call, status);
   const endReason = phase === 'ended' ? (status.endReason ?? 'hungUp') : null;
@@ -120,6 +117,21 @@ function applyUpdate(call: LiveCall, update: CallUpdate): LiveCall {
   }
 }
 
+function applyUpdateAfterEnd(
+  call: LiveCall,
+  update: CallUpdate,
+): LiveCall | null {
+  if (update.type === 'dismissed') {
+    return null;
+  }
+  // CALL_NOT_FOUND can overtake the final status, which holds the real reason.
+  return update.type === 'statusReceived' &&
+    update.status.endReason &&
+    call.endReason === 'connectionLost'
+    ? { ...call, endReason: update.status.endReason }
+    : call;
+}
+
 /** A phone has one call at a time. Events for any other call change nothing. */
 export function reduceCall(
   call: LiveCall | null,
@@ -133,8 +145,14 @@ export function reduceCall(
   if (call?.id !== event.callId) {
     return call;
   }
+  if (
+    event.type === 'statusReceived' &&
+    event.status.revision < call.revision
+  ) {
+    return call;
+  }
   if (call.phase === 'ended') {
-    return event.type === 'dismissed' ? null : call;
+    return applyUpdateAfterEnd(call, event);
   }
   return applyUpdate(call, event);
 }

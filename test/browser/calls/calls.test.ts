@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '../../../common/clock';
 import { formatNumber } from '../../../common/dialling';
 import { CARRIER_TONE_HZ } from '../../../dev/outside/calls/types';
 import {
@@ -347,4 +348,18 @@ test('a Recents tap while the app is closed waits, and asks which persona called
   await waitForTone(phone, CARRIER_TONE_HZ);
   const callers = rig.outside.calls.calls.map(call => call.getSummary().from);
   expect(callers.filter(from => from === dating.e164)).toHaveLength(1);
+  await phone.tap('Hang up');
+});
+
+test('a call warns in its last paid minute, and says why it ended', async () => {
+  await exhaustAllowance(rig.server, await getLatestAccountId(rig.server), {
+    call: 1,
+  });
+  await peer.setSwitches({ appState: 'foreground' });
+  await dialNumber(peer, buying, OUTSIDE_NUMBER);
+  await peer.waitForText(/^Your credit runs out in/);
+
+  rig.clock.advance(MINUTE_MS);
+
+  await peer.waitForText('The call ended because your credit ran out.');
 });

@@ -66,9 +66,23 @@ function checkTransitions(isRelevant, isValid) {
 
 const isSameCall = ({ before, after }) => before.id === after?.id;
 
-test('an ended call never changes', () =>
+test('the server’s reason replaces a lost connection', () =>
   checkTransitions(
-    step => step.before.phase === 'ended' && isSameCall(step),
+    ({ before, event }) =>
+      before.endReason === 'connectionLost' &&
+      event.callId === before.id &&
+      event.status?.endReason &&
+      event.status.revision >= before.revision,
+    ({ after, event }) =>
+      after.phase === 'ended' && after.endReason === event.status.endReason,
+  ));
+
+test('any other ended call never changes', () =>
+  checkTransitions(
+    step =>
+      step.before.phase === 'ended' &&
+      step.before.endReason !== 'connectionLost' &&
+      isSameCall(step),
     ({ before, after }) => after === before,
   ));
 
