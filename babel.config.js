@@ -5,7 +5,12 @@ module.exports = {
     '@babel/plugin-transform-export-namespace-from',
     [
       'module:react-native-dotenv',
-      { allowlist: ['SERVER_URL'], allowUndefined: false, quiet: true },
+      {
+        allowlist: ['GOOGLE_MAPS_API_KEY', 'SENTRY_DSN', 'SERVER_URL'],
+        allowUndefined: false,
+        path: process.env.ENV_FILE ?? '.env',
+        quiet: true,
+      },
     ],
     // Must be last.
     'react-native-worklets/plugin',

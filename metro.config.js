@@ -18,7 +18,12 @@ function resolveRequest(context, moduleName, platform) {
 }
 
 module.exports = mergeConfig(getDefaultConfig(__dirname), {
-  // Babel inlines SERVER_URL, so a cached transform would keep the old server.
-  cacheVersion: JSON.stringify([process.env.SERVER_URL, envFileText]),
+  // Babel inlines these settings, so a cached transform would keep their old values.
+  cacheVersion: JSON.stringify([
+    process.env.GOOGLE_MAPS_API_KEY,
+    process.env.SENTRY_DSN,
+    process.env.SERVER_URL,
+    envFileText,
+  ]),
   resolver: { resolveRequest },
 });

@@ -11,7 +11,12 @@ const ANDROID_RESOURCES = path.join(PROJECT_ROOT, 'android/app/src/main/res');
 const ANDROID_SCALES = { mdpi: 1, hdpi: 1.5, xhdpi: 2, xxhdpi: 3, xxxhdpi: 4 };
 
 /** In density-independent pixels. 288 is the size of Android's splash screen icon. */
-const SIZES = { legacyIcon: 48, adaptiveIcon: 108, launchImage: 288 };
+const SIZES = {
+  legacyIcon: 48,
+  adaptiveIcon: 108,
+  launchImage: 288,
+  notificationIcon: 24,
+};
 const IOS_ICON_PIXELS = 1024;
 
 const logoSvg = readFileSync(
@@ -29,11 +34,16 @@ function addAttribute(elementId: string, attribute: string): string {
 
 const roundedSvg = addAttribute('ground', 'rx="22%"');
 const backgroundSvg = addAttribute('mark', 'display="none"');
+
+const cropMark = (viewBox: string): string =>
+  addAttribute('ground', 'display="none"').replace(
+    'viewBox="0 0 96 96"',
+    `viewBox="${viewBox}"`,
+  );
+
 // Android masks an adaptive icon to its central two thirds, hence the padding.
-const foregroundSvg = addAttribute('ground', 'display="none"').replace(
-  'viewBox="0 0 96 96"',
-  'viewBox="-24 -24 144 144"',
-);
+const foregroundSvg = cropMark('-24 -24 144 144');
+const notificationSvg = cropMark('16 16 64 64');
 
 const renderSvg = (svg: string, pixels: number): Sharp =>
   sharp(Buffer.from(svg)).resize(pixels, pixels);
@@ -114,5 +124,11 @@ void Promise.all([
     'launch_mark',
     foregroundSvg,
     SIZES.launchImage,
+  ),
+  generateAndroidImage(
+    'drawable',
+    'ic_notification',
+    notificationSvg,
+    SIZES.notificationIcon,
   ),
 ]);

@@ -2,6 +2,7 @@ import { systemClock } from '../../../common/clock';
 import type { Device } from '../device';
 import { nativeAppState } from './appState';
 import { asyncStoragePreferences } from './asyncStorage';
+import { keepTimersRunningInCalls } from './backgroundTimers';
 import { nativeClipboard } from './clipboard';
 import { logError } from './errorLog';
 import { keychainSecrets } from './keychain';
@@ -16,10 +17,11 @@ import { createNativeCallsDevice } from './calls';
 import { createNativeLockDevice } from './lock';
 
 export function createNativeDevice(): Device {
+  const callsDevice = createNativeCallsDevice();
   return {
     ...createNativeNotificationsDevice(),
     ...createNativeMediaDevice(),
-    ...createNativeCallsDevice(),
+    ...callsDevice,
     ...createNativeLockDevice(),
     appState: nativeAppState,
     clipboard: nativeClipboard,
@@ -30,6 +32,7 @@ export function createNativeDevice(): Device {
     preferences: asyncStoragePreferences,
     secrets: keychainSecrets,
     sodium: nativeSodium,
+    systemCalls: keepTimersRunningInCalls(callsDevice.systemCalls),
     urlOpener: nativeUrlOpener,
     reportError: logError,
   };

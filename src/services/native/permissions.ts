@@ -35,7 +35,8 @@ const IOS_PERMISSIONS: PermissionTable = {
 
 const ANDROID_PERMISSIONS: PermissionTable = {
   camera: [ANDROID.CAMERA],
-  contacts: [ANDROID.READ_CONTACTS, ANDROID.WRITE_CONTACTS],
+  // The system's form writes the contact, and the library reads it back.
+  contacts: [ANDROID.READ_CONTACTS],
   // Android 12 requires both in one request, and the user may grant only coarse.
   location: [ANDROID.ACCESS_FINE_LOCATION, ANDROID.ACCESS_COARSE_LOCATION],
   microphone: [ANDROID.RECORD_AUDIO],
