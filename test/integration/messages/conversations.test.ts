@@ -79,6 +79,7 @@ describe('the conversation list', () => {
   it('puts the most recently active conversation first', async () => {
     const [seller, buyer] = await fixture.startPair();
     await seller.sendText(buyer, 'First');
+    await buyer.waitForMessage({ text: 'First' });
     await seller.sendText(OUTSIDE_PARTY, 'Second');
 
     await buyer.sendText(seller, 'Third');

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useSyncExternalStore } from 'react';
 import { useDevice } from '../../../../hooks';
+import { useIsUnlocked } from '../../../../modules/lock/hooks';
 import { useMarkConversationRead } from '../../../../modules/messages/hooks';
 
 /** Marks the conversation read after each load. `loadedAt` is 0 before the first. */
@@ -14,11 +15,12 @@ export function useMarkReadWhileVisible(
     appState.isForeground,
   );
   const isFocused = useIsFocused();
+  const isVisible = useIsUnlocked() && isFocused && isForeground;
   const { mutate: markRead } = useMarkConversationRead(conversationId);
 
   useEffect(() => {
-    if (isFocused && isForeground && loadedAt > 0) {
+    if (isVisible && loadedAt > 0) {
       markRead();
     }
-  }, [isFocused, isForeground, loadedAt, markRead]);
+  }, [isVisible, loadedAt, markRead]);
 }
