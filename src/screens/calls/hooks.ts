@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { parseIncompletePhoneNumber } from 'libphonenumber-js/max';
 import { useTranslation } from 'react-i18next';
 import { SECOND_MS } from '../../../common/clock';
+import { formatNumber } from '../../../common/dialling';
 import { getErrorCode } from '../../../common/errors';
 import { useDevice } from '../../hooks';
 import {
@@ -11,6 +12,7 @@ import {
 } from '../../modules/calls/hooks';
 import type { CallParties, LiveCall } from '../../modules/calls/types';
 import { useDisplayNames } from '../../modules/contacts/hooks';
+import { useIsUnlocked } from '../../modules/lock/hooks';
 import { usePersonas } from '../../modules/personas/hooks';
 import type { Persona } from '../../modules/personas/types';
 import { navigationRef } from '../../navigation/navigationRef';
@@ -56,17 +58,19 @@ export function useApplyRemedy(): (remedy: {
   }).mutate;
 }
 
-/** The call's own persona, whichever one is on screen. */
+/** The call's own persona, whichever one is on screen. Undefined under the app lock. */
 export function useCallPersona({
   personaId,
 }: CallParties): Persona | undefined {
-  return usePersonas().data?.find(({ id }) => id === personaId);
+  const persona = usePersonas().data?.find(({ id }) => id === personaId);
+  return useIsUnlocked() ? persona : undefined;
 }
 
 export function useRemoteName({ personaId, remoteE164 }: CallParties): string {
   const { t } = useTranslation('calls');
   const getDisplayName = useDisplayNames(personaId);
-  return remoteE164 ? getDisplayName(remoteE164) : t('withheld');
+  const formatRemote = useIsUnlocked() ? getDisplayName : formatNumber;
+  return remoteE164 ? formatRemote(remoteE164) : t('withheld');
 }
 
 /** The duration of a connected call, and otherwise its state in words. */

@@ -5,12 +5,15 @@ import {
   useMarkCallsSeen,
   useUnseenCallCounts,
 } from '../../../modules/calls/hooks';
+import { useIsUnlocked } from '../../../modules/lock/hooks';
 import { useVisibleTarget } from '../../../modules/notifications/hooks';
 
 export function useMarkSeenWhileVisible(personaId: string): void {
   const { onChange, isForeground } = useDevice().appState;
   const isFocused = useIsFocused();
-  const isVisible = useSyncExternalStore(onChange, isForeground) && isFocused;
+  const isUnlocked = useIsUnlocked();
+  const isVisible =
+    useSyncExternalStore(onChange, isForeground) && isFocused && isUnlocked;
   const unseenCount = useUnseenCallCounts().data?.[personaId];
   const { mutate: markSeen } = useMarkCallsSeen();
 

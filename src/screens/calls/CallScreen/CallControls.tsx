@@ -13,6 +13,7 @@ import {
   useCallController,
 } from '../../../modules/calls/hooks';
 import type { LiveCall } from '../../../modules/calls/types';
+import { useIsUnlocked } from '../../../modules/lock/hooks';
 import { useTheme } from '../../../theme';
 import { useApplyRemedy } from '../hooks';
 import { REMEDIES, REMEDY_BY_ERROR_CODE } from '../remedies';
@@ -73,13 +74,14 @@ function EndedControls({ call }: { call: LiveCall }): ReactElement {
   const { t } = useTranslation(['calls', 'common']);
   const { dismissCall } = useCallController();
   const applyRemedy = useApplyRemedy();
+  const isUnlocked = useIsUnlocked();
   const name =
     call.endReason === 'creditExhausted'
       ? 'topUp'
       : call.failure && REMEDY_BY_ERROR_CODE[call.failure];
   return (
     <>
-      {name && (
+      {name && isUnlocked && (
         <Button
           label={t(REMEDIES[name].actionKey)}
           onPress={() => {

@@ -11,6 +11,7 @@ import { Icon, Notice, Text } from '../../../components';
 import { useTickingTime } from '../../../modules/calls/hooks';
 import type { LiveCall } from '../../../modules/calls/types';
 import { useUsage } from '../../../modules/credit/hooks';
+import { useIsUnlocked } from '../../../modules/lock/hooks';
 import { formatDuration, formatMoney } from '../../../utils';
 import { useApplyRemedy, useStatusText } from '../hooks';
 import { useStyles } from './styles';
@@ -27,7 +28,8 @@ interface CallDetailsProps {
 function Balance(): ReactElement | null {
   const { t } = useTranslation('calls');
   const { data: usage } = useUsage();
-  if (!usage) {
+  const isUnlocked = useIsUnlocked();
+  if (!usage || !isUnlocked) {
     return null;
   }
   const count = countFreeUnits('call', usage);
@@ -46,6 +48,14 @@ function CreditWarning({
 }: { endsAt: number } & Pick<CallDetailsProps, 'onLeave'>): ReactElement {
   const { t } = useTranslation('calls');
   const applyRemedy = useApplyRemedy();
+  const isUnlocked = useIsUnlocked();
+  const topUpAction = {
+    label: t('refusal.topUp'),
+    onPress(): void {
+      onLeave();
+      applyRemedy({ name: 'topUp' });
+    },
+  };
   const remainingMs = Math.max(0, endsAt - useTickingTime());
   return (
     <Notice
@@ -54,13 +64,7 @@ function CreditWarning({
       message={t('screen.creditEnds', {
         time: formatDuration(remainingMs / SECOND_MS),
       })}
-      action={{
-        label: t('refusal.topUp'),
-        onPress() {
-          onLeave();
-          applyRemedy({ name: 'topUp' });
-        },
-      }}
+      action={isUnlocked ? topUpAction : undefined}
     />
   );
 }

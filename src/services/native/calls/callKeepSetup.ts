@@ -26,6 +26,7 @@ export function buildOptions(
         channelId: 'ongoing-call',
         channelName: t('system.call'),
         notificationTitle: t('system.call'),
+        notificationIcon: 'drawable/ic_notification',
       },
     },
   };
