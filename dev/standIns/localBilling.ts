@@ -1,3 +1,4 @@
+import uuid from 'react-native-uuid';
 import { z } from 'zod';
 import { PACK_CENTS_BY_ID } from '../../common/charging';
 import type { Receipt } from '../../common/wire/credit';
@@ -46,7 +47,7 @@ export function createLocalBilling(
         return { status: mode === 'cancel' ? 'cancelled' : 'refused' };
       }
       const receipt = buildLocalReceipt({
-        orderRef: crypto.randomUUID(),
+        orderRef: uuid.v4(),
         packId,
         isSlow: mode === 'slow',
       });

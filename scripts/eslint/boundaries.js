@@ -153,6 +153,7 @@ module.exports = {
     { files: ['bench/**', 'scripts/**'], rules: restrictPaths(NATIVE_ZONE) },
     {
       files: ['dev/**'],
+      excludedFiles: ['dev/mobile/index.js'],
       rules: restrictPaths(NATIVE_ZONE, {
         from: 'test',
         message: 'Tests import the dev rig, never the reverse.',
