@@ -104,6 +104,7 @@ export function createClient(
       }),
     createAccount: () =>
       runInStatus(['absent'], async () => {
+        await saveServerUrl();
         await registerAccount(environment);
         await lifecycle.openNewAccount();
       }),

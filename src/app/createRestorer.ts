@@ -43,6 +43,7 @@ export function createRestorer(
 
   async function runSteps(signal: AbortSignal): Promise<void> {
     if ((await pendingStepItem.read(preferences)) === 'restore.eraseOldData') {
+      setProgress(INITIAL_PROGRESS);
       await eraseAccountData(device);
       await pendingStepItem.write(preferences, 'restore.replaceDevice');
     }
@@ -66,7 +67,6 @@ export function createRestorer(
     getProgress: () => progress,
     onProgress: progressChanges.subscribe,
     async resumeRestore(signal) {
-      setProgress(INITIAL_PROGRESS);
       try {
         await runSteps(signal);
       } catch (error) {

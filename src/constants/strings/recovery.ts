@@ -61,6 +61,9 @@ export const recoveryStrings = defineStrings({
         'Your current key works until you confirm the new one, and never again after that.',
       unchanged: 'Your personas, numbers and history stay as they are.',
       create: 'Create a new key',
+      leaveTitle: 'Leave without replacing?',
+      leaveMessage: 'The new key isn’t confirmed, so keep your old one.',
+      leave: 'Leave',
       confirmed: 'Key replaced. The old one no longer works.',
       pending:
         'The server hasn’t confirmed your new recovery key yet. Keep both keys until this notice goes away.',
@@ -204,6 +207,9 @@ export const recoveryStrings = defineStrings({
         'Votre clé actuelle fonctionne jusqu’à la confirmation de la nouvelle, puis plus jamais.',
       unchanged: 'Vos personas, numéros et historique ne changent pas.',
       create: 'Créer une nouvelle clé',
+      leaveTitle: 'Quitter sans remplacer ?',
+      leaveMessage: 'La nouvelle clé n’est pas confirmée : gardez l’ancienne.',
+      leave: 'Quitter',
       confirmed: 'Clé remplacée. L’ancienne ne fonctionne plus.',
       pending:
         'Le serveur n’a pas encore confirmé votre nouvelle clé. Gardez les deux clés tant que cet avis est affiché.',

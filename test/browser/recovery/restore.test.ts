@@ -28,6 +28,7 @@ const readAccount = phone =>
       personas: await modules.personas.listPersonas(),
       contacts: await modules.contacts.listContacts(id),
       blockedParties: await modules.contacts.listBlockedParties(id),
+      card: await modules.cards.findCard(id),
       calls: await modules.calls.listCalls(id),
       settings: await modules.notifications.getSettings(),
       creditCents: (await modules.credit.fetchUsage()).creditCents,
@@ -78,8 +79,13 @@ beforeAll(async () => {
   });
   await oldPhone.evaluate(
     async ({ client: { modules } }, [id, number]) => {
-      const { contacts, messages, notifications } = modules;
+      const { cards, contacts, messages, notifications } = modules;
       await contacts.addContact(id, { name: 'Bike buyer', number, email: '' });
+      await cards.saveCard(id, {
+        label: 'Shopping',
+        last4: '4242',
+        tokenRef: 'tok_bike',
+      });
       await contacts.blockParty(id, '+13055550199');
       await notifications.updateSettings({ showsPersona: true });
       const conversation = await messages.startConversation(id, number);

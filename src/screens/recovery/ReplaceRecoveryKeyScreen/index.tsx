@@ -4,12 +4,13 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components';
+import { Button, ConfirmationSheet } from '../../../components';
 import {
   useGenerateReplacementKey,
   useReplaceKey,
 } from '../../../modules/recovery/hooks';
 import type { RootScreenProps } from '../../../navigation/types';
+import { useDiscardGuard } from '../../../navigation/useDiscardGuard';
 import { showToast } from '../../../services/toast';
 import { KeyExportFlow } from '../components/KeyExportFlow';
 import { KeyIntroduction } from '../components/KeyIntroduction';
@@ -22,22 +23,36 @@ export function ReplaceRecoveryKeyScreen({
   const generateKey = useGenerateReplacementKey();
   const replaceKey = useReplaceKey();
   const newKey = generateKey.data;
+  const discardGuard = useDiscardGuard(newKey !== undefined);
 
   function closeScreen(): void {
     showToast(t('replace.confirmed'));
+    discardGuard.allowRemoval();
     navigation.goBack();
   }
 
   return newKey ? (
-    <KeyExportFlow
-      title={t('replace.newKeyTitle')}
-      writtenKey={newKey}
-      confirmLabel={t('replace.title')}
-      isConfirming={replaceKey.isPending}
-      onConfirm={() => replaceKey.mutate(newKey, { onSuccess: closeScreen })}
-    >
-      {replaceKey.isError && <PendingReplacementNotice />}
-    </KeyExportFlow>
+    <>
+      {' '}
+      <KeyExportFlow
+        title={t('replace.newKeyTitle')}
+        writtenKey={newKey}
+        confirmLabel={t('replace.title')}
+        isConfirming={replaceKey.isPending}
+        onConfirm={() => replaceKey.mutate(newKey, { onSuccess: closeScreen })}
+      >
+        {replaceKey.isError && <PendingReplacementNotice />}
+      </KeyExportFlow>
+      <ConfirmationSheet
+        visible={discardGuard.isConfirming}
+        icon={KeyRound}
+        title={t('replace.leaveTitle')}
+        message={t('replace.leaveMessage')}
+        confirmLabel={t('replace.leave')}
+        onConfirm={discardGuard.discardInput}
+        onClose={discardGuard.closeConfirmation}
+      />
+    </>
   ) : (
     <KeyIntroduction
       title={t('replace.title')}
