@@ -167,10 +167,11 @@ test('an attachment is saved with its name and content', async () => {
   });
   await getRow('Your bike').click();
   await phone.tap('Options for offer.txt');
+  await phone.tap('Save to phone', 'menuitem');
 
   const [download] = await Promise.all([
     phone.page.waitForEvent('download'),
-    phone.tap('Save to phone', 'menuitem'),
+    phone.tap('Download'),
   ]);
 
   expect(download.suggestedFilename()).toBe('offer.txt');

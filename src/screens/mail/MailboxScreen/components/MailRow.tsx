@@ -93,6 +93,8 @@ const useStyles = createStyles(({ colours, radii, shadows, spacing }) => ({
     justifyContent: 'flex-end',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
+    // Rounder than the card, so that no colour shows at its corners.
+    borderRadius: radii.panel,
     backgroundColor: colours.danger.fill,
   },
   restoreAction: { backgroundColor: colours.success.fill },
