@@ -8,7 +8,9 @@ import { createCorrespondent } from '../../support/correspondent';
 import { startTestPhone } from '../../support/testPhone';
 import { waitUntil } from '../../support/waitUntil';
 
-const rig = setUpBrowserRig({ serviceNames: ['numbers', 'push'] });
+const rig = setUpBrowserRig({
+  serviceNames: ['numbers', 'push', 'mail', 'calls'],
+});
 let phone;
 let persona;
 let buyer;
@@ -132,4 +134,50 @@ test('a notification tapped before the account has loaded opens its screen', asy
   expect(
     await phone.getByRole('tab', /^Calls/).getAttribute('aria-selected'),
   ).toBe('true');
+});
+
+describe('the actions of a contact', () => {
+  const email = 'courier@outside.test';
+
+  async function pressAction(label) {
+    await openScreen(persona.id, 'Contacts');
+    await phone.tap(/Courier/);
+    await phone.getByText(label).click();
+  }
+
+  beforeAll(async () => {
+    await phone.setSwitches({ appState: 'foreground', microphone: 'granted' });
+    persona = await createPersonaWithNumber(phone, 'Parcels');
+    await phone.evaluate(
+      async ({ client: { modules } }, { id, contact }) => {
+        await modules.addresses.assignAddress(id, {
+          localPart: 'parcels',
+          expiresAt: null,
+        });
+        await modules.contacts.addContact(id, contact);
+      },
+      {
+        id: persona.id,
+        contact: { name: 'Courier', number: buyer.e164, email },
+      },
+    );
+  });
+
+  test('Send an email opens the composer with their address', async () => {
+    await pressAction('Send an email');
+    await waitUntil(async () =>
+      expect(await phone.getByRole('textbox', 'To').inputValue()).toContain(
+        email,
+      ),
+    );
+  });
+
+  test('Call rings them from the persona’s number', async () => {
+    await pressAction('Call');
+    await waitUntil(() =>
+      expect(buyer.phone.modules.calls.getCall()).toMatchObject({
+        remoteE164: persona.e164,
+      }),
+    );
+  });
 });

@@ -61,6 +61,8 @@ function escapeAndroidMarkup(text: string): string {
 
 export function createNativeNotificationsDevice(): NotificationsDevice {
   const presses = createBufferedEmitter<NotificationTarget>();
+  // The app lock subscribes again at each unlock, which must not replay the launch.
+  let isFirstSubscription = true;
 
   function emitPress(notification?: Notification): void {
     const payload = parsePayload(notification);
@@ -104,11 +106,16 @@ export function createNativeNotificationsDevice(): NotificationsDevice {
     cancelAll: () => notifee.cancelAllNotifications(),
     onPress(listener) {
       // iOS reports the press that launched the app as an event; Android may not.
-      if (Platform.OS === 'android' && !presses.hasBufferedValue()) {
+      if (
+        isFirstSubscription &&
+        Platform.OS === 'android' &&
+        !presses.hasBufferedValue()
+      ) {
         void notifee
           .getInitialNotification()
           .then(initial => emitPress(initial?.notification));
       }
+      isFirstSubscription = false;
       return presses.subscribe(listener);
     },
   };
