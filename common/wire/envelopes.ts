@@ -81,6 +81,7 @@ export const acknowledgeEnvelopesRequest = {
   name: 'envelope.ack',
   payload: z.array(z.int()).min(1).max(MAX_ENVELOPES_PER_BATCH),
   response: emptySchema,
+  isAnswerOptional: true,
 } as const satisfies SocketRequest;
 
 /** A number from the envelope sequence. It travels in a message's ciphertext, so that every phone orders the message alike. */

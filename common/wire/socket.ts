@@ -22,6 +22,8 @@ export interface SocketEvent {
 /** A client-to-server socket event, answered through its acknowledgement callback. */
 export interface SocketRequest extends SocketEvent {
   response: z.ZodType;
+  /** The server also runs it without a callback, which saves sending the answer. */
+  isAnswerOptional?: true;
 }
 
 export type SocketAcknowledgement<Response> = { ok: Response } | ErrorBody;

@@ -173,7 +173,9 @@ export async function startFakeSocketServer(
 
     socket.onAny(async (name: string, payload, acknowledge) => {
       const fault = faults.get(name)?.shift();
-      if (typeof acknowledge !== 'function' || fault?.kind === 'dropRequest') {
+      const isIgnored =
+        !acknowledge && name !== acknowledgeEnvelopesRequest.name;
+      if (isIgnored || fault?.kind === 'dropRequest') {
         return;
       }
       if (fault?.kind === 'delay') {
@@ -184,7 +186,7 @@ export async function startFakeSocketServer(
           ? { error: fault.code, message: 'injected fault' }
           : buildAcknowledgement(name, payload);
       if (fault?.kind !== 'dropAcknowledgement') {
-        acknowledge(acknowledgement);
+        acknowledge?.(acknowledgement);
       }
       if (account) {
         deliverQueue(account);

@@ -11,6 +11,7 @@ import {
 import type {
   EnvelopeEventName,
   IncomingEnvelope,
+  IncomingEventName,
   OutgoingEnvelope,
 } from '../../common/wire/envelopes';
 import { authenticateRequest, challengeEvent } from '../../common/wire/socket';
@@ -24,7 +25,7 @@ import { waitUntil } from './waitUntil';
 
 export type SigningDevice = Pick<ApiDevice, 'publicKey' | 'signMessage'>;
 export type ReceivedEnvelope = IncomingEnvelope & {
-  eventName: EnvelopeEventName;
+  eventName: IncomingEventName;
 };
 export type RawSocket = Awaited<ReturnType<typeof openSocket>>;
 export type SocketAccount = Awaited<ReturnType<typeof createSocketAccount>>;
@@ -78,7 +79,7 @@ export async function openSocket(url: string, options: SocketOptions = {}) {
       }
       if (options.autoAcknowledge) {
         const sequences = envelopes.map(envelope => envelope.sequence);
-        socket.emit(acknowledgeEnvelopesRequest.name, sequences, () => {});
+        socket.emit(acknowledgeEnvelopesRequest.name, sequences);
       }
     });
   }

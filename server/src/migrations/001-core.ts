@@ -59,6 +59,7 @@ const accountSchema = sql`
     sequence bigint generated always as identity,
     account_id uuid not null references accounts on delete cascade,
     encrypted_details text not null,
+    routing_revision integer not null default 0,
     expires_at timestamptz,
     created_at timestamptz not null
   );
@@ -89,7 +90,8 @@ const accountSchema = sql`
     encrypted_keys text not null,
     expires_at timestamptz,
     is_stopped boolean not null default false,
-    check (num_nonnulls(e164, address) = 1)
+    check (num_nonnulls(e164, address) = 1),
+    check (e164 is null or expires_at is null)
   );
   create index on lines (persona_id);
   create unique index lines_one_number on lines (persona_id)

@@ -72,6 +72,22 @@ const screeningSchema = sql`
   );
 `;
 
+const routingRevisionSchema = sql`
+  create function raise_routing_revision() returns trigger language plpgsql as $$
+  begin
+    update personas set routing_revision = routing_revision + 1
+      where id = coalesce(new.persona_id, old.persona_id);
+    return null;
+  end $$;
+  create trigger raise_routing_revision after update or delete on lines
+    for each row when (old.e164 is not null)
+    execute function raise_routing_revision();
+  -- Every change to screening_hashes also writes the persona's settings.
+  create trigger raise_routing_revision
+    after insert or update or delete on screening_settings
+    for each row execute function raise_routing_revision();
+`;
+
 const pushSchema = sql`
   create table push_tokens (
     account_id uuid primary key references accounts on delete cascade,
@@ -84,6 +100,7 @@ export const relayMigration: Migration = {
     await relaySchema.execute(database);
     await prekeySchema.execute(database);
     await screeningSchema.execute(database);
+    await routingRevisionSchema.execute(database);
     await pushSchema.execute(database);
   },
 };

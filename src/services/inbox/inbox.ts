@@ -144,11 +144,9 @@ export function createInbox({
         await applyBatch(lineSource, batch);
         pendingEnvelopes.splice(0, batch.length);
         failureCount = 0;
-        tasks.run(() =>
-          socket.request(
-            acknowledgeEnvelopesRequest,
-            batch.map(envelope => envelope.sequence),
-          ),
+        socket.notify(
+          acknowledgeEnvelopesRequest,
+          batch.map(envelope => envelope.sequence),
         );
       }
     } catch (error) {

@@ -165,6 +165,11 @@ export function createSocketClient({
       }
       return emitRequest(request, payload);
     },
+    notify(request, payload) {
+      if (status === 'connected') {
+        socket.emit(request.name as string, payload);
+      }
+    },
     subscribe(event, listener) {
       const name: string = event.name;
       const handlePayload = (payload: unknown): void =>

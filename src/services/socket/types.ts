@@ -16,6 +16,11 @@ export interface SocketClient {
     request: R,
     payload: z.output<R['payload']>,
   ): Promise<z.output<R['response']>>;
+  /** Sends `request` without asking for its answer. Does nothing if not connected. */
+  notify<R extends SocketRequest & { isAnswerOptional: true }>(
+    request: R,
+    payload: z.output<R['payload']>,
+  ): void;
   subscribe<E extends SocketEvent>(
     event: E,
     listener: (payload: z.output<E['payload']>) => void,

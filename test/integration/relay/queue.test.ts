@@ -114,6 +114,32 @@ describe('a queued envelope', () => {
   });
 });
 
+describe('a conversation in progress', () => {
+  beforeEach(() => sendText('first'));
+
+  test('ends when the recipient changes its number', async () => {
+    await recipient.assignNumber(recipient.personaId);
+    expect(await sendText('late')).toBe('RECIPIENT_UNAVAILABLE');
+  });
+
+  test('ends when the recipient persona expires', async () => {
+    await recipient.request(personaEndpoints.update, {
+      params: recipient,
+      body: {
+        encryptedDetails: 'AAAA',
+        expiresAt: server.clock.now() + DAY_MS,
+      },
+    });
+    server.clock.advance(DAY_MS);
+    expect(await sendText('late')).toBe('RECIPIENT_UNAVAILABLE');
+  });
+
+  test('ends when the sender changes its number', async () => {
+    await sender.assignNumber(sender.personaId);
+    await expect(sendText('late')).rejects.toMatchObject({ code: 'NOT_FOUND' });
+  });
+});
+
 describe('the queue limit', () => {
   const fillQueueBytes = (freeByteCount = 0) =>
     server.context.database

@@ -101,6 +101,17 @@ describe('screening', () => {
     },
   );
 
+  test('applies a block to the next envelope of a conversation in progress', async () => {
+    const hashes = hashParties({ kind: 'line', value: sender.lineId });
+    await sendText('before');
+    await updateScreening({ blocked: { add: hashes } });
+    await sendText('blocked');
+    await updateScreening({ blocked: { remove: hashes } });
+    await sendText('after');
+    const socket = await connectSocket(server.url, recipient);
+    expect(await socket.waitForTexts(2)).toEqual(['before', 'after']);
+  });
+
   test("does not apply a block to the account's other personas", async () => {
     await updateScreening({ blocked: { add: hashParties(number) } });
     recipient = { ...recipient, ...(await addNumberLine(recipient)) };

@@ -57,7 +57,8 @@ const sendTexts = (...texts) =>
     texts.map(text => buildEnvelope(sender, recipient, text)),
   );
 
-const connectRecipient = () => connectSocket(backend.url, recipient);
+const connectRecipient = options =>
+  connectSocket(backend.url, recipient, options);
 
 const receiveTexts = async count =>
   (await connectRecipient()).waitForTexts(count);
@@ -146,6 +147,16 @@ describe.each([
     await socket.waitForTexts(2);
     await socket.acknowledgeEnvelopes(socket.received.slice(0, 1));
     expect(await receiveTexts(1)).toEqual(['unacknowledged']);
+  });
+
+  test('takes acknowledgements that ask for no answer', async () => {
+    const texts = Array.from(
+      { length: MAX_UNACKNOWLEDGED_ENVELOPES + 1 },
+      (_, index) => `text ${index}`,
+    );
+    await Promise.all(texts.map(text => sendTexts(text)));
+    const socket = await connectRecipient({ autoAcknowledge: true });
+    expect(await socket.waitForTexts(texts.length)).toEqual(texts);
   });
 
   test("ignores an acknowledgement of another account's envelope", async () => {

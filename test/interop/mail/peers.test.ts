@@ -21,7 +21,6 @@ let postfix;
 let mailbox;
 
 beforeAll(async () => {
-  // Below the ephemeral range, so that no outgoing connection takes it before Postfix starts.
   postfixPort = await findFreePort();
   settings.MAIL_RELAY_URL = `smtp://127.0.0.1:${postfixPort}`;
 });
@@ -30,9 +29,9 @@ const { getBackend, createMailbox } = setUpMailBackend(settings);
 
 beforeAll(async () => {
   const { mail } = getBackend().outside;
+  const relayPort = new URL(mail.settings.MAIL_RELAY_URL).port;
   postfix = await startPostfix(postfixPort, {
-    'selvary.test': mail.smtpPort,
-    'outside.test': new URL(mail.settings.MAIL_RELAY_URL).port,
+    transport_maps: `inline:{ selvary.test=smtp:[127.0.0.1]:${mail.smtpPort}, outside.test=smtp:[127.0.0.1]:${relayPort} }`,
   });
 });
 afterAll(() => postfix?.close());

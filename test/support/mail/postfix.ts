@@ -17,24 +17,25 @@ const SERVICES = [
   'error unix - - n - - error',
   'retry unix - - n - - error',
   'discard unix - - n - - discard',
+  'virtual unix - n n - - virtual',
   'anvil unix - - n - 1 anvil',
   'scache unix - - n - 1 scache',
   'postlog unix-dgram n - n - 1 postlogd',
 ];
 
 /** Postfix starts only as root. */
-function runAsRoot(...command) {
+function runAsRoot(...command: string[]) {
   const [file, ...args] =
-    process.getuid() === 0 ? command : ['sudo', '-n', ...command];
+    process.getuid?.() === 0 ? command : ['sudo', '-n', ...command];
   return promisify(execFile)(file, args);
 }
 
-/** A private instance on loopback. It forwards each domain to its loopback port, discards the rest and asks no DNS. */
-export async function startPostfix(port, portByDomain) {
+/** A private instance on loopback. It asks no DNS, and discards whatever `extraSettings` does not route. */
+export async function startPostfix(
+  port: number,
+  extraSettings: Record<string, string>,
+) {
   const directory = await mkdtemp(join(tmpdir(), 'selvary-postfix-'));
-  const transports = Object.entries(portByDomain).map(
-    ([domain, domainPort]) => `${domain}=smtp:[127.0.0.1]:${domainPort}`,
-  );
   const settings = {
     compatibility_level: '3.6',
     queue_directory: join(directory, 'queue'),
@@ -48,12 +49,12 @@ export async function startPostfix(port, portByDomain) {
     inet_protocols: 'ipv4',
     alias_maps: '',
     default_transport: 'discard',
-    transport_maps: `inline:{ ${transports.join(', ')} }`,
     smtp_dns_support_level: 'disabled',
     smtp_tls_security_level: 'may',
     smtpd_peername_lookup: 'no',
+    ...extraSettings,
   };
-  const writeLines = (name, lines) =>
+  const writeLines = (name: string, lines: string[]) =>
     writeFile(join(directory, name), `${lines.join('\n')}\n`);
 
   await chmod(directory, 0o755);
@@ -67,7 +68,12 @@ export async function startPostfix(port, portByDomain) {
     ...SERVICES,
   ]);
   await runAsRoot('/usr/sbin/postfix', '-c', directory, 'start');
+  const { stdout: masterId } = await runAsRoot(
+    'cat',
+    join(settings.queue_directory, 'pid/master.pid'),
+  );
   return {
+    processId: Number(masterId),
     async close() {
       await runAsRoot('/usr/sbin/postfix', '-c', directory, 'stop');
       await runAsRoot('rm', '-r', directory);

@@ -9,6 +9,8 @@ import type { LinesTable } from './tables';
 export interface LiveLine extends PublicLine {
   accountId: string;
   personaId: string;
+  /** The persona's; see `PersonasTable`. */
+  routingRevision: number;
   e164: string | null;
   address: string | null;
 }
@@ -34,6 +36,7 @@ export function selectLiveLines(
       'lines.id',
       'personas.accountId',
       'lines.personaId',
+      'personas.routingRevision',
       'lines.e164',
       'lines.address',
       'lines.identityPublicKey',

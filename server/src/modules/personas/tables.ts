@@ -4,6 +4,8 @@ export interface PersonasTable {
   id: string;
   sequence: Generated<number>;
   accountId: string;
+  /** Triggers raise it whenever the persona's number or screening changes. */
+  routingRevision: Generated<number>;
   encryptedDetails: string;
   expiresAt: Date | null;
   createdAt: Date;

@@ -1,16 +1,16 @@
 import { AppError } from '../../../../common/errors';
-import type { ScreeningVerdict } from '../../../../common/screening';
 import type { EnvelopeResult } from '../../../../common/wire/envelopes';
 import { MAX_SOCKET_MESSAGE_BYTES } from '../../../../common/wire/socket';
 import type { ServerContext } from '../../context';
 import { createBatcher } from '../../services/batcher';
-import type { LinesModule, LiveLine } from '../lines';
+import type { LinesModule } from '../lines';
 import type { ScreeningModule } from '../screening';
 import type { Delivery } from './delivery';
 import { createQueueLimits } from './queueLimits';
-import { insertEnvelopes } from './repository';
+import { commitEmptyRecord, insertEnvelopes } from './repository';
+import { createRouteCache } from './routeCache';
 import { enqueuedTopic } from './topics';
-import type { QueuedEnvelope, Submission } from './types';
+import type { QueuedEnvelope, RoutedSubmission, Submission } from './types';
 import type { WakeScheduler } from './wakeScheduler';
 
 const MAX_BATCH_BYTES = 2 * 2 ** 20;
@@ -33,14 +33,6 @@ interface Dependencies {
   wakeScheduler: WakeScheduler;
 }
 
-interface Route {
-  submission: Submission;
-  sender: { lineId: string; e164: string };
-  recipient: LiveLine;
-}
-
-type ScreenedRoute = Route & { verdict: ScreeningVerdict };
-
 const getByteCount = (submissions: Submission[]): number =>
   submissions.reduce(
     (total, { envelope }) =>
@@ -48,72 +40,27 @@ const getByteCount = (submissions: Submission[]): number =>
     0,
   );
 
-/** Omits recipients that are gone. Returns null if any sender line is not the account's number. */
-function resolveRoutes(
-  submissions: Submission[],
-  linesById: Map<string, LiveLine>,
-): Route[] | null {
-  const routes: Route[] = [];
-  for (const submission of submissions) {
-    const line = linesById.get(submission.envelope.senderLineId);
-    if (line?.accountId !== submission.connection.accountId || !line.e164) {
-      return null;
-    }
-    const recipient = linesById.get(submission.envelope.recipientLineId);
-    if (recipient?.e164) {
-      const sender = { lineId: line.id, e164: line.e164 };
-      routes.push({ submission, sender, recipient });
-    }
-  }
-  return routes;
-}
-
 /** Checks, screens and stores the requests of all connections together. */
 export function createGroupCommit(
   context: ServerContext,
   { delivery, lines, screening, wakeScheduler }: Dependencies,
 ): GroupCommit {
   const { bus, clock, database } = context;
+  const routeCache = createRouteCache(context, { lines, screening });
   const queueLimits = createQueueLimits(context);
   const pendingBytesByAccount = new Map<string, number>();
 
-  async function loadLines(
-    submissions: Submission[],
-  ): Promise<Map<string, LiveLine>> {
-    const lineIds = new Set<string>();
-    for (const { envelope } of submissions) {
-      lineIds.add(envelope.senderLineId).add(envelope.recipientLineId);
-    }
-    const liveLines = await lines.listByIds([...lineIds]);
-    return new Map(liveLines.map(line => [line.id, line]));
-  }
-
-  async function dropBlocked(routes: Route[]): Promise<ScreenedRoute[]> {
-    const verdicts = await screening.screenParties(
-      routes.map(({ sender, recipient }) => ({
-        personaId: recipient.personaId,
-        parties: [
-          { kind: 'line', value: sender.lineId },
-          { kind: 'number', value: sender.e164 },
-        ],
-      })),
-    );
-    return routes
-      .map((route, index) => ({ ...route, verdict: verdicts[index]! }))
-      .filter(({ verdict }) => verdict !== 'blocked');
-  }
-
-  async function storeAndDeliver(routes: ScreenedRoute[]): Promise<void> {
+  async function storeAndDeliver(routed: RoutedSubmission[]): Promise<void> {
     const acceptedAt = clock.now();
-    const envelopes = routes.map(({ submission, sender, recipient }) => ({
+    const envelopes = routed.map(({ submission, route }) => ({
       id: submission.envelope.id,
       body: submission.envelope.body,
       eventName: submission.eventName,
-      recipientAccountId: recipient.accountId,
-      recipientLineId: recipient.id,
-      sender,
+      recipientAccountId: route.recipient.accountId,
+      recipientLineId: route.recipient.lineId,
+      sender: { lineId: route.sender.lineId, e164: route.sender.e164 },
     }));
-    const accountIds = new Set(routes.map(route => route.recipient.accountId));
+    const accountIds = new Set(envelopes.map(item => item.recipientAccountId));
     const sequences = await insertEnvelopes(
       database,
       envelopes,
@@ -125,46 +72,63 @@ export function createGroupCommit(
     );
 
     const committed: QueuedEnvelope[] = [];
-    envelopes.forEach(({ recipientAccountId, eventName, ...fields }, index) => {
-      const sequence = sequences[index];
+    sequences.forEach((sequence, index) => {
       if (!sequence) {
         return;
       }
-      const envelope = { ...fields, sequence, acceptedAt };
+      const {
+        id,
+        recipientLineId,
+        sender,
+        body,
+        eventName,
+        recipientAccountId,
+      } = envelopes[index];
+      const envelope = {
+        id,
+        sequence,
+        acceptedAt,
+        recipientLineId,
+        sender,
+        body,
+      };
       committed.push({ recipientAccountId, eventName, envelope });
-      if (routes[index]?.verdict === 'allow' && eventName !== 'status') {
+      if (routed[index].route.verdict === 'allow' && eventName !== 'status') {
         wakeScheduler.scheduleWake({ accountId: recipientAccountId, sequence });
       }
     });
     delivery.deliverCommitted(committed);
   }
 
+  /** Null for a request in which any sender line is not the account's number. */
   async function commitRequests(
     requests: Submission[][],
   ): Promise<(EnvelopeResult[] | null)[]> {
-    const linesById = await loadLines(requests.flat());
-    const routesByRequest = requests.map(submissions =>
-      resolveRoutes(submissions, linesById),
-    );
-    const routes = routesByRequest.flatMap(resolved => resolved ?? []);
-    const unblocked = await dropBlocked(routes);
-    const refused = await queueLimits.reserveSpace(
-      unblocked.map(route => route.submission),
-    );
-    const stored = unblocked.filter(route => !refused.has(route.submission));
-    if (stored.length > 0) {
-      await storeAndDeliver(stored);
+    const routes = await routeCache.resolveRoutes(requests.flat());
+    const isFromOwnNumbers = (submissions: Submission[]): boolean =>
+      submissions.every(item => routes.get(item) !== 'notOwnNumber');
+    const unblocked: RoutedSubmission[] = [];
+    for (const submission of requests.filter(isFromOwnNumbers).flat()) {
+      const route = routes.get(submission);
+      if (typeof route === 'object' && route.verdict !== 'blocked') {
+        unblocked.push({ submission, route });
+      }
     }
+    const refused = await queueLimits.reserveSpace(unblocked);
+    const stored = unblocked.filter(item => !refused.has(item.submission));
+    // Without a commit, a faster answer would tell a sender that it is blocked.
+    await (stored.length > 0
+      ? storeAndDeliver(stored)
+      : commitEmptyRecord(database));
 
-    const routed = new Set(routes.map(route => route.submission));
     function getResult(submission: Submission): EnvelopeResult {
-      if (!routed.has(submission)) {
+      if (routes.get(submission) === 'recipientUnavailable') {
         return 'RECIPIENT_UNAVAILABLE';
       }
       return refused.has(submission) ? 'RECIPIENT_QUEUE_FULL' : 'accepted';
     }
-    return requests.map((submissions, index) =>
-      routesByRequest[index] ? submissions.map(getResult) : null,
+    return requests.map(submissions =>
+      isFromOwnNumbers(submissions) ? submissions.map(getResult) : null,
     );
   }
 

@@ -6,16 +6,19 @@ import {
   sendEnvelopesSchemas,
 } from '../../../../common/wire/envelopes';
 import type { ServerContext } from '../../context';
+import { createBatcher } from '../../services/batcher';
 import { EVERY_HOUR } from '../../services/jobs';
 import type { LinesModule } from '../lines';
 import type { PushModule } from '../push';
 import type { ScreeningModule } from '../screening';
 import { createDelivery } from './delivery';
 import { createGroupCommit } from './groupCommit';
-import { deleteEnvelopesBefore, reserveSequence } from './repository';
+import { deleteEnvelopesBefore, reserveSequences } from './repository';
 import { createSealedItemEnqueuer } from './sealedItems';
 import type { EnqueueSealedItem } from './sealedItems';
 import { createWakeScheduler } from './wakeScheduler';
+
+const MAX_RESERVATIONS_PER_QUERY = 1000;
 
 export interface RelayModule {
   enqueueSealedItem: EnqueueSealedItem;
@@ -41,13 +44,24 @@ export function createRelayModule(
     wakeScheduler,
   });
 
+  const reservations = createBatcher({
+    maxWeight: MAX_RESERVATIONS_PER_QUERY,
+    getWeight: () => 1,
+    runBatch: (accountIds: string[]) => reserveSequences(database, accountIds),
+  });
+
   for (const eventName of ENVELOPE_EVENT_NAMES) {
     realtime.handleRequest(
       { name: eventName, ...sendEnvelopesSchemas },
       (envelopes, connection) =>
         groupCommit.submit(
           connection.accountId,
-          envelopes.map(envelope => ({ connection, eventName, envelope })),
+          envelopes.map(envelope => ({
+            connection,
+            eventName,
+            envelope,
+            pairKey: envelope.senderLineId + envelope.recipientLineId,
+          })),
         ),
     );
   }
@@ -59,7 +73,7 @@ export function createRelayModule(
     },
   );
   realtime.handleRequest(reserveSequenceRequest, (_payload, connection) =>
-    reserveSequence(database, connection.accountId),
+    reservations.add(connection.accountId),
   );
 
   jobs.schedule('deleteExpiredEnvelopes', EVERY_HOUR, () =>
@@ -72,6 +86,7 @@ export function createRelayModule(
   lifecycle.onStop(async () => {
     // Open sockets would keep adding batches.
     await realtime.close();
+    await reservations.waitUntilIdle();
     await groupCommit.waitUntilIdle();
     await delivery.waitUntilIdle();
     await wakeScheduler.flush();

@@ -6,8 +6,7 @@ import {
 } from '../../../../common/wire/envelopes';
 import type { ServerContext } from '../../context';
 import { EVERY_HOUR } from '../../services/jobs';
-import type { Connection } from '../../services/realtime/types';
-import type { LinePair, Submission } from './types';
+import type { Route, RoutedSubmission, Submission } from './types';
 
 /**
  * A full queue reopens on this timer and not when it drains: two lines that
@@ -15,21 +14,20 @@ import type { LinePair, Submission } from './types';
  */
 export const QUEUE_CLOSURE_MS = 12 * HOUR_MS;
 
-const MAX_ESTIMATES_PER_CONNECTION = 1000;
-
-interface QueueUsage extends LinePair {
+interface QueueUsage {
   envelopeCount: number;
   byteCount: number;
   isClosed: boolean;
 }
 
 export interface QueueLimits {
-  /** Counts `submissions` against their queues, and returns those that do not fit. */
-  reserveSpace(submissions: Submission[]): Promise<Set<Submission>>;
+  /**
+   * Counts `routed` against their queues, and returns those that do not fit. A
+   * closed queue also refuses the retry of a stored envelope, because an answer
+   * that changed on its delivery would show when the phone came online.
+   */
+  reserveSpace(routed: RoutedSubmission[]): Promise<Set<Submission>>;
 }
-
-const getPairKey = (pair: LinePair): string =>
-  pair.senderLineId + pair.recipientLineId;
 
 const isOverLimit = (usage: QueueUsage): boolean =>
   usage.envelopeCount > MAX_QUEUED_ENVELOPES ||
@@ -47,7 +45,7 @@ export function createQueueLimits(context: ServerContext): QueueLimits {
   const { clock, database, jobs } = context;
   // Only the sender's one connection adds to a pair's queue, so its last
   // measurement plus what it has sent since is an upper bound.
-  const estimates = new WeakMap<Connection, Map<string, QueueUsage>>();
+  const estimates = new WeakMap<Route, QueueUsage>();
 
   jobs.schedule('deleteExpiredQueueClosures', EVERY_HOUR, () =>
     database
@@ -57,16 +55,14 @@ export function createQueueLimits(context: ServerContext): QueueLimits {
   );
 
   async function measureUsage(
-    pairs: LinePair[],
-  ): Promise<Map<string, QueueUsage>> {
+    routes: Route[],
+  ): Promise<Map<Route, QueueUsage>> {
     const { rows } = await sql<QueueUsage>`
-      select pairs.*, queued.*, closure.expires_at is not null as is_closed
-      from (
-        select distinct * from unnest(
-          ${pairs.map(pair => pair.recipientLineId)}::uuid[],
-          ${pairs.map(pair => pair.senderLineId)}::uuid[]
-        ) as fields(recipient_line_id, sender_line_id)
-      ) as pairs
+      select queued.*, closure.expires_at is not null as is_closed
+      from unnest(
+        ${routes.map(route => route.recipient.lineId)}::uuid[],
+        ${routes.map(route => route.sender.lineId)}::uuid[]
+      ) with ordinality as pairs(recipient_line_id, sender_line_id, ordinal)
       left join (
         select * from closed_queues where expires_at > ${new Date(clock.now())}
       ) as closure using (recipient_line_id, sender_line_id)
@@ -77,16 +73,20 @@ export function createQueueLimits(context: ServerContext): QueueLimits {
           and sender_line_id = pairs.sender_line_id
           and closure.expires_at is null
       ) as queued
+      order by ordinal
     `.execute(database);
-    return new Map(rows.map(usage => [getPairKey(usage), usage]));
+    return new Map(routes.map((route, index) => [route, rows[index]]));
   }
 
-  async function closeQueue(pair: LinePair): Promise<void> {
-    const { recipientLineId, senderLineId } = pair;
+  async function closeQueue({ recipient, sender }: Route): Promise<void> {
     const expiresAt = new Date(clock.now() + QUEUE_CLOSURE_MS);
     await database
       .insertInto('closedQueues')
-      .values({ recipientLineId, senderLineId, expiresAt })
+      .values({
+        recipientLineId: recipient.lineId,
+        senderLineId: sender.lineId,
+        expiresAt,
+      })
       .onConflict(conflict =>
         conflict
           .columns(['recipientLineId', 'senderLineId'])
@@ -95,43 +95,36 @@ export function createQueueLimits(context: ServerContext): QueueLimits {
       .execute();
   }
 
-  function saveEstimate(connection: Connection, usage: QueueUsage): void {
-    const usageByPair = estimates.get(connection) ?? new Map();
-    if (usageByPair.size >= MAX_ESTIMATES_PER_CONNECTION) {
-      usageByPair.clear();
-    }
-    estimates.set(connection, usageByPair.set(getPairKey(usage), usage));
-  }
-
-  function reserveFromEstimate(submission: Submission): boolean {
-    const { connection, envelope } = submission;
-    const estimate = estimates.get(connection)?.get(getPairKey(envelope));
+  function reserveFromEstimate({
+    route,
+    submission,
+  }: RoutedSubmission): boolean {
+    const estimate = estimates.get(route);
     return estimate !== undefined && addToUsage(estimate, submission);
   }
 
   async function reserveSpace(
-    submissions: Submission[],
+    routed: RoutedSubmission[],
   ): Promise<Set<Submission>> {
     const refused = new Set<Submission>();
-    const unreserved = submissions.filter(item => !reserveFromEstimate(item));
+    const unreserved = routed.filter(item => !reserveFromEstimate(item));
     if (unreserved.length === 0) {
       return refused;
     }
-    const measured = await measureUsage(unreserved.map(item => item.envelope));
+    const measured = await measureUsage([
+      ...new Set(unreserved.map(item => item.route)),
+    ]);
     // A measurement includes none of this batch, so reserved submissions are counted again.
-    for (const submission of submissions) {
-      const usage = measured.get(getPairKey(submission.envelope));
-      if (!usage) {
-        continue;
-      }
-      saveEstimate(submission.connection, usage);
-      if (!addToUsage(usage, submission)) {
+    for (const { route, submission } of routed) {
+      const usage = measured.get(route);
+      if (usage && !addToUsage(usage, submission)) {
         refused.add(submission);
       }
     }
-    for (const usage of measured.values()) {
+    for (const [route, usage] of measured) {
+      estimates.set(route, usage);
       if (!usage.isClosed && isOverLimit(usage)) {
-        await closeQueue(usage);
+        await closeQueue(route);
       }
     }
     return refused;

@@ -2,8 +2,14 @@ import { sql } from 'kysely';
 import type { RawBuilder, Selectable } from 'kysely';
 import { MAX_UNACKNOWLEDGED_ENVELOPES } from '../../../../common/wire/envelopes';
 import type { Database } from '../../services/database';
+import { isUnexpired } from '../../services/database/expiry';
 import type { EnvelopesTable } from './tables';
-import type { EnvelopeKey, NewEnvelope, QueuedEnvelope } from './types';
+import type {
+  EnvelopeKey,
+  NewEnvelope,
+  PersonaRevision,
+  QueuedEnvelope,
+} from './types';
 
 /** Stands for the server as a sender, since nulls would escape the unique index. */
 const NIL_UUID = '00000000-0000-0000-0000-000000000000';
@@ -62,6 +68,36 @@ export async function insertEnvelopes(
     sequences[ordinal - 1] = sequence;
   }
   return sequences;
+}
+
+/** Waits for the write-ahead log to reach the disk, as an insert does, and changes no table. */
+export async function commitEmptyRecord(database: Database): Promise<void> {
+  await sql`select pg_logical_emit_message(true, 'selvary', '')`.execute(
+    database,
+  );
+}
+
+/** Returns the ids of the personas that are deleted, expired or at another revision. */
+export async function findOutdatedPersonas(
+  database: Database,
+  revisions: PersonaRevision[],
+  now: number,
+): Promise<Set<string>> {
+  if (revisions.length === 0) {
+    return new Set();
+  }
+  // A join could be planned as a scan of the table; this subquery always uses the index.
+  const { rows } = await sql<{ personaId: string }>`
+    select persona_id from unnest(
+      ${revisions.map(item => item.personaId)}::uuid[],
+      ${revisions.map(item => item.routingRevision)}::integer[]
+    ) as expected(persona_id, revision)
+    where revision is distinct from (
+      select routing_revision from personas
+      where id = persona_id and ${isUnexpired('personas', now)}
+    )
+  `.execute(database);
+  return new Set(rows.map(row => row.personaId));
 }
 
 export async function deleteEnvelopes(
@@ -169,14 +205,17 @@ interface SequenceReservation {
   oldestQueuedSequence: number | null;
 }
 
-export async function reserveSequence(
+/** One reservation an account, in order. */
+export async function reserveSequences(
   database: Database,
-  accountId: string,
-): Promise<SequenceReservation> {
+  accountIds: string[],
+): Promise<SequenceReservation[]> {
   const { rows } = await sql<SequenceReservation>`
-    select nextval(pg_get_serial_sequence('envelopes', 'sequence')) as sequence,
-      (select min(sequence) from envelopes where recipient_account_id = ${accountId})
+    select nextval('envelopes_sequence_seq') as sequence,
+      (select min(sequence) from envelopes where recipient_account_id = account_id)
         as oldest_queued_sequence
+    from unnest(${accountIds}::uuid[]) with ordinality as requests(account_id, ordinal)
+    order by ordinal
   `.execute(database);
-  return rows[0];
+  return rows;
 }

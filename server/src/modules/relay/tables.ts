@@ -1,6 +1,10 @@
 import type { Generated } from 'kysely';
 import type { IncomingEventName } from '../../../../common/wire/envelopes';
-import type { LinePair } from './types';
+
+interface LinePair {
+  senderLineId: string;
+  recipientLineId: string;
+}
 
 export interface EnvelopesTable extends LinePair {
   sequence: Generated<number>;

@@ -1,3 +1,4 @@
+import type { ScreeningVerdict } from '../../../../common/screening';
 import type {
   IncomingEventName,
   IncomingEnvelope,
@@ -27,9 +28,22 @@ export interface NewEnvelope {
   body: string;
 }
 
-export interface LinePair {
-  senderLineId: string;
-  recipientLineId: string;
+export interface PersonaRevision {
+  personaId: string;
+  routingRevision: number;
+}
+
+export interface RouteEnd extends PersonaRevision {
+  accountId: string;
+  lineId: string;
+  e164: string;
+}
+
+/** Two live numbers, and how the recipient screens the sender. */
+export interface Route {
+  sender: RouteEnd;
+  recipient: RouteEnd;
+  verdict: ScreeningVerdict;
 }
 
 /** An envelope as a phone sent it, before any check. */
@@ -37,4 +51,11 @@ export interface Submission {
   connection: Connection;
   eventName: IncomingEventName;
   envelope: OutgoingEnvelope;
+  /** Identifies the envelope's sender and recipient lines. */
+  pairKey: string;
+}
+
+export interface RoutedSubmission {
+  submission: Submission;
+  route: Route;
 }

@@ -11,7 +11,7 @@ import { createConnectionRegistry } from './connectionRegistry';
 import {
   parsePayload,
   startSocketSession,
-  type UntypedRequestHandler,
+  type RegisteredHandler,
 } from './socketSession';
 import { destroyOnClose, limitSendBuffer } from './transportLimits';
 import type { Realtime } from './types';
@@ -39,7 +39,7 @@ interface RealtimeOptions {
 
 export function createRealtime(options: RealtimeOptions): Realtime {
   const { bus, authenticationTimeoutMs = AUTHENTICATION_TIMEOUT_MS } = options;
-  const handlers = new Map<string, UntypedRequestHandler>();
+  const handlers = new Map<string, RegisteredHandler>();
   const registry = createConnectionRegistry(options);
   const sessionOptions = {
     ...options,
@@ -78,9 +78,11 @@ export function createRealtime(options: RealtimeOptions): Realtime {
       if (handlers.has(request.name)) {
         throw new Error(`request.name ${request.name} already has a handler`);
       }
-      handlers.set(request.name, (payload, connection) =>
-        handler(parsePayload(request, payload), connection),
-      );
+      handlers.set(request.name, {
+        request,
+        handlePayload: (payload, connection) =>
+          handler(parsePayload(request, payload), connection),
+      });
     },
     async emitToAccount(accountId, event, payload) {
       const connection = registry.getConnection(accountId);

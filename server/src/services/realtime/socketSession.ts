@@ -20,16 +20,16 @@ const CHALLENGE_BYTES = 32;
 
 type Acknowledge = (acknowledgement: SocketAcknowledgement<unknown>) => void;
 
-export type UntypedRequestHandler = (
-  payload: unknown,
-  connection: Connection,
-) => Promise<unknown>;
+export interface RegisteredHandler {
+  request: SocketRequest;
+  handlePayload(payload: unknown, connection: Connection): Promise<unknown>;
+}
 
 export interface SocketSessionOptions {
   authenticationTimeoutMs: number;
   clock: Clock;
   database: Database;
-  handlers: ReadonlyMap<string, UntypedRequestHandler>;
+  handlers: ReadonlyMap<string, RegisteredHandler>;
   logger: Logger;
   registry: ConnectionRegistry;
 }
@@ -115,21 +115,27 @@ export function startSocketSession(
         `more than ${MAX_PENDING_SOCKET_REQUESTS} requests are unanswered`,
       );
     }
-    acknowledge({ ok: await handler(payload, connection) });
+    acknowledge({ ok: await handler.handlePayload(payload, connection) });
   }
 
+  /** A phone that awaits no answer learns of a failure by having to reconnect. */
+  const disconnectOnError: Acknowledge = acknowledgement => {
+    if ('error' in acknowledgement) {
+      socket.conn.close(true);
+    }
+  };
+
   socket.onAny(async (name: string, ...eventArguments: unknown[]) => {
-    const acknowledge = eventArguments.pop();
-    if (typeof acknowledge !== 'function') {
+    const hasCallback = typeof eventArguments.at(-1) === 'function';
+    if (!hasCallback && !handlers.get(name)?.request.isAnswerOptional) {
       return;
     }
+    const acknowledge = hasCallback
+      ? (eventArguments.pop() as Acknowledge)
+      : disconnectOnError;
     pendingCount += 1;
     try {
-      await dispatchRequest(
-        name,
-        eventArguments[0],
-        acknowledge as Acknowledge,
-      );
+      await dispatchRequest(name, eventArguments[0], acknowledge);
     } catch (error) {
       acknowledge(buildErrorBody(error, logger));
     } finally {
