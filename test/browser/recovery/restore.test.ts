@@ -79,7 +79,8 @@ beforeAll(async () => {
   });
   await oldPhone.evaluate(
     async ({ client: { modules } }, [id, number]) => {
-      const { cards, contacts, messages, notifications } = modules;
+      const { calls, cards, contacts, messages, notifications } = modules;
+      await calls.acknowledgeWarning('recents');
       await contacts.addContact(id, { name: 'Bike buyer', number, email: '' });
       await cards.saveCard(id, {
         label: 'Shopping',

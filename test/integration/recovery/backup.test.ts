@@ -137,6 +137,43 @@ test.each([
   },
 );
 
+test('the draft of a disappearing message is not backed up', async () => {
+  const { phone, persona } = await fixture.createOwner();
+  await phone.query(
+    `insert into conversations (id, persona_id, own_line_id, thread_key, timer_ms, draft)
+      values ('conversation', ?, 'line', 'thread', ?, 'Door code 4321')`,
+    [persona.id, DAY_MS],
+  );
+  const restoredPhone = await fixture.restorePhone(await exportKey(phone));
+  expect(await restoredPhone.query('select draft from conversations')).toEqual([
+    { draft: '' },
+  ]);
+});
+
+test('a restored group receives what was sent while the phone was lost', async () => {
+  const { owner, contact } = await fixture.createPair();
+  const { number } = await contact.phone.createPersona();
+  const { messages } = contact.phone.modules;
+  const group = await messages.startGroup(contact.persona.id, [
+    owner.e164,
+    number.e164,
+  ]);
+  await messages.sendText(group.id, 'Lunch?');
+  const { conversationId } = await owner.waitForMessage({ text: 'Lunch?' });
+  const key = await exportKey(owner.phone);
+  owner.phone.device.network.setOnline(false);
+  await messages.sendText(group.id, 'At noon');
+  await waitForEmptyOutbox(contact.phone);
+
+  const phone = await fixture.restorePhone(key);
+
+  await waitUntil(async () =>
+    expect(await listMessages(phone, owner)).toContainEqual(
+      expect.objectContaining({ conversationId, text: 'At noon' }),
+    ),
+  );
+});
+
 test('an unsent message is restored as failed, and Retry sends it', async () => {
   const { owner, contact } = await fixture.createPair();
   owner.phone.device.network.setOnline(false);

@@ -42,7 +42,8 @@ async function selectCurrentRows(
 ): Promise<CurrentRow[]> {
   const columns = await listColumns(transaction, table.name);
   const fields = columns.map(
-    ({ name }) => `'${name}', ${table.name}."${name}"`,
+    ({ name }) =>
+      `'${name}', ${table.columnOverrides?.[name] ?? `${table.name}."${name}"`}`,
   );
   const keyConditions = table.key.map(
     (column, index) => `${table.name}.${column} = change.row_key ->> ${index}`,

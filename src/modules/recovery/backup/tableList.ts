@@ -19,6 +19,8 @@ export interface BackupTable {
   personaId: string;
   /** Only rows that satisfy the condition are backed up. Updating one of `columns` re-evaluates the rows they own. */
   filter?: { buildCondition(rowName: string): string; columns: string[] };
+  /** Expressions that are backed up in place of these columns. */
+  columnOverrides?: Record<string, string>;
   /** If given, a row is backed up only while one of its owners is. */
   owners?: RowOwner[];
   /** Runs after a restore has imported every table. Its changes are not uploaded. */
@@ -107,6 +109,9 @@ export const BACKUP_TABLES: BackupTable[] = [
     ],
   }),
   defineTable('history', 'conversations', {
+    columnOverrides: {
+      draft: "iif(conversations.timer_ms is null, conversations.draft, '')",
+    },
     // The latest message may have been a disappearing one, whose position is now free.
     afterRestore: `update conversations set last_position = (
         select coalesce(max(position), 0) from messages where conversation_id = conversations.id
