@@ -5,7 +5,7 @@ import type { MonotonicClock } from '../../device/lock';
 declare const performance: { now(): number };
 
 /**
- * An event from MainActivity, and a user defaults key that AppDelegate rewrites.
+ * An event from MainActivity, and a user defaults key that SceneDelegate rewrites.
  * Both compare the system clock with a native clock that counts sleep.
  */
 const SYSTEM_CLOCK_CHANGED = 'systemClockChanged';
