@@ -5,12 +5,17 @@ module.exports = {
     '@babel/plugin-transform-export-namespace-from',
     [
       'module:react-native-dotenv',
+      { allowlist: ['SERVER_URL'], allowUndefined: false, quiet: true },
+    ],
+    // The plugin treats an empty value as undefined, so optional settings have their own module.
+    [
+      'module:react-native-dotenv',
       {
-        allowlist: ['GOOGLE_MAPS_API_KEY', 'SENTRY_DSN', 'SERVER_URL'],
-        allowUndefined: false,
-        path: process.env.ENV_FILE ?? '.env',
+        moduleName: '@env/optional',
+        allowlist: ['GOOGLE_MAPS_API_KEY', 'SENTRY_DSN'],
         quiet: true,
       },
+      'optional-settings',
     ],
     // Must be last.
     'react-native-worklets/plugin',

@@ -54,9 +54,7 @@ function compileBytecode(bundlePath: string, bytecodePath: string): void {
 }
 
 process.chdir(PROJECT_ROOT);
-// Babel reads the file itself, because it treats an empty environment variable as unset.
-process.env.ENV_FILE = existsSync('.env') ? '.env' : '.env.example';
-process.loadEnvFile(process.env.ENV_FILE);
+process.loadEnvFile(existsSync('.env') ? '.env' : '.env.example');
 console.log(`Bundling with SERVER_URL=${process.env.SERVER_URL}`);
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
 

@@ -1,6 +1,7 @@
-import { readClientConfig } from '../../../src/config/env';
+import { readClientConfig, readSentryDsn } from '../../../src/config/env';
 
 jest.mock('@env', () => ({}), { virtual: true });
+jest.mock('@env/optional', () => ({}), { virtual: true });
 
 function readServerUrl(value) {
   jest.requireMock('@env').SERVER_URL = value;
@@ -19,3 +20,7 @@ test.each(['selvary.example', 'https://selvary.example/api'])(
     expect(() => readServerUrl(value)).toThrow('SERVER_URL must be an origin');
   },
 );
+
+test('reads an unset SENTRY_DSN as empty', () => {
+  expect(readSentryDsn()).toBe('');
+});
