@@ -1,12 +1,15 @@
 import { fork } from 'node:child_process';
 import type { ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
-import { join } from 'node:path';
 import { SECOND_MS } from '../../../../common/clock';
 import { createPendingRequests } from '../pendingRequests';
 import type { MediaEngine, MediaNetwork } from './types';
 
-const CHILD_ENTRY_POINT = join(__dirname, 'childMain.ts');
+const CHILD_ENTRY_POINT = require.resolve('./childMain');
+/** The built server is JavaScript and needs no loader. */
+const CHILD_NODE_OPTIONS = CHILD_ENTRY_POINT.endsWith('.ts')
+  ? ['--require', 'tsx/cjs']
+  : [];
 const REQUEST_TIMEOUT_MS = 30 * SECOND_MS;
 
 type Method = Exclude<keyof MediaEngine, 'close' | 'warmUp'>;
@@ -39,7 +42,7 @@ export function createChildProcessEngine(
       cwd: __dirname,
       // The child parses untrusted packets and needs none of the server's secrets.
       env: {},
-      execArgv: ['--require', 'tsx/cjs'],
+      execArgv: CHILD_NODE_OPTIONS,
     });
     function handleFailure(error: Error): void {
       if (child === started) {
