@@ -59,7 +59,9 @@ const screensProject = {
     '@shopify/flash-list/jestSetup',
   ],
   testMatch: ['<rootDir>/test/screens/**/*.test.{ts,tsx}'],
-  transform: { '\\.mjs$': 'babel-jest' },
+  transform: {
+    '\\.(m?js|tsx?)$': '<rootDir>/test/support/screens/transformer.js',
+  },
   transformIgnorePatterns: ignorePackagesExcept([
     ...ESM_PACKAGES,
     ...REACT_NATIVE_PACKAGES,

@@ -1,4 +1,5 @@
-import { SENTRY_DSN, SERVER_URL } from '@env';
+import { SERVER_URL } from '@env';
+import { SENTRY_DSN } from '@env/optional';
 import type { ClientConfig } from './app.config';
 
 export function readClientConfig(): ClientConfig {
@@ -13,5 +14,5 @@ export function readClientConfig(): ClientConfig {
 
 /** Empty if this build sends no crash reports. */
 export function readSentryDsn(): string {
-  return SENTRY_DSN.trim();
+  return SENTRY_DSN?.trim() ?? '';
 }
