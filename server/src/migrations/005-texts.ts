@@ -16,14 +16,41 @@ const outgoingSchema = sql`
     encrypted_content bytea,
     accepted_segment_count smallint not null default 0,
     attempt_count integer not null default 0,
-    next_attempt_at timestamptz not null,
+    next_attempt_at timestamptz,
     queued_at timestamptz not null,
     unique (line_id, message_id, recipient_index)
   );
-  create index on outgoing_texts (channel, sequence) where state = 'queued';
+  create index on outgoing_texts (channel, next_attempt_at) where state = 'queued';
   create index on outgoing_texts (thread_hash, sequence) where state = 'queued';
   create index on outgoing_texts (account_id);
   create index on outgoing_texts (queued_at);
+
+  -- Only a thread's oldest queued text has a next_attempt_at. Both triggers rely on lockAccountTexts.
+  create function defer_later_text() returns trigger language plpgsql as $$
+  begin
+    if exists (
+      select from outgoing_texts where state = 'queued' and thread_hash = new.thread_hash
+    ) then
+      new.next_attempt_at = null;
+    end if;
+    return new;
+  end $$;
+  create trigger defer_later_text before insert on outgoing_texts
+    for each row when (new.state = 'queued') execute function defer_later_text();
+
+  create function schedule_next_text() returns trigger language plpgsql as $$
+  begin
+    update outgoing_texts set next_attempt_at = queued_at
+      where next_attempt_at is null and id = (
+        select id from outgoing_texts
+        where state = 'queued' and thread_hash = old.thread_hash
+        order by sequence limit 1
+      );
+    return null;
+  end $$;
+  create trigger schedule_next_text after update of state on outgoing_texts
+    for each row when (old.state = 'queued' and new.state <> 'queued')
+    execute function schedule_next_text();
 
   create table text_receipts (
     carrier_id_hash bytea primary key,

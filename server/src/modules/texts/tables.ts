@@ -22,8 +22,8 @@ export interface OutgoingTextsTable {
   acceptedSegmentCount: Generated<number>;
   /** Raised by each claim, so it also identifies the current lease. */
   attemptCount: Generated<number>;
-  /** The end of the lease while a process is sending. */
-  nextAttemptAt: Date;
+  /** The end of the lease while a process is sending. Null while an older text of the thread is queued. */
+  nextAttemptAt: Date | null;
   queuedAt: Date;
 }
 

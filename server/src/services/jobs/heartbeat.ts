@@ -26,11 +26,17 @@ export async function startHeartbeat(
         values (${workerPoolId}, now() + ${HEARTBEAT_TIMEOUT_MS} * interval '1 millisecond')
         on conflict (worker_pool_id) do update set expires_at = excluded.expires_at
       `.execute(database);
+      // A worker pool can claim a job and die before its first heartbeat is stored.
       await sql`
         with expired as (
           delete from job_heartbeats where expires_at < now() returning worker_pool_id
+        ), unregistered as (
+          select locked_by from graphile_worker.jobs
+          where locked_at < now() - ${HEARTBEAT_TIMEOUT_MS} * interval '1 millisecond'
+            and locked_by not in (select worker_pool_id from job_heartbeats)
         )
-        select graphile_worker.force_unlock_workers(array[worker_pool_id]) from expired
+        select graphile_worker.force_unlock_workers(array[worker_pool_id])
+        from (table expired union table unregistered) as dead
       `.execute(database);
     } catch (error) {
       logger.warn({ err: error }, 'job heartbeat failed');

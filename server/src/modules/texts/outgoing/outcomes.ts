@@ -34,15 +34,15 @@ export interface Outcomes {
 const RETRY_DELAYS_MS = [100, 500, 2000, 5000];
 const ERASED_CONTENT = { encryptedContent: null, threadHash: null };
 
-/** Taken first by every transaction that changes the state of a message's texts. */
-export const lockMessage = (
+/** Taken first by every transaction that queues an account's texts or changes their state. */
+export const lockAccountTexts = (
   transaction: Transaction,
   crypto: ServerCrypto,
-  { accountId, messageId }: MessageKey,
+  accountId: string,
 ): Promise<void> =>
   lockByHash(
     transaction,
-    crypto.computeKeyedHash('text-lock', accountId + messageId),
+    crypto.computeKeyedHash('text-lock', accountId),
   );
 
 export function createOutcomes(
@@ -54,7 +54,7 @@ export function createOutcomes(
     operation: (transaction: Transaction) => Promise<Result>,
   ): Promise<Result> =>
     database.transaction().execute(async transaction => {
-      await lockMessage(transaction, crypto, text);
+      await lockAccountTexts(transaction, crypto, text.accountId);
       return operation(transaction);
     });
 

@@ -39,7 +39,7 @@ export const decryptContent = (
 ): QueuedContent =>
   decodeJson(crypto.decrypt(text.encryptedContent)) as QueuedContent;
 
-/** Leases due texts. Only a thread's oldest is eligible, which keeps order across processes. */
+/** Leases due texts. Only a thread's oldest is ever due, which keeps order across processes. */
 export async function claimTexts(
   database: Database,
   channel: CarrierChannel,
@@ -48,13 +48,9 @@ export async function claimTexts(
 ): Promise<ClaimedText[]> {
   const { rows } = await sql<ClaimedText>`
     with due as materialized (
-      select id from outgoing_texts as candidate
+      select id from outgoing_texts
       where state = 'queued' and channel = ${channel} and next_attempt_at <= ${new Date(now)}
-        and sequence = (
-          select min(sequence) from outgoing_texts
-          where state = 'queued' and thread_hash = candidate.thread_hash
-        )
-      order by sequence
+      order by next_attempt_at
       limit ${limit}
       for no key update skip locked
     )

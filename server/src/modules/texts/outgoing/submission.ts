@@ -12,7 +12,7 @@ import { listStockedNumbers } from '../numberLines';
 import type { NumberLine } from '../numberLines';
 import type { CarrierChannel } from '../tables';
 import type { TextsDependencies } from '../types';
-import { lockMessage } from './outcomes';
+import { lockAccountTexts } from './outcomes';
 import { encryptContent, textQueuedTopic } from './queue';
 import type { QueuedContent } from './queue';
 
@@ -170,7 +170,7 @@ export function createSubmission(
     );
     const key = { accountId, lineId, messageId: request.id };
     await database.transaction().execute(async transaction => {
-      await lockMessage(transaction, crypto, key);
+      await lockAccountTexts(transaction, crypto, accountId);
       await transaction
         .deleteFrom('outgoingTexts')
         .where('lineId', '=', lineId)
