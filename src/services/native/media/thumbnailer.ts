@@ -1,4 +1,3 @@
-import { readFile } from '@dr.pogodin/react-native-fs';
 import { createVideoThumbnail, Image } from 'react-native-compressor';
 import { decodeBase64 } from '../../../../common/encoding';
 import type { Thumbnailer } from '../../device/media';
@@ -7,21 +6,17 @@ import { nativeFileSystem, toFileUri, toPath } from './fileSystem';
 const JPEG_QUALITY = 0.5;
 
 async function scaleImage(path: string, maxSide: number): Promise<Uint8Array> {
-  // The library's own base64 output has line breaks on Android.
-  const scaledPath = toPath(
-    await Image.compress(toFileUri(path), {
-      compressionMethod: 'manual',
-      maxWidth: maxSide,
-      maxHeight: maxSide,
-      quality: JPEG_QUALITY,
-      output: 'jpg',
-    }),
-  );
-  try {
-    return decodeBase64(await readFile(scaledPath, 'base64'));
-  } finally {
-    await nativeFileSystem.delete(scaledPath);
-  }
+  const base64 = await Image.compress(toFileUri(path), {
+    compressionMethod: 'manual',
+    maxWidth: maxSide,
+    maxHeight: maxSide,
+    quality: JPEG_QUALITY,
+    output: 'jpg',
+    // With 'uri', the library returns the source itself if that is the smaller file.
+    returnableOutputType: 'base64',
+  });
+  // Android inserts line breaks.
+  return decodeBase64(base64.replace(/\s/g, ''));
 }
 
 export const nativeThumbnailer: Thumbnailer = {
