@@ -5,7 +5,6 @@ import { addCredit, getLatestAccountId } from '../../support/credit';
 import { dumpRows } from '../../support/databaseRows';
 import {
   exportKey,
-  listTexts,
   runCommand,
   setUpRecoveryFixture,
   waitForStatus,
