@@ -11,6 +11,8 @@ export const MAIL_FORMAT_VERSION = 1;
 /** The `purpose` of `signAndSeal` for a summary. */
 export const MAIL_SUMMARY_PURPOSE = 'mail-summary';
 
+export const MAIL_PART_HASH_BYTES = 32;
+
 export const MAX_MAIL_RECIPIENTS = 20;
 export const MAX_MAIL_ATTACHMENTS = 100;
 export const MAX_MAIL_SUBJECT_LENGTH = 998;
@@ -48,6 +50,8 @@ export const mailPartSchema = z.object({
   index: z.int().min(0).max(MAX_MAIL_ATTACHMENTS),
   key: createFixedBytesSchema(32),
   sizeBytes: z.int().min(0),
+  /** BLAKE2b-256 of the plaintext. A sending phone sets it, since every recipient has `key` and could encrypt other content. */
+  hash: createFixedBytesSchema(MAIL_PART_HASH_BYTES).optional(),
 });
 
 export const mailAttachmentSchema = mailPartSchema.extend({

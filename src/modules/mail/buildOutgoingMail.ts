@@ -9,14 +9,17 @@ import {
   MAX_MAIL_PREVIEW_LENGTH,
   MAX_MAIL_SUBJECT_LENGTH,
 } from '../../../common/wire/mailContent';
-import type { MailSummary } from '../../../common/wire/mailContent';
-import type { Sodium } from '../../services/device/sodium';
+import type {
+  MailAttachment,
+  MailSummary,
+} from '../../../common/wire/mailContent';
 import { generateId } from '../../services/keys/generateId';
 import {
   buildTextPart,
   extractText,
   sanitiseEditorHtml,
 } from '../../services/html/editorHtml';
+import type { MailContext } from './dependencies';
 import { describePart } from './parts';
 import { isOnDomain, parseRecipients } from '../../../common/mailRecipients';
 import type { Draft, MailBody, MailParty } from './types';
@@ -55,12 +58,30 @@ function requireSizeLimits({ files, subject }: Draft, bodyBytes: number): void {
   }
 }
 
-export function buildOutgoingMail(
-  sodium: Sodium,
+async function describeAttachments(
+  { device, media }: MailContext,
+  { files }: Draft,
+): Promise<MailAttachment[]> {
+  const attachments: MailAttachment[] = [];
+  for (const [index, file] of files.entries()) {
+    attachments.push({
+      ...describePart(device.sodium, index + 1, await media.readBytes(file.id)),
+      filename: file.name,
+      contentType: file.mimeType,
+      contentId: null,
+      isInline: false,
+    });
+  }
+  return attachments;
+}
+
+export async function buildOutgoingMail(
+  context: MailContext,
   draft: Draft,
   fromAddress: string,
   mailDomain: string,
-): OutgoingContent {
+): Promise<OutgoingContent> {
+  const { sodium } = context.device;
   const id = generateId(sodium);
   const { to, cc } = parseRecipients(draft);
   const recipients = [...to, ...cc];
@@ -75,17 +96,11 @@ export function buildOutgoingMail(
     references: draft.references,
     html,
     text: buildTextPart(html),
-    attachments: draft.files.map((file, index) => ({
-      ...describePart(sodium, index + 1, file.sizeBytes),
-      filename: file.name,
-      contentType: file.mimeType,
-      contentId: null,
-      isInline: false,
-    })),
+    attachments: await describeAttachments(context, draft),
     unsubscribe: { oneClickUrl: null, mailto: null },
   };
-  const bodyBytes = encodeJson(body).length;
-  requireSizeLimits(draft, bodyBytes);
+  const bodyJson = encodeJson(body);
+  requireSizeLimits(draft, bodyJson.length);
   const summary: MailSummary = {
     version: MAIL_FORMAT_VERSION,
     from: toParty(fromAddress),
@@ -96,7 +111,7 @@ export function buildOutgoingMail(
     isPromotion: false,
     authentication: 'verified',
     isEndToEnd: recipients.every(address => isOnDomain(address, mailDomain)),
-    body: describePart(sodium, 0, bodyBytes),
+    body: describePart(sodium, 0, bodyJson),
   };
   return { id, recipients, summary, body };
 }

@@ -2,9 +2,10 @@ import { concatBytes } from '@noble/hashes/utils.js';
 import { decodeBase64, encodeBase64 } from '../../../common/encoding';
 import { AppError } from '../../../common/errors';
 import { MAIL_CHUNK_BYTES, mailEndpoints } from '../../../common/wire/mail';
+import { MAIL_PART_HASH_BYTES } from '../../../common/wire/mailContent';
 import type { MailPart } from '../../../common/wire/mailContent';
 import type { ClientContext } from '../../app/clientContext';
-import { KEY_BYTES } from '../../services/crypto/bytes';
+import { CryptoError, KEY_BYTES } from '../../services/crypto/bytes';
 import {
   countStreamChunks,
   createStreamDecryptor,
@@ -19,15 +20,21 @@ import type { Mail } from './types';
 /** Above any part that the server accepts. The size comes from the sender, so it is checked. */
 const MAX_PART_BYTES = 64 * 2 ** 20;
 
+const hashPart = (sodium: Sodium, plaintext: Uint8Array): string =>
+  encodeBase64(
+    sodium.crypto_generichash(MAIL_PART_HASH_BYTES, plaintext, null),
+  );
+
 /** Every part gets a key of its own, since a shared key would link two mails. */
 export const describePart = (
   sodium: Sodium,
   index: number,
-  sizeBytes: number,
+  plaintext: Uint8Array,
 ): MailPart => ({
   index,
   key: encodeBase64(sodium.randombytes_buf(KEY_BYTES)),
-  sizeBytes,
+  sizeBytes: plaintext.length,
+  hash: hashPart(sodium, plaintext),
 });
 
 const getSlice = (
@@ -67,7 +74,11 @@ function decryptPart(
     const { start, end } = decryptor.getChunkRange(index);
     return decryptor.decryptChunk(index, ciphertext.subarray(start, end));
   });
-  return concatBytes(...chunks);
+  const plaintext = concatBytes(...chunks);
+  if (part.hash && part.hash !== hashPart(sodium, plaintext)) {
+    throw new CryptoError(`part ${part.index} does not match its hash`);
+  }
+  return plaintext;
 }
 
 const countSlices = (part: MailPart): number =>

@@ -30,8 +30,7 @@ export function createSending(
     scheduleSync,
   }: Drafts & MailSync & Pick<MailModule, 'deleteMails'>,
 ): Sending {
-  const { account, api, changes, clock, database, device, outbox, personas } =
-    context;
+  const { account, api, changes, clock, database, outbox, personas } = context;
 
   async function setUnsentStatus(
     transaction: Transaction,
@@ -84,8 +83,8 @@ export function createSending(
       throw new AppError('PERSONA_HAS_NO_ADDRESS');
     }
     const { features, mailDomain } = await account.getServerInfo();
-    const { id, recipients, summary, body } = buildOutgoingMail(
-      device.sodium,
+    const { id, recipients, summary, body } = await buildOutgoingMail(
+      context,
       draft,
       address.address,
       mailDomain,

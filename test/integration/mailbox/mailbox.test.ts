@@ -3,6 +3,8 @@ import { simpleParser } from 'mailparser';
 import sharp from 'sharp';
 import { buildNewsletter } from '../../../dev/outside/mail/newsletter';
 import { mailCommands } from '../../../dev/phone/commands/mail';
+import { decryptStream } from '../../../server/src/services/streamCipher';
+import { createStreamEncryptor } from '../../../src/services/crypto/stream';
 import { dumpRows } from '../../support/databaseRows';
 import { findPlaintexts } from '../../support/findPlaintexts';
 import { createMailPersona } from '../../support/mailbox/mailPersona';
@@ -444,6 +446,43 @@ describe('mail between Selvary addresses', () => {
         'It is 4321 today',
       ]),
     ).toEqual([]);
+  });
+
+  it("is refused when its body was replaced under the body's key", async () => {
+    const { database } = backend.server.context;
+    otherPhone.device.network.setOnline(false);
+    const mailId = await persona.sendMail({
+      to: recipient.address,
+      html: 'Pay 100',
+    });
+    const key = Buffer.from((await mail.findMail(mailId)).body.key, 'base64');
+    const chunk = await waitUntil(() =>
+      database
+        .selectFrom('mailChunks')
+        .innerJoin('mails', 'mails.id', 'mailChunks.mailId')
+        .innerJoin('lines', 'lines.id', 'mails.lineId')
+        .select(['mailId', 'bytes'])
+        .where('address', '=', recipient.address)
+        .executeTakeFirstOrThrow(),
+    );
+    const body = String(await decryptStream(key, chunk.bytes));
+    const encryptor = createStreamEncryptor(phone.device.sodium, key);
+    const replacement = encryptor.encryptChunk(
+      Buffer.from(body.replaceAll('Pay 100', 'Pay 900')),
+      true,
+    );
+    await database
+      .updateTable('mailChunks')
+      .set({ bytes: Buffer.concat([encryptor.header, replacement]) })
+      .where('mailId', '=', chunk.mailId)
+      .execute();
+    otherPhone.device.network.setOnline(true);
+
+    const received = await recipient.waitForMail('inbox');
+
+    await expect(
+      otherPhone.modules.mail.loadContent(received.id),
+    ).rejects.toThrow('does not match its hash');
   });
 
   it('is not marked end-to-end when an outside address also gets it', async () => {

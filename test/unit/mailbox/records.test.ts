@@ -51,8 +51,8 @@ beforeAll(async () => {
     html: '',
     files: [],
   };
-  ({ summary } = buildOutgoingMail(
-    sodium,
+  ({ summary } = await buildOutgoingMail(
+    { device: { sodium } },
     draft,
     'claimed@selvary.test',
     'selvary.test',
