@@ -58,6 +58,7 @@ const mailboxSchema = sql`
     id uuid not null,
     line_id uuid not null references lines on delete cascade,
     revision bigint not null default nextval('mail_revisions'),
+    is_sent_copy boolean not null,
     primary key (account_id, id)
   );
   create index on mail_deletions (account_id, revision);

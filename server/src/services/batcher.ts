@@ -1,8 +1,13 @@
-import { setImmediate as waitForNextTurn } from 'node:timers/promises';
+import {
+  setImmediate as waitForNextTurn,
+  setTimeout as sleep,
+} from 'node:timers/promises';
 
 interface BatcherOptions<Input, Output> {
   /** A batch closes once its inputs weigh this much. */
   maxWeight: number;
+  /** A pause after each batch that was not full, which lets the next one grow. */
+  minIntervalMs?: number;
   getWeight(input: Input): number;
   /** Resolves to one output an input, in order. A rejection fails the whole batch. */
   runBatch(inputs: Input[]): Promise<Output[] | void>;
@@ -46,6 +51,7 @@ export function createBatcher<Input, Output = void>(
     await waitForNextTurn();
     while (pending.length > 0) {
       const batch = takeBatch();
+      const wasFull = pending.length > 0;
       try {
         const outputs = await options.runBatch(batch.map(({ input }) => input));
         batch.forEach(({ resolve }, index) =>
@@ -53,6 +59,9 @@ export function createBatcher<Input, Output = void>(
         );
       } catch (error) {
         batch.forEach(({ reject }) => reject(error));
+      }
+      if (options.minIntervalMs && !wasFull) {
+        await sleep(options.minIntervalMs);
       }
     }
     draining = undefined;

@@ -1,5 +1,4 @@
 // The server's side of the STREAM file format in docs/encryption.md.
-import { randomBytes } from 'node:crypto';
 import sodium from 'sodium-native';
 import { waitForTimeSlice } from './timeSlicing';
 
@@ -58,12 +57,13 @@ async function forEachChunk(
 export async function encryptStream(
   content: Buffer,
 ): Promise<{ key: Buffer; encrypted: Buffer }> {
-  const key = randomBytes(sodium.crypto_aead_xchacha20poly1305_ietf_KEYBYTES);
+  const key = Buffer.alloc(sodium.crypto_aead_xchacha20poly1305_ietf_KEYBYTES);
+  sodium.randombytes_buf(key);
   const encrypted = Buffer.alloc(
     HEADER_BYTES + content.length + countChunks(content.length) * TAG_BYTES,
   );
   encrypted[0] = STREAM_VERSION;
-  randomBytes(NONCE_PREFIX_BYTES).copy(encrypted, 1);
+  sodium.randombytes_buf(encrypted.subarray(1, HEADER_BYTES));
   await forEachChunk(content, encrypted, ({ plaintext, ciphertext, nonce }) =>
     sodium.crypto_aead_xchacha20poly1305_ietf_encrypt(
       ciphertext,

@@ -40,6 +40,14 @@ const listFolders = async () =>
 const deleteMail = ({ id }) =>
   mailbox.request(mailEndpoints.delete, { body: { ids: [id] } });
 
+async function countRows(table, lineColumn) {
+  const { rows } = await sql`
+    select count(*) from ${sql.table(table)}
+    where ${sql.ref(lineColumn)} = (select id from lines where address = ${mailbox.address})
+  `.execute(getBackend().server.context.database);
+  return rows[0].count;
+}
+
 async function deliverToTrash(target) {
   await deliverSizedMail({ to: target.address });
   const { id } = (await target.listMails()).at(-1);
@@ -78,6 +86,21 @@ describe('the storage limit', () => {
     await deliverSizedMail({ from: BLOCKED_SENDER });
     await deliverSizedMail();
     expect(await listFolders()).toEqual(['inbox', 'blocked', 'inbox']);
+  });
+
+  test('blocked mail that would evict other blocked mail is accepted and dropped', async () => {
+    await fillStorage(MAIL_BYTES);
+    await deliverSizedMail({ from: BLOCKED_SENDER });
+    const mails = await mailbox.listMails();
+    expect(await deliverSizedMail({ from: BLOCKED_SENDER })).toMatch(/^250/);
+    expect(await mailbox.listMails()).toEqual(mails);
+  });
+
+  test('any amount of blocked mail leaves one announcement queued', async () => {
+    for (let count = 0; count < 3; count += 1) {
+      await deliverSizedMail({ from: BLOCKED_SENDER });
+    }
+    expect(await countRows('envelopes', 'recipientLineId')).toBe(1);
   });
 
   test('blocked mail that does not fit is refused like any other, with no banner', async () => {
@@ -164,6 +187,15 @@ describe('Trash and Blocked', () => {
 });
 
 describe('the change feed', () => {
+  test('forgets a deletion once the phone has read past it', async () => {
+    await deliverSizedMail();
+    await deleteMail((await mailbox.listMails())[0]);
+    const { cursor } = await mailbox.listChanges();
+    expect(await countRows('mailDeletions', 'lineId')).toBe(1);
+    await mailbox.listChanges(cursor);
+    expect(await countRows('mailDeletions', 'lineId')).toBe(0);
+  });
+
   test('lists only what changed after the cursor', async () => {
     await Promise.all([1, 2, 3].map(() => deliverSizedMail()));
     const [, read, deleted] = await mailbox.listMails();

@@ -1,5 +1,5 @@
 import { execFile, execFileSync } from 'node:child_process';
-import { randomBytes, randomInt } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 import { promisify } from 'node:util';
 import { findFreePort } from '../../../dev/rig/ports';
 import { fillMailStorage } from '../../support/mail/fillMailStorage';

@@ -22,6 +22,8 @@ export interface LinesModule {
   /** Takes a full address in any case. */
   findByAddress: FindLine;
   listByIds: ListLines<string[]>;
+  /** Takes full addresses in lower case. */
+  listByAddresses: ListLines<string[]>;
   listByPersona: ListLines<string>;
   listByAccount: ListLines<string>;
   /** Throws NOT_FOUND unless the line is live and belongs to `accountId`. */
@@ -92,6 +94,8 @@ export function createLinesModule({
     findByAddress: (address, transaction) =>
       findLine('lines.address', address.toLowerCase(), transaction),
     listByIds: (ids, transaction) => listLines('lines.id', ids, transaction),
+    listByAddresses: (addresses, transaction) =>
+      listLines('lines.address', addresses, transaction),
     listByPersona: (personaId, transaction) =>
       listLines('lines.personaId', [personaId], transaction),
     listByAccount: (accountId, transaction) =>

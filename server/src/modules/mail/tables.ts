@@ -53,7 +53,10 @@ declare module '../../services/database/tables' {
   interface Tables {
     mails: MailsTable;
     mailChunks: MailKey & StoredChunk;
-    mailDeletions: Pick<MailsTable, 'accountId' | 'id' | 'lineId' | 'revision'>;
+    mailDeletions: Pick<
+      MailsTable,
+      'accountId' | 'id' | 'lineId' | 'revision'
+    > & { isSentCopy: boolean };
     mailStorage: MailStorageTable;
     mailUploads: StoredChunk & {
       lineId: string;

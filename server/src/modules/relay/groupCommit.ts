@@ -3,6 +3,7 @@ import type { EnvelopeResult } from '../../../../common/wire/envelopes';
 import { MAX_SOCKET_MESSAGE_BYTES } from '../../../../common/wire/socket';
 import type { ServerContext } from '../../context';
 import { createBatcher } from '../../services/batcher';
+import { createKeyedCounter } from '../../services/keyedCounter';
 import type { LinesModule } from '../lines';
 import type { ScreeningModule } from '../screening';
 import type { Delivery } from './delivery';
@@ -48,7 +49,7 @@ export function createGroupCommit(
   const { bus, clock, database } = context;
   const routeCache = createRouteCache(context, { lines, screening });
   const queueLimits = createQueueLimits(context);
-  const pendingBytesByAccount = new Map<string, number>();
+  const pendingBytesByAccount = createKeyedCounter();
 
   async function storeAndDeliver(routed: RoutedSubmission[]): Promise<void> {
     const acceptedAt = clock.now();
@@ -138,22 +139,15 @@ export function createGroupCommit(
     runBatch: commitRequests,
   });
 
-  function addPendingBytes(accountId: string, byteCount: number): number {
-    const total = (pendingBytesByAccount.get(accountId) ?? 0) + byteCount;
-    if (total === 0) {
-      pendingBytesByAccount.delete(accountId);
-    } else {
-      pendingBytesByAccount.set(accountId, total);
-    }
-    return total;
-  }
-
   return {
     waitUntilIdle: batcher.waitUntilIdle,
     async submit(accountId, submissions) {
       const byteCount = getByteCount(submissions);
       try {
-        if (addPendingBytes(accountId, byteCount) > MAX_SOCKET_MESSAGE_BYTES) {
+        if (
+          pendingBytesByAccount.add(accountId, byteCount) >
+          MAX_SOCKET_MESSAGE_BYTES
+        ) {
           throw new AppError('RATE_LIMITED', 'too many bytes await a commit');
         }
         const results = await batcher.add(submissions);
@@ -165,7 +159,7 @@ export function createGroupCommit(
         }
         return results;
       } finally {
-        addPendingBytes(accountId, -byteCount);
+        pendingBytesByAccount.add(accountId, -byteCount);
       }
     },
   };

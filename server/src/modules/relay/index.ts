@@ -14,15 +14,13 @@ import type { ScreeningModule } from '../screening';
 import { createDelivery } from './delivery';
 import { createGroupCommit } from './groupCommit';
 import { deleteEnvelopesBefore, reserveSequences } from './repository';
-import { createSealedItemEnqueuer } from './sealedItems';
-import type { EnqueueSealedItem } from './sealedItems';
+import { createSealedItemQueue } from './sealedItems';
+import type { SealedItemQueue } from './sealedItems';
 import { createWakeScheduler } from './wakeScheduler';
 
 const MAX_RESERVATIONS_PER_QUERY = 1000;
 
-export interface RelayModule {
-  enqueueSealedItem: EnqueueSealedItem;
-}
+export type RelayModule = SealedItemQueue;
 
 interface Dependencies {
   lines: LinesModule;
@@ -92,7 +90,5 @@ export function createRelayModule(
     await wakeScheduler.flush();
   });
 
-  return {
-    enqueueSealedItem: createSealedItemEnqueuer(context, lines, wakeScheduler),
-  };
+  return createSealedItemQueue(context, lines, wakeScheduler);
 }

@@ -38,7 +38,7 @@ export async function insertEnvelopes(
       select * from unnest(
         ${envelopes.map(envelope => envelope.recipientAccountId)}::uuid[],
         ${envelopes.map(envelope => envelope.recipientLineId)}::uuid[],
-        ${envelopes.map(({ sender }) => sender?.lineId ?? NIL_UUID)}::uuid[],
+        ${envelopes.map(({ sender, collapseId }) => sender?.lineId ?? collapseId ?? NIL_UUID)}::uuid[],
         ${envelopes.map(envelope => envelope.id)}::uuid[],
         ${envelopes.map(({ sender }) => sender?.e164)}::text[],
         ${envelopes.map(envelope => envelope.eventName)}::text[],
@@ -107,6 +107,30 @@ export async function deleteEnvelopes(
   await sql`
     delete from envelopes
     where (recipient_account_id, sequence) in (${selectKeys(keys)})
+  `.execute(database);
+}
+
+/** Deletes the queued envelopes that `envelopes` replace. */
+export async function deleteCollapsedEnvelopes(
+  database: Database,
+  envelopes: NewEnvelope[],
+): Promise<void> {
+  const collapsing = envelopes.filter(envelope => envelope.collapseId);
+  if (collapsing.length === 0) {
+    return;
+  }
+  // A locked row is being deleted by its acknowledgement, and waiting for that could deadlock.
+  await sql`
+    delete from envelopes where (recipient_account_id, sequence) in (
+      select queued.* from unnest(
+        ${collapsing.map(envelope => envelope.recipientLineId)}::uuid[],
+        ${collapsing.map(envelope => envelope.collapseId)}::uuid[]
+      ) as replacements(line_id, collapse_id), lateral (
+        select recipient_account_id, sequence from envelopes
+        where recipient_line_id = line_id and sender_line_id = collapse_id
+        for update skip locked
+      ) as queued
+    )
   `.execute(database);
 }
 

@@ -2,9 +2,9 @@ import { encodeJson } from '../../../../common/encoding';
 import type { IncomingEventName } from '../../../../common/wire/envelopes';
 import type { ServerContext } from '../../context';
 import type { Transaction } from '../../services/database';
-import type { LinesModule } from '../lines';
-import { insertEnvelopes } from './repository';
-import { enqueuedTopic, sealedItemCommittedTopic } from './topics';
+import type { LinesModule, LiveLine } from '../lines';
+import { deleteCollapsedEnvelopes, insertEnvelopes } from './repository';
+import { enqueuedTopic, sealedItemsCommittedTopic } from './topics';
 import type { WakeScheduler } from './wakeScheduler';
 
 export interface SealedItem {
@@ -16,52 +16,83 @@ export interface SealedItem {
   item: unknown;
   /** Suppresses the push wake-up, as a `silent` or `held` verdict requires. `status` never wakes. */
   isSilent?: boolean;
+  /** A constant UUID. The item replaces those with the same one in its line's queue. */
+  collapseId?: string;
 }
 
-/** Delivers after `transaction` commits. Resolves to false, storing nothing, if the line is not live. */
-export type EnqueueSealedItem = (
-  transaction: Transaction,
-  sealedItem: SealedItem,
-) => Promise<boolean>;
+export interface SealedItemQueue {
+  /** Delivers after `transaction` commits. Resolves to false, storing nothing, if the line is not live. */
+  enqueueSealedItem(
+    transaction: Transaction,
+    sealedItem: SealedItem,
+  ): Promise<boolean>;
+  /** The same for many items at once, whose lines `transaction` has found to be live. */
+  enqueueSealedItems(
+    transaction: Transaction,
+    sealedItems: (Omit<SealedItem, 'lineId'> & { line: LiveLine })[],
+  ): Promise<void>;
+}
 
-export function createSealedItemEnqueuer(
+export function createSealedItemQueue(
   { bus, clock, crypto }: ServerContext,
   lines: LinesModule,
   wakeScheduler: WakeScheduler,
-): EnqueueSealedItem {
-  bus.subscribe(sealedItemCommittedTopic, wakeScheduler.scheduleWake);
+): SealedItemQueue {
+  bus.subscribe(sealedItemsCommittedTopic, keys =>
+    keys.forEach(wakeScheduler.scheduleWake),
+  );
 
-  return async (transaction, { lineId, eventName, id, item, isSilent }) => {
-    const line = await lines.findById(lineId, transaction);
-    if (!line) {
-      return false;
-    }
-    const { accountId, inboxPublicKey } = line;
-    const sealed = crypto.sealToInbox(inboxPublicKey, encodeJson(item));
-    const envelope = {
-      id,
-      eventName,
-      recipientAccountId: accountId,
-      recipientLineId: lineId,
-      sender: null,
-      body: sealed.toString('base64'),
-    };
-    const [sequence] = await insertEnvelopes(
+  const enqueueSealedItems: SealedItemQueue['enqueueSealedItems'] = async (
+    transaction,
+    sealedItems,
+  ) => {
+    const envelopes = sealedItems.map(
+      ({ line, id, eventName, item, collapseId }) => ({
+        id,
+        eventName,
+        collapseId,
+        recipientAccountId: line.accountId,
+        recipientLineId: line.id,
+        sender: null,
+        body: crypto
+          .sealToInbox(line.inboxPublicKey, encodeJson(item))
+          .toString('base64'),
+      }),
+    );
+    await deleteCollapsedEnvelopes(transaction, envelopes);
+    const sequences = await insertEnvelopes(
       transaction,
-      [envelope],
+      envelopes,
       clock.now(),
       bus.buildPublication(enqueuedTopic, {
-        accountIds: [accountId],
+        accountIds: sealedItems.map(({ line }) => line.accountId),
         skipSource: false,
       }),
     );
-    if (sequence && !isSilent && eventName !== 'status') {
-      await bus.publish(
-        sealedItemCommittedTopic,
-        { accountId, sequence },
-        { processId: bus.processId, transaction },
-      );
+    const wakingKeys = sealedItems.flatMap(
+      ({ line, eventName, isSilent }, index) => {
+        const sequence = sequences[index];
+        return sequence && !isSilent && eventName !== 'status'
+          ? { accountId: line.accountId, sequence }
+          : [];
+      },
+    );
+    if (wakingKeys.length > 0) {
+      await bus.publish(sealedItemsCommittedTopic, wakingKeys, {
+        processId: bus.processId,
+        transaction,
+      });
     }
-    return true;
+  };
+
+  return {
+    enqueueSealedItems,
+    async enqueueSealedItem(transaction, sealedItem) {
+      const line = await lines.findById(sealedItem.lineId, transaction);
+      if (line) {
+        await enqueueSealedItems(transaction, [{ ...sealedItem, line }]);
+      }
+      return line !== null;
+    },
   };
 }

@@ -12,7 +12,7 @@ export const enqueuedTopic = {
 } as const satisfies BusTopic;
 
 /** Sent by a process to itself, to learn when a caller's transaction commits. */
-export const sealedItemCommittedTopic = {
-  name: 'relay.sealedItemCommitted',
-  payload: z.object({ accountId: z.string(), sequence: z.int() }),
+export const sealedItemsCommittedTopic = {
+  name: 'relay.sealedItemsCommitted',
+  payload: z.array(z.object({ accountId: z.string(), sequence: z.int() })),
 } as const satisfies BusTopic;

@@ -24,6 +24,8 @@ export interface NewEnvelope {
   recipientAccountId: string;
   recipientLineId: string;
   sender: IncomingEnvelope['sender'];
+  /** For a sealed item, stored in place of a sender's line id. */
+  collapseId?: string;
   /** Base64. */
   body: string;
 }

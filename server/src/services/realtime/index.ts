@@ -84,6 +84,7 @@ export function createRealtime(options: RealtimeOptions): Realtime {
           handler(parsePayload(request, payload), connection),
       });
     },
+    listRequests: () => [...handlers.values()].map(({ request }) => request),
     async emitToAccount(accountId, event, payload) {
       const connection = registry.getConnection(accountId);
       if (connection) {

@@ -27,6 +27,8 @@ export interface Realtime {
     request: Request,
     handler: SocketRequestHandler<Request>,
   ): void;
+  /** Every request that has a handler. */
+  listRequests(): SocketRequest[];
   /** Reaches the phone on any process, at most once. Nothing is queued for an offline phone. */
   emitToAccount<Event extends SocketEvent>(
     accountId: string,

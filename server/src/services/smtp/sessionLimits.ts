@@ -2,6 +2,7 @@ import type { SMTPServer, SMTPServerSession } from 'smtp-server';
 import { MINUTE_MS, SECOND_MS } from '../../../../common/clock';
 import type { Clock } from '../../../../common/clock';
 import { getNetwork } from '../http/network';
+import { createKeyedCounter } from '../keyedCounter';
 import { SLICE_BYTES, waitForTimeSlice } from '../timeSlicing';
 import { SmtpRefusal } from './replies';
 import type { RefusalReason } from './replies';
@@ -12,6 +13,7 @@ export const MAX_MESSAGE_BYTES = 40 * 2 ** 20;
 const MAX_DISCARDED_BYTES = 2 * MAX_MESSAGE_BYTES;
 /** For all messages in progress. Those of one slice are exempt, so large mail cannot shut out small. */
 const MAX_BUFFERED_BYTES = 4 * MAX_MESSAGE_BYTES;
+const MAX_BUFFERED_BYTES_PER_NETWORK = MAX_MESSAGE_BYTES;
 const MAX_CONNECTIONS_PER_NETWORK = 20;
 const MAX_REFUSED_RECIPIENTS = 100;
 /** For reaching DATA, and for DATA itself before the allowance that its bytes earn. */
@@ -51,7 +53,25 @@ export function createSessionLimits({
   getConnections,
 }: Dependencies): SessionLimits {
   const states = new Map<string, SessionState>();
+  const bufferedBytesByNetwork = createKeyedCounter();
   let totalBufferedBytes = 0;
+
+  /** Returns whether the buffers are still within their limits. */
+  function addBufferedBytes(
+    session: SMTPServerSession,
+    byteCount: number,
+  ): boolean {
+    totalBufferedBytes += byteCount;
+    const networkBytes = bufferedBytesByNetwork.add(
+      getNetwork(session.remoteAddress),
+      byteCount,
+    );
+    return (
+      totalBufferedBytes <= MAX_BUFFERED_BYTES &&
+      networkBytes <=
+        MAX_BUFFERED_BYTES_PER_NETWORK * Math.max(1, rateLimitMultiplier)
+    );
+  }
 
   function setDeadline(session: SMTPServerSession, deadline: number): void {
     const state = states.get(session.id);
@@ -97,7 +117,7 @@ export function createSessionLimits({
     }
   }
 
-  /** On success, the message's length stays in `totalBufferedBytes`. */
+  /** On success, the message's length stays counted as buffered. */
   async function readMessage(
     session: SMTPServerSession,
     stream: AsyncIterable<Buffer>,
@@ -107,14 +127,16 @@ export function createSessionLimits({
     let receivedBytes = 0;
     let refusal: RefusalReason | undefined;
     const discardChunks = (): void =>
-      chunks.splice(0).forEach(chunk => (totalBufferedBytes -= chunk.length));
+      chunks
+        .splice(0)
+        .forEach(chunk => addBufferedBytes(session, -chunk.length));
 
     setDeadline(session, startedAt + STAGE_TIMEOUT_MS);
     try {
       for await (const chunk of stream) {
         chunks.push(chunk);
         receivedBytes += chunk.length;
-        totalBufferedBytes += chunk.length;
+        const hasBufferSpace = addBufferedBytes(session, chunk.length);
         const allowedMs = STAGE_TIMEOUT_MS + receivedBytes / MIN_BYTES_PER_MS;
         setDeadline(
           session,
@@ -127,7 +149,7 @@ export function createSessionLimits({
           disconnectSession(session.id, 'tooLarge');
         } else if (receivedBytes > MAX_MESSAGE_BYTES) {
           refusal = 'tooLarge';
-        } else if (totalBufferedBytes > MAX_BUFFERED_BYTES) {
+        } else if (!hasBufferSpace) {
           refusal = 'busy';
         }
         if (refusal) {
@@ -155,7 +177,7 @@ export function createSessionLimits({
     try {
       await handleMessage(raw);
     } finally {
-      totalBufferedBytes -= raw.length;
+      addBufferedBytes(session, -raw.length);
       setDeadline(session, clock.now() + STAGE_TIMEOUT_MS);
     }
   };

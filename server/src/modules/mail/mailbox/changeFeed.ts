@@ -23,11 +23,26 @@ const toMailRecord = (
   sealedFailures: row.sealedFailures?.toString('base64') ?? null,
 });
 
-export function listChanges(
+/** A Sent copy's record stays, so that a late retry does not send the mail again. */
+async function forgetAppliedDeletions(
+  database: Database,
+  accountId: string,
+  cursor: number,
+): Promise<void> {
+  await database
+    .deleteFrom('mailDeletions')
+    .where('accountId', '=', accountId)
+    .where('revision', '<=', cursor)
+    .where('isSentCopy', '=', false)
+    .execute();
+}
+
+export async function listChanges(
   database: Database,
   accountId: string,
   cursor: number,
 ): Promise<MailChanges> {
+  await forgetAppliedDeletions(database, accountId, cursor);
   // One snapshot, or a commit between the two queries could fall behind the new cursor.
   const snapshot = database.transaction().setIsolationLevel('repeatable read');
   return snapshot.execute(async transaction => {

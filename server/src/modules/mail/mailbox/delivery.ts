@@ -1,9 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import type { Insertable } from 'kysely';
 import { listMailParties } from '../../../../../common/screening';
 import type { ScreeningVerdict } from '../../../../../common/screening';
-import { MAIL_CHANGED_ITEM } from '../../../../../common/wire/mail';
 import type { MailFolder } from '../../../../../common/wire/mail';
 import type { ServerContext } from '../../../context';
 import type { Transaction } from '../../../services/database';
@@ -12,8 +10,14 @@ import type { RelayModule } from '../../relay';
 import type { ScreeningModule } from '../../screening';
 import { sumSizes } from '../chunks';
 import type { MailsTable, StoredChunk } from '../tables';
+import { announceMails, buildAnnouncement } from './announcements';
 import { getFolderExpiry, lockAccounts } from './repository';
-import { evictBlockedMail, getFreeBytes, recordBounce } from './storage';
+import {
+  evictBlockedMail,
+  fitsEveryAccount,
+  getFreeBytes,
+  recordBounce,
+} from './storage';
 
 /** One copy of a mail, for one address. */
 export interface NewMail {
@@ -118,30 +122,14 @@ export function createDelivery(
   { clock }: ServerContext,
   { lines, relay, screening }: DeliveryDependencies,
 ): Delivery {
-  const announceChange: Delivery['announceChange'] = (transaction, change) =>
+  const announceChange: Delivery['announceChange'] = (
+    transaction,
+    { lineId, isSilent },
+  ) =>
     relay.enqueueSealedItem(transaction, {
-      ...change,
-      eventName: 'mail.new',
-      id: randomUUID(),
-      item: MAIL_CHANGED_ITEM,
+      ...buildAnnouncement(isSilent),
+      lineId,
     });
-
-  /** Announces once for each line. */
-  async function announceMails(
-    transaction: Transaction,
-    mails: FiledMail[],
-  ): Promise<void> {
-    const isSilentByLine = new Map<string, boolean>();
-    for (const { line, isSilent } of mails) {
-      isSilentByLine.set(
-        line.id,
-        isSilent && (isSilentByLine.get(line.id) ?? true),
-      );
-    }
-    for (const [lineId, isSilent] of isSilentByLine) {
-      await announceChange(transaction, { lineId, isSilent });
-    }
-  }
 
   /** Resolves to the mails that did not fit. */
   async function storeWithinLimit(
@@ -167,6 +155,13 @@ export function createDelivery(
       if (freeBytes < 0) {
         // Blocked mail from earlier in this batch can be evicted too.
         await insertMails(transaction, pendingInserts.splice(0), clock.now());
+        // Evicting for blocked mail would let a flood of it add deletion records without end.
+        if (
+          mail.folder === 'blocked' &&
+          (await fitsEveryAccount(transaction, [accountId], mail.sizeBytes))
+        ) {
+          continue;
+        }
         freeBytes += await evictBlockedMail(transaction, accountId, -freeBytes);
       }
       if (freeBytes < 0) {
@@ -187,7 +182,7 @@ export function createDelivery(
       announcements.push(mail);
     }
     await insertMails(transaction, pendingInserts, clock.now());
-    await announceMails(transaction, announcements);
+    await announceMails(relay, transaction, announcements);
     return bouncedMails;
   }
 

@@ -33,7 +33,7 @@ export async function lockAccounts(
   `.execute(transaction);
 }
 
-/** Also true once the mail has been deleted. */
+/** For a Sent copy, also true once it has been deleted. */
 export async function hasStoredMail(
   database: Database,
   { accountId, mailId }: MailKey,
@@ -71,10 +71,15 @@ export async function deleteMails(
         .deleteFrom('mails')
         .where('accountId', '=', accountId)
         .where(filter)
-        .returning(['accountId', 'id', 'lineId']),
+        .returning(where => [
+          'accountId',
+          'id',
+          'lineId',
+          where('deliveryStatus', 'is not', null).as('isSentCopy'),
+        ]),
     )
     .insertInto('mailDeletions')
-    .columns(['accountId', 'id', 'lineId'])
+    .columns(['accountId', 'id', 'lineId', 'isSentCopy'])
     .expression(query => query.selectFrom('deleted').selectAll())
     .execute();
 }

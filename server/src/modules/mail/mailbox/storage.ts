@@ -110,3 +110,17 @@ export function recountStorage(
     return getStorage(transaction, accountId);
   });
 }
+
+/** Locks and recounts only the accounts whose counter is wrong, and resolves to their number. */
+export async function recountEveryAccount(database: Database): Promise<number> {
+  const { rows } = await sql<{ accountId: string }>`
+    select account_id from mail_storage where used_bytes <> (
+      select coalesce(sum(size_bytes), 0) from mails
+      where account_id = mail_storage.account_id
+    )
+  `.execute(database);
+  for (const { accountId } of rows) {
+    await recountStorage(database, accountId);
+  }
+  return rows.length;
+}

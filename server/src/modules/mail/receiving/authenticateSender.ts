@@ -1,5 +1,5 @@
-import { authenticate } from 'mailauth';
-import type { AuthenticateResult } from 'mailauth';
+import { authenticate, dkimVerify } from 'mailauth';
+import type { AuthenticateResult, DNSResolver } from 'mailauth';
 import { SECOND_MS } from '../../../../../common/clock';
 import type { MailSummary } from '../../../../../common/wire/mailContent';
 import type { Internet } from '../../../services/internet';
@@ -7,6 +7,7 @@ import type { SmtpTransaction } from '../../../services/smtp/listener';
 import { getAddressDomain } from '../../../services/smtp/relayClient';
 import { SmtpRefusal } from '../../../services/smtp/replies';
 import { toTimeSlicedInput } from '../../../services/timeSlicing';
+import { createDkimKeyResolver } from './dkimKeys';
 import { getHeaderBlock } from './parseMessage';
 
 const MAX_DKIM_SIGNATURES = 5;
@@ -20,6 +21,38 @@ interface ReceivedMessage {
   /** The From address that the reader will show. */
   fromAddress: string;
   transaction: SmtpTransaction;
+}
+
+interface Dependencies {
+  internet: Internet;
+  mailDomain: string;
+}
+
+/** Whether the one author's exact domain signed the whole message, which satisfies any DMARC policy. */
+async function isSignedByAuthor(
+  { raw, fromAddress }: ReceivedMessage,
+  resolver: DNSResolver,
+): Promise<boolean> {
+  const fromDomain = getAddressDomain(fromAddress);
+  if (!fromDomain || !getHeaderBlock(raw).includes(`d=${fromDomain}`)) {
+    return false;
+  }
+  const dkim = await dkimVerify(toTimeSlicedInput(raw), {
+    resolver,
+    maxSignatures: MAX_DKIM_SIGNATURES,
+  });
+  return (
+    dkim.fromFields === 1 &&
+    dkim.fromSyntax === 'valid' &&
+    dkim.headerFrom.length === 1 &&
+    dkim.headerFrom[0] === fromAddress &&
+    dkim.results.some(
+      ({ signingDomain, status }) =>
+        signingDomain === fromDomain &&
+        status.result === 'pass' &&
+        !status.underSized,
+    )
+  );
 }
 
 function judgeWithoutDmarc(
@@ -37,10 +70,9 @@ function judgeWithoutDmarc(
   return spfResult === 'fail' ? 'forged' : 'unverified';
 }
 
-/** Checks SPF, DKIM and DMARC. Throws `SmtpRefusal` under a reject policy, or if the policy is unreadable. */
-export async function authenticateSender(
+async function applyDmarc(
   { raw, fromAddress, transaction }: ReceivedMessage,
-  { internet, mailDomain }: { internet: Internet; mailDomain: string },
+  { internet, mailDomain }: Dependencies,
 ): Promise<Authentication> {
   const headerBlock = getHeaderBlock(raw);
   // Only a signature covers the body.
@@ -87,4 +119,17 @@ export async function authenticateSender(
   return fromDomain === mailDomain && authentication === 'unverified'
     ? 'forged'
     : authentication;
+}
+
+/** Checks SPF, DKIM and DMARC. Throws `SmtpRefusal` under a reject policy, or if the policy is unreadable. */
+export function createSenderAuthenticator(
+  dependencies: Dependencies,
+): (message: ReceivedMessage) => Promise<Authentication> {
+  const resolveDkimKey = createDkimKeyResolver(
+    dependencies.internet.resolveDns,
+  );
+  return async message =>
+    (await isSignedByAuthor(message, resolveDkimKey))
+      ? 'verified'
+      : applyDmarc(message, dependencies);
 }

@@ -20,11 +20,14 @@ import { iterateSlices } from '../../../services/timeSlicing';
 import type { LinesModule, LiveLine } from '../../lines';
 import type { Delivery, DeliveryOutcome, NewMail } from '../mailbox/delivery';
 import { fitsEveryAccount } from '../mailbox/storage';
-import { authenticateSender } from './authenticateSender';
+import { createSenderAuthenticator } from './authenticateSender';
 import { encryptMessage } from './encryptMessage';
 import { parseMessage } from './parseMessage';
 
 const MAX_CHUNKS_PER_COMMIT = 100;
+/** A commit costs far more than a mail in it, and nobody notices this delay in mail. */
+const MIN_COMMIT_INTERVAL_MS = 50;
+const MAX_ADDRESSES_PER_LOOKUP = 100;
 
 const OPERATOR_MAIL_LIMIT: RateLimit = {
   name: 'operatorMail',
@@ -72,13 +75,28 @@ export function startReceiving(
 ): Promise<SmtpListener> {
   const { blobs, config, crypto, database, rateLimits } = context;
   const mailDomain = config.MAIL_DOMAIN;
+  const authenticateSender = createSenderAuthenticator({
+    internet,
+    mailDomain,
+  });
   const commits = createBatcher<NewMail, DeliveryOutcome>({
     maxWeight: MAX_CHUNKS_PER_COMMIT,
+    minIntervalMs: MIN_COMMIT_INTERVAL_MS,
     getWeight: mail => mail.chunks.length,
     runBatch: mails =>
       database
         .transaction()
         .execute(transaction => delivery.deliverMails(transaction, mails)),
+  });
+  const lookups = createBatcher<string, LiveLine | undefined>({
+    maxWeight: MAX_ADDRESSES_PER_LOOKUP,
+    getWeight: () => 1,
+    async runBatch(addresses) {
+      const liveLines = await lines.listByAddresses(addresses);
+      return addresses.map(address =>
+        liveLines.find(line => line.address === address),
+      );
+    },
   });
 
   async function findRecipient(address: string): Promise<Recipient> {
@@ -89,7 +107,7 @@ export function startReceiving(
       throw new SmtpRefusal('relayDenied');
     }
     const localPart = address.slice(0, address.lastIndexOf('@'));
-    const line = await lines.findByAddress(`${localPart}@${mailDomain}`);
+    const line = await lookups.add(`${localPart.toLowerCase()}@${mailDomain}`);
     if (!line) {
       throw new SmtpRefusal('unknownRecipient');
     }
@@ -135,10 +153,11 @@ export function startReceiving(
     recipients: Recipient[],
   ): Promise<void> {
     const message = await parseMessage(raw);
-    const authentication = await authenticateSender(
-      { raw, fromAddress: message.from.address, transaction },
-      { internet, mailDomain },
-    );
+    const authentication = await authenticateSender({
+      raw,
+      fromAddress: message.from.address,
+      transaction,
+    });
     // Omitting From must not get a sender past a block.
     const senderAddress = message.from.address || transaction.sender;
     const { summary, chunks } = await encryptMessage(
