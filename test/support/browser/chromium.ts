@@ -1,5 +1,5 @@
 import { chromium } from 'playwright';
-import type { Browser } from 'playwright';
+import type { Browser, LaunchOptions } from 'playwright';
 import which from 'which';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
@@ -48,9 +48,10 @@ function findChromium(): string {
   return path;
 }
 
+export function getLaunchOptions(): LaunchOptions {
+  return { args: LAUNCH_ARGUMENTS, executablePath: findChromium() };
+}
+
 export function launchChromium(): Promise<Browser> {
-  return chromium.launch({
-    args: LAUNCH_ARGUMENTS,
-    executablePath: findChromium(),
-  });
+  return chromium.launch(getLaunchOptions());
 }
