@@ -20,10 +20,13 @@ const MODULES_BY_LAUNCHER = {
 };
 
 /** Keeps the source's layout, so that paths to assets and child processes, and stack traces, stay the same. */
-function compileSources(outputDirectory: string): void {
+function compileSources(
+  outputDirectory: string,
+  sourceDirectories: string[],
+): void {
   buildSync({
     absWorkingDir: PROJECT_ROOT,
-    entryPoints: ['common', 'server/src'].flatMap(directory =>
+    entryPoints: sourceDirectories.flatMap(directory =>
       readdirSync(join(PROJECT_ROOT, directory), { recursive: true })
         .map(name => join(directory, String(name)))
         .filter(path => path.endsWith('.ts') && !path.endsWith('.d.ts')),
@@ -78,16 +81,27 @@ function writeManifest(outputDirectory: string): void {
   );
 }
 
-function buildServer(outputDirectory: string): void {
+/** `extraDirectories` are relative to the project, and hold another entry point and its imports. */
+export function buildServer(
+  outputDirectory: string,
+  extraDirectories: string[] = [],
+): void {
   if (outputDirectory === DEFAULT_OUTPUT_DIRECTORY) {
     rmSync(outputDirectory, { recursive: true, force: true });
   } else if (existsSync(outputDirectory)) {
     throw new Error(`the output directory ${outputDirectory} already exists`);
   }
-  compileSources(outputDirectory);
+  compileSources(outputDirectory, [
+    'common',
+    'server/src',
+    ...extraDirectories,
+  ]);
   copyAssets(outputDirectory);
   writeManifest(outputDirectory);
-  process.stdout.write(`Built the server in ${outputDirectory}\n`);
 }
 
-buildServer(resolve(process.argv[2] ?? DEFAULT_OUTPUT_DIRECTORY));
+if (require.main === module) {
+  const outputDirectory = resolve(process.argv[2] ?? DEFAULT_OUTPUT_DIRECTORY);
+  buildServer(outputDirectory);
+  process.stdout.write(`Built the server in ${outputDirectory}\n`);
+}

@@ -15,6 +15,8 @@ import { createJobs } from './services/jobs';
 import type { Jobs } from './services/jobs';
 import { createLifecycle } from './services/lifecycle';
 import type { Lifecycle } from './services/lifecycle';
+import { createMetrics } from './services/metrics';
+import type { Metrics } from './services/metrics';
 import { createRateLimits } from './services/rateLimits';
 import type { RateLimits } from './services/rateLimits';
 import { createRealtime } from './services/realtime';
@@ -30,6 +32,7 @@ export interface ServerContext {
   logger: Logger;
   database: Database;
   lifecycle: Lifecycle;
+  metrics: Metrics;
   crypto: ServerCrypto;
   jobs: Jobs;
   rateLimits: RateLimits;
@@ -51,7 +54,19 @@ export function createContext(
   const jobs = createJobs({ ...base, pool });
   const authenticator = createAuthenticator({ ...base, crypto, jobs });
   const lifecycle = createLifecycle(logger);
-  const http = createHttp({ ...base, crypto, authenticator });
+  const metrics = createMetrics({ ...base, lifecycle });
+  metrics.addGauge({
+    name: 'database_waiting_queries',
+    help: 'Queries that wait for a pooled connection.',
+    readValue: () => pool.waitingCount,
+  });
+  const http = createHttp({
+    ...base,
+    crypto,
+    authenticator,
+    lifecycle,
+    metrics,
+  });
   const bus = createBus({ ...base, lifecycle });
   return {
     ...base,
@@ -60,6 +75,7 @@ export function createContext(
     jobs,
     authenticator,
     lifecycle,
+    metrics,
     http,
     bus,
     rateLimits: createRateLimits({ ...base, crypto, jobs }),

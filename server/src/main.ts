@@ -29,6 +29,8 @@ async function runServer(): Promise<void> {
   });
 
   async function stopServer(): Promise<void> {
+    logger.info('server draining');
+    await server.drain();
     logger.info('server stopping');
     setTimeout(() => {
       logger.error('shutdown exceeded SHUTDOWN_TIMEOUT_MS');

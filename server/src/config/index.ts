@@ -6,6 +6,7 @@ import { creditSettings, findCreditProblems } from './credit';
 import { textsSettings, findTextsProblems } from './texts';
 import { mailSettings, findMailProblems } from './mail';
 import { callsSettings, findCallsProblems } from './calls';
+import { operationsSettings } from './operations';
 
 const configSchema = z.object({
   ...coreSettings,
@@ -15,6 +16,7 @@ const configSchema = z.object({
   ...textsSettings,
   ...mailSettings,
   ...callsSettings,
+  ...operationsSettings,
 });
 
 /** Rules that span several settings. Each returns one line for each problem. */

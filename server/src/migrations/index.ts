@@ -7,6 +7,7 @@ import { textsMigration } from './005-texts';
 import { mailMigration } from './006-mail';
 import { callsMigration } from './007-calls';
 import { recoveryMigration } from './008-recovery';
+import { suspensionsMigration } from './009-suspensions';
 
 export const migrations: Record<string, Migration> = {
   '001-core': coreMigration,
@@ -17,4 +18,5 @@ export const migrations: Record<string, Migration> = {
   '006-mail': mailMigration,
   '007-calls': callsMigration,
   '008-recovery': recoveryMigration,
+  '009-suspensions': suspensionsMigration,
 };

@@ -8,12 +8,16 @@ export interface Lifecycle {
   /** Hooks run in reverse order with the database still open, also after a failed start. */
   onStop(hook: Hook): void;
   start(): Promise<void>;
+  /** From then on the process is not ready and takes no new calls. */
+  startDraining(): void;
+  isDraining(): boolean;
   stop(): Promise<void>;
 }
 
 export function createLifecycle(logger: Logger): Lifecycle {
   const startHooks: Hook[] = [];
   const stopHooks: Hook[] = [];
+  let isDraining = false;
 
   return {
     onStart: hook => startHooks.push(hook),
@@ -23,6 +27,10 @@ export function createLifecycle(logger: Logger): Lifecycle {
         await hook();
       }
     },
+    startDraining(): void {
+      isDraining = true;
+    },
+    isDraining: () => isDraining,
     async stop(): Promise<void> {
       for (const hook of stopHooks) {
         try {

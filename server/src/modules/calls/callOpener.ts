@@ -69,10 +69,15 @@ export function createCallOpener(
     if (order.callee.id === undefined) {
       return undefined;
     }
-    const verdict = await screening.screenParty({
+    const screenedVerdict = await screening.screenParty({
       personaId: order.callee.personaId,
       parties: listScreenedParties(order.caller),
     });
+    // A suspended number cannot answer, but keeps its missed calls and voicemail.
+    const verdict =
+      order.callee.isSuspended && screenedVerdict === 'allow'
+        ? 'silent'
+        : screenedVerdict;
     return verdict === 'blocked'
       ? undefined
       : buildLeg(order, order.callee, { direction: 'in', startedAt, verdict });

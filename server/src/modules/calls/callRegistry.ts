@@ -51,19 +51,21 @@ export function createCallRegistry(
     return call;
   }
 
-  /** Also ends a call whose lease was lost, or whose persona or number is gone. */
+  /** Also ends a call whose lease was lost, or whose persona or number is gone or suspended. */
   async function renewLeases(): Promise<void> {
     const renewedCalls = [...calls];
     const legs = renewedCalls.flatMap(call => call.listLegs());
     const heldIds = new Set(await legStore.renewLegs(legs));
     const liveLines = await lines.listByIds(legs.map(leg => leg.lineId));
-    const liveLineIds = new Set(liveLines.map(line => line.id));
+    const usableLineIds = new Set(
+      liveLines.filter(line => !line.isSuspended).map(line => line.id),
+    );
     for (const call of renewedCalls) {
-      const deletedPhone = call.phones.find(
-        ({ leg }) => !liveLineIds.has(leg.lineId),
+      const stoppedPhone = call.phones.find(
+        ({ leg }) => !usableLineIds.has(leg.lineId),
       );
-      if (deletedPhone) {
-        call.dispatch({ type: 'hungUp', side: deletedPhone.side });
+      if (stoppedPhone) {
+        call.dispatch({ type: 'hungUp', side: stoppedPhone.side });
       } else if (!call.listLegs().every(leg => heldIds.has(leg.recordId))) {
         call.dispatch({ type: 'failed', reason: 'serverFailure' });
       }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { CallEndReason } from '../../../../common/wire/calls';
+import type { Lifecycle } from '../../services/lifecycle';
 import type { IncomingSipCall } from '../../services/sip/types';
 import type { LinesModule } from '../lines';
 import type { OpenCall } from './callOpener';
@@ -9,6 +10,7 @@ import type { Voicemail } from './voicemail';
 const VOICEMAIL_REASONS: CallEndReason[] = ['noAnswer', 'declined', 'busy'];
 
 interface Dependencies {
+  lifecycle: Lifecycle;
   lines: LinesModule;
   openCall: OpenCall;
   trunk: Trunk;
@@ -18,8 +20,13 @@ interface Dependencies {
 /** Rings the persona that the carrier is calling, and falls back to voicemail. */
 export async function receiveCarrierCall(
   sipCall: IncomingSipCall,
-  { lines, openCall, trunk, voicemail }: Dependencies,
+  { lifecycle, lines, openCall, trunk, voicemail }: Dependencies,
 ): Promise<void> {
+  if (lifecycle.isDraining()) {
+    // 503 asks the carrier to try its next address.
+    sipCall.reject(503);
+    return;
+  }
   const line = sipCall.to ? await lines.findByNumber(sipCall.to) : null;
   if (!line) {
     sipCall.reject(404);

@@ -46,7 +46,7 @@ interface Dependencies {
 
 /** Starts a phone's call on this process. */
 export function createDialler(
-  { config }: ServerContext,
+  { config, database, lifecycle }: ServerContext,
   { credit, lines, openCall, trunk }: Dependencies,
 ): (request: DialRequest) => Promise<CallStatus> {
   async function dialLine(
@@ -67,6 +67,17 @@ export function createDialler(
     return openCall({ kind: 'app', callId, caller, callee, offer: signal });
   }
 
+  async function requireVoiceNumber(e164: string): Promise<void> {
+    const { hasVoice } = await database
+      .selectFrom('numbers')
+      .select('hasVoice')
+      .where('e164', '=', e164)
+      .executeTakeFirstOrThrow();
+    if (!hasVoice) {
+      throw new AppError('NUMBER_CANNOT_CALL');
+    }
+  }
+
   async function dialNumber(
     { accountId, callId, signal }: DialRequest,
     caller: NumberLine,
@@ -79,6 +90,7 @@ export function createDialler(
         e164 === caller.e164 ? 'OWN_NUMBER' : 'CALLEE_IS_APP_USER',
       );
     }
+    await requireVoiceNumber(caller.e164);
     const { minuteCents } = await credit.authoriseCall({ accountId, e164 });
     validatePhoneOffer(signal);
     const call = await openCall({
@@ -117,6 +129,12 @@ export function createDialler(
     const line = await lines.requireOwned(accountId, lineId);
     if (!line.e164) {
       throw new AppError('PERSONA_HAS_NO_NUMBER');
+    }
+    if (line.isSuspended) {
+      throw new AppError('NUMBER_SUSPENDED');
+    }
+    if (lifecycle.isDraining()) {
+      throw new AppError('SERVER_RESTARTING');
     }
     const caller = { ...line, e164: line.e164 };
     const call =

@@ -36,7 +36,13 @@ export function createCallsModule(
   const finishLeg = createLegFinisher(context, { credit, legStore, relay });
   // These three stop in reverse order, so calls and recordings end while the trunk is up.
   const trunk: Trunk = createTrunk(context, sipCall =>
-    receiveCarrierCall(sipCall, { lines, openCall, trunk, voicemail }),
+    receiveCarrierCall(sipCall, {
+      lifecycle: context.lifecycle,
+      lines,
+      openCall,
+      trunk,
+      voicemail,
+    }),
   );
   const voicemail = createVoicemail(context, { lines, relay });
   const registry = createCallRegistry(context, {

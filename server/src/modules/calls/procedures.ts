@@ -21,7 +21,7 @@ type Result<Definition extends SocketRequest> = z.output<
   Definition['response']
 >;
 
-/** Without `processId`, every process that has a handler runs it and the first reply wins. */
+/** Without `processId`, every process that can handle it does, and the first reply wins. */
 type Procedure<Definition extends SocketRequest> = (
   payload: Payload<Definition>,
   processId?: string,
@@ -31,7 +31,8 @@ type Procedure<Definition extends SocketRequest> = (
 export function defineProcedure<Definition extends SocketRequest>(
   { bus, logger }: ServerContext,
   definition: Definition,
-  handler?: (payload: Payload<Definition>) => Promise<Result<Definition>>,
+  handler: (payload: Payload<Definition>) => Promise<Result<Definition>>,
+  canHandle: () => boolean = () => true,
 ): Procedure<Definition> {
   type Reply = SocketAcknowledgement<Result<Definition>>;
   const requests = createPendingRequests<Reply>(REPLY_TIMEOUT_MS);
@@ -52,19 +53,17 @@ export function defineProcedure<Definition extends SocketRequest>(
   bus.subscribe(replyTopic, ({ requestId, body }) =>
     requests.resolve(requestId, body as Reply),
   );
-  if (handler) {
-    bus.subscribe(requestTopic, async ({ requestId, body }, processId) => {
-      const payload = definition.payload.parse(body) as Payload<Definition>;
-      const reply = await handler(payload).then(
-        ok => ({ ok }),
-        buildErrorReply,
-      );
-      await bus.publish(replyTopic, { requestId, body: reply }, { processId });
-    });
-  }
+  bus.subscribe(requestTopic, async ({ requestId, body }, processId) => {
+    if (!canHandle()) {
+      return;
+    }
+    const payload = definition.payload.parse(body) as Payload<Definition>;
+    const reply = await handler(payload).then(ok => ({ ok }), buildErrorReply);
+    await bus.publish(replyTopic, { requestId, body: reply }, { processId });
+  });
 
   return async (body, processId) => {
-    if (handler && (processId ?? bus.processId) === bus.processId) {
+    if (canHandle() && (processId ?? bus.processId) === bus.processId) {
       return handler(body);
     }
     const reply = await requests.send(requestId =>

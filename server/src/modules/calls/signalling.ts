@@ -64,13 +64,14 @@ export function registerSignalling(
   context: ServerContext,
   { dial, legStore, registry }: Dependencies,
 ): void {
-  const { bus, clock, config, rateLimits, realtime } = context;
+  const { bus, clock, config, lifecycle, rateLimits, realtime } = context;
   const mutexes = new WeakMap<Connection, Mutex>();
 
   const findCarrierProcess = defineProcedure(
     context,
     PROCEDURES.findCarrier,
-    config.ROLES.includes('carrier') ? async () => bus.processId : undefined,
+    async () => bus.processId,
+    () => config.ROLES.includes('carrier') && !lifecycle.isDraining(),
   );
   const dialOnProcess = defineProcedure(context, PROCEDURES.dial, dial);
   const runOnProcess = defineProcedure(

@@ -56,6 +56,7 @@ export function createTrunk(
   lifecycle.onStart(async () => {
     if (isOutsideCallingEnabled(config) && config.ROLES.includes('carrier')) {
       engine = createEngine();
+      engine.warmUp?.();
       userAgent = await startSipUserAgent(
         { ...loadSipOptions(config), onError },
         onIncomingCall,

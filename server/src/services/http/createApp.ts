@@ -10,12 +10,14 @@ import {
   validatorCompiler,
 } from 'fastify-type-provider-zod';
 import type { Logger } from 'pino';
+import { SECOND_MS } from '../../../../common/clock';
 import type { Clock } from '../../../../common/clock';
 import { AppError, ERROR_STATUSES } from '../../../../common/errors';
 import type { ErrorBody } from '../../../../common/errors';
 import { SERVER_TIME_HEADER } from '../../../../common/requestSigning';
 import type { Config } from '../../config';
 import { REQUEST_TIMEOUT_MS } from '../authenticator';
+import type { Metrics } from '../metrics';
 
 const DEFAULT_BODY_LIMIT_BYTES = 64 * 2 ** 10;
 
@@ -23,6 +25,7 @@ export interface AppDependencies {
   config: Config;
   clock: Clock;
   logger: Logger;
+  metrics: Metrics;
 }
 
 function buildErrorBody(error: FastifyError | AppError): ErrorBody {
@@ -40,7 +43,7 @@ function buildErrorBody(error: FastifyError | AppError): ErrorBody {
 
 /** Fastify with the behaviour that every route shares. Its own logger stays off, because it records URLs and IP addresses. */
 export function createApp(dependencies: AppDependencies): FastifyInstance {
-  const { config, clock, logger } = dependencies;
+  const { config, clock, logger, metrics } = dependencies;
 
   function sendError(
     error: FastifyError,
@@ -90,6 +93,17 @@ export function createApp(dependencies: AppDependencies): FastifyInstance {
     if (!app.server.listening) {
       reply.header('connection', 'close');
     }
+    done();
+  });
+  app.addHook('onResponse', ({ method, routeOptions }, reply, done) => {
+    metrics.recordRequest(
+      {
+        method,
+        route: routeOptions.url ?? 'unmatched',
+        status: reply.statusCode,
+      },
+      reply.elapsedTime / SECOND_MS,
+    );
     done();
   });
   return app;

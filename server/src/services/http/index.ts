@@ -11,15 +11,18 @@ import type { Authenticator, Credentials } from '../authenticator';
 import { toBuffer } from '../crypto';
 import type { ServerCrypto } from '../crypto';
 import type { Database } from '../database';
+import type { Lifecycle } from '../lifecycle';
 import { createApp } from './createApp';
 import type { AppDependencies } from './createApp';
 import { getNetwork } from './network';
+import { registerOpenApi } from './openApi';
 import type { AddRoute, Http, RouteHandler, RouteOptions } from './types';
 
 interface Dependencies extends AppDependencies {
   database: Database;
   crypto: ServerCrypto;
   authenticator: Authenticator;
+  lifecycle: Lifecycle;
 }
 
 /** Who the headers name. `credentials`, if any, are verified once the body has arrived. */
@@ -52,7 +55,8 @@ function parseBody(endpoint: Endpoint, rawBody: Buffer): unknown {
 }
 
 export function createHttp(dependencies: Dependencies): Http {
-  const { config, logger, database, crypto, authenticator } = dependencies;
+  const { config, logger, database, crypto, authenticator, lifecycle } =
+    dependencies;
   const app = createApp(dependencies);
   const routeNames: string[] = [];
   app.decorateRequest(CLAIM_DECORATOR, null);
@@ -62,6 +66,9 @@ export function createHttp(dependencies: Dependencies): Http {
 
   app.get('/health', async () => ({ status: 'ok' }));
   app.get('/ready', async () => {
+    if (lifecycle.isDraining()) {
+      throw new AppError('NO_CONNECTION', 'the server is draining');
+    }
     try {
       await sql`select 1`.execute(database);
     } catch (error) {
@@ -72,6 +79,7 @@ export function createHttp(dependencies: Dependencies): Http {
   });
 
   function createRouteAdder<Caller>(
+    { isSigned }: { isSigned: boolean },
     readClaim: (request: FastifyRequest) => Promise<Claim<Caller>>,
   ): AddRoute<Caller> {
     const getClaim = (request: FastifyRequest): Claim<Caller> =>
@@ -90,6 +98,7 @@ export function createHttp(dependencies: Dependencies): Http {
         method: endpoint.method,
         url: endpoint.path,
         schema: buildSchema(endpoint),
+        config: { endpoint, isSigned },
         // Runs before the body is read, so an unknown device cannot upload one.
         onRequest: async request =>
           request.setDecorator(CLAIM_DECORATOR, await readClaim(request)),
@@ -123,7 +132,7 @@ export function createHttp(dependencies: Dependencies): Http {
   }
 
   return {
-    route: createRouteAdder(async request => {
+    route: createRouteAdder({ isSigned: true }, async request => {
       const credentials = authenticator.readCredentials(request.headers);
       const requireAccountId = (): Promise<string> =>
         authenticator.requireAccountId(credentials.publicKey);
@@ -133,13 +142,16 @@ export function createHttp(dependencies: Dependencies): Http {
         recheckCaller: requireAccountId,
       };
     }),
-    selfSignedRoute: createRouteAdder(async request => {
+    selfSignedRoute: createRouteAdder({ isSigned: true }, async request => {
       const credentials = authenticator.readCredentials(request.headers);
       return { caller: { publicKey: credentials.publicKey }, credentials };
     }),
-    unsignedRoute: createRouteAdder(async () => ({ caller: {} })),
+    unsignedRoute: createRouteAdder({ isSigned: false }, async () => ({
+      caller: {},
+    })),
     routeNames,
     server: app.server,
+    registerOpenApi: () => registerOpenApi(app, config.PUBLIC_URL),
     listen: () => app.listen({ host: config.HOST, port: config.PORT }),
     close: () => app.close(),
   };

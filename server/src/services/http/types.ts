@@ -40,6 +40,8 @@ export interface Http {
   /** Every registered route, as `METHOD /path`. */
   routeNames: string[];
   server: Server;
+  /** Must resolve before the first route is added. */
+  registerOpenApi(): Promise<void>;
   /** Resolves to the listening URL. */
   listen(): Promise<string>;
   close(): Promise<void>;

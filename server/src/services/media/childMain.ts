@@ -20,3 +20,5 @@ process.on(
 
 // Also runs when the parent is killed, so that no audio outlives its call.
 process.on('disconnect', () => engine.close().finally(() => process.exit()));
+// Ctrl-C signals the whole process group, and calls outlast it while the parent drains.
+process.on('SIGINT', () => undefined);

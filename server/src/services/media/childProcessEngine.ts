@@ -28,7 +28,7 @@ export interface ChildReply {
 
 /**
  * Keeps audio off the server's event loop, and a native crash out of its
- * process. The child starts with the first call, and again after `onCrash`.
+ * process. The child starts at `warmUp` or the first request, also after `onCrash`.
  */
 export function createChildProcessEngine(
   network: MediaNetwork,

@@ -22,7 +22,7 @@ export interface MediaNetwork {
 
 /** Bridges a phone's WebRTC audio to a carrier's RTP. Calls for one `bridgeId` must not overlap. */
 export interface MediaEngine {
-  /** Called while a call rings, so that its answer does not wait for the engine to start. */
+  /** Starts the engine unless it is running, so that a call does not wait for it. */
   warmUp?(): void;
   /** `carrierMedia` is null until the carrier has described its side. */
   openBridge(
