@@ -12,6 +12,7 @@ import {
 export const textOutcomeSchema = z.enum([
   'delivered',
   'CARRIER_UNREACHABLE',
+  'NUMBER_SUSPENDED',
   'TEXT_ATTACHMENT_UNUSABLE',
   'TEXT_EXPIRED',
   'TEXT_REJECTED',

@@ -9,6 +9,7 @@ const personaFields = { encryptedDetails: 'AAAA', expiresAt: null };
 
 const publicCases = [
   '/health',
+  '/openapi.json',
   '/ready',
   accountEndpoints.getServerInfo.path,
 ].map((path): AuthorisationCase => ({
