@@ -1,15 +1,32 @@
 import { Command } from 'commander';
+import { createCheckCommand } from './commands/check';
+import { createGenerateKeysCommand } from './commands/generateKeys';
 import { createImportNumbersCommand } from './commands/importNumbers';
 import { createImportRatesCommand } from './commands/importRates';
+import { createRecountStorageCommand } from './commands/recountStorage';
 import { createStockCommand } from './commands/stock';
+import {
+  createSuspendCommand,
+  createSuspensionsCommand,
+  createUnsuspendCommand,
+} from './commands/suspensions';
+import { describeError } from './output';
 
 new Command('selvary')
-  .description('Administer the Selvary database at DATABASE_URL.')
+  .description(
+    "Administer a Selvary server. Commands read the server's settings from the environment.",
+  )
+  .addCommand(createGenerateKeysCommand())
+  .addCommand(createCheckCommand())
   .addCommand(createImportNumbersCommand())
   .addCommand(createImportRatesCommand())
   .addCommand(createStockCommand())
+  .addCommand(createSuspendCommand())
+  .addCommand(createUnsuspendCommand())
+  .addCommand(createSuspensionsCommand())
+  .addCommand(createRecountStorageCommand())
   .parseAsync()
-  .catch((error: NodeJS.ErrnoException) => {
-    process.stderr.write(`${error.message || error.code}\n`);
+  .catch((error: unknown) => {
+    process.stderr.write(`${describeError(error)}\n`);
     process.exitCode = 1;
   });

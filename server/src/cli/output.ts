@@ -13,3 +13,9 @@ export function printTable(
     printLine(cells.join(' ').trimEnd());
   }
 }
+
+/** A refused connection to a host with several addresses has a code and no message. */
+export function describeError(error: unknown): string {
+  const { message, code } = error as NodeJS.ErrnoException;
+  return message || String(code);
+}

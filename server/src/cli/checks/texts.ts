@@ -1,0 +1,44 @@
+import { createTransport } from 'nodemailer';
+import smpp from 'smpp';
+import type { Config } from '../../config';
+import {
+  connectSession,
+  createRequestSender,
+  requestBind,
+} from '../../services/smpp/connection';
+import { PROBE_TIMEOUT_MS, waitForAnswer } from './timeout';
+
+/** A text that arrives during the bind is not acknowledged, so the carrier delivers it again. */
+export async function probeSmpp(config: Config): Promise<string> {
+  const session = connectSession(String(config.SMPP_URL));
+  const sendRequest = createRequestSender(session);
+  const failure = new Promise<never>((_resolve, reject) =>
+    session.on('error', reject),
+  );
+
+  async function bindAndUnbind(): Promise<string> {
+    const { command_status: status } = await requestBind(sendRequest, config);
+    if (status !== smpp.errors.ESME_ROK) {
+      const name = Object.entries(smpp.errors).find(
+        ([, value]) => value === status,
+      )?.[0];
+      throw new Error(`the carrier refused the bind with ${name ?? status}`);
+    }
+    await sendRequest('unbind');
+    return 'bound as a transceiver';
+  }
+
+  try {
+    return await waitForAnswer(Promise.race([failure, bindAndUnbind()]));
+  } finally {
+    session.destroy();
+  }
+}
+
+export async function probeMm4(config: Config): Promise<string> {
+  const url = new URL(String(config.MM4_URL));
+  url.searchParams.set('name', config.MM4_DOMAIN);
+  url.searchParams.set('connectionTimeout', String(PROBE_TIMEOUT_MS));
+  await createTransport(url.href).verify();
+  return 'accepted a session';
+}
