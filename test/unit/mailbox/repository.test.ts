@@ -138,17 +138,26 @@ describe('search', () => {
     expect(await searchSubjects('dinner')).toEqual([]);
   });
 
-  it('keeps no word of a deleted persona in the index', async () => {
-    const readIndex = async () =>
-      (await connection.execute('select block from mail_search_data', [])).rows
-        .map(row => Buffer.from(row.block).toString('latin1'))
-        .join();
-    await insertMail(1, 'Rent');
-    await insertBody(database, 'mail-1', { attachments: [] }, 'zanzibar');
-    expect(await readIndex()).toContain('zanzibar');
+  it.each([1, 120])(
+    'keeps no word of a deleted persona with %i mails in the index',
+    async mailCount => {
+      const readIndex = async () =>
+        (
+          await connection.execute('select block from mail_search_data', [])
+        ).rows
+          .map(row => Buffer.from(row.block).toString('latin1'))
+          .join();
+      await Promise.all(
+        Array.from({ length: mailCount }, (_, index) =>
+          insertMail(index + 1, 'Rent'),
+        ),
+      );
+      await insertBody(database, 'mail-1', { attachments: [] }, 'zanzibar');
+      expect(await readIndex()).toContain('zanzibar');
 
-    await database.deleteFrom('personas').execute();
+      await database.deleteFrom('personas').execute();
 
-    expect(await readIndex()).not.toContain('zanzibar');
-  });
+      expect(await readIndex()).not.toContain('zanzibar');
+    },
+  );
 });

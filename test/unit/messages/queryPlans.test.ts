@@ -3,6 +3,7 @@ import {
   countUnreadByPersona,
   listConversationSummaries,
 } from '../../../src/modules/messages/repositories/conversations';
+import { searchMessages } from '../../../src/modules/messages/repositories/search';
 import { listMessages } from '../../../src/modules/messages/repositories/timeline';
 import { markMessagesRead } from '../../../src/modules/messages/repositories/messages';
 import { openDatabase } from '../../../src/services/database/openDatabase';
@@ -51,6 +52,16 @@ describe('the cost of reading messages does not grow with their number', () => {
       expect.stringContaining('INDEX unread_messages'),
       expect.stringContaining('INTEGER PRIMARY KEY (rowid=?)'),
       expect.stringContaining('INDEX messages_by_conversation'),
+    ]);
+  });
+
+  it('reads only the messages that the search index returns', async () => {
+    const steps = await explainMessageReads(database =>
+      searchMessages(database, 'persona', 'bike'),
+    );
+
+    expect(steps).toEqual([
+      expect.stringContaining('INTEGER PRIMARY KEY (rowid=?)'),
     ]);
   });
 

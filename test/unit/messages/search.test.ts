@@ -10,7 +10,9 @@ import { searchMessages } from '../../../src/modules/messages/repositories/searc
 import { getExcerpt } from '../../../src/screens/messages/ConversationListScreen/searchText';
 import { openDatabase } from '../../../src/services/database/openDatabase';
 
-const [SELLING, DATING] = [randomUUID(), randomUUID()];
+// These share their token in the search index.
+const SELLING = 'abc00000-0000-4000-8000-000000000001';
+const DATING = 'abc00000-0000-4000-8000-000000000002';
 let database;
 
 beforeEach(async () => {
@@ -72,6 +74,12 @@ describe('searchMessages', () => {
     await storeText('Dinner', DATING);
 
     expect(await searchTexts('dinner')).toEqual([]);
+  });
+
+  it('does not match the persona id', async () => {
+    await storeText('Dinner');
+
+    expect(await searchTexts('abc')).toEqual([]);
   });
 
   it('reads no query as FTS5 syntax', async () => {

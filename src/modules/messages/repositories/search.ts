@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Selectable } from 'kysely';
+import { getPersonaToken } from '../../../services/database/migrations/005-messages';
 import type { Database } from '../../../services/database/transaction';
 import type { MessagesTable } from '../tables';
 import type { Message } from '../types';
@@ -23,10 +24,12 @@ export async function searchMessages(
     return [];
   }
   const prefixes = terms.map(term => `${quoteTerm(term)}*`).join(' ');
-  const expression = `persona_id : ${quoteTerm(personaId)} AND text : (${prefixes})`;
+  const expression = `${quoteTerm(getPersonaToken(personaId))} ${prefixes}`;
+  // A cross join makes SQLite read the index first.
   const { rows } = await sql<Selectable<MessagesTable>>`
     select messages.* from message_search(${expression})
-    join messages on messages.position = message_search.rowid
+    cross join messages on messages.position = message_search.rowid
+    where messages.persona_id = ${personaId}
     order by message_search.rowid desc limit ${MAX_SEARCH_RESULTS}
   `.execute(database);
   return rows.map(toMessage);

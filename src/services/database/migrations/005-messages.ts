@@ -1,28 +1,44 @@
 import { createFileOwnerTriggers } from './004-media';
 
+/** A private-use character, so that no typed prefix matches the token. */
+const PERSONA_TOKEN_PREFIX = '\ue000';
+/** Each prefix of the token is indexed, so it is short. Two personas can share one. */
+const PERSONA_TOKEN_ID_LENGTH = 3;
+
+/** The term that narrows a search of `message_search` to a persona. */
+export const getPersonaToken = (personaId: string): string =>
+  PERSONA_TOKEN_PREFIX + personaId.slice(0, PERSONA_TOKEN_ID_LENGTH);
+
+const selectIndexedValues = (rowName: 'new' | 'old'): string => `
+  ${rowName}.position, ${rowName}.text,
+  '${PERSONA_TOKEN_PREFIX}' || substr(${rowName}.persona_id, 1, ${PERSONA_TOKEN_ID_LENGTH})
+  where ${rowName}.text <> ''`;
+
 const indexNewText = `
-  insert into message_search (rowid, text, persona_id)
-    select new.position, new.text, new.persona_id where new.text <> '';`;
+  insert into message_search (rowid, text, persona_token)
+    select ${selectIndexedValues('new')};`;
 
 const unindexOldText = `
-  insert into message_search (message_search, rowid, text, persona_id)
-    select 'delete', old.position, old.text, old.persona_id where old.text <> '';`;
+  insert into message_search (message_search, rowid, text, persona_token)
+    select 'delete', ${selectIndexedValues('old')};`;
 
 const BULK_DELETION_ROW_COUNT = 100;
+const MESSAGE_TABLES = { table: 'messages', searchTable: 'message_search' };
 
 /** Secure-delete costs milliseconds a row. For many rows, one full merge erases their words sooner. */
-const createBulkDeletionTrigger = (
+export const createBulkDeletionTrigger = (
+  { table, searchTable }: { table: string; searchTable: string },
   name: string,
   event: string,
   filter: string,
 ): string => `
   create trigger ${name} before ${event}
-  when exists (select 1 from messages where ${filter} limit 1 offset ${BULK_DELETION_ROW_COUNT})
+  when exists (select 1 from ${table} where ${filter} limit 1 offset ${BULK_DELETION_ROW_COUNT})
   begin
-    insert into message_search (message_search, rank) values ('secure-delete', 0);
-    delete from messages where ${filter};
-    insert into message_search (message_search) values ('optimize');
-    insert into message_search (message_search, rank) values ('secure-delete', 1);
+    insert into ${searchTable} (${searchTable}, rank) values ('secure-delete', 0);
+    delete from ${table} where ${filter};
+    insert into ${searchTable} (${searchTable}) values ('optimize');
+    insert into ${searchTable} (${searchTable}, rank) values ('secure-delete', 1);
   end`;
 
 export const messagesMigration: string[] = [
@@ -92,9 +108,10 @@ export const messagesMigration: string[] = [
   "create index failed_messages on messages (conversation_id, status) where status = 'failed'",
   'create index expiring_messages on messages (expires_at) where expires_at is not null',
   ...createFileOwnerTriggers('messages', 'file_id'),
+  // A prefix of an indexed length reads only the newest matches. Any other reads them all.
   `create virtual table message_search using fts5 (
-    text, persona_id, content = messages, content_rowid = position,
-    tokenize = 'unicode61 remove_diacritics 2', prefix = '1 2 3'
+    text, persona_token, content = '', columnsize = 0,
+    tokenize = 'unicode61 remove_diacritics 2', prefix = '1 2 3 4 5 6 7 8'
   )`,
   // Without secure-delete, the words of a deleted message stay in the index until a merge.
   "insert into message_search (message_search, rank) values ('secure-delete', 1)",
@@ -103,16 +120,19 @@ export const messagesMigration: string[] = [
     begin ${unindexOldText} ${indexNewText} end`,
   `create trigger unindex_message after delete on messages begin ${unindexOldText} end`,
   createBulkDeletionTrigger(
+    MESSAGE_TABLES,
     'delete_persona_messages',
     'delete on personas',
     'persona_id = old.id',
   ),
   createBulkDeletionTrigger(
+    MESSAGE_TABLES,
     'delete_conversation_messages',
     'delete on conversations',
     'conversation_id = old.id',
   ),
   createBulkDeletionTrigger(
+    MESSAGE_TABLES,
     'delete_unlisted_messages',
     'update of last_position on conversations',
     "new.last_position is null and conversation_id = old.id and kind <> 'notice'",

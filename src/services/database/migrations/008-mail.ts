@@ -1,4 +1,5 @@
 import { createFileOwnerTriggers } from './004-media';
+import { createBulkDeletionTrigger } from './005-messages';
 
 const COUNT_NEW_ROW = `
   insert into mail_unread_counts select new.persona_id, new.list_name, 1 where new.is_read = 0
@@ -98,4 +99,10 @@ export const mailMigration: string[] = [
     ${DISCOUNT_OLD_ROW}
     delete from mail_search where rowid = old.position;
   end`,
+  createBulkDeletionTrigger(
+    { table: 'mails', searchTable: 'mail_search' },
+    'delete_persona_mails',
+    'delete on personas',
+    'persona_id = old.id',
+  ),
 ];
