@@ -117,6 +117,7 @@ export const mailFailuresSchema = z.array(
   z.object({
     address: z.string(),
     code: z.enum([
+      'ADDRESS_SUSPENDED',
       'MAIL_ADDRESS_UNKNOWN',
       'MAIL_RECIPIENT_FULL',
       'MAIL_REJECTED',

@@ -17,6 +17,7 @@ async function startRelay(options = {}) {
     ...options,
     allowInsecureAuth: true,
     closeTimeout: 1,
+    disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
     greetingDelay: 0,
     onAuth({ username, password }, _session, reply) {

@@ -13,6 +13,7 @@ export interface LiveLine extends PublicLine {
   routingRevision: number;
   e164: string | null;
   address: string | null;
+  isSuspended: boolean;
 }
 
 export type LineColumn =
@@ -39,6 +40,7 @@ export function selectLiveLines(
       'personas.routingRevision',
       'lines.e164',
       'lines.address',
+      'lines.isSuspended',
       'lines.identityPublicKey',
       'lines.inboxPublicKey',
       'lines.inboxKeySignature',

@@ -10,6 +10,8 @@ export interface LinesTable extends NewLine {
   expiresAt: Date | null;
   /** A stopped address keeps its row, because its keys still open its mail. */
   isStopped: Generated<boolean>;
+  /** Set by the operator. A suspended line receives, but cannot send or call. */
+  isSuspended: Generated<boolean>;
 }
 
 declare module '../../services/database/tables' {

@@ -101,15 +101,25 @@ export function createGroupCommit(
     delivery.deliverCommitted(committed);
   }
 
-  /** Null for a request in which any sender line is not the account's number. */
+  /** An error for a request in which any sender line is suspended or not the account's number. */
   async function commitRequests(
     requests: Submission[][],
-  ): Promise<(EnvelopeResult[] | null)[]> {
+  ): Promise<(EnvelopeResult[] | AppError)[]> {
     const routes = await routeCache.resolveRoutes(requests.flat());
-    const isFromOwnNumbers = (submissions: Submission[]): boolean =>
-      submissions.every(item => routes.get(item) !== 'notOwnNumber');
+    function findSenderError(submissions: Submission[]): AppError | null {
+      if (submissions.some(item => routes.get(item) === 'notOwnNumber')) {
+        return new AppError(
+          'NOT_FOUND',
+          "senderLineId is not one of the account's live numbers",
+        );
+      }
+      return submissions.some(item => routes.get(item) === 'senderSuspended')
+        ? new AppError('NUMBER_SUSPENDED')
+        : null;
+    }
+    const permittedRequests = requests.filter(item => !findSenderError(item));
     const unblocked: RoutedSubmission[] = [];
-    for (const submission of requests.filter(isFromOwnNumbers).flat()) {
+    for (const submission of permittedRequests.flat()) {
       const route = routes.get(submission);
       if (typeof route === 'object' && route.verdict !== 'blocked') {
         unblocked.push({ submission, route });
@@ -128,8 +138,8 @@ export function createGroupCommit(
       }
       return refused.has(submission) ? 'RECIPIENT_QUEUE_FULL' : 'accepted';
     }
-    return requests.map(submissions =>
-      isFromOwnNumbers(submissions) ? submissions.map(getResult) : null,
+    return requests.map(
+      submissions => findSenderError(submissions) ?? submissions.map(getResult),
     );
   }
 
@@ -151,11 +161,8 @@ export function createGroupCommit(
           throw new AppError('RATE_LIMITED', 'too many bytes await a commit');
         }
         const results = await batcher.add(submissions);
-        if (!results) {
-          throw new AppError(
-            'NOT_FOUND',
-            "senderLineId is not one of the account's live numbers",
-          );
+        if (results instanceof AppError) {
+          throw results;
         }
         return results;
       } finally {

@@ -7,7 +7,8 @@ import type { Route, RouteEnd, Submission } from './types';
 
 const MAX_ROUTES_PER_CONNECTION = 200;
 
-export type RoutingFailure = 'notOwnNumber' | 'recipientUnavailable';
+export type RoutingFailure =
+  'notOwnNumber' | 'senderSuspended' | 'recipientUnavailable';
 
 export interface RouteCache {
   /** Submissions of one connection and pair share a `Route`. */
@@ -90,6 +91,10 @@ export function createRouteCache(
       const recipient = toRouteEnd(linesById.get(envelope.recipientLineId));
       if (sender?.accountId !== connection.accountId) {
         failures.set(submission, 'notOwnNumber');
+        return [];
+      }
+      if (linesById.get(sender.lineId)?.isSuspended) {
+        failures.set(submission, 'senderSuspended');
         return [];
       }
       if (!recipient) {

@@ -17,6 +17,8 @@ export interface RelayRefusal {
 }
 
 export interface RelayClient {
+  /** Connects and logs in, and sends nothing. */
+  verifyConnection(): Promise<unknown>;
   /** Resolves to the refused recipients. Rejects if the relay gave no verdict on the message. */
   sendMessage(
     envelope: { sender: string; recipients: string[] },
@@ -77,6 +79,7 @@ export function createRelayClient(config: Config): RelayClient | null {
   });
 
   return {
+    verifyConnection: () => transport.verify(),
     async sendMessage({ sender, recipients }, raw): Promise<RelayRefusal[]> {
       try {
         const { rejectedErrors = [] } = await transport.sendMail({

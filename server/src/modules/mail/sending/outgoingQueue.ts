@@ -116,14 +116,21 @@ export function createOutgoingQueue(
       .innerJoin('personas', 'personas.id', 'lines.personaId')
       .where(isUnexpired('personas', clock.now()))
       .selectAll('queuedMails')
-      .select('lines.inboxPublicKey')
+      .select(['lines.inboxPublicKey', 'lines.isSuspended'])
       .executeTakeFirst();
     if (!mail) {
       return;
     }
     const { lineId, inboxPublicKey, encryptedEnvelope } = mail;
     const envelope = decodeJson(crypto.decrypt(encryptedEnvelope)) as Envelope;
-    const refusals = await attemptDelivery(envelope, mail.blobId);
+    if (mail.isSuspended) {
+      for (const address of envelope.recipients) {
+        envelope.failures.push({ address, code: 'ADDRESS_SUSPENDED' });
+      }
+    }
+    const refusals = mail.isSuspended
+      ? []
+      : await attemptDelivery(envelope, mail.blobId);
     const canRetry =
       !isLastAttempt && clock.now() < mail.queuedAt.getTime() + DAY_MS;
     envelope.recipients = [];

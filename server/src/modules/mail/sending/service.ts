@@ -67,6 +67,9 @@ export function createSendingService(
     if (line?.accountId !== accountId || !line.address) {
       throw new AppError('MAIL_SENDER_STOPPED');
     }
+    if (line.isSuspended) {
+      throw new AppError('ADDRESS_SUSPENDED');
+    }
     return { ...line, address: line.address };
   }
 
