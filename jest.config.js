@@ -1,4 +1,9 @@
+const { availableParallelism } = require('node:os');
+
 const TEST_TIMEOUT_MS = 120_000;
+
+/** A file runs up to three servers of five connections each, and PostgreSQL allows 100 by default. */
+const MAX_WORKER_COUNT = 4;
 
 /** Packages that ship only ES modules, which Jest must compile to CommonJS. */
 const ESM_PACKAGES = [
@@ -42,6 +47,7 @@ const ignorePackagesExcept = packages => [
 
 const createNodeProject = name => ({
   displayName: name,
+  runtime: '<rootDir>/test/support/jest/runtime.js',
   testEnvironment: 'node',
   testMatch: [`<rootDir>/test/${name}/**/*.test.ts`],
   transform: {
@@ -69,6 +75,7 @@ const screensProject = {
 };
 
 module.exports = {
+  maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   projects: [
     ...['unit', 'integration', 'interop'].map(createNodeProject),
     {

@@ -19,7 +19,7 @@ import { setUpBrowserRig } from '../../support/browser/setUpBrowserRig';
 import { dumpRows } from '../../support/databaseRows';
 import { findPlaintexts } from '../../support/findPlaintexts';
 
-const rig = setUpBrowserRig();
+const rig = setUpBrowserRig({ serviceNames: ['numbers', 'push', 'texts'] });
 
 describe('one phone', () => {
   let phone: BrowserPhone;

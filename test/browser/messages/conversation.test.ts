@@ -12,7 +12,7 @@ import { setUpBrowserRig } from '../../support/browser/setUpBrowserRig';
 import { readLocatedVideo } from '../../support/mailbox/video';
 
 const OUTSIDE_NUMBER = '+13055550123';
-const rig = setUpBrowserRig();
+const rig = setUpBrowserRig({ serviceNames: ['numbers', 'push', 'texts'] });
 let seller;
 let buyer;
 let buyerNumber;

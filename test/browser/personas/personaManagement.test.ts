@@ -8,7 +8,7 @@ import {
 import { setUpBrowserRig } from '../../support/browser/setUpBrowserRig';
 import { startTestPhone } from '../../support/testPhone';
 
-const rig = setUpBrowserRig();
+const rig = setUpBrowserRig({ serviceNames: ['numbers', 'push', 'texts', 'mail'] });
 let phone;
 let otherPhone;
 

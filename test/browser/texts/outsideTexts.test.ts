@@ -13,7 +13,7 @@ import { waitUntil } from '../../support/waitUntil';
 
 const MOBILE = '+447700900123';
 
-const rig = setUpBrowserRig();
+const rig = setUpBrowserRig({ serviceNames: ['numbers', 'push', 'billing', 'texts'] });
 let phone;
 let persona;
 let panel;

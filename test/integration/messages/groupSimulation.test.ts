@@ -17,12 +17,6 @@ const STEP_COUNT = Number(process.env.SIMULATION_STEPS ?? 60);
 /** Each author adds 19 handshakes to the run time. */
 const AUTHOR_COUNT = Number(process.env.SIMULATION_AUTHORS ?? 4);
 
-// Reporting a full store stops prekey top-ups, which would dominate the run time of 20 phones.
-jest.mock('../../../src/modules/sessions/prekeyRepository', () => ({
-  ...jest.requireActual('../../../src/modules/sessions/prekeyRepository'),
-  countCurrentPrekeys: async () => Infinity,
-}));
-
 const fixture = setUpMessagingFixture();
 
 async function readConversation(member) {
