@@ -2,6 +2,7 @@
  * The preset's own environment hides the Node builds that the server and the client need.
  * @jest-environment node
  */
+import { timeoutManager } from '@tanstack/react-query';
 import {
   act,
   configure,
@@ -30,6 +31,13 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 configure({ asyncUtilTimeout: 30_000 });
+// An unused query's five-minute garbage collection timer would keep Jest running.
+timeoutManager.setTimeoutProvider({
+  clearInterval,
+  clearTimeout,
+  setInterval,
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+});
 
 // Each table maps a route to a text, label or value that it shows once its data has loaded.
 const HOME_TABS = {
