@@ -1,3 +1,4 @@
+import { startDemoService } from '../demo/service';
 import { startNumberSupplier } from './numberSupplier';
 import type { StartOutsideService } from './types';
 import { startPushNetwork } from './push';
@@ -14,6 +15,7 @@ export const OUTSIDE_SERVICES = {
   texts: startTextCarrier,
   mail: startMailNetwork,
   calls: startVoiceCarrier,
+  demo: startDemoService,
 } satisfies Record<string, StartOutsideService>;
 
 export type OutsideServiceName = keyof typeof OUTSIDE_SERVICES;

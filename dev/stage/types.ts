@@ -1,5 +1,8 @@
 import type { Client } from '../../src/app/client';
-import type { openPersonaScreen } from '../../src/navigation/navigationRef';
+import type {
+  navigationRef,
+  openPersonaScreen,
+} from '../../src/navigation/navigationRef';
 import type { BrowserDevice } from '../standIns/browser/createBrowserDevice';
 
 /** A running phone page, as the stage, tests and benchmarks see it. */
@@ -7,7 +10,10 @@ export interface StagePhone {
   name: string;
   client: Client;
   device: BrowserDevice;
+  navigationRef: typeof navigationRef;
   openPersonaScreen: typeof openPersonaScreen;
+  /** Replaces the phone's account with one that has a history. */
+  loadDemoAccount(): Promise<void>;
   /** Erases the phone and reloads it as a fresh install. */
   reset(): Promise<void>;
 }

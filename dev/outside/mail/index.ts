@@ -21,6 +21,7 @@ import type { MailActivity, MailFields, RelayedMail } from './types';
 
 const newMailSchema = z.object({
   from: mailAddressSchema.default(OUTSIDE_ADDRESS),
+  fromName: z.string().optional(),
   to: mailAddressSchema,
   subject: z.string().default(''),
   text: z.string().default(''),
@@ -98,7 +99,11 @@ export async function startMailNetwork(
   function registerRoutes(app: FastifyInstance): void {
     app.get('/mail', () => relayedMails);
     app.get('/mail/activity', () => activities);
-    app.post('/mail', ({ body }) => sendAndRecord(newMailSchema.parse(body)));
+    app.post('/mail', ({ body }) => {
+      const { fromName, ...mail } = newMailSchema.parse(body);
+      const from = fromName ? `${fromName} <${mail.from}>` : mail.from;
+      return sendAndRecord({ ...mail, from });
+    });
     app.post('/mail/newsletter', ({ body }) =>
       sendAndRecord(buildNewsletter(newMailSchema.parse(body).to)),
     );

@@ -1,12 +1,17 @@
 import { createRoot } from 'react-dom/client';
 import { App } from '../../../App';
 import { createClient } from '../../../src/app/createClient';
-import { openPersonaScreen } from '../../../src/navigation/navigationRef';
+import {
+  navigationRef,
+  openPersonaScreen,
+} from '../../../src/navigation/navigationRef';
+import { loadDemoAccount } from '../../demo/loadDemoAccount';
 import { createBrowserDevice } from '../../standIns/browser/createBrowserDevice';
 import { erasePhoneStorage } from '../../standIns/browser/phoneStorage';
 import { browserViews } from '../../standIns/browser/views';
 import { loadFonts } from '../loadFonts';
 import { PHONE_OVERLAYS } from '../overlays';
+import { outsideApi } from '../sections/outsideApi';
 import { PHONE_READY_EVENT } from '../types';
 import type { StagePhone } from '../types';
 import { acquirePhoneLock } from './phoneLock';
@@ -30,7 +35,9 @@ const phone: StagePhone = {
   name,
   client,
   device,
+  navigationRef,
   openPersonaScreen,
+  loadDemoAccount: () => loadDemoAccount(client, outsideApi),
   async reset() {
     root.unmount();
     await client.close();

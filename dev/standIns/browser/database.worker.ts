@@ -30,8 +30,11 @@ const databaseWorker = {
     database = openFile();
     try {
       database.exec(`pragma key = 'raw:${toHex(key)}'`);
+      // File access is slow in a browser, and these modes need the least of it.
+      database.exec('pragma locking_mode = exclusive');
       // A wrong key is detected only by the first read.
       database.exec('select count(*) from sqlite_schema');
+      database.exec('pragma journal_mode = wal; pragma synchronous = off');
     } catch (error) {
       database.close();
       throw error;

@@ -1,0 +1,21 @@
+import type { MediaModule } from '../../src/modules/media/types';
+import type { MessageInput } from '../../src/modules/messages/types';
+import type { DemoContent, PictureName } from './types';
+
+export async function buildMessageInput(
+  media: MediaModule,
+  personaId: string,
+  { picture, gifId, ...input }: DemoContent,
+  loadPicture: (name: PictureName) => Promise<Uint8Array>,
+): Promise<MessageInput> {
+  if (picture) {
+    const bytes = await loadPicture(picture);
+    const file = await media.importFile(personaId, { bytes });
+    return { ...input, fileId: file.id };
+  }
+  if (gifId) {
+    const file = await media.importGif(personaId, gifId);
+    return { ...input, fileId: file.id };
+  }
+  return input;
+}
