@@ -1,3 +1,5 @@
+export { useAnchoredMenu } from './useAnchoredMenu';
+export type { AnchoredMenuProps } from './useAnchoredMenu';
 export { useClient } from './useClient';
 export { useCopyText } from './useCopyText';
 export { useDebouncedValue } from './useDebouncedValue';

@@ -27,7 +27,7 @@ export function SettingsRow({
 }: SettingsRowProps): ReactElement {
   const styles = useStyles();
   const tone = destructive ? 'danger' : 'primary';
-  const chevron = cardProps.onPress && (
+  const chevron = cardProps.onPress && !destructive && (
     <Icon icon={ChevronRight} size={20} tone="muted" />
   );
   return (

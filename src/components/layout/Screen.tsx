@@ -60,6 +60,8 @@ export function Screen({
           {header}
           {scroll ? (
             <ScrollView
+              // Lets a hardware keyboard scroll a screen that has no controls.
+              tabIndex={0}
               keyboardShouldPersistTaps="handled"
               style={styles.fill}
               contentContainerStyle={[styles.scrollContent, gutterStyle]}

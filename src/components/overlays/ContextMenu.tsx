@@ -25,9 +25,9 @@ export interface ContextMenuItem extends LabelledAction {
 interface ContextMenuProps extends OverlayControlProps {
   /** A touch's `pageX` and `pageY`. Defaults to the centre of the window. */
   anchor?: { x: number; y: number };
-  /** An item's `onPress` is called after the menu has closed. */
   /** Rendered above the items. */
   header?: ReactNode;
+  /** An item's `onPress` is called after the menu has closed. */
   items: readonly ContextMenuItem[];
 }
 

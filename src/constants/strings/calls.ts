@@ -122,7 +122,7 @@ export const callsStrings = defineStrings({
       message: 'Écrire',
       addContact: 'Ajouter à ce persona',
       saveToContacts: 'Enregistrer dans les contacts',
-      deleteTitle: 'Supprimer ce message vocal ?',
+      deleteTitle: 'Supprimer ce message vocal ?',
       deleteMessage: 'Ce téléphone en détient la seule copie.',
     },
     dialpad: {

@@ -96,14 +96,14 @@ export const contactsStrings = defineStrings({
       copyEmail: 'Copier l’adresse e-mail',
     },
     delete: {
-      title: 'Supprimer {{name}} ?',
+      title: 'Supprimer {{name}} ?',
       message: 'Vos conversations sont conservées. Un contact bloqué le reste.',
       done: 'Contact supprimé',
     },
     block: {
       action: 'Bloquer',
       status: 'Bloqué',
-      title: 'Bloquer {{name}} ?',
+      title: 'Bloquer {{name}} ?',
       message:
         'Ce persona ne recevra plus ses messages ni ses appels, et les e-mails d’une adresse bloquée iront dans Bloqués. Cette personne n’en saura rien.',
       done: 'Vous avez bloqué {{name}}',
@@ -111,7 +111,7 @@ export const contactsStrings = defineStrings({
     unblock: {
       action: 'Débloquer',
       label: 'Débloquer {{name}}',
-      title: 'Débloquer {{name}} ?',
+      title: 'Débloquer {{name}} ?',
       message:
         'Cette personne pourra de nouveau joindre ce persona. Les messages envoyés pendant le blocage n’arriveront pas.',
     },

@@ -66,7 +66,7 @@ export const creditStrings = defineStrings({
     title: 'Crédit',
     balance: 'Solde',
     balanceHint:
-      'Commun à tous vos numéros, et utilisé seulement après votre forfait gratuit.',
+      'Commun à tous vos personas, et utilisé seulement après votre forfait gratuit.',
     alwaysFree:
       'Les appels et messages entre utilisateurs de Selvary sont toujours gratuits, comme tout ce que vous recevez.',
     offline: 'Pas de connexion. Voici votre dernier solde connu.',
@@ -87,7 +87,7 @@ export const creditStrings = defineStrings({
         'La boutique attend votre paiement ou son approbation. Le crédit sera ajouté ensuite.',
       pendingTitle: 'Recharge en attente',
       pending:
-        'Votre paiement est en cours de vérification. Le crédit arrivera même si vous fermez l’application.',
+        'Votre paiement est en cours de vérification. Le crédit arrivera même si vous fermez l’app.',
       notInBuild: 'Les recharges ne sont pas disponibles dans cette version.',
       notOnServer: 'Ce serveur ne vend pas de recharges.',
       notInStore: 'La boutique ne propose aucune recharge pour le moment.',

@@ -13,6 +13,8 @@ export const hubStrings = defineStrings({
     connection: {
       connecting: 'Connecting…',
       offline: 'No connection. Messages will go out when you’re back online.',
+      offlineCalls:
+        'No connection. You can call again once you’re back online.',
       rejected:
         'The server no longer recognises this phone, so nothing can be sent or received.',
     },
@@ -40,16 +42,6 @@ export const hubStrings = defineStrings({
       title: 'No calls yet',
       message: 'Calls to and from this number appear here.',
     },
-    noMail: {
-      title: 'No mail yet',
-      message: 'Mail sent to {{address}} appears here.',
-      action: 'Copy address',
-    },
-    noCredit: {
-      title: 'No credit yet',
-      message:
-        'You don’t need any to reach other Selvary users. That is always free.',
-    },
   },
   fr: {
     tabs: {
@@ -64,6 +56,8 @@ export const hubStrings = defineStrings({
       connecting: 'Connexion…',
       offline:
         'Pas de connexion. Les messages partiront dès le retour du réseau.',
+      offlineCalls:
+        'Pas de connexion. Vous pourrez appeler dès le retour du réseau.',
       rejected:
         'Le serveur ne reconnaît plus ce téléphone : rien ne peut être envoyé ni reçu.',
     },
@@ -91,16 +85,6 @@ export const hubStrings = defineStrings({
     noCalls: {
       title: 'Aucun appel',
       message: 'Les appels émis et reçus avec ce numéro s’affichent ici.',
-    },
-    noMail: {
-      title: 'Aucun e-mail',
-      message: 'Les e-mails envoyés à {{address}} s’affichent ici.',
-      action: 'Copier l’adresse',
-    },
-    noCredit: {
-      title: 'Pas encore de crédit',
-      message:
-        'Il n’en faut pas pour joindre d’autres utilisateurs de Selvary. C’est toujours gratuit.',
     },
   },
 });

@@ -27,7 +27,7 @@ export const mailStrings = defineStrings({
       },
       trash: {
         title: 'Trash is empty',
-        message: 'Swipe a mail to the left to move it here.',
+        message: 'Swipe an email to the left to move it here.',
       },
       blocked: {
         title: 'No blocked mail',
@@ -42,8 +42,8 @@ export const mailStrings = defineStrings({
     },
     mailbox: {
       compose: 'New mail',
-      failures_one: '{{count}} mail wasn’t delivered.',
-      failures_other: '{{count}} mails weren’t delivered.',
+      failures_one: '{{count}} email wasn’t delivered.',
+      failures_other: '{{count}} emails weren’t delivered.',
       openSent: 'Open Sent',
       search: 'Search mail',
       closeSearch: 'Close search',
@@ -108,8 +108,8 @@ export const mailStrings = defineStrings({
       queued: 'Sending. You’ll find it in Sent.',
     },
     deletion: {
-      title_one: 'Delete this mail forever?',
-      title_other: 'Delete {{count}} mails forever?',
+      title_one: 'Delete this email forever?',
+      title_other: 'Delete {{count}} emails forever?',
       message: 'This frees the space at once and can’t be undone.',
       trash: {
         action: 'Empty Trash',
@@ -135,8 +135,8 @@ export const mailStrings = defineStrings({
         'It failed the sender check. Don’t trust its links or attachments.',
       cancelled: 'Sending was cancelled.',
       retry: 'Retry',
-      goneTitle: 'This mail was deleted',
-      unreadableTitle: 'This mail can’t be opened',
+      goneTitle: 'This email was deleted',
+      unreadableTitle: 'This email can’t be opened',
       unreadableMessage: 'It’s damaged. Ask the sender to send it again.',
     },
     attachment: {
@@ -167,14 +167,14 @@ export const mailStrings = defineStrings({
       addCc: 'Add Cc',
       subject: 'Subject',
       body: 'Mail body',
-      placeholder: 'Write your mail',
+      placeholder: 'Write your email',
       send: 'Send',
       attach: 'Attach',
       showFields: 'Show recipients and subject',
       invalidAddress: '“{{address}}” isn’t an email address.',
       addressChangedTitle: 'This reveals your new address',
       addressChangedMessage:
-        'The original used {{formerAddress}}, which has stopped. This mail leaves from {{address}}.',
+        'The original used {{formerAddress}}, which has stopped. This email leaves from {{address}}.',
       sendAnyway: 'Send anyway',
       omittedFiles:
         'Left out because they’re too large or their hidden details can’t be removed: {{names}}',

@@ -85,7 +85,7 @@ export const mediaStrings = defineStrings({
     openSettings: 'Ouvrir les réglages',
     remove: 'Retirer {{name}}',
     download: 'Télécharger, {{size}}',
-    cancelTransfer: 'Annuler le transfert, {{percent}} % effectués',
+    cancelTransfer: 'Annuler le transfert, {{percent}} % effectués',
     unavailable: 'Plus disponible',
     gifs: {
       title: 'GIF',
@@ -93,7 +93,7 @@ export const mediaStrings = defineStrings({
       categories: 'Catégories',
       all: 'Tous',
       emptyTitle: 'Aucun GIF trouvé',
-      emptyMessage: 'Essayez un autre mot, comme « merci » ou « fête ».',
+      emptyMessage: 'Essayez un autre mot, comme « merci » ou « fête ».',
     },
     location: {
       title: 'Position',

@@ -63,7 +63,7 @@ export const notificationsStrings = defineStrings({
       title: 'Aperçu',
       persona: 'Ventes',
       sender: 'Acheteur du vélo',
-      text: 'Est-il toujours à vendre ?',
+      text: 'Est-il toujours à vendre ?',
     },
     contentTitle: 'Afficher dans les notifications',
     showsSender: 'Expéditeur',
@@ -73,7 +73,7 @@ export const notificationsStrings = defineStrings({
       'Toute personne qui voit votre écran peut lire ce que vous activez, même si le téléphone est verrouillé.',
     permission: {
       message:
-        'Les notifications sont désactivées : rien ne signalera les nouveaux messages.',
+        'Les notifications sont désactivées : rien ne signalera les nouveaux messages.',
       action: 'Activer',
     },
   },

@@ -43,11 +43,11 @@ export const onboardingStrings = defineStrings({
       privacyLink: 'Comment Selvary vous protège',
       restore: 'Restaurer avec une clé',
       otherServer: 'Utiliser un autre serveur',
-      chosenServer: 'Serveur : {{address}}',
+      chosenServer: 'Serveur : {{address}}',
       revoked:
         'Votre compte a été restauré sur un autre téléphone, et donc effacé de celui-ci. Si ce n’était pas vous, restaurez-le et remplacez votre clé de récupération.',
       deletionPending:
-        'Tout est effacé de ce téléphone. Gardez Selvary installée jusqu’à ce qu’elle puisse joindre le serveur et y supprimer votre compte.',
+        'Tout est effacé de ce téléphone. Gardez l’app installée jusqu’à ce qu’elle puisse joindre le serveur et y supprimer votre compte.',
     },
     keys: {
       title: 'Selvary n’accède pas à ses clés',

@@ -124,7 +124,7 @@ export const personasStrings = defineStrings({
     confirmChange: 'Changer',
     list: {
       title: 'Personas',
-      count: '{{used}} sur {{max}} personas',
+      count: '{{used}} sur {{max}}',
       add: 'Ajouter un persona',
       limitReached:
         'Vous avez atteint la limite de {{max}} personas. Supprimez-en un pour en ajouter.',

@@ -78,6 +78,7 @@ export const recoveryStrings = defineStrings({
       title: 'History backup',
       on: 'On',
       off: 'Off',
+      needsKey: 'Not started',
       state: {
         current: 'Up to date',
         pending: 'Changes waiting',
@@ -177,7 +178,7 @@ export const recoveryStrings = defineStrings({
     copy: {
       instructions:
         'Notez la clé et le serveur, ou placez-les dans un gestionnaire de mots de passe. Gardez-les loin de ce téléphone.',
-      groupLabel: 'Groupe {{groupNumber}} : {{characters}}',
+      groupLabel: 'Groupe {{groupNumber}} : {{characters}}',
       copyKey: 'Copier la clé',
       saved: 'Je l’ai notée',
       checkTitle: 'Vérifiez votre copie',
@@ -187,7 +188,7 @@ export const recoveryStrings = defineStrings({
     field: {
       hint: '14 groupes de 5 caractères. Casse et espaces sont ignorés.',
       character:
-        'Le groupe {{groupNumber}} contient « {{character}} », absent de toute clé.',
+        'Le groupe {{groupNumber}} contient « {{character}} », absent de toute clé.',
       group: 'Il y a une faute dans le groupe {{groupNumber}}.',
       tooShort_one: 'Encore {{count}} caractère',
       tooShort_other: 'Encore {{count}} caractères',
@@ -207,8 +208,8 @@ export const recoveryStrings = defineStrings({
         'Votre clé actuelle fonctionne jusqu’à la confirmation de la nouvelle, puis plus jamais.',
       unchanged: 'Vos personas, numéros et historique ne changent pas.',
       create: 'Créer une nouvelle clé',
-      leaveTitle: 'Quitter sans remplacer ?',
-      leaveMessage: 'La nouvelle clé n’est pas confirmée : gardez l’ancienne.',
+      leaveTitle: 'Quitter sans remplacer ?',
+      leaveMessage: 'La nouvelle clé n’est pas confirmée : gardez l’ancienne.',
       leave: 'Quitter',
       confirmed: 'Clé remplacée. L’ancienne ne fonctionne plus.',
       pending:
@@ -224,12 +225,13 @@ export const recoveryStrings = defineStrings({
       title: 'Sauvegarde',
       on: 'Activée',
       off: 'Désactivée',
+      needsKey: 'En attente',
       state: { current: 'À jour', pending: 'Envoi en attente', full: 'Pleine' },
       usage: '{{used}} sur {{quota}}',
       history: 'Sauvegarder l’historique',
       historyDescription:
         'Messages, appels et brouillons, chiffrés sur ce téléphone. Seule votre clé de récupération les ouvre.',
-      disableTitle: 'Ne plus sauvegarder l’historique ?',
+      disableTitle: 'Ne plus sauvegarder l’historique ?',
       disableMessage:
         'Vos messages, appels et brouillons sont retirés de la sauvegarde. Ils restent sur ce téléphone et seront perdus avec lui.',
       disable: 'Désactiver',
@@ -241,9 +243,9 @@ export const recoveryStrings = defineStrings({
       history:
         'Messages, appels et brouillons, si l’historique est sauvegardé.',
       media:
-        'Photos, vidéos, notes vocales et fichiers des conversations chiffrées, sur les 30 derniers jours.',
+        'Photos, vidéos, messages vocaux et fichiers des conversations chiffrées, sur les 30 derniers jours.',
       never:
-        'Ni les médias plus anciens, ni le son des messages vocaux, ni les fichiers des brouillons. Jamais les messages supprimés ou éphémères.',
+        'Ni les médias plus anciens, ni les enregistrements du répondeur, ni les fichiers des brouillons. Jamais les messages supprimés ou éphémères.',
     },
     restore: {
       title: 'Restaurer',
@@ -263,10 +265,10 @@ export const recoveryStrings = defineStrings({
         downloading: 'Téléchargement',
         importing: 'Reconstruction de l’historique',
       },
-      percent: '{{percent}} %',
+      percent: '{{percent}} %',
       retry: 'Réessayer',
       stop: 'Arrêter la restauration',
-      stopTitle: 'Arrêter la restauration ?',
+      stopTitle: 'Arrêter la restauration ?',
       stopMessage:
         'Ce qui a déjà été restauré est effacé de ce téléphone. Votre clé permet de recommencer à tout moment.',
       stopConfirm: 'Arrêter',
@@ -284,7 +286,7 @@ export const recoveryStrings = defineStrings({
     },
     deletion: {
       row: 'Tout supprimer',
-      title: 'Tout supprimer ?',
+      title: 'Tout supprimer ?',
       message:
         'Vos numéros sont libérés et vos adresses désactivées. Personas, messages, appels, e-mails, contacts, cartes, crédit et sauvegarde sont effacés de ce téléphone et du serveur. Même votre clé de récupération n’y pourra rien.',
       confirm: 'Supprimer',

@@ -72,7 +72,7 @@ export const textsStrings = defineStrings({
       },
     },
     link: {
-      title: 'Envoyer un lien ?',
+      title: 'Envoyer un lien ?',
       noMms: 'Ce numéro ne peut pas envoyer de MMS.',
       overLimit: 'Un MMS ne peut pas contenir cette pièce jointe.',
       effect:
@@ -80,7 +80,7 @@ export const textsStrings = defineStrings({
       confirm: 'Envoyer le lien',
     },
     separate: {
-      title: 'Envoyer des SMS séparés ?',
+      title: 'Envoyer des SMS séparés ?',
       noMms: 'Ce numéro ne peut pas envoyer de SMS de groupe.',
       overLimit: 'Un SMS de groupe atteint au plus {{limit}} personnes.',
       effect:

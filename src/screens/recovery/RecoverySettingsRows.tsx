@@ -12,7 +12,7 @@ export function RecoverySettingsRows(): ReactElement {
   const { t } = useTranslation('recovery');
   const navigation = useNavigation<RootNavigation>();
   const status = useRecoveryStatus().data;
-  const isBackingUpHistory = status?.isKeyExported && status.isHistoryEnabled;
+  const enabledKey = status?.isKeyExported ? 'backup.on' : 'backup.needsKey';
   return (
     <>
       <SettingsRow
@@ -29,7 +29,7 @@ export function RecoverySettingsRows(): ReactElement {
       <SettingsRow
         icon={CloudUpload}
         label={t('backup.title')}
-        value={status && t(isBackingUpHistory ? 'backup.on' : 'backup.off')}
+        value={status && t(status.isHistoryEnabled ? enabledKey : 'backup.off')}
         onPress={() => navigation.navigate('Backup')}
       />
     </>

@@ -50,6 +50,22 @@ describe.each(Object.entries(STRING_GROUPS))(
       ).toEqual([]);
     });
 
+    test('leaves no English sentence untranslated in French', () => {
+      const englishTexts = new Set(flattenStrings(en).map(([, text]) => text));
+
+      expect(
+        flattenStrings(fr).filter(
+          ([, text]) => englishTexts.has(text) && /\w \w/.test(text),
+        ),
+      ).toEqual([]);
+    });
+
+    test('has no breakable space beside French punctuation', () => {
+      expect(
+        flattenStrings(fr).filter(([, text]) => / [?!;:»%]|« /.test(text)),
+      ).toEqual([]);
+    });
+
     test('has both forms of each plural', () => {
       const keys = flattenStrings(en).map(([key]) => key);
       const listBaseKeys = (suffix: string) =>

@@ -8,22 +8,22 @@ export const mailErrorStrings = defineStrings<
   en: {
     MAIL_ADDRESS_UNKNOWN: 'That address doesn’t exist. Check its spelling.',
     MAIL_DELIVERY_TIMEOUT:
-      'The mail couldn’t be delivered after a day of trying.',
+      'The email couldn’t be delivered after a day of trying.',
     MAIL_IMAGE_UNAVAILABLE: 'That image couldn’t be loaded.',
     MAIL_INVALID_ADDRESS: 'That isn’t a valid email address.',
     MAIL_KEY_CHANGED:
       'The encryption key for this address isn’t the one you used before, so the mail wasn’t sent.',
     MAIL_RECIPIENT_FULL: 'The recipient’s mailbox is full.',
-    MAIL_REJECTED: 'The recipient’s mail server refused this mail.',
+    MAIL_REJECTED: 'The recipient’s mail server refused this email.',
     MAIL_SENDER_STOPPED: 'The address you’re sending from has stopped.',
     MAIL_SENDING_UNAVAILABLE:
       'This server can only send mail to Selvary addresses.',
     MAIL_STORAGE_FULL: 'Your mail storage is full. Delete some mail to send.',
-    MAIL_TOO_LARGE: 'A mail can carry up to 25 MB of attachments.',
-    MAIL_TOO_MANY_RECIPIENTS: `A mail can go to up to ${MAX_MAIL_RECIPIENTS} people.`,
+    MAIL_TOO_LARGE: 'An email can carry up to 25 MB of attachments.',
+    MAIL_TOO_MANY_RECIPIENTS: `An email can go to up to ${MAX_MAIL_RECIPIENTS} people.`,
     MAIL_UNSUBSCRIBE_FAILED:
       'The sender didn’t accept the request. You can block them instead.',
-    MAIL_UPLOAD_INCOMPLETE: 'The mail didn’t finish uploading. Try again.',
+    MAIL_UPLOAD_INCOMPLETE: 'The email didn’t finish uploading. Try again.',
     PERSONA_HAS_NO_ADDRESS: 'Get an email address for this persona first.',
   },
   fr: {
@@ -34,7 +34,7 @@ export const mailErrorStrings = defineStrings<
     MAIL_IMAGE_UNAVAILABLE: 'Cette image n’a pas pu être chargée.',
     MAIL_INVALID_ADDRESS: 'Cette adresse e-mail n’est pas valide.',
     MAIL_KEY_CHANGED:
-      'La clé de chiffrement de cette adresse a changé ; l’e-mail n’a pas été envoyé.',
+      'La clé de chiffrement de cette adresse a changé ; l’e-mail n’a pas été envoyé.',
     MAIL_RECIPIENT_FULL: 'La boîte du destinataire est pleine.',
     MAIL_REJECTED: 'Le serveur du destinataire a refusé cet e-mail.',
     MAIL_SENDER_STOPPED: 'L’adresse d’expédition n’est plus active.',

@@ -21,7 +21,7 @@ export const recoveryErrorStrings = defineStrings<
   },
   fr: {
     BACKUP_FULL:
-      'Votre sauvegarde est pleine : les nouveaux éléments n’y sont plus ajoutés. Supprimez d’anciennes conversations.',
+      'Votre sauvegarde est pleine : les nouveaux éléments n’y sont plus ajoutés. Supprimez d’anciennes conversations.',
     BACKUP_TOO_NEW:
       'Cette sauvegarde vient d’une version plus récente de Selvary. Mettez l’app à jour pour terminer la restauration.',
     INSECURE_SERVER_ADDRESS: 'L’adresse doit commencer par https://.',

@@ -27,7 +27,7 @@ import { useStartConversation } from '../../../modules/messages/hooks';
 import type { PersonaNavigation } from '../../../navigation/types';
 import { BlockConfirmation } from '../../contacts/components/BlockConfirmation';
 
-export interface CallMenuProps extends Omit<
+interface CallMenuProps extends Omit<
   ComponentProps<typeof ContextMenu>,
   'items'
 > {

@@ -1,7 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import Grip from 'lucide-react-native/icons/grip';
 import PhoneIncoming from 'lucide-react-native/icons/phone-incoming';
-import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,6 +12,7 @@ import {
   QueryBoundary,
   Screen,
 } from '../../../components';
+import { useAnchoredMenu } from '../../../hooks';
 import {
   useCallHistory,
   useSystemCallAccess,
@@ -22,12 +22,12 @@ import { useActivePersona } from '../../../modules/personas/hooks';
 import type { HubTabScreenProps } from '../../../navigation/types';
 import {
   ConnectionBanner,
+  ContactsButton,
   HubHeader,
   NoNumberState,
 } from '../../hub/components';
 import { CallCard } from './CallCard';
 import { CallMenu } from './CallMenu';
-import type { CallMenuProps } from './CallMenu';
 import { useStyles } from './styles';
 import { useMarkSeenWhileVisible } from './useMarkSeenWhileVisible';
 
@@ -39,7 +39,7 @@ export function CallHistoryScreen({
   const { id: personaId, number } = useActivePersona();
   const history = useCallHistory(personaId);
   const systemAccess = useSystemCallAccess();
-  const [menu, setMenu] = useState<Omit<CallMenuProps, 'onClose'> | null>(null);
+  const { menuProps, selectedItem, openMenu } = useAnchoredMenu<CallEntry>();
   const openDialpad = (): void => navigation.navigate('Dialpad');
   useMarkSeenWhileVisible(personaId);
 
@@ -61,12 +61,7 @@ export function CallHistoryScreen({
         data={calls}
         keyExtractor={call => call.id}
         renderItem={({ item: call }) => (
-          <CallCard
-            call={call}
-            onPress={({ nativeEvent: { pageX, pageY } }) =>
-              setMenu({ call, anchor: { x: pageX, y: pageY }, visible: true })
-            }
-          />
+          <CallCard call={call} onPress={event => openMenu(event, call)} />
         )}
         ItemSeparatorComponent={ListSeparator}
         contentContainerStyle={styles.listContent}
@@ -81,17 +76,20 @@ export function CallHistoryScreen({
         <>
           <HubHeader
             actions={
-              number && (
-                <IconButton
-                  icon={Grip}
-                  variant="accent"
-                  label={t('dialpad.title')}
-                  onPress={openDialpad}
-                />
-              )
+              <>
+                <ContactsButton />
+                {number && (
+                  <IconButton
+                    icon={Grip}
+                    variant="accent"
+                    label={t('dialpad.title')}
+                    onPress={openDialpad}
+                  />
+                )}
+              </>
             }
           />
-          <ConnectionBanner />
+          <ConnectionBanner offlineMessage={t('hub:connection.offlineCalls')} />
         </>
       }
     >
@@ -108,12 +106,7 @@ export function CallHistoryScreen({
         </View>
       )}
       <QueryBoundary query={history}>{renderCalls}</QueryBoundary>
-      {menu && (
-        <CallMenu
-          {...menu}
-          onClose={() => setMenu({ ...menu, visible: false })}
-        />
-      )}
+      {selectedItem && <CallMenu {...menuProps} call={selectedItem} />}
     </Screen>
   );
 }

@@ -3,8 +3,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
-import type { GestureResponderEvent } from 'react-native';
+import { View } from 'react-native';
 import {
   EmptyState,
   IconButton,
@@ -13,6 +12,7 @@ import {
   Screen,
   SearchField,
 } from '../../../components';
+import { useAnchoredMenu } from '../../../hooks';
 import { useContacts } from '../../../modules/contacts/hooks';
 import type { Contact } from '../../../modules/contacts/types';
 import { useActivePersona } from '../../../modules/personas/hooks';
@@ -22,34 +22,16 @@ import { useStyles } from '../styles';
 import { ContactCard } from './ContactCard';
 import { ContactMenu } from './ContactMenu';
 
-interface MenuState {
-  contact: Contact;
-  anchor: { x: number; y: number };
-  visible: boolean;
-}
-
 export function ContactListScreen({
   navigation,
 }: PersonaScreenProps<'Contacts'>): ReactElement {
   const { t } = useTranslation('contacts');
   const styles = useStyles();
   const [query, setQuery] = useState('');
-  const [menu, setMenu] = useState<MenuState | null>(null);
+  const { menuProps, selectedItem, openMenu } = useAnchoredMenu<Contact>();
   const contactsQuery = useContacts(useActivePersona().id, query);
   const isSearchable = query !== '' || Boolean(contactsQuery.data?.length);
   const openForm = (): void => navigation.navigate('ContactForm', {});
-
-  function openMenu(
-    contact: Contact,
-    { nativeEvent }: GestureResponderEvent,
-  ): void {
-    Keyboard.dismiss();
-    setMenu({
-      contact,
-      anchor: { x: nativeEvent.pageX, y: nativeEvent.pageY },
-      visible: true,
-    });
-  }
 
   function renderContacts(contacts: Contact[]): ReactElement {
     if (contacts.length > 0) {
@@ -60,7 +42,7 @@ export function ContactListScreen({
           renderItem={({ item }) => (
             <ContactCard
               contact={item}
-              onPress={event => openMenu(item, event)}
+              onPress={event => openMenu(event, item)}
             />
           )}
           ItemSeparatorComponent={ListSeparator}
@@ -112,12 +94,7 @@ export function ContactListScreen({
         </View>
       )}
       <QueryBoundary query={contactsQuery}>{renderContacts}</QueryBoundary>
-      {menu && (
-        <ContactMenu
-          {...menu}
-          onClose={() => setMenu({ ...menu, visible: false })}
-        />
-      )}
+      {selectedItem && <ContactMenu {...menuProps} contact={selectedItem} />}
     </Screen>
   );
 }

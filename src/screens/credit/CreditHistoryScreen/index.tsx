@@ -37,6 +37,7 @@ export function CreditHistoryScreen(): ReactElement {
             />
           ) : (
             <FlashList
+              tabIndex={0}
               data={mergeTexts(items)}
               renderItem={({ item }) => <HistoryCard item={item} />}
               ItemSeparatorComponent={ListSeparator}

@@ -41,6 +41,7 @@ export function RatesScreen(): ReactElement {
       <QueryBoundary query={ratesQuery}>
         {rates => (
           <FlashList
+            tabIndex={0}
             data={searchRates(rates, searchText, i18n.resolvedLanguage)}
             keyExtractor={rate => rate.country}
             renderItem={({ item }) => <RateCard rate={item} />}

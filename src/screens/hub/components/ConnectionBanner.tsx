@@ -19,7 +19,11 @@ const APPEARANCE_BY_STATUS = {
 } as const;
 
 /** Brings its own list gutters. Renders nothing while connected. */
-export function ConnectionBanner(): ReactElement | null {
+export function ConnectionBanner({
+  offlineMessage,
+}: {
+  offlineMessage?: string;
+}): ReactElement | null {
   const { t } = useTranslation('hub');
   const styles = useStyles();
   const status = useConnectionStatus();
@@ -44,7 +48,11 @@ export function ConnectionBanner(): ReactElement | null {
     <View style={styles.banner}>
       <Notice
         {...APPEARANCE_BY_STATUS[status]}
-        message={t(`connection.${status}`)}
+        message={
+          status === 'offline' && offlineMessage
+            ? offlineMessage
+            : t(`connection.${status}`)
+        }
       />
     </View>
   );

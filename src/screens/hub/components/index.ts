@@ -1,5 +1,6 @@
 export { ActivePersonaHeader } from './ActivePersonaHeader';
 export { ConnectionBanner } from './ConnectionBanner';
+export { ContactsButton } from './ContactsButton';
 export { HubHeader } from './HubHeader';
 export { NoAddressState } from './NoAddressState';
 export { NoNumberState } from './NoNumberState';

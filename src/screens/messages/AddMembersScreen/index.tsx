@@ -58,7 +58,6 @@ export function AddMembersScreen({
   return (
     <Screen
       scroll
-      background="surface"
       gutter="form"
       header={<ActivePersonaHeader title={t('addMembers.title')} />}
       footer={

@@ -1,4 +1,3 @@
-import BookUser from 'lucide-react-native/icons/book-user';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
@@ -17,6 +16,7 @@ import { useActivePersona } from '../../../modules/personas/hooks';
 import type { HubTabScreenProps } from '../../../navigation/types';
 import {
   ConnectionBanner,
+  ContactsButton,
   HubHeader,
   NoNumberState,
 } from '../../hub/components';
@@ -27,7 +27,7 @@ import { useStyles } from './styles';
 export function ConversationListScreen({
   navigation,
 }: HubTabScreenProps<'Messages'>): ReactElement {
-  const { t } = useTranslation(['messages', 'contacts']);
+  const { t } = useTranslation('messages');
   const styles = useStyles();
   const persona = useActivePersona();
   const conversationsQuery = useConversations(persona.id);
@@ -77,11 +77,7 @@ export function ConversationListScreen({
         <HubHeader
           actions={
             <>
-              <IconButton
-                icon={BookUser}
-                label={t('contacts:title')}
-                onPress={() => navigation.navigate('Contacts')}
-              />
+              <ContactsButton />
               {persona.number && (
                 <IconButton
                   icon={SquarePen}

@@ -3,6 +3,7 @@ import { createStyles } from '../../../theme';
 export const useStyles = createStyles(theme => ({
   toolbar: {
     paddingHorizontal: theme.spacing.md,
+    paddingTop: theme.spacing.sm,
     paddingBottom: theme.spacing.xs,
   },
   listContent: {

@@ -37,7 +37,6 @@ export function NewConversationScreen({
   return (
     <Screen
       scroll
-      background="surface"
       gutter="form"
       header={<ActivePersonaHeader title={t('newConversation.title')} />}
       footer={

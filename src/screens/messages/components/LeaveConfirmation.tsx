@@ -3,12 +3,20 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmationSheet } from '../../../components';
 import { useLeaveGroup } from '../../../modules/messages/hooks';
+import type { Conversation } from '../../../modules/messages/types';
 
 interface LeaveConfirmationProps {
   conversationId: string;
   visible: boolean;
   onClose(): void;
 }
+
+export const canLeaveGroup = ({
+  isGroup,
+  transport,
+  closedReason,
+}: Conversation): boolean =>
+  isGroup && transport === 'encrypted' && !closedReason;
 
 export function LeaveConfirmation({
   conversationId,

@@ -34,14 +34,19 @@ const EXAMPLE_PREFIXES: Record<Country, string> = {
   FR: '01',
 };
 
+const getLocaleCountry = (locale: string): Country =>
+  COUNTRIES.find(country => locale.split('-').includes(country)) ?? 'US';
+
 export function NumberPickerScreen({
   navigation,
 }: PersonaScreenProps<'NumberPicker'>): ReactElement {
-  const { t } = useTranslation('personas');
+  const { t, i18n } = useTranslation('personas');
   const styles = useStyles();
   const { id, number } = useActivePersona();
   const [isChangingNumber] = useState(number !== null);
-  const [country, setCountry] = useState<Country>(number?.country ?? 'US');
+  const [country, setCountry] = useState<Country>(
+    number?.country ?? getLocaleCountry(i18n.language),
+  );
   const [prefix, setPrefix] = useState('');
   const [selectedE164, setSelectedE164] = useState('');
   const [isConfirming, setIsConfirming] = useState(false);

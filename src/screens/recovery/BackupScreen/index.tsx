@@ -57,17 +57,19 @@ export function BackupScreen({
                 />
               </Card>
             )}
-            <SwitchRow
-              label={t('backup.history')}
-              description={t('backup.historyDescription')}
-              value={isHistoryEnabled}
-              disabled={setHistoryEnabled.isPending}
-              onValueChange={isEnabled =>
-                isEnabled
-                  ? setHistoryEnabled.mutate(true)
-                  : setIsConfirming(true)
-              }
-            />
+            <Card>
+              <SwitchRow
+                label={t('backup.history')}
+                description={t('backup.historyDescription')}
+                value={isHistoryEnabled}
+                disabled={setHistoryEnabled.isPending}
+                onValueChange={isEnabled =>
+                  isEnabled
+                    ? setHistoryEnabled.mutate(true)
+                    : setIsConfirming(true)
+                }
+              />
+            </Card>
             <Card style={styles.card}>
               <RestoredItems />
             </Card>

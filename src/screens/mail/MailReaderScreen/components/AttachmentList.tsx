@@ -13,12 +13,12 @@ import {
   Text,
   Touchable,
 } from '../../../../components';
+import { useAnchoredMenu } from '../../../../hooks';
 import { useAttachmentAction } from '../../../../modules/mail/hooks';
 import type { MailAttachment } from '../../../../modules/mail/types';
 import { showToast } from '../../../../services/toast';
 import { createStyles, useTheme } from '../../../../theme';
 import { formatByteSize } from '../../../../utils';
-import { useAnchoredMenu } from '../useAnchoredMenu';
 
 interface AttachmentListProps {
   mailId: string;

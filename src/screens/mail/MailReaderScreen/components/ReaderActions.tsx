@@ -11,6 +11,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ContextMenu, IconButton } from '../../../../components';
 import type { ContextMenuItem } from '../../../../components';
+import { useAnchoredMenu } from '../../../../hooks';
 import {
   useContactLookup,
   useIsBlocked,
@@ -26,7 +27,6 @@ import type { PersonaNavigation } from '../../../../navigation/types';
 import { BlockConfirmation } from '../../../contacts/components/BlockConfirmation';
 import { DeleteConfirmation } from '../../components/DeleteConfirmation';
 import { useMoveWithUndo } from '../../hooks/useMoveWithUndo';
-import { useAnchoredMenu } from '../useAnchoredMenu';
 
 export function ReaderActions({ mail }: { mail: Mail }): ReactElement {
   const { t } = useTranslation('mail');

@@ -6,16 +6,17 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ConfirmationSheet, SettingsRow } from '../../../../components';
+import { SettingsRow } from '../../../../components';
 import { useClient } from '../../../../hooks';
-import {
-  useDeleteConversation,
-  useExportConversation,
-} from '../../../../modules/messages/hooks';
+import { useExportConversation } from '../../../../modules/messages/hooks';
 import type { Conversation } from '../../../../modules/messages/types';
 import type { PersonaNavigation } from '../../../../navigation/types';
 import { showToast } from '../../../../services/toast';
-import { LeaveConfirmation } from '../../components/LeaveConfirmation';
+import { DeletionConfirmation } from '../../components/DeletionConfirmation';
+import {
+  canLeaveGroup,
+  LeaveConfirmation,
+} from '../../components/LeaveConfirmation';
 import { useFormatContext } from '../../hooks/useFormatContext';
 import { formatTranscript } from '../formatTranscript';
 import { useStyles } from '../styles';
@@ -25,20 +26,17 @@ export function ConversationActionRows({
 }: {
   conversation: Conversation;
 }): ReactElement {
-  const { t } = useTranslation(['messages', 'common']);
+  const { t } = useTranslation('messages');
   const styles = useStyles();
   const context = useFormatContext();
   const { clock } = useClient();
   const navigation = useNavigation<PersonaNavigation>();
-  const { id, isGroup, transport, closedReason } = conversation;
-  const deleteConversation = useDeleteConversation(id);
   const exportConversation = useExportConversation(conversation, messages =>
     formatTranscript(conversation, messages, context, clock.now()),
   );
   const [confirmation, setConfirmation] = useState<'leave' | 'delete' | null>(
     null,
   );
-  const canLeave = isGroup && transport === 'encrypted' && !closedReason;
 
   function reportExport(isSaved: boolean): void {
     if (isSaved) {
@@ -56,7 +54,7 @@ export function ConversationActionRows({
           exportConversation.mutate(undefined, { onSuccess: reportExport })
         }
       />
-      {canLeave && (
+      {canLeaveGroup(conversation) && (
         <SettingsRow
           icon={LogOut}
           label={t('leave.action')}
@@ -71,22 +69,14 @@ export function ConversationActionRows({
         onPress={() => setConfirmation('delete')}
       />
       <LeaveConfirmation
-        conversationId={id}
+        conversationId={conversation.id}
         visible={confirmation === 'leave'}
         onClose={() => setConfirmation(null)}
       />
-      <ConfirmationSheet
+      <DeletionConfirmation
+        conversation={conversation}
         visible={confirmation === 'delete'}
-        icon={Trash}
-        title={t('deletion.title')}
-        message={t(canLeave ? 'deletion.groupMessage' : 'deletion.message')}
-        confirmLabel={t('common:delete')}
-        destructive
-        onConfirm={() =>
-          deleteConversation.mutate(undefined, {
-            onSuccess: () => navigation.popTo('Hub'),
-          })
-        }
+        onDeleted={() => navigation.popTo('Hub')}
         onClose={() => setConfirmation(null)}
       />
     </View>

@@ -20,7 +20,7 @@ import type {
 } from '../../../../modules/messages/types';
 import type { PersonaNavigation } from '../../../../navigation/types';
 import { useFormatContext } from '../../hooks/useFormatContext';
-import { useMemberActions } from '../useMemberActions';
+import { useMemberActions } from '../../hooks/useMemberActions';
 
 interface MemberProps {
   conversation: Conversation;

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import type { GestureResponderEvent } from 'react-native';
 import { ListCard } from '../../../../components';
 import type {
   ConversationSummary,
@@ -13,10 +14,14 @@ import type { FormatContext } from '../../formatting';
 import { useFormatContext } from '../../hooks/useFormatContext';
 import { getExcerpt } from '../searchText';
 
-export interface ConversationCardProps {
+export interface ConversationEntry {
   conversation: ConversationSummary;
   /** A search result, shown in place of the latest message. */
   match?: { message: Message; query: string };
+}
+
+interface ConversationCardProps extends ConversationEntry {
+  onLongPress(event: GestureResponderEvent): void;
 }
 
 function formatSubtitle(
@@ -47,6 +52,7 @@ function formatSubtitle(
 export function ConversationCard({
   conversation,
   match,
+  onLongPress,
 }: ConversationCardProps): ReactElement {
   const context = useFormatContext();
   const navigation = useNavigation<PersonaNavigation>();
@@ -67,6 +73,7 @@ export function ConversationCard({
       meta={message ? formatListTimestamp(message.sentAt) : undefined}
       leading={<ConversationAvatar conversation={conversation} />}
       unreadCount={match ? 0 : conversation.unreadCount}
+      onLongPress={onLongPress}
       onPress={() =>
         navigation.navigate('Conversation', {
           conversationId: conversation.id,

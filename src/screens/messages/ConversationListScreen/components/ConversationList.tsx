@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chips, EmptyState, Text } from '../../../../components';
 import type { ConversationSummary } from '../../../../modules/messages/types';
+import { FILTER_PREDICATES, listAvailableFilters } from '../filters';
+import type { ConversationFilter } from '../filters';
 import { useStyles } from '../styles';
 import { CardList } from './CardList';
-
-const FILTERS = ['inbox', 'held'] as const;
 
 export function ConversationList({
   conversations,
@@ -16,26 +16,27 @@ export function ConversationList({
 }): ReactElement {
   const { t } = useTranslation('messages');
   const styles = useStyles();
-  const [filter, setFilter] = useState<(typeof FILTERS)[number]>('inbox');
-  const hasHeld = conversations.some(({ isHeld }) => isHeld);
-  const showsHeld = hasHeld && filter === 'held';
+  const [selectedFilter, setSelectedFilter] =
+    useState<ConversationFilter>('all');
+  const filters = listAvailableFilters(conversations);
+  const filter = filters.includes(selectedFilter) ? selectedFilter : 'all';
   const cards = conversations
-    .filter(({ isHeld }) => isHeld === showsHeld)
+    .filter(FILTER_PREDICATES[filter])
     .map(conversation => ({ conversation }));
   return (
     <>
-      {hasHeld && (
+      {filters.length > 1 && (
         <View style={styles.toolbar}>
           <Chips
             label={t('list.filter')}
-            options={FILTERS.map(value => ({
+            options={filters.map(value => ({
               value,
               label: t(`list.${value}`),
             }))}
             value={filter}
-            onChange={value => setFilter(value)}
+            onChange={value => setSelectedFilter(value)}
           />
-          {showsHeld && (
+          {filter === 'held' && (
             <Text variant="label">{t('list.heldExplanation')}</Text>
           )}
         </View>
@@ -45,8 +46,12 @@ export function ConversationList({
       ) : (
         <EmptyState
           illustration="messages"
-          title={t('list.emptyTitle')}
-          message={t('list.emptyMessage')}
+          title={t(
+            filter === 'unread' ? 'list.allReadTitle' : 'list.emptyTitle',
+          )}
+          message={t(
+            filter === 'unread' ? 'list.allReadMessage' : 'list.emptyMessage',
+          )}
         />
       )}
     </>

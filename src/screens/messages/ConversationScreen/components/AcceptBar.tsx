@@ -25,7 +25,12 @@ export function AcceptBar({
   const acceptConversation = useAcceptConversation(id);
   const firstMessage = useFirstMessage(id).data;
   const [isConfirmingBlock, setIsConfirmingBlock] = useState(false);
-  if (isAccepted || closedReason || !firstMessage || firstMessage.isOutgoing) {
+  if (
+    isAccepted ||
+    closedReason ||
+    !firstMessage ||
+    (firstMessage.isOutgoing && !isGroup)
+  ) {
     return null;
   }
   const isPlain = transport === 'plain';
@@ -38,12 +43,14 @@ export function AcceptBar({
         {t(isPlain ? 'request.plainMessage' : encryptedMessageKey)}
       </Text>
       <View style={styles.buttons}>
-        <Button
-          variant="secondary"
-          label={t('request.block')}
-          style={styles.button}
-          onPress={() => setIsConfirmingBlock(true)}
-        />
+        {!firstMessage.isOutgoing && (
+          <Button
+            variant="secondary"
+            label={t('request.block')}
+            style={styles.button}
+            onPress={() => setIsConfirmingBlock(true)}
+          />
+        )}
         <Button
           label={t('request.accept')}
           loading={acceptConversation.isPending}

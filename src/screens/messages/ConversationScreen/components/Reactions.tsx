@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { Text, Touchable } from '../../../../components';
 import type { Reaction } from '../../../../modules/messages/types';
 import { showToast } from '../../../../services/toast';
 import { createStyles } from '../../../../theme';
 import { useFormatContext } from '../../hooks/useFormatContext';
-
-const HIT_SLOP = 10;
 
 /** A tap says who reacted. */
 export function Reactions({
@@ -30,23 +29,32 @@ export function Reactions({
   return (
     <Touchable
       aria-label={description}
-      hitSlop={HIT_SLOP}
       onPress={() => showToast(description)}
-      style={styles.pill}
+      style={styles.target}
     >
-      <Text variant="label">
-        {reactions.length > 1
-          ? `${distinctEmoji} ${reactions.length}`
-          : distinctEmoji}
-      </Text>
+      <View style={styles.pill}>
+        <Text variant="label">
+          {reactions.length > 1
+            ? `${distinctEmoji} ${reactions.length}`
+            : distinctEmoji}
+        </Text>
+      </View>
     </Touchable>
   );
 }
 
-const useStyles = createStyles(({ colours, radii, spacing }) => ({
+const useStyles = createStyles(({ colours, radii, sizes, spacing }) => ({
+  // The negative margins make the pill overlap its bubble, and cancel the target's extra height.
+  target: {
+    minWidth: sizes.target,
+    minHeight: sizes.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginTop: -17,
+    marginBottom: -9,
+    marginHorizontal: spacing.xs,
+  },
   pill: {
-    marginTop: -10,
-    marginHorizontal: spacing.sm,
     paddingVertical: 2,
     paddingHorizontal: spacing.sm,
     borderWidth: 1,

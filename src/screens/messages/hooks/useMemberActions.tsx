@@ -20,7 +20,7 @@ import type {
 } from '../../../modules/messages/types';
 import type { PersonaNavigation } from '../../../navigation/types';
 import { BlockConfirmation } from '../../contacts/components/BlockConfirmation';
-import { useFormatContext } from '../hooks/useFormatContext';
+import { useFormatContext } from './useFormatContext';
 
 /** What can be done about one member. The caller renders `confirmations`. */
 export function useMemberActions(
