@@ -104,3 +104,17 @@ test.each([
 ])('mailAddressSchema gives %s for %j', (expected, address) => {
   expect(mailAddressSchema.safeParse(address).success).toBe(expected);
 });
+
+test.each([
+  ['gb2312', '\xc4\xe3\xba\xc3', '你好'],
+  ['utf-8', 'Caf\xe9', 'Café'],
+  ['unknown', 'Caf\xe9', 'Café'],
+])(
+  'an unencoded 8-bit subject is readable when the body declares %s',
+  async (charset, bytes, expected) => {
+    const raw = `Subject: ${bytes}\r\nContent-Type: text/plain; charset="${charset}"\r\n\r\nHello`;
+    expect((await parseMessage(Buffer.from(raw, 'latin1'))).subject).toBe(
+      expected,
+    );
+  },
+);

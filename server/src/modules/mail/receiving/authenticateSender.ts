@@ -8,7 +8,7 @@ import { getAddressDomain } from '../../../services/smtp/relayClient';
 import { SmtpRefusal } from '../../../services/smtp/replies';
 import { toTimeSlicedInput } from '../../../services/timeSlicing';
 import { createDkimKeyResolver } from './dkimKeys';
-import { getHeaderBlock } from './parseMessage';
+import { getHeaderBlock } from './headerBlock';
 
 const MAX_DKIM_SIGNATURES = 5;
 /** The minimum that RFC 7208 recommends. */

@@ -17,10 +17,10 @@ import { toSingleLine } from '../singleLine';
 import { describeAttachments } from './attachments';
 import type { ParsedAttachment } from './attachments';
 import { isPromotion, parseUnsubscribe } from './bulkMail';
+import { getHeaderBlock, transcodeHeaders } from './headerBlock';
 import { parseMime } from './parseMime';
 import type { MimeHeaders } from './parseMime';
 
-const HEADER_TERMINATOR = '\r\n\r\n';
 /** Leaves room in the body for the header fields and the list of attachments. */
 const MAX_TEXT_BYTES = MAX_MAIL_BODY_BYTES - 2 * 2 ** 20;
 const MAX_JSON_BYTES_PER_CHARACTER = 6;
@@ -83,12 +83,6 @@ function buildMessage(
     },
     attachments,
   };
-}
-
-/** With the blank line that ends it. All of `raw` if there is none. */
-export function getHeaderBlock(raw: Buffer): Buffer {
-  const offset = raw.indexOf(HEADER_TERMINATOR);
-  return offset < 0 ? raw : raw.subarray(0, offset + HEADER_TERMINATOR.length);
 }
 
 function fitsInBody(text: string): boolean {
@@ -158,7 +152,7 @@ async function wrapAsAttachment(raw: Buffer): Promise<ParsedMessage> {
 
 /** A message that does not parse is kept whole, as an attachment. Throws `SmtpRefusal` past the MIME limits. */
 export async function parseMessage(raw: Buffer): Promise<ParsedMessage> {
-  const message = await parseContent(raw).catch(error => {
+  const message = await parseContent(transcodeHeaders(raw)).catch(error => {
     if (error.code === 'EMAXLEN') {
       throw new SmtpRefusal('tooComplex');
     }

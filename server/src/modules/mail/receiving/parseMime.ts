@@ -9,8 +9,8 @@ import type {
 } from 'mailparser';
 import { MAX_MAIL_BODY_BYTES } from '../../../../../common/wire/mailContent';
 import { iterateSlices } from '../../../services/timeSlicing';
+import { MAX_HEADER_BYTES } from './headerBlock';
 
-const MAX_HEADER_BYTES = 128 * 2 ** 10;
 const MAX_MIME_PARTS = 200;
 /** Base64 with line breaks. */
 const ENCODED_BYTES_PER_BYTE = 1.4;
