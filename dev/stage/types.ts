@@ -1,8 +1,4 @@
 import type { Client } from '../../src/app/client';
-import type {
-  navigationRef,
-  openPersonaScreen,
-} from '../../src/navigation/navigationRef';
 import type { BrowserDevice } from '../standIns/browser/createBrowserDevice';
 
 /** A running phone page, as the stage, tests and benchmarks see it. */
@@ -10,8 +6,6 @@ export interface StagePhone {
   name: string;
   client: Client;
   device: BrowserDevice;
-  navigationRef: typeof navigationRef;
-  openPersonaScreen: typeof openPersonaScreen;
   /** Replaces the phone's account with one that has a history. */
   loadDemoAccount(): Promise<void>;
   /** Erases the phone and reloads it as a fresh install. */

@@ -17,6 +17,14 @@ import type { StagePhone } from '../types';
 import { acquirePhoneLock } from './phoneLock';
 import { SystemBars } from './systemBars/SystemBars';
 
+// Declared here, so that Node programs can import StagePhone without React Native's globals.
+declare module '../types' {
+  interface StagePhone {
+    navigationRef: typeof navigationRef;
+    openPersonaScreen: typeof openPersonaScreen;
+  }
+}
+
 const query = new URLSearchParams(window.location.search);
 const name = query.get('device') ?? 'A';
 const root = createRoot(document.getElementById('root')!);

@@ -13,8 +13,8 @@ export const callsErrorStrings = defineStrings<
     CALLING_NOT_CONFIGURED: 'This server isn’t set up for this kind of call.',
     MICROPHONE_DENIED:
       'Allow microphone access in Settings to make and take calls.',
-NUMBER_CANNOT_CALL: 'This number can’t call numbers outside Selvary.',
-SERVER_RESTARTING: 'The server is restarting. Try again in a minute.',
+    NUMBER_CANNOT_CALL: 'This number can’t call numbers outside Selvary.',
+    SERVER_RESTARTING: 'The server is restarting. Try again in a minute.',
     VOICE_CARRIER_UNAVAILABLE:
       'The phone network can’t be reached. Try again in a moment.',
   },
@@ -28,8 +28,8 @@ SERVER_RESTARTING: 'The server is restarting. Try again in a minute.',
       'Ce serveur n’est pas configuré pour ce type d’appel.',
     MICROPHONE_DENIED:
       'Autorisez l’accès au micro dans les réglages pour passer et recevoir des appels.',
-NUMBER_CANNOT_CALL: 'Ce numéro ne peut pas appeler en dehors de Selvary.',
-SERVER_RESTARTING: 'Le serveur redémarre. Réessayez dans une minute.',
+    NUMBER_CANNOT_CALL: 'Ce numéro ne peut pas appeler en dehors de Selvary.',
+    SERVER_RESTARTING: 'Le serveur redémarre. Réessayez dans une minute.',
     VOICE_CARRIER_UNAVAILABLE:
       'Le réseau téléphonique est injoignable. Réessayez dans un instant.',
   },

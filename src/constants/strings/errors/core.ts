@@ -6,7 +6,8 @@ export const coreErrorStrings = defineStrings<
   Record<keyof typeof CORE_ERROR_STATUSES, string>
 >({
   en: {
-ADDRESS_SUSPENDED: 'Your server’s operator has suspended this address, so it can’t send. Your mail is safe, and new mail still arrives.',
+    ADDRESS_SUSPENDED:
+      'Your server’s operator has suspended this address, so it can’t send. Your mail is safe, and new mail still arrives.',
     ADDRESS_TAKEN: 'That address is taken. Try another.',
     CLOCK_SKEW: 'Check your phone’s date and time, then try again.',
     EMERGENCY_NUMBER:
@@ -20,7 +21,8 @@ ADDRESS_SUSPENDED: 'Your server’s operator has suspended this address, so it c
     NO_CONNECTION: 'No connection. Check your network and try again.',
     NOT_AN_APP_USER: 'That number isn’t on Selvary.',
     NOT_FOUND: 'That no longer exists.',
-NUMBER_SUSPENDED: 'Your server’s operator has suspended this number, so it can’t send or call. Your messages are safe, and new ones still arrive.',
+    NUMBER_SUSPENDED:
+      'Your server’s operator has suspended this number, so it can’t send or call. Your messages are safe, and new ones still arrive.',
     NUMBER_TAKEN: 'Number just taken, pick another',
     OWN_NUMBER: 'That’s this persona’s own number.',
     PAYLOAD_TOO_LARGE: 'That’s too large to send.',
@@ -37,7 +39,8 @@ NUMBER_SUSPENDED: 'Your server’s operator has suspended this number, so it can
     UNKNOWN_DEVICE: 'This phone is no longer linked to your account.',
   },
   fr: {
-ADDRESS_SUSPENDED: 'L’exploitant du serveur a suspendu cette adresse, qui ne peut plus rien envoyer. Vos e-mails sont conservés et les nouveaux arrivent toujours.',
+    ADDRESS_SUSPENDED:
+      'L’opérateur du serveur a suspendu cette adresse, qui ne peut plus rien envoyer. Vos e-mails sont conservés et les nouveaux arrivent toujours.',
     ADDRESS_TAKEN: 'Cette adresse est déjà prise. Essayez-en une autre.',
     CLOCK_SKEW: 'Vérifiez la date et l’heure du téléphone, puis réessayez.',
     EMERGENCY_NUMBER:
@@ -52,7 +55,8 @@ ADDRESS_SUSPENDED: 'L’exploitant du serveur a suspendu cette adresse, qui ne p
     NO_CONNECTION: 'Pas de connexion. Vérifiez votre réseau et réessayez.',
     NOT_AN_APP_USER: 'Ce numéro n’est pas sur Selvary.',
     NOT_FOUND: 'Cet élément n’existe plus.',
-NUMBER_SUSPENDED: 'L’exploitant du serveur a suspendu ce numéro, qui ne peut plus ni écrire ni appeler. Vos messages sont conservés et les nouveaux arrivent toujours.',
+    NUMBER_SUSPENDED:
+      'L’opérateur du serveur a suspendu ce numéro, qui ne peut plus ni écrire ni appeler. Vos messages sont conservés et les nouveaux arrivent toujours.',
     NUMBER_TAKEN: 'Ce numéro vient d’être pris, choisissez-en un autre',
     OWN_NUMBER: 'C’est le numéro de ce persona.',
     PAYLOAD_TOO_LARGE: 'Ce contenu est trop volumineux pour être envoyé.',
