@@ -61,7 +61,8 @@ function writeManifest(outputDirectory: string): void {
   const { name, version, license, dependencies } = serverManifest;
   const { engines, overrides } = projectManifest;
   const manifest = {
-    name,
+    // Jest and Metro refuse two packages of one name in the checkout.
+    name: `${name}-build`,
     version,
     private: true,
     license,

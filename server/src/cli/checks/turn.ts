@@ -1,3 +1,4 @@
+import { cleanup, PeerConnection } from 'node-datachannel';
 import type { Config } from '../../config';
 import { buildIceServers } from '../../modules/calls/iceServers';
 import { describeError } from '../output';
@@ -10,8 +11,6 @@ const isUdpUrl = (url: string): boolean =>
 
 /** Gathers a relay candidate with the credentials that a phone would get. */
 async function allocateRelay(config: Config, url: string): Promise<void> {
-  // Loaded here, so that no other command needs the native addon.
-  const { PeerConnection } = await import('node-datachannel');
   const [{ username, credential }] = buildIceServers(config, Date.now());
   const { hostname, port } = new URL(url.replace('turn:', 'turn://'));
   const connection = new PeerConnection('check', {
@@ -40,9 +39,6 @@ async function allocateRelay(config: Config, url: string): Promise<void> {
       }
     });
   });
-  const closing = new Promise(resolve =>
-    connection.onStateChange(state => state === 'closed' && resolve(state)),
-  );
   const channel = connection.createDataChannel('check');
   try {
     await waitForAnswer(allocation);
@@ -51,7 +47,6 @@ async function allocateRelay(config: Config, url: string): Promise<void> {
   } finally {
     channel.close();
     connection.close();
-    await closing;
   }
 }
 
@@ -60,6 +55,13 @@ export async function probeTurn(config: Config): Promise<string> {
   if (udpUrls.length === 0) {
     throw new Error('TURN_URLS has no UDP URL, and only those can be probed');
   }
-  await Promise.all(udpUrls.map(url => allocateRelay(config, url)));
+  try {
+    for (const url of udpUrls) {
+      await allocateRelay(config, url);
+    }
+  } finally {
+    // The library's callbacks would keep the process alive.
+    cleanup();
+  }
   return `allocated a relay address on ${udpUrls.join(', ')}`;
 }

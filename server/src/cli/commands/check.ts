@@ -1,7 +1,6 @@
 import { Command } from 'commander';
 import { loadConfig } from '../../config';
 import type { Config } from '../../config';
-import { CHECKS } from '../checks';
 import { listDnsRecords } from '../checks/dnsRecords';
 import type { Check } from '../checks';
 import { describeError, printLine, printTable } from '../output';
@@ -28,6 +27,8 @@ async function runCheck(
 
 async function checkDeployment(): Promise<void> {
   const config = loadConfig(process.env);
+  // Loaded here, because the protocol libraries would slow every other command.
+  const { CHECKS } = await import('../checks');
   const results = await Promise.all(
     CHECKS.map(check => runCheck(check, config)),
   );
