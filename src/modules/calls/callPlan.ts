@@ -2,6 +2,7 @@ import { requireDialledNumber } from '../../../common/dialling';
 import { decodeBase64 } from '../../../common/encoding';
 import { AppError } from '../../../common/errors';
 import type { ScreenedParty } from '../../../common/screening';
+import { accountEndpoints } from '../../../common/wire/accounts';
 import type { IncomingCall } from '../../../common/wire/calls';
 import type { PublicLine } from '../../../common/wire/lines';
 import { directoryEndpoints } from '../../../common/wire/prekeys';
@@ -115,7 +116,14 @@ export function createCallPlanner(
       }
       const quote = peer ? null : await credit.getQuote('call', e164);
       if (quote?.refusal) {
-        throw new AppError(quote.refusal);
+        // Without a trunk, a top-up or another number would not help.
+        const { features } = await api.request(
+          accountEndpoints.getServerInfo,
+          {},
+        );
+        throw new AppError(
+          features.outsideCalls ? quote.refusal : 'CALLING_NOT_CONFIGURED',
+        );
       }
       await requireMicrophone(device.permissions);
 
