@@ -52,6 +52,7 @@ const prekeySchema = sql`
     public_key text not null,
     signature text,
     is_claimed boolean not null default false,
+    claimable_at timestamptz not null default 'epoch',
     primary key (line_id, kind, id)
   );
 `;

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { DAY_MS } from '../../../common/clock';
 import { personaEndpoints } from '../../../common/wire/personas';
 import {
   directoryEndpoints,
@@ -91,6 +92,19 @@ describe('prekeys', () => {
     const { oneTimePrekey } = await claimBundle();
     expect(oneTimePrekey).toEqual(upload.oneTimePrekeys[0]);
     expect(await countPrekeys()).toMatchObject({ oneTimePrekeyCount: 0 });
+  });
+
+  test('a top-up cannot be claimed until the next UTC midnight', async () => {
+    server.clock.advance(DAY_MS - (server.clock.now() % DAY_MS));
+    await uploadPrekeys(buildPrekeyUpload(0));
+    const topUp = await uploadPrekeys(buildPrekeyUpload(1));
+    expect((await claimBundle()).oneTimePrekey).toBeNull();
+
+    server.clock.advance(DAY_MS);
+
+    expect((await claimBundle()).oneTimePrekey).toEqual(
+      topUp.oneTimePrekeys[0],
+    );
   });
 
   test('a line stores at most two full uploads', async () => {

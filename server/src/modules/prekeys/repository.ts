@@ -50,7 +50,10 @@ export async function storeOneTimePrekeys(
   database: Database,
   pool: PrekeyPool,
   prekeys: OneTimePrekey[],
-  replaceExisting: boolean,
+  {
+    replaceExisting,
+    claimableAt,
+  }: { replaceExisting: boolean; claimableAt: Date },
 ): Promise<void> {
   const publicKeys = prekeys.map(prekey => prekey.publicKey);
   await database
@@ -62,7 +65,7 @@ export async function storeOneTimePrekeys(
   if (prekeys.length > 0) {
     await database
       .insertInto('oneTimePrekeys')
-      .values(prekeys.map(prekey => ({ ...pool, ...prekey })))
+      .values(prekeys.map(prekey => ({ ...pool, ...prekey, claimableAt })))
       .onConflict(conflict => conflict.doNothing())
       .execute();
   }
@@ -83,11 +86,13 @@ export async function countUnclaimedPrekeys(
 export function claimOneTimePrekey(
   database: Database,
   pool: PrekeyPool,
+  now: number,
 ): Promise<OneTimePrekey | undefined> {
   const nextId = database
     .selectFrom('oneTimePrekeys')
     .select('id')
     .where(where => where.and({ ...pool, isClaimed: false }))
+    .where('claimableAt', '<=', new Date(now))
     .orderBy('id')
     .limit(1)
     .forUpdate()

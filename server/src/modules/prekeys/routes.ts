@@ -1,4 +1,4 @@
-import { HOUR_MS } from '../../../../common/clock';
+import { DAY_MS, HOUR_MS } from '../../../../common/clock';
 import { AppError } from '../../../../common/errors';
 import {
   MAX_ONE_TIME_PREKEYS,
@@ -34,23 +34,30 @@ export const CLAIMS_PER_LINE_LIMIT: RateLimit = {
   windowMs: HOUR_MS,
 };
 
+const getNextMidnight = (now: number): number =>
+  (Math.floor(now / DAY_MS) + 1) * DAY_MS;
+
 async function storeUpload(
   transaction: Transaction,
   lineId: string,
   upload: EndpointBody<typeof prekeyEndpoints.upload>,
+  now: number,
 ): Promise<void> {
+  const { replaceExisting } = upload;
+  const isTopUp =
+    !replaceExisting && (await findSignedPrekeys(transaction, lineId));
+  // A phone tops up all its lines as it connects, so anyone polling their bundles could link them.
+  const claimableAt = new Date(isTopUp ? getNextMidnight(now) : 0);
   await upsertSignedPrekeys(transaction, lineId, upload);
   for (const [kind, prekeys] of [
     ['curve', upload.oneTimePrekeys],
     ['kem', upload.oneTimeKemPrekeys],
   ] as const) {
     const pool = { lineId, kind };
-    await storeOneTimePrekeys(
-      transaction,
-      pool,
-      prekeys,
-      upload.replaceExisting,
-    );
+    await storeOneTimePrekeys(transaction, pool, prekeys, {
+      replaceExisting,
+      claimableAt,
+    });
     if ((await countUnclaimedPrekeys(transaction, pool)) > MAX_STORED_PREKEYS) {
       throw new AppError(
         'PAYLOAD_TOO_LARGE',
@@ -63,13 +70,18 @@ async function storeUpload(
 async function claimBundle(
   database: Database,
   { id: lineId, identityPublicKey }: LiveLine,
+  now: number,
 ): Promise<PrekeyBundle> {
   const signed = await findSignedPrekeys(database, lineId);
   if (!signed) {
     throw new AppError('RECIPIENT_NOT_READY', 'the line has no prekeys yet');
   }
-  const curve = await claimOneTimePrekey(database, { lineId, kind: 'curve' });
-  const kem = await claimOneTimePrekey(database, { lineId, kind: 'kem' });
+  const curve = await claimOneTimePrekey(
+    database,
+    { lineId, kind: 'curve' },
+    now,
+  );
+  const kem = await claimOneTimePrekey(database, { lineId, kind: 'kem' }, now);
   return {
     identityPublicKey,
     signedPrekey: signed.signedPrekey,
@@ -81,7 +93,7 @@ async function claimBundle(
 }
 
 export function registerPrekeyRoutes(
-  { database, http, rateLimits }: ServerContext,
+  { clock, database, http, rateLimits }: ServerContext,
   lines: LinesModule,
 ): void {
   http.route(
@@ -89,7 +101,7 @@ export function registerPrekeyRoutes(
     ({ accountId, params: { lineId }, body }) =>
       database.transaction().execute(async transaction => {
         await lines.requireOwned(accountId, lineId, transaction);
-        await storeUpload(transaction, lineId, body);
+        await storeUpload(transaction, lineId, body, clock.now());
         return {};
       }),
     { bodyLimit: UPLOAD_BODY_LIMIT_BYTES },
@@ -116,7 +128,7 @@ export function registerPrekeyRoutes(
       if (!line) {
         throw new AppError('RECIPIENT_UNAVAILABLE', 'lineId is not live');
       }
-      return claimBundle(database, line);
+      return claimBundle(database, line, clock.now());
     },
   );
 }

@@ -10,6 +10,7 @@ export interface OneTimePrekeysTable {
   signature: string | null;
   /** A claimed key keeps its row, so that a retried upload cannot offer it again. */
   isClaimed: Generated<boolean>;
+  claimableAt: Generated<Date>;
 }
 
 declare module '../../services/database/tables' {
