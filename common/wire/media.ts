@@ -4,8 +4,14 @@ import type { Endpoint } from './endpoint';
 import { emptySchema, idSchema, personaParamsSchema } from './primitives';
 
 export const UPLOAD_PART_BYTES = 512 * 2 ** 10;
-/** Leaves room for the stream's header and authentication tags. */
-const MAX_UPLOAD_BYTES = MAX_ATTACHMENT_BYTES + 8 * 2 ** 10;
+/** Larger than every bundled GIF, so that an upload's size does not identify one. */
+export const UPLOAD_PADDING_BLOCK_BYTES = UPLOAD_PART_BYTES / 2;
+/** Leaves room for the stream's header, authentication tags and padding. */
+const MAX_UPLOAD_BYTES = MAX_ATTACHMENT_BYTES + UPLOAD_PADDING_BLOCK_BYTES;
+
+export const getPaddedUploadLength = (sizeBytes: number): number =>
+  Math.ceil(sizeBytes / UPLOAD_PADDING_BLOCK_BYTES) *
+  UPLOAD_PADDING_BLOCK_BYTES;
 
 export const countUploadParts = (sizeBytes: number): number =>
   Math.ceil(sizeBytes / UPLOAD_PART_BYTES);
@@ -39,6 +45,13 @@ export const uploadEndpoints = {
     path: '/v1/personas/:personaId/uploads/:uploadId/parts/:partIndex',
     params: personaParamsSchema.extend(partParams),
     body: 'binary',
+    response: emptySchema,
+  },
+  /** Idempotent. */
+  delete: {
+    method: 'DELETE',
+    path: '/v1/personas/:personaId/uploads/:uploadId',
+    params: personaParamsSchema.extend({ uploadId: idSchema }),
     response: emptySchema,
   },
   /** Open to any account that knows `uploadId`. */

@@ -1,14 +1,14 @@
-/** `text` as UTF-8, UTF-16 and base64 at each of its three alignments, each also as hex. */
+/** `text` as UTF-8, UTF-16 in both byte orders and base64 at each of its three alignments, each also as hex. */
 function listEncodings(text: string): Buffer[] {
   const utf8 = Buffer.from(text);
   const base64Forms = [0, 1, 2].map(start => {
     const end = utf8.length - ((utf8.length - start) % 3);
     return Buffer.from(utf8.toString('base64', start, end));
   });
-  return [utf8, Buffer.from(text, 'utf16le'), ...base64Forms].flatMap(bytes => [
-    bytes,
-    Buffer.from(bytes.toString('hex')),
-  ]);
+  const utf16 = Buffer.from(text, 'utf16le');
+  return [utf8, utf16, Buffer.from(utf16).swap16(), ...base64Forms].flatMap(
+    bytes => [bytes, Buffer.from(bytes.toString('hex'))],
+  );
 }
 
 /** Returns the `texts` that occur in `data`. Short texts can match ciphertext by chance. */

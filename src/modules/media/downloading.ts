@@ -56,11 +56,13 @@ export function createDownloading(
     }
     for (; partIndex < partCount; partIndex++) {
       setProgress(partIndex / partCount);
-      const part = await api.request(uploadEndpoints.getPart, {
+      const paddedPart = await api.request(uploadEndpoints.getPart, {
         params: { uploadId: row.uploadId, partIndex },
         signal,
       });
-      requireLength('part', part, getUploadPartLength(sizeBytes, partIndex));
+      const partLength = getUploadPartLength(sizeBytes, partIndex);
+      const part = paddedPart.slice(0, partLength);
+      requireLength('part', part, partLength);
       await files.append(path, part);
     }
     setProgress(1);

@@ -30,9 +30,6 @@ export function createMediaModule(context: ClientContext): MediaModule {
     }
   }
 
-  const fetchGif = (gifId: string): Promise<Uint8Array> =>
-    api.request(gifEndpoints.download, { body: { gifId } });
-
   return {
     ...importer,
     ...plaintext,
@@ -57,12 +54,7 @@ export function createMediaModule(context: ClientContext): MediaModule {
       changes.publish(MEDIA_TOPIC);
     },
     listGifs: async () => (await api.request(gifEndpoints.list, {})).gifs,
-    fetchGif,
-    importGif: async (personaId, gifId) =>
-      importer.importFile(personaId, {
-        bytes: await fetchGif(gifId),
-        mimeType: 'image/gif',
-      }),
+    fetchGif: gifId => api.request(gifEndpoints.download, { body: { gifId } }),
     async getPosition() {
       await requirePermission(device.permissions, 'location');
       return device.geolocation.getPosition().catch(() => {

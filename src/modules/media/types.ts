@@ -123,6 +123,8 @@ export interface MediaModule {
     fileId: string,
     transaction?: Database,
   ): Promise<AttachmentDescriptor>;
+  /** Queues the deletion of the server's copy of a sent file. */
+  deleteUpload(transaction: Transaction, fileId: string): Promise<void>;
   registerIncoming(
     transaction: Transaction,
     personaId: string,
@@ -139,7 +141,6 @@ export interface MediaModule {
 
   listGifs(): Promise<Gif[]>;
   fetchGif(gifId: string): Promise<Uint8Array>;
-  importGif(personaId: string, gifId: string): Promise<MediaFile>;
   /** Asks for permission. Rejects with LOCATION_DENIED or LOCATION_UNAVAILABLE. */
   getPosition(): Promise<Coordinates>;
 

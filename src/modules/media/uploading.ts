@@ -1,33 +1,71 @@
+import { concatBytes } from '@noble/hashes/utils.js';
+import { ENVELOPE_RETENTION_MS } from '../../../common/limits';
 import {
   countUploadParts,
+  getPaddedUploadLength,
   getUploadPartLength,
   UPLOAD_PART_BYTES,
   uploadEndpoints,
 } from '../../../common/wire/media';
 import type { ClientContext } from '../../app/clientContext';
+import { generatePadding } from '../../services/crypto/aead';
 import { getEncryptedStreamLength } from '../../services/crypto/stream';
+import { generateId } from '../../services/keys/generateId';
 import { attachmentDescriptorSchema } from './descriptor';
 import { getStorePath } from './fileStore';
 import { selectStoredFile } from './plaintext';
 import { selectFile } from './repository';
+import type { MediaFileRow } from './tables';
 import type { TransferControl, TransferRegistry } from './transferRegistry';
 import type { MediaModule } from './types';
 
 export function createUploading(
   context: ClientContext,
   transfers: TransferRegistry,
-): Pick<MediaModule, 'uploadFile' | 'getDescriptor'> {
-  const { api, database } = context;
-  const { files } = context.device;
+): Pick<MediaModule, 'uploadFile' | 'getDescriptor' | 'deleteUpload'> {
+  const { api, database, outbox } = context;
+  const { files, sodium } = context.device;
 
-  /** Sends the stored ciphertext as it is, so nothing is encrypted twice. */
+  const enqueueDeletion = outbox.register<{ uploadId: string }>(
+    'media.delete-upload',
+    {
+      timeoutMs: ENVELOPE_RETENTION_MS,
+      async send({ personaId, payload: { uploadId } }) {
+        await api.request(uploadEndpoints.delete, {
+          params: { personaId, uploadId },
+        });
+      },
+    },
+  );
+
+  /** The stored ciphertext as it is, so nothing is encrypted twice. The last part ends with the padding. */
+  async function readPart(
+    row: MediaFileRow,
+    partIndex: number,
+  ): Promise<Uint8Array> {
+    const streamLength = getEncryptedStreamLength(row.sizeBytes);
+    const ciphertext = await files.readRange(
+      getStorePath(files, row.id),
+      partIndex * UPLOAD_PART_BYTES,
+      getUploadPartLength(streamLength, partIndex),
+    );
+    const paddingLength =
+      getUploadPartLength(getPaddedUploadLength(streamLength), partIndex) -
+      ciphertext.length;
+    return paddingLength > 0
+      ? concatBytes(ciphertext, generatePadding(sodium, paddingLength))
+      : ciphertext;
+  }
+
   async function uploadParts(
     fileId: string,
     { signal, setProgress }: TransferControl,
   ): Promise<void> {
     const row = await selectStoredFile(context, fileId);
     const params = { personaId: row.personaId, uploadId: row.uploadId };
-    const sizeBytes = getEncryptedStreamLength(row.sizeBytes);
+    const sizeBytes = getPaddedUploadLength(
+      getEncryptedStreamLength(row.sizeBytes),
+    );
     const partCount = countUploadParts(sizeBytes);
     setProgress(0);
     const { storedPartIndexes } = await api.request(uploadEndpoints.start, {
@@ -39,11 +77,7 @@ export function createUploading(
       if (!storedPartIndexes.includes(partIndex)) {
         await api.request(uploadEndpoints.putPart, {
           params: { ...params, partIndex },
-          body: await files.readRange(
-            getStorePath(files, fileId),
-            partIndex * UPLOAD_PART_BYTES,
-            getUploadPartLength(sizeBytes, partIndex),
-          ),
+          body: await readPart(row, partIndex),
           signal,
         });
       }
@@ -63,6 +97,15 @@ export function createUploading(
 
   return {
     getDescriptor,
+    async deleteUpload(transaction, fileId) {
+      const { personaId, uploadId } = await selectFile(transaction, fileId);
+      await enqueueDeletion(transaction, {
+        id: generateId(sodium),
+        personaId,
+        queueKey: `upload-deletions:${personaId}`,
+        payload: { uploadId },
+      });
+    },
     async uploadFile(fileId) {
       await transfers.run(fileId, control => uploadParts(fileId, control));
       return getDescriptor(fileId);

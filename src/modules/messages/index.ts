@@ -12,6 +12,7 @@ import { createExpiry } from './expiry';
 import { createGroupActions } from './groups/groupActions';
 import { createGroupReceiver } from './groups/groupReceiver';
 import { timerSchema } from './groups/groupState';
+import { createGroupSync } from './groups/groupSync';
 import { createDispatcher } from './incoming/dispatcher';
 import { createIncomingStore } from './incoming/incomingStore';
 import { registerMessageHandler } from './incoming/receiving';
@@ -74,8 +75,7 @@ export function createMessagesModule(
   const incomingStore = createIncomingStore(context, notifications);
   const groupReceiver = createGroupReceiver(context, {
     dispatcher,
-    notifications,
-    sessions,
+    groupSync: createGroupSync(context, contacts, sessions),
   });
   registerMessageHandler({
     dispatcher,

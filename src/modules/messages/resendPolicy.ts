@@ -1,12 +1,11 @@
 import type { PeerDelivery, ResendPolicy } from '../sessions/types';
 import { hasMemberLine } from './conversationRules';
+import { claimContentId, getIdentity } from './incoming/contentIds';
 import type { Dispatcher } from './incoming/dispatcher';
 import type { IncomingStore } from './incoming/incomingStore';
-import { getIdentity } from './incoming/receiving';
 import type { KeyChanges } from './keyChanges';
 import type { ContentSource } from './outgoing/contentSource';
 import { listSharedConversations } from './repositories/conversations';
-import { findMessage } from './repositories/messages';
 import { getPeerRoute } from './routes';
 import type { Routing } from './routing';
 import type { Conversation } from './types';
@@ -39,7 +38,7 @@ export function createResendPolicy({
 }: ResendPolicyDependencies): ResendPolicy {
   return {
     async handleUndecryptable(delivery) {
-      const { transaction, peer, eventName } = delivery;
+      const { peer, eventName } = delivery;
       const arrival = {
         ...delivery,
         verdict: await dispatcher.screenPeer(delivery),
@@ -50,10 +49,7 @@ export function createResendPolicy({
       const conversations = await listPeerConversations(delivery);
       const identity = getIdentity(arrival);
       // Other events, such as receipts, have no bubble of their own.
-      if (
-        eventName === 'message.new' &&
-        !(await findMessage(transaction, identity))
-      ) {
+      if (eventName === 'message.new' && !(await claimContentId(arrival))) {
         // The group id is inside the ciphertext, so the gap goes to the likeliest conversation.
         const conversation =
           conversations.find(({ closedReason }) => !closedReason) ??
@@ -77,6 +73,9 @@ export function createResendPolicy({
         );
       }
     },
+
+    isPeerBlocked: async requester =>
+      (await dispatcher.screenPeer(requester)) === 'blocked',
 
     findResendableContent: ({ transaction, line, peer }, contentId) =>
       contentSource.findContent(

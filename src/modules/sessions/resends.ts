@@ -81,19 +81,29 @@ export function createResends(
       });
   }
 
-  const enqueueRequest = registerJob('sessions.resend-request', job =>
-    sendJob(job, 'resend-request', new Uint8Array()),
-  );
+  const queryPolicy = <Result>(
+    { lineId, peer }: ResendJob,
+    query: (requester: ResendRequester) => Promise<Result> | undefined,
+  ): Promise<Result | undefined> =>
+    runTransaction(database, async transaction => {
+      const line = await lines.getLine(transaction, lineId);
+      return query({ transaction, line, peer });
+    });
+
+  const enqueueRequest = registerJob('sessions.resend-request', async job => {
+    const isBlocked = await queryPolicy(job, requester =>
+      policy?.isPeerBlocked?.(requester),
+    );
+    if (!isBlocked) {
+      await sendJob(job, 'resend-request', new Uint8Array());
+    }
+  });
 
   // The content is read at send time, so a message deleted meanwhile stays deleted.
   const enqueueResend = registerJob('sessions.resend', async job => {
-    const resendable = await runTransaction(database, async transaction => {
-      const line = await lines.getLine(transaction, job.lineId);
-      return policy?.findResendableContent(
-        { transaction, line, peer: job.peer },
-        job.contentId,
-      );
-    });
+    const resendable = await queryPolicy(job, requester =>
+      policy?.findResendableContent(requester, job.contentId),
+    );
     if (resendable) {
       await sendJob(job, resendable.eventName, encodeJson(resendable.content));
     }

@@ -52,6 +52,8 @@ export interface ResendPolicy {
   handleUndecryptable(delivery: PeerDelivery): Promise<boolean>;
   /** An envelope named an identity key other than the one pinned for its line. It is not decrypted. */
   handleIdentityChange?(delivery: PeerDelivery): Promise<void>;
+  /** Asked just before a resend request leaves. */
+  isPeerBlocked?(requester: ResendRequester): Promise<boolean>;
   /**
    * Returns what was sent to `requester.peer` as `contentId`, or null if it
    * must not be resent, in which case nothing is sent. It is asked when the

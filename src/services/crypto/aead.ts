@@ -80,3 +80,16 @@ export function decryptWithPrefixedNonce(
     encrypted.subarray(AEAD_NONCE_BYTES),
   );
 }
+
+/** Bytes that cannot be told from ciphertext. A keystream is much faster than `randombytes_buf` in WebAssembly. */
+export function generatePadding(sodium: Sodium, length: number): Uint8Array {
+  const parameters = {
+    key: sodium.randombytes_buf(KEY_BYTES),
+    nonce: sodium.randombytes_buf(AEAD_NONCE_BYTES),
+    associatedData: 'selvary-padding',
+  };
+  return encryptAead(sodium, parameters, new Uint8Array(length)).subarray(
+    0,
+    length,
+  );
+}

@@ -101,7 +101,9 @@ describe('importing', () => {
     const [gif] = await media.listGifs();
 
     const received = await deliverFile(
-      await media.importGif(sender.persona.id, gif.id),
+      await media.importFile(sender.persona.id, {
+        bytes: await media.fetchGif(gif.id),
+      }),
     );
 
     expect(received.kind).toBe('gif');

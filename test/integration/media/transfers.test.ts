@@ -1,6 +1,9 @@
 import { randomBytes } from 'node:crypto';
 import { ENVELOPE_RETENTION_MS } from '../../../common/limits';
-import { UPLOAD_PART_BYTES } from '../../../common/wire/media';
+import {
+  UPLOAD_PADDING_BLOCK_BYTES,
+  UPLOAD_PART_BYTES,
+} from '../../../common/wire/media';
 import { storeUpload } from '../../../server/src/modules/media/storeUpload';
 import { pickFile, sendFile } from '../../support/attachments';
 import {
@@ -62,6 +65,28 @@ describe('uploads', () => {
     await expect(media.uploadFile(otherFile.id)).rejects.toMatchObject({
       code: 'UPLOAD_QUOTA_EXCEEDED',
     });
+  });
+
+  test('the server sees only a padded size', async () => {
+    const uploadIds = [];
+    for (const length of [1, 200_000]) {
+      const { id } = await pickFile(
+        sender,
+        { bytes: Buffer.alloc(length, 'a') },
+        'documents',
+      );
+      uploadIds.push((await media.uploadFile(id)).uploadId);
+    }
+
+    const uploads = await fixture.server.context.database
+      .selectFrom('uploads')
+      .select('sizeBytes')
+      .where('id', 'in', uploadIds)
+      .execute();
+
+    expect(uploads).toEqual(
+      Array(2).fill({ sizeBytes: UPLOAD_PADDING_BLOCK_BYTES }),
+    );
   });
 
   test('two imports of one file share no id or key', async () => {

@@ -3,6 +3,7 @@ import {
   acceptGroup,
   createGroup,
   getMessages,
+  readGroupState,
   sendRawContent,
   sendToGroup,
   waitForGroup,
@@ -28,11 +29,6 @@ async function startGroupOfThree() {
   await createGroup(members);
   await waitUntilSettled(fixture, members);
   return members;
-}
-
-async function readGroupState({ phone }) {
-  const [row] = await phone.query('select group_id, state from group_states');
-  return { groupId: row.group_id, groupState: JSON.parse(row.state) };
 }
 
 describe('a removed member', () => {

@@ -59,9 +59,26 @@ describe('delete for everyone', () => {
       expect(JSON.stringify(await correspondent.listMessages())).not.toContain(
         'Door code',
       );
+      expect(
+        JSON.stringify(await correspondent.listConversations()),
+      ).not.toContain('Door code');
       expect(await searchTexts(correspondent, 'door')).toEqual([]);
     }
     expect(JSON.stringify(await notifier.listDisplayed())).not.toContain(
+      'Door code',
+    );
+  });
+
+  it('empties the list preview of a latest message', async () => {
+    const { sent } = await sendToBuyer('Door code 4321');
+    expect(JSON.stringify(await buyer.listConversations())).toContain(
+      'Door code',
+    );
+
+    await getMessages(seller).deleteMessage(sent.id);
+    await settle();
+
+    expect(JSON.stringify(await buyer.listConversations())).not.toContain(
       'Door code',
     );
   });

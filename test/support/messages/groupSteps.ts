@@ -65,3 +65,8 @@ export async function sendRawContent(
     async () => (await fixture.countQueuedEnvelopes(recipient)) === 0,
   );
 }
+
+export async function readGroupState({ phone }) {
+  const [row] = await phone.query('select group_id, state from group_states');
+  return { groupId: row.group_id, groupState: JSON.parse(row.state) };
+}

@@ -42,6 +42,17 @@ export async function upsertUpload(
   return row !== undefined;
 }
 
+export async function deleteUpload(
+  database: Database,
+  { personaId, uploadId }: UploadKey,
+): Promise<void> {
+  await database
+    .deleteFrom('uploads')
+    .where('id', '=', uploadId)
+    .where('personaId', '=', personaId)
+    .execute();
+}
+
 export async function sumUploadBytes(
   database: Database,
   accountId: string,

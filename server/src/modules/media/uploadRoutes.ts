@@ -8,6 +8,7 @@ import {
 import type { ServerContext } from '../../context';
 import type { PersonasModule } from '../personas';
 import {
+  deleteUpload,
   insertPart,
   lockUploadQuota,
   selectPartBlobId,
@@ -75,6 +76,12 @@ export function registerUploadRoutes(
     },
     { bodyLimit: UPLOAD_PART_BYTES },
   );
+
+  http.route(uploadEndpoints.delete, async ({ accountId, params }) => {
+    await personas.requireOwned({ accountId, personaId: params.personaId });
+    await deleteUpload(database, params);
+    return {};
+  });
 
   http.route(uploadEndpoints.getPart, async ({ params }) => {
     const blobId = await selectPartBlobId(database, params, clock.now());

@@ -1,12 +1,8 @@
-import { ENVELOPE_RETENTION_MS } from '../../../../common/limits';
 import type { ClientContext } from '../../../app/clientContext';
 import { generateId } from '../../../services/keys/generateId';
-import type { NotificationsModule } from '../../notifications/types';
-import type { Peer, SessionsModule } from '../../sessions/types';
 import { groupSyncContentSchema } from '../content';
-import type { GroupSyncContent } from '../content';
+import type { SharedNotice } from '../content';
 import type { Arrival, Dispatcher } from '../incoming/dispatcher';
-import { sendContentOrThrow } from '../outgoing/encryptedTransport';
 import {
   findConversation,
   getConversation,
@@ -19,18 +15,18 @@ import { findGroup, saveGroup } from './groupRepository';
 import {
   EMPTY_GROUP_STATE,
   getLatestSequence,
-  includesGroupState,
   isGroupMember,
-  listGroupMembers,
   mergeGroupStates,
   wasRemovedBefore,
 } from './groupState';
 import type { GroupState } from './groupState';
+import type { GroupSync } from './groupSync';
 
 interface GroupContent {
   type: string;
   groupId: string;
   groupState?: GroupState;
+  notice?: SharedNotice;
   sequence?: number;
 }
 
@@ -48,92 +44,13 @@ export interface GroupReceiver {
 
 interface GroupReceiverDependencies {
   dispatcher: Dispatcher;
-  notifications: NotificationsModule;
-  sessions: SessionsModule;
-}
-
-interface SyncPayload {
-  conversationId: string;
-  ownLineId: string;
-  peer: Peer;
+  groupSync: GroupSync;
 }
 
 export function createGroupReceiver(
-  { changes, database, device, outbox }: ClientContext,
-  { dispatcher, notifications, sessions }: GroupReceiverDependencies,
+  { changes, device }: ClientContext,
+  { dispatcher, groupSync }: GroupReceiverDependencies,
 ): GroupReceiver {
-  const enqueueSync = outbox.register<SyncPayload>('messages.group-sync', {
-    timeoutMs: ENVELOPE_RETENTION_MS,
-    async send({ id, payload: { conversationId, ownLineId, peer } }) {
-      const group = await findGroup(database, conversationId);
-      if (!group || !isGroupMember(group.state, peer.lineId)) {
-        return;
-      }
-      const content: GroupSyncContent = {
-        type: 'groupSync',
-        groupId: group.groupId,
-        groupState: group.state,
-      };
-      await sendContentOrThrow(sessions, {
-        id,
-        eventName: 'status',
-        senderLineId: ownLineId,
-        peers: [peer],
-        content,
-      });
-    },
-  });
-
-  /** Updates the sender of an outdated state, and the members whom that sender could not tell. */
-  async function syncOutdatedMembers(
-    { transaction, peer: sender }: Arrival,
-    { id, personaId, ownLineId, isAccepted }: Conversation,
-    received: GroupState,
-    merged: GroupState,
-  ): Promise<void> {
-    if (
-      !isAccepted ||
-      !isGroupMember(merged, ownLineId) ||
-      includesGroupState(received, merged)
-    ) {
-      return;
-    }
-    const peers = listGroupMembers(merged).filter(
-      ({ lineId }) =>
-        lineId !== ownLineId &&
-        (lineId === sender.lineId || !isGroupMember(received, lineId)),
-    );
-    for (const peer of peers) {
-      await enqueueSync(transaction, {
-        id: generateId(device.sodium),
-        personaId,
-        queueKey: `group-sync:${id}:${peer.lineId}`,
-        payload: { conversationId: id, ownLineId, peer },
-      });
-    }
-  }
-
-  /** Phones that learnt of a removal sooner never stored these messages. */
-  async function deleteMessagesAfterRemoval(
-    { transaction }: Arrival,
-    conversationId: string,
-    stored: GroupState,
-    merged: GroupState,
-  ): Promise<void> {
-    const removedPeers = listGroupMembers(stored).filter(
-      ({ lineId }) => !isGroupMember(merged, lineId),
-    );
-    for (const { lineId } of removedPeers) {
-      const rows = await transaction
-        .deleteFrom('messages')
-        .where(builder => builder.and({ conversationId, authorId: lineId }))
-        .where('envelopeSequence', '>', merged.members[lineId].sequence)
-        .returning('id')
-        .execute();
-      notifications.withdrawNotifications(rows.map(row => row.id));
-    }
-  }
-
   const receiveGroupContent: GroupReceiver['receiveGroupContent'] = async (
     arrival,
     content,
@@ -161,6 +78,9 @@ export function createGroupReceiver(
       return dispatcher.deferContent(arrival, content, thread.threadKey);
     }
     if (wasRemovedBefore(trusted, peer.lineId, envelope.sequence)) {
+      if (existing && content.notice?.type === 'removed') {
+        await groupSync.confirmRemoval(arrival, existing);
+      }
       return;
     }
     const conversation =
@@ -180,13 +100,12 @@ export function createGroupReceiver(
     const merged = mergeGroupStates(trusted, received ?? {});
     if (received) {
       await saveGroup(transaction, conversation, { groupId, state: merged });
-      await deleteMessagesAfterRemoval(
+      await groupSync.syncOutdatedMembers(
         arrival,
-        conversation.id,
-        trusted,
+        conversation,
+        received,
         merged,
       );
-      await syncOutdatedMembers(arrival, conversation, received, merged);
       changes.publish(MESSAGES_TOPIC, transaction);
     }
     if (!wasRemovedBefore(merged, line.id, content.sequence ?? 0)) {

@@ -44,7 +44,10 @@ export async function saveGroup(
   await updateConversation(database, id, {
     title: state.title.value,
     timerMs: state.timerMs.value,
-    closedReason: isGroupMember(state, ownLineId) ? null : 'notMember',
+    // Any member can add a line again, which must not resume its receipts and downloads.
+    ...(isGroupMember(state, ownLineId)
+      ? { closedReason: null }
+      : { closedReason: 'notMember', isAccepted: 0 }),
   });
   await replaceMembers(
     database,

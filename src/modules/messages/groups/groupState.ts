@@ -131,3 +131,13 @@ export const getLatestSequence = ({
       register => register.sequence,
     ),
   );
+
+/** A former member learns of its removal, and of nothing since. */
+export function getVisibleState(state: GroupState, reader?: Peer): GroupState {
+  return !reader || isGroupMember(state, reader.lineId)
+    ? state
+    : {
+        ...EMPTY_GROUP_STATE,
+        members: { [reader.lineId]: state.members[reader.lineId] },
+      };
+}

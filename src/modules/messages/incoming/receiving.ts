@@ -6,14 +6,13 @@ import type { Receipts } from '../receipts';
 import { applyTimer, refreshLastPosition } from '../repositories/conversations';
 import {
   deleteMessageRow,
-  findMessage,
   getMessage,
   toJsonColumn,
 } from '../repositories/messages';
-import type { MessageIdentity } from '../repositories/messages';
 import { getPeerRoute } from '../routes';
 import type { Routing } from '../routing';
 import type { Conversation, Message } from '../types';
+import { claimContentId, getIdentity } from './contentIds';
 import { getMessageDependencyKey } from './dispatcher';
 import type { Arrival, Dispatcher } from './dispatcher';
 import type { IncomingStore } from './incomingStore';
@@ -25,14 +24,6 @@ interface ReceivingDependencies {
   media: MediaModule;
   receipts: Receipts;
   routing: Routing;
-}
-
-export function getIdentity({
-  line,
-  peer,
-  contentId,
-}: Arrival): MessageIdentity {
-  return { personaId: line.personaId, authorId: peer.lineId, contentId };
 }
 
 /** Stores the messages that peers send, each once. */
@@ -116,7 +107,7 @@ export function registerMessageHandler({
     messageContentSchema,
     async (arrival, content) => {
       const { transaction, peer } = arrival;
-      const stored = await findMessage(transaction, getIdentity(arrival));
+      const stored = await claimContentId(arrival);
       if (stored && stored.kind !== 'gap') {
         return;
       }

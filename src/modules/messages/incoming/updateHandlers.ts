@@ -46,15 +46,17 @@ export function registerUpdateHandlers(
         .execute();
     }
     const message = await findMessage(transaction, identity);
+    const conversation =
+      message && (await getConversation(transaction, message.conversationId));
     // A deleted message is never resent, so its deletion applies to the gap.
-    if (!message || (message.kind === 'gap' && content.type !== 'delete')) {
+    if (
+      !message ||
+      conversation?.ownLineId !== line.id ||
+      (message.kind === 'gap' && content.type !== 'delete')
+    ) {
       await dispatcher.deferContent(arrival, content, dependencyKey);
       return null;
     }
-    const conversation = await getConversation(
-      transaction,
-      message.conversationId,
-    );
     // A former member may take a message back, but an edit would be a way to post.
     if (
       content.type !== 'delete' &&

@@ -8,8 +8,7 @@ import type { OutgoingContent, Peer } from '../../sessions/types';
 import type { MessageContent, UpdateContent } from '../content';
 import { hasMemberLine, toScreenedParties } from '../conversationRules';
 import { findGroup } from '../groups/groupRepository';
-import { EMPTY_GROUP_STATE, isGroupMember } from '../groups/groupState';
-import type { GroupState } from '../groups/groupState';
+import { getVisibleState } from '../groups/groupState';
 import { getConversation } from '../repositories/conversations';
 import { findMessage } from '../repositories/messages';
 import { findReaction } from '../repositories/reactions';
@@ -47,16 +46,6 @@ const EVENT_NAME_BY_TYPE: Record<
   delete: 'message.delete',
   reaction: 'status',
 };
-
-/** A former member learns of its removal, and of nothing since. */
-function getVisibleState(state: GroupState, latePeer?: Peer): GroupState {
-  return !latePeer || isGroupMember(state, latePeer.lineId)
-    ? state
-    : {
-        ...EMPTY_GROUP_STATE,
-        members: { [latePeer.lineId]: state.members[latePeer.lineId] },
-      };
-}
 
 async function filterReaders(
   database: Database,

@@ -175,6 +175,9 @@ export function createMessageActions(
         }
         await cancelSend(transaction, message);
         await updateRecipients(transaction, message, 'delete');
+        if (message.fileId && transport === 'encrypted') {
+          await media.deleteUpload(transaction, message.fileId);
+        }
         if (
           message.sequence === PENDING_SEQUENCE ||
           message.status === 'failed'

@@ -35,6 +35,13 @@ export const cases: AuthorisationCase[] = [
     expectedResult: 'NOT_FOUND',
   },
   {
+    endpoint: uploadEndpoints.delete,
+    setUp: ({ owner }) => startUpload(owner, owner),
+    attempt: ({ owner, other }) =>
+      other.request(uploadEndpoints.delete, { params: getParams(owner) }),
+    expectedResult: 'NOT_FOUND',
+  },
+  {
     endpoint: uploadEndpoints.getPart,
     async setUp({ owner }) {
       await startUpload(owner, owner);
