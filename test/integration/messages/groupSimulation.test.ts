@@ -1,4 +1,3 @@
-import '../../support/disablePrekeyTopUps';
 import fc from 'fast-check';
 import { AppError } from '../../../common/errors';
 import { MAX_GROUP_MEMBERS } from '../../../common/limits';

@@ -1,4 +1,3 @@
-import '../../support/disablePrekeyTopUps';
 import { randomBytes } from 'node:crypto';
 import { HOUR_MS, MINUTE_MS } from '../../../common/clock';
 import { assignAnyNumber } from '../../../dev/phone/assignAnyNumber';

@@ -1,4 +1,3 @@
-import '../../support/disablePrekeyTopUps';
 import { sql } from 'kysely';
 import { buildSegmentFields } from '../../../server/src/services/smpp/messages';
 import { waitForEmptyOutbox } from '../../support/correspondent';

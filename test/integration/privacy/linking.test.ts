@@ -1,4 +1,3 @@
-import '../../support/disablePrekeyTopUps';
 import { randomBytes } from 'node:crypto';
 import { assignAnyNumber } from '../../../dev/phone/assignAnyNumber';
 import { findPlaintexts } from '../../support/findPlaintexts';

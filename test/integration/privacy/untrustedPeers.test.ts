@@ -1,4 +1,3 @@
-import '../../support/disablePrekeyTopUps';
 import { CONCURRENT_REMOVAL_WINDOW_MS } from '../../../src/modules/messages/groups/groupSync';
 import { assignAnyNumber } from '../../../dev/phone/assignAnyNumber';
 import { exchangeGreetings } from '../../support/correspondent';
