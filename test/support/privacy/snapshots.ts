@@ -72,11 +72,11 @@ export async function readPhoneStorage({ device }): Promise<Snapshot> {
   };
 }
 
-/** Every table in SQLite's catalogue, decrypted, the search indexes' included. */
+/** Every table in SQLite's catalogue, decrypted. A search index is read through its shadow tables. */
 export async function readPhoneTables(phone): Promise<Snapshot> {
   const snapshot = {};
   for (const { name } of await phone.query(
-    "select name from sqlite_schema where type = 'table'",
+    "select name from sqlite_schema where type = 'table' and rootpage > 0",
   )) {
     const rows = await phone.query(`select * from ${name}`);
     snapshot[name] = rows.map(row =>
