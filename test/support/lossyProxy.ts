@@ -1,13 +1,32 @@
 import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
+import type { Socket } from 'node:net';
+import { findFreePort, LOOPBACK_HOST } from '../../dev/rig/ports';
 
-/** A loopback TCP proxy to a test server that can discard the server's replies. */
-export async function startLossyProxy(serverUrl) {
-  const clientSockets = new Set();
+/** Only a database URL comes without a port. */
+const DEFAULT_POSTGRES_PORT = 5432;
+
+export type LossyProxy = Awaited<ReturnType<typeof startLossyProxy>>;
+
+/** A loopback TCP proxy that gives connections to `serverUrls` in turn, and can discard the replies. */
+export async function startLossyProxy(...serverUrls: string[]) {
+  const clientSockets = new Set<Socket>();
+  let connectionCount = 0;
   let isDroppingReplies = false;
+  let isRefusingConnections = false;
+  let resetMarker: string | null = null;
 
-  const proxy = createServer(clientSocket => {
-    const serverSocket = connect(Number(new URL(serverUrl).port), '127.0.0.1');
+  const proxy = createServer({ noDelay: true }, clientSocket => {
+    if (isRefusingConnections) {
+      clientSocket.destroy();
+      return;
+    }
+    const target = new URL(serverUrls[connectionCount++ % serverUrls.length]);
+    const serverSocket = connect({
+      host: target.hostname,
+      port: Number(target.port || DEFAULT_POSTGRES_PORT),
+      noDelay: true,
+    });
     function destroyPair() {
       clientSockets.delete(clientSocket);
       clientSocket.destroy();
@@ -18,23 +37,40 @@ export async function startLossyProxy(serverUrl) {
     serverSocket.on('close', destroyPair).on('error', destroyPair);
     clientSocket.pipe(serverSocket);
     serverSocket.on('data', chunk => {
-      if (!isDroppingReplies) {
+      if (resetMarker && chunk.includes(resetMarker)) {
+        destroyPair();
+      } else if (!isDroppingReplies) {
         clientSocket.write(chunk);
       }
     });
   });
-  await once(proxy.listen(0, '127.0.0.1'), 'listening');
+  const port = await findFreePort();
+  await once(proxy.listen(port, LOOPBACK_HOST), 'listening');
 
   function resetConnections() {
     clientSockets.forEach(socket => socket.destroy());
     isDroppingReplies = false;
+    isRefusingConnections = false;
+    resetMarker = null;
   }
 
   return {
-    url: `http://127.0.0.1:${proxy.address().port}`,
+    url: serverUrls[0].replace(
+      new URL(serverUrls[0]).host,
+      `${LOOPBACK_HOST}:${port}`,
+    ),
     /** Lasts until `resetConnections`. */
     dropReplies() {
       isDroppingReplies = true;
+    },
+    /** Closes a connection in place of a reply that contains `marker`. Lasts until `resetConnections`. */
+    resetAtReply(marker: string) {
+      resetMarker = marker;
+    },
+    /** Also closes the open connections. Lasts until `resetConnections`. */
+    refuseConnections() {
+      resetConnections();
+      isRefusingConnections = true;
     },
     resetConnections,
     async close() {

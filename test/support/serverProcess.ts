@@ -2,39 +2,64 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
+import type { Environment } from '../../server/src/config';
 import { buildTestEnvironment } from './testServer';
 
 const SERVER_ENTRY_POINT = join(__dirname, '../../server/src/main.ts');
+export const STAND_IN_ENTRY_POINT = join(__dirname, 'standInServerMain.ts');
 
-/** Runs the production entry point in a process of its own, on a test server's database. */
-export async function spawnServerProcess(databaseUrl: string) {
-  const child = spawn(
-    process.execPath,
-    ['--import', 'tsx', SERVER_ENTRY_POINT],
-    {
-      env: { ...process.env, ...buildTestEnvironment(databaseUrl) },
-      stdio: ['ignore', 'pipe', 'inherit'],
-    },
-  );
-  const exit = once(child, 'exit');
+export type ServerProcess = Awaited<ReturnType<typeof spawnServerProcess>>;
+
+interface ServerProcessOptions {
+  /** The production entry point by default. */
+  entryPoint?: string;
+  env?: Environment;
+}
+
+/** Runs a server in a process of its own, on a test server's database. */
+export async function spawnServerProcess(
+  databaseUrl: string,
+  { entryPoint = SERVER_ENTRY_POINT, env }: ServerProcessOptions = {},
+) {
+  const child = spawn(process.execPath, ['--import', 'tsx', entryPoint], {
+    env: { ...process.env, ...buildTestEnvironment(databaseUrl), ...env },
+    stdio: ['ignore', 'pipe', 'pipe'],
+  });
+  const killChild = () => child.kill('SIGKILL');
+  process.once('exit', killChild);
+  const exit = once(child, 'close').then(([exitCode]): number | null => {
+    process.off('exit', killChild);
+    return exitCode;
+  });
+  const logLines: string[] = [];
+  const errorLines: string[] = [];
+  createInterface(child.stderr).on('line', line => errorLines.push(line));
   const url = await new Promise<string>((resolve, reject) => {
     createInterface(child.stdout).on('line', line => {
-      const logEntry = JSON.parse(line);
-      if (logEntry.msg === 'server started') {
-        resolve(logEntry.url);
+      logLines.push(line);
+      if (line.includes('"msg":"server started"')) {
+        resolve(JSON.parse(line).url);
       }
     });
-    child.once('exit', exitCode =>
-      reject(new Error(`the server exited with code ${exitCode}`)),
+    child.once('close', exitCode =>
+      reject(
+        new Error(
+          `the server exited with code ${exitCode}: ${errorLines.join('\n')}`,
+        ),
+      ),
     );
   });
 
   return {
     url,
     processId: child.pid,
-    async kill(signal: NodeJS.Signals) {
+    logLines,
+    errorLines,
+    /** Resolves to the exit code, which is null after a fatal signal. */
+    exit,
+    kill(signal: NodeJS.Signals) {
       child.kill(signal);
-      await exit;
+      return exit;
     },
   };
 }

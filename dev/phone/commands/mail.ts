@@ -12,7 +12,7 @@ import type {
 import { defineCommand } from '../command';
 import type { Command } from '../command';
 
-async function listPersonaMails(
+export async function listPersonaMails(
   module: MailModule,
   personaId: string,
 ): Promise<Mail[]> {

@@ -1,47 +1,30 @@
-import { execFile } from 'node:child_process';
-import { join } from 'node:path';
-import { promisify } from 'node:util';
 import { Client } from 'pg';
 import { systemClock } from '../../../common/clock';
 import { createApiAccount, createRandomBase64 } from '../../support/apiAccount';
+import { spawnServerProcess } from '../../support/serverProcess';
+import type { ServerProcess } from '../../support/serverProcess';
 import { createTestDatabase } from '../../support/testDatabase';
 import type { TestDatabase } from '../../support/testDatabase';
-import { buildTestEnvironment } from '../../support/testServer';
 import { waitUntil } from '../../support/waitUntil';
 
-const ENTRY_PATH = join(__dirname, '../../../server/src/main.ts');
-
 let database: TestDatabase;
-let execution: ReturnType<typeof runServerProcess>;
-let url: string;
-
-const runServerProcess = (overrides = {}) =>
-  promisify(execFile)(process.execPath, ['--import', 'tsx', ENTRY_PATH], {
-    env: {
-      ...process.env,
-      ...buildTestEnvironment(database.url),
-      ...overrides,
-    },
-  });
+let serverProcess: ServerProcess;
 
 beforeAll(async () => {
   database = await createTestDatabase();
-  execution = runServerProcess();
-  let output = '';
-  execution.child.stdout?.on('data', chunk => (output += chunk));
-  url = await Promise.race([
-    execution,
-    waitUntil(() => /"url":"(.+?)"/.exec(output)?.[1] ?? false),
-  ]);
+  serverProcess = await spawnServerProcess(database.url);
 });
 
 afterAll(async () => {
-  execution.child.kill('SIGKILL');
+  await serverProcess.kill('SIGKILL');
   await database.drop();
 });
 
 test('the process survives losing every database connection during a transaction', async () => {
-  const account = await createApiAccount({ url, clock: systemClock });
+  const account = await createApiAccount({
+    url: serverProcess.url,
+    clock: systemClock,
+  });
   const client = new Client(database.url);
   await client.connect();
   await client.query('begin; lock table personas');
@@ -67,16 +50,14 @@ test('the process survives losing every database connection during a transaction
 });
 
 test('a process with a different SERVER_KEY exits with the reason', async () => {
-  await expect(
-    runServerProcess({ SERVER_KEY: createRandomBase64(32) }),
-  ).rejects.toMatchObject({
-    code: 1,
-    stderr: expect.stringContaining('SERVER_KEY: differs'),
-  });
+  const env = { SERVER_KEY: createRandomBase64(32) };
+
+  await expect(spawnServerProcess(database.url, { env })).rejects.toThrow(
+    /code 1: .*SERVER_KEY: differs/s,
+  );
 });
 
 test('SIGTERM stops the process with exit code 0', async () => {
-  execution.child.kill('SIGTERM');
-
-  expect((await execution).stdout).toContain('server stopped');
+  expect(await serverProcess.kill('SIGTERM')).toBe(0);
+  expect(serverProcess.logLines.join()).toContain('server stopped');
 });

@@ -208,6 +208,18 @@ describe('while the carrier is down', () => {
     expect(listSentTexts()).toEqual([TEXT]);
   });
 
+  test('only the oldest text of a thread is due', async () => {
+    await sender.sendText(MOBILE, 'second');
+
+    const rows = await apiServer.context.database
+      .selectFrom('outgoingTexts')
+      .select('nextAttemptAt')
+      .where('accountId', '=', sender.accountId)
+      .orderBy('sequence')
+      .execute();
+    expect(rows.map(row => row.nextAttemptAt !== null)).toEqual([true, false]);
+  });
+
   test('a text fails with a refund after a day', async () => {
     apiServer.clock.advance(DAY_MS);
 

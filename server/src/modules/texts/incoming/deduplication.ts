@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { ServerContext } from '../../../context';
 import { EVERY_MINUTE } from '../../../services/jobs';
 import { lockByHash } from '../locks';
@@ -6,13 +7,13 @@ import type { PreparedDelivery } from './delivery';
 interface DeliveryIdentity {
   /** Any JSON values that a repeat of the delivery shares. */
   fields: unknown[];
-  /** Equal deliveries in one session are distinct texts, because a carrier repeats only after a session ends. */
+  /** Equal deliveries in one session are distinct texts, unless the first was deferred. */
   sessionId: string;
   retentionMs: number;
 }
 
 export interface Deduplication {
-  /** Stores `delivery` unless another session has, and resolves to the id of its record. */
+  /** Stores `delivery` unless it is a repeat, and resolves to the id of its record. */
   storeOnce(
     identity: DeliveryIdentity,
     delivery: PreparedDelivery,
@@ -33,41 +34,59 @@ export function createDeduplication({
       .execute(),
   );
 
+  /** Record ids by fingerprint. A commit whose reply was lost is deferred too, and repeated in the same session. */
+  const deferredIds = new Map<string, string>();
+
   return {
-    storeOnce: ({ fields, sessionId, retentionMs }, delivery) =>
-      database.transaction().execute(async transaction => {
-        const fingerprint = crypto.computeKeyedHash(
-          'carrier-delivery',
-          JSON.stringify(fields),
-        );
-        await lockByHash(transaction, fingerprint);
-        const repeated = await transaction
-          .deleteFrom('carrierDeliveries')
-          .where('id', '=', query =>
-            query
-              .selectFrom('carrierDeliveries')
-              .select('id')
-              .where('fingerprint', '=', fingerprint)
-              .where('sessionId', '!=', sessionId)
-              .where('expiresAt', '>', new Date(clock.now()))
-              .limit(1),
-          )
-          .returning('id')
-          .executeTakeFirst();
-        if (!repeated) {
-          await delivery.store(transaction);
+    async storeOnce({ fields, sessionId, retentionMs }, delivery) {
+      const fingerprint = crypto.computeKeyedHash(
+        'carrier-delivery',
+        JSON.stringify(fields),
+      );
+      const key = fingerprint.toString('base64');
+      const id = deferredIds.get(key) ?? randomUUID();
+      try {
+        await database.transaction().execute(async transaction => {
+          await lockByHash(transaction, fingerprint);
+          const repeated = await transaction
+            .deleteFrom('carrierDeliveries')
+            .where('id', '=', query =>
+              query
+                .selectFrom('carrierDeliveries')
+                .select('id')
+                .where('fingerprint', '=', fingerprint)
+                .where(where =>
+                  where('sessionId', '!=', sessionId).or('id', '=', id),
+                )
+                .where('expiresAt', '>', new Date(clock.now()))
+                .orderBy(where => where('id', '=', id), 'desc')
+                .limit(1),
+            )
+            .returning('id')
+            .executeTakeFirst();
+          if (!repeated) {
+            await delivery.store(transaction);
+          }
+          await transaction
+            .insertInto('carrierDeliveries')
+            .values({
+              id,
+              fingerprint,
+              sessionId,
+              expiresAt: new Date(clock.now() + retentionMs),
+            })
+            .execute();
+        });
+      } catch (error) {
+        if (!deferredIds.has(key)) {
+          deferredIds.set(key, id);
+          setTimeout(() => deferredIds.delete(key), retentionMs).unref();
         }
-        const { id } = await transaction
-          .insertInto('carrierDeliveries')
-          .values({
-            fingerprint,
-            sessionId,
-            expiresAt: new Date(clock.now() + retentionMs),
-          })
-          .returning('id')
-          .executeTakeFirstOrThrow();
-        return id;
-      }),
+        throw error;
+      }
+      deferredIds.delete(key);
+      return id;
+    },
 
     async deleteRecords(ids) {
       await database
