@@ -66,6 +66,11 @@ export function connectSmsCarrier(
     sendText,
   });
 
+  context.metrics.addGauge({
+    name: 'smpp_bound',
+    help: '1 while this process is bound to the SMS carrier.',
+    readValue: () => Number(link.isBound()),
+  });
   lifecycle.onStart(() => {
     dispatcher.start();
     link.start();

@@ -6,6 +6,7 @@ import type { Database } from '../database';
 import { EVERY_MINUTE } from '../jobs';
 import type { Jobs } from '../jobs';
 import { createDirectoryStore } from './directoryStore';
+import type { ObjectStore } from './objectStore';
 import { createS3Store } from './s3Store';
 
 const UNOWNED_RETENTION_MS = HOUR_MS;
@@ -36,11 +37,14 @@ interface Dependencies {
   jobs: Jobs;
 }
 
-export function createBlobs(dependencies: Dependencies): Blobs {
-  const { config, clock, database, jobs } = dependencies;
-  const store = config.BLOB_DIRECTORY
+export const createObjectStore = (config: Config): ObjectStore =>
+  config.BLOB_DIRECTORY
     ? createDirectoryStore(config.BLOB_DIRECTORY)
     : createS3Store(config);
+
+export function createBlobs(dependencies: Dependencies): Blobs {
+  const { config, clock, database, jobs } = dependencies;
+  const store = createObjectStore(config);
 
   /** Deletes objects before their rows, so that a failure leaves rows to retry. */
   const collectBatch = (): Promise<number> =>

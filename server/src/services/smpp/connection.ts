@@ -1,7 +1,10 @@
+import { isIP } from 'node:net';
 import smpp from 'smpp';
 import type { Pdu, PduFields, Session } from 'smpp';
 import { SECOND_MS } from '../../../../common/clock';
+import type { Config } from '../../config';
 
+const INTERFACE_VERSION = 0x34;
 const RESPONSE_TIMEOUT_MS = 30 * SECOND_MS;
 
 // The library decodes each segment alone, which breaks a character that spans
@@ -47,3 +50,25 @@ export function createRequestSender(session: Session): SendRequest {
       }
     });
 }
+
+export function connectSession(url: string): Session {
+  const { hostname, port, protocol } = new URL(url);
+  const host = hostname.replace(/^\[|\]$/g, '');
+  return smpp.connect({
+    host,
+    port: Number(port) || undefined,
+    tls: protocol === 'ssmpp:',
+    servername: isIP(host) ? undefined : host,
+  });
+}
+
+export const requestBind = (
+  sendRequest: SendRequest,
+  config: Config,
+): Promise<Pdu> =>
+  sendRequest('bind_transceiver', {
+    system_id: config.SMPP_SYSTEM_ID,
+    password: config.SMPP_PASSWORD,
+    system_type: config.SMPP_SYSTEM_TYPE,
+    interface_version: INTERFACE_VERSION,
+  });

@@ -1,4 +1,3 @@
-import { isIP } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Logger } from 'pino';
 import smpp from 'smpp';
@@ -6,13 +5,12 @@ import type { PduFields } from 'smpp';
 import { SECOND_MS } from '../../../../common/clock';
 import { AppError } from '../../../../common/errors';
 import type { Config } from '../../config';
-import { createRequestSender } from './connection';
+import { connectSession, createRequestSender, requestBind } from './connection';
 import type { SendRequest } from './connection';
 import { handleIncomingRequests } from './incomingRequests';
 import type { SmppHandlers } from './incomingRequests';
 import { normaliseCarrierId } from './receipts';
 
-const INTERFACE_VERSION = 0x34;
 const KEEP_ALIVE_INTERVAL_MS = 30 * SECOND_MS;
 const MIN_REBIND_DELAY_MS = 250;
 const MAX_REBIND_DELAY_MS = 30 * SECOND_MS;
@@ -47,8 +45,6 @@ interface Options {
 /** One transceiver bind, replaced whenever it closes or stops answering. */
 export function createSmppLink(options: Options): SmppLink {
   const { config, logger, handlers } = options;
-  const url = new URL(options.url);
-  const host = url.hostname.replace(/^\[|\]$/g, '');
   let sendBoundRequest: SendRequest | undefined;
   let closeSession: (() => Promise<void>) | undefined;
   let rebindTimer: NodeJS.Timeout | undefined;
@@ -60,12 +56,7 @@ export function createSmppLink(options: Options): SmppLink {
     logger.warn({ err: error }, 'SMPP link failed');
 
   async function bindSession(): Promise<void> {
-    const session = smpp.connect({
-      host,
-      port: Number(url.port) || undefined,
-      tls: url.protocol === 'ssmpp:',
-      servername: isIP(host) ? undefined : host,
-    });
+    const session = connectSession(options.url);
     const sendRequest = createRequestSender(session);
     const finishDeliveries = handleIncomingRequests({
       session,
@@ -101,12 +92,7 @@ export function createSmppLink(options: Options): SmppLink {
     };
 
     try {
-      const { command_status: status } = await sendRequest('bind_transceiver', {
-        system_id: config.SMPP_SYSTEM_ID,
-        password: config.SMPP_PASSWORD,
-        system_type: config.SMPP_SYSTEM_TYPE,
-        interface_version: INTERFACE_VERSION,
-      });
+      const { command_status: status } = await requestBind(sendRequest, config);
       if (status !== errors.ESME_ROK) {
         logger.error({ status }, 'the carrier refused the SMPP bind');
         session.destroy();

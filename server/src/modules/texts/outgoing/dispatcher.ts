@@ -1,5 +1,5 @@
 import { SECOND_MS } from '../../../../../common/clock';
-import { getErrorCode } from '../../../../../common/errors';
+import { AppError, getErrorCode } from '../../../../../common/errors';
 import { textOutcomeSchema } from '../../../../../common/wire/texts';
 import type { ServerContext } from '../../../context';
 import type { CarrierChannel } from '../tables';
@@ -46,6 +46,9 @@ export function createDispatcher(
     logger.warn({ err: error, channel: sender.channel }, 'text not sent yet');
 
   async function sendUnderLease(text: ClaimedText): Promise<void> {
+    if (text.isLineSuspended) {
+      throw new AppError('NUMBER_SUSPENDED');
+    }
     const renewalTimer = setInterval(
       () =>
         setNextAttempt(database, text, clock.now() + LEASE_MS).catch(

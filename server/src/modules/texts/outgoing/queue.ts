@@ -26,6 +26,7 @@ export interface QueuedContent {
 export interface ClaimedText extends Selectable<OutgoingTextsTable> {
   channel: CarrierChannel;
   encryptedContent: Buffer;
+  isLineSuspended: boolean;
 }
 
 export const encryptContent = (
@@ -57,7 +58,8 @@ export async function claimTexts(
     update outgoing_texts
     set attempt_count = attempt_count + 1, next_attempt_at = ${new Date(now + LEASE_MS)}
     where id in (select id from due)
-    returning *
+    returning *,
+      exists (select from lines where lines.id = line_id and is_suspended) as is_line_suspended
   `.execute(database);
   return rows;
 }

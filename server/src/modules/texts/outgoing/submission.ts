@@ -48,6 +48,9 @@ export function createSubmission(
     if (!line.e164) {
       throw new AppError('PERSONA_HAS_NO_NUMBER', 'lineId names an address');
     }
+    if (line.isSuspended) {
+      throw new AppError('NUMBER_SUSPENDED');
+    }
     const [number] = await listStockedNumbers(database, [line.e164]);
     return { ...line, ...number };
   }
