@@ -2,10 +2,7 @@ import { z } from 'zod';
 import { DAY_MS, MINUTE_MS } from '../../../common/clock';
 import type { Clock } from '../../../common/clock';
 import { decodeBase64, decodeJson } from '../../../common/encoding';
-import {
-  ENVELOPE_RETENTION_MS,
-  MAX_ENVELOPES_PER_BATCH,
-} from '../../../common/limits';
+import { ENVELOPE_RETENTION_MS } from '../../../common/limits';
 import {
   acknowledgeEnvelopesRequest,
   INCOMING_EVENT_NAMES,
@@ -31,6 +28,12 @@ interface InboxOptions {
 }
 
 type PendingEnvelope = IncomingEnvelope & Pick<Delivery, 'eventName'>;
+
+/**
+ * Screens wait for the one connection, but each commit costs a refetch and receipts. Under a
+ * time limit instead of a count, a slow phone would pay that cost for every envelope.
+ */
+const MAX_ENVELOPES_PER_TRANSACTION = 20;
 
 const sealedItemSchema = z.looseObject({ type: z.string() });
 
@@ -140,7 +143,7 @@ export function createInbox({
     isDraining = true;
     try {
       while (pendingEnvelopes.length > 0) {
-        const batch = pendingEnvelopes.slice(0, MAX_ENVELOPES_PER_BATCH);
+        const batch = pendingEnvelopes.slice(0, MAX_ENVELOPES_PER_TRANSACTION);
         await applyBatch(lineSource, batch);
         pendingEnvelopes.splice(0, batch.length);
         failureCount = 0;
