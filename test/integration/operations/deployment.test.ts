@@ -256,8 +256,12 @@ describe('a suspension', () => {
 
 describe('the command line', () => {
   test('check passes every service and prints the DNS records', async () => {
-    const { stdout } = await deployment.runCli(['check']);
+    const { code, stdout } = await deployment
+      .runCli(['check'])
+      .catch(error => error);
 
+    expect(stdout).not.toContain('FAILED');
+    expect(code).toBeUndefined();
     expect(stdout.match(/ ok /g)).toHaveLength(8);
     expect(stdout).toContain('selvary.test. MX 10 selvary.test.');
     expect(stdout).toContain('selvary._domainkey.selvary.test. TXT "v=DKIM1');
@@ -276,7 +280,7 @@ describe('the command line', () => {
     expect(code).toBe(1);
     expect(stdout).toMatch(/Database +FAILED +SERVER_KEY: differs/);
     expect(stdout).toMatch(/SMPP +FAILED .*ESME_RBINDFAIL/);
-    expect(stdout).toMatch(/TURN +FAILED/);
+    expect(stdout).toMatch(/TURN +FAILED .*TURN_SECRET differs/);
     expect(stdout).toMatch(/MM4 +off +MM4_URL is not set/);
   });
 

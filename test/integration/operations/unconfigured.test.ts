@@ -5,24 +5,22 @@ import { waitUntil } from '../../support/waitUntil';
 
 const fixture = setUpMessagingFixture();
 
-async function waitForCallFailure({ phone, persona }, number) {
-  await phone.modules.calls.placeCall(persona.id, number);
-  return waitUntil(() => phone.modules.calls.getCall().failure ?? false);
-}
-
 describe('on a server with no carrier, the app gives the reason for', () => {
   test('an outside call', async () => {
-    const caller = await fixture.startCorrespondent();
+    const { phone, persona } = await fixture.startCorrespondent();
 
-    expect(await waitForCallFailure(caller, OUTSIDE_NUMBER)).toBe(
-      'CALLING_NOT_CONFIGURED',
-    );
+    await expect(
+      phone.modules.calls.placeCall(persona.id, OUTSIDE_NUMBER),
+    ).rejects.toMatchObject({ code: 'CALLING_NOT_CONFIGURED' });
   });
 
   test('an app call', async () => {
     const [caller, callee] = await fixture.startPair();
 
-    expect(await waitForCallFailure(caller, callee.e164)).toBe(
+    const { calls } = caller.phone.modules;
+    await calls.placeCall(caller.persona.id, callee.e164);
+
+    expect(await waitUntil(() => calls.getCall().failure ?? false)).toBe(
       'CALLING_NOT_CONFIGURED',
     );
   });
