@@ -56,6 +56,11 @@ const createNodeProject = name => ({
   transformIgnorePatterns: ignorePackagesExcept(ESM_PACKAGES),
 });
 
+const templateDatabaseHooks = {
+  globalSetup: '<rootDir>/test/support/jest/createTemplateDatabase.ts',
+  globalTeardown: '<rootDir>/test/support/jest/dropTemplateDatabase.ts',
+};
+
 const screensProject = {
   displayName: 'screens',
   preset: '@react-native/jest-preset',
@@ -77,11 +82,14 @@ const screensProject = {
 module.exports = {
   maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   projects: [
-    ...['unit', 'integration', 'interop'].map(createNodeProject),
+    createNodeProject('unit'),
+    { ...createNodeProject('integration'), ...templateDatabaseHooks },
     {
       ...createNodeProject('browser'),
-      globalSetup: '<rootDir>/test/support/browser/buildStageOnce.ts',
+      ...templateDatabaseHooks,
+      globalSetup: '<rootDir>/test/support/jest/prepareBrowserTests.ts',
     },
+    createNodeProject('interop'),
     screensProject,
   ],
   testTimeout: TEST_TIMEOUT_MS,

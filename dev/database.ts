@@ -51,6 +51,18 @@ export async function createDatabaseIfMissing(
   }
 }
 
+export async function copyDatabase(
+  sourceUrl: string,
+  targetUrl: string,
+): Promise<void> {
+  const source = escapeIdentifier(getDatabaseName(sourceUrl));
+  const target = escapeIdentifier(getDatabaseName(targetUrl));
+  await runMaintenanceStatement(
+    targetUrl,
+    `create database ${target} template ${source}`,
+  );
+}
+
 export async function dropDatabase(databaseUrl: string): Promise<void> {
   const name = escapeIdentifier(getDatabaseName(databaseUrl));
   await runMaintenanceStatement(

@@ -7,7 +7,7 @@ import { startBackend } from '../../dev/rig/startBackend';
 import type { Backend, BackendOptions } from '../../dev/rig/startBackend';
 import { createManualClock } from './manualClock';
 import type { ManualClock } from './manualClock';
-import { createTestDatabase } from './testDatabase';
+import { copyTemplateDatabase } from './testDatabase';
 
 interface TestEnvironment extends BackendOptions, Closable {
   clock: ManualClock;
@@ -22,8 +22,10 @@ export type TestBackendOptions = Pick<
 >;
 
 /** A throwaway database and data directory, a movable clock and a captured log. */
-export async function createTestEnvironment(): Promise<TestEnvironment> {
-  const database = await createTestDatabase();
+export async function createTestEnvironment(
+  createDatabase = copyTemplateDatabase,
+): Promise<TestEnvironment> {
+  const database = await createDatabase();
   const dataDirectory = await mkdtemp(join(tmpdir(), 'selvary-rig-'));
   const logLines: string[] = [];
   return {

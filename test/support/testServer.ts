@@ -11,7 +11,7 @@ import type { Server } from '../../server/src/createServer';
 import type { Gateways } from '../../server/src/gateways';
 import { createManualClock } from './manualClock';
 import type { ManualClock } from './manualClock';
-import { createTestDatabase } from './testDatabase';
+import { copyTemplateDatabase } from './testDatabase';
 
 export const TEST_MAIL_DOMAIN = 'selvary.test';
 
@@ -44,7 +44,7 @@ export function buildTestEnvironment(databaseUrl: string) {
 export async function startTestServer(
   options: TestServerOptions = {},
 ): Promise<TestServer> {
-  const databaseUrl = options.databaseUrl ?? (await createTestDatabase()).url;
+  const databaseUrl = options.databaseUrl ?? (await copyTemplateDatabase()).url;
   const environment = buildTestEnvironment(databaseUrl);
   const clock = options.gateways?.clock ?? createManualClock();
   const logLines: string[] = [];

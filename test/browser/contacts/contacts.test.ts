@@ -2,6 +2,7 @@ import {
   createAccount,
   createPersona,
   createPersonaWithNumber,
+  openScreen,
 } from '../../support/browser/clientSteps';
 import { setUpBrowserRig } from '../../support/browser/setUpBrowserRig';
 import { createCorrespondent } from '../../support/correspondent';
@@ -14,13 +15,6 @@ const rig = setUpBrowserRig({
 let phone;
 let persona;
 let buyer;
-
-const openScreen = (personaId, screen, params) =>
-  phone.evaluate(
-    ({ openPersonaScreen }, target) =>
-      openPersonaScreen(target.personaId, target.screen, target.params),
-    { personaId, screen, params },
-  );
 
 beforeAll(async () => {
   phone = await rig.openPhone('owner');
@@ -42,7 +36,7 @@ test('the notification preview follows the switches', async () => {
 });
 
 test('a contact is added, found, renamed and deleted', async () => {
-  await openScreen(persona.id, 'Hub', { screen: 'PersonaSettings' });
+  await openScreen(phone, persona.id, 'Hub', { screen: 'PersonaSettings' });
   await phone.tap(/^Contacts.*0/);
   await phone.tap('Add your first contact');
   await phone.fillField('Name', 'Landlord');
@@ -69,7 +63,7 @@ test('a contact is added, found, renamed and deleted', async () => {
 });
 
 test('a mail domain is blocked and unblocked', async () => {
-  await openScreen(persona.id, 'BlockedList');
+  await openScreen(phone, persona.id, 'BlockedList');
   await phone.fillField('Number, sender or email', '@Shop.example');
   await phone.tap('Block');
   await phone.tap('Unblock @shop.example');
@@ -79,7 +73,7 @@ test('a mail domain is blocked and unblocked', async () => {
 });
 
 test('a wake-up delivers a message to a suspended phone', async () => {
-  await openScreen(persona.id, 'Hub', { screen: 'Messages' });
+  await openScreen(phone, persona.id, 'Hub', { screen: 'Messages' });
   await phone.setSwitches({ appState: 'background' });
   await waitUntil(() =>
     phone.evaluate(
@@ -96,7 +90,7 @@ test('a wake-up delivers a message to a suspended phone', async () => {
 
 test('a notification opens its conversation above another persona', async () => {
   await phone.setSwitches({ appState: 'foreground' });
-  await openScreen((await createPersona(phone, 'Dating')).id, 'Hub');
+  await openScreen(phone, (await createPersona(phone, 'Dating')).id, 'Hub');
   await phone.setSwitches({ appState: 'background' });
   await phone.evaluate(
     async ({ client: { modules } }, { personaId, sender }) => {
@@ -140,7 +134,7 @@ describe('the actions of a contact', () => {
   const email = 'courier@outside.test';
 
   async function pressAction(label) {
-    await openScreen(persona.id, 'Contacts');
+    await openScreen(phone, persona.id, 'Contacts');
     await phone.tap(/Courier/);
     await phone.getByText(label).click();
   }

@@ -1,6 +1,7 @@
 import {
   createAccount,
   createPersonaWithNumber,
+  openScreen,
 } from '../../support/browser/clientSteps';
 import { setUpBrowserRig } from '../../support/browser/setUpBrowserRig';
 import { createCorrespondent } from '../../support/correspondent';
@@ -10,13 +11,6 @@ import { waitUntil } from '../../support/waitUntil';
 const LOCK_TITLE = 'Selvary is locked';
 const rig = setUpBrowserRig({ serviceNames: ['numbers', 'push', 'calls'] });
 let phone, persona, buyer;
-
-const openScreen = (screen, params) =>
-  phone.evaluate(
-    ({ openPersonaScreen }, target) =>
-      openPersonaScreen(target.id, target.screen, target.params),
-    { id: persona.id, screen, params },
-  );
 
 const findCard = () =>
   phone.evaluate(
@@ -64,7 +58,7 @@ afterAll(() => buyer.phone.close());
 
 describe('card link', () => {
   test('a full card number is refused', async () => {
-    await openScreen('Hub', { screen: 'PersonaSettings' });
+    await openScreen(phone, persona.id, 'Hub', { screen: 'PersonaSettings' });
     await phone.tap('Link a card');
     await phone.fillField('Card label', 'Shopping');
     await phone.fillField('Last 4 digits', '4242');
@@ -117,7 +111,7 @@ describe('app lock', () => {
   });
 
   test('an open sheet is concealed, and typed input is kept', async () => {
-    await openScreen('ContactForm', {});
+    await openScreen(phone, persona.id, 'ContactForm', {});
     await phone.fillField('Name', 'Bike buyer');
     await phone.fillField('Phone number', buyer.e164);
     await phone.tap('Back');
@@ -133,7 +127,7 @@ describe('app lock', () => {
   });
 
   test('a toast is concealed', async () => {
-    await openScreen('Hub', { screen: 'PersonaSettings' });
+    await openScreen(phone, persona.id, 'Hub', { screen: 'PersonaSettings' });
     await phone.tap('Copy number');
     await phone.waitForText('Copied');
     await lockApp();
@@ -152,7 +146,7 @@ describe('app lock', () => {
     const conversationId = await waitUntil(
       async () => (await getConversation()).id,
     );
-    await openScreen('Conversation', { conversationId });
+    await openScreen(phone, persona.id, 'Conversation', { conversationId });
     await waitUntil(async () => (await getConversation()).unreadCount === 0);
     await lockApp();
     await buyer.sendText(persona, 'Still available?');

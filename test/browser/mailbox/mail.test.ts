@@ -3,14 +3,13 @@ import { readFile } from 'node:fs/promises';
 import { createServer } from 'node:net';
 import { simpleParser } from 'mailparser';
 import { HOUR_MS } from '../../../common/clock';
-import { createAccount } from '../../support/browser/clientSteps';
-import { setUpBrowserRig } from '../../support/browser/setUpBrowserRig';
-import { fillMailStorage } from '../../support/mail/fillMailStorage';
 import {
   assignAddress,
-  openNewMailbox,
-  swipeLeft,
-} from '../../support/mailbox/browserSteps';
+  createAccount,
+} from '../../support/browser/clientSteps';
+import { setUpBrowserRig } from '../../support/browser/setUpBrowserRig';
+import { fillMailStorage } from '../../support/mail/fillMailStorage';
+import { openNewMailbox, swipeLeft } from '../../support/mailbox/browserSteps';
 import { listRemoteContentCases } from '../../support/mailbox/remoteContent';
 import { waitUntil } from '../../support/waitUntil';
 
@@ -253,11 +252,9 @@ describe('mail that tries to load or run something', () => {
 
 // Last, because it moves the server's clock.
 test('Acceptance check 11: Temporary address expiry', async () => {
-  const address = await assignAddress(
-    phone,
-    persona.id,
-    rig.clock.now() + HOUR_MS,
-  );
+  const address = await assignAddress(phone, persona.id, {
+    expiresAt: rig.clock.now() + HOUR_MS,
+  });
   await deliverMail({ to: address });
   await phone.waitForText(/^This address stops receiving mail on/);
 

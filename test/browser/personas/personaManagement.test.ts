@@ -1,33 +1,23 @@
 import { DAY_MS } from '../../../common/clock';
 import { formatNumber } from '../../../common/dialling';
 import {
+  assignAddress,
   createAccount,
   createPersona,
   createPersonaWithNumber,
+  openScreen,
 } from '../../support/browser/clientSteps';
 import { setUpBrowserRig } from '../../support/browser/setUpBrowserRig';
 import { startTestPhone } from '../../support/testPhone';
 
-const rig = setUpBrowserRig({ serviceNames: ['numbers', 'push', 'texts', 'mail'] });
+const rig = setUpBrowserRig({
+  serviceNames: ['numbers', 'push', 'texts', 'mail'],
+});
 let phone;
 let otherPhone;
 
 const listPersonas = () =>
   phone.evaluate(({ client }) => client.modules.personas.listPersonas());
-
-const assignAddress = (personaId, localPart, expiresAt = null) =>
-  phone.evaluate(
-    ({ client }, input) =>
-      client.modules.addresses.assignAddress(input.personaId, input),
-    { personaId, localPart, expiresAt },
-  );
-
-const openScreen = (personaId, screen) =>
-  phone.evaluate(
-    ({ openPersonaScreen }, target) =>
-      openPersonaScreen(target.personaId, target.screen, undefined),
-    { personaId, screen },
-  );
 
 const getFieldValue = label => phone.getByRole('textbox', label).inputValue();
 
@@ -245,7 +235,7 @@ describe('addresses', () => {
   });
 
   test('a confirmed change stops the previous address', async () => {
-    await assignAddress(personaId, 'first.choice');
+    await assignAddress(phone, personaId, { localPart: 'first.choice' });
     await phone.tap('Manage address');
     await phone.tap('Change address');
     await phone.fillField('Address', 'second.choice');
@@ -259,7 +249,7 @@ describe('addresses', () => {
   });
 
   test('a permanent address becomes temporary', async () => {
-    await assignAddress(personaId, 'short.stay');
+    await assignAddress(phone, personaId, { localPart: 'short.stay' });
     await phone.tap('Manage address');
 
     await phone.tap('Temporary address', 'switch');
@@ -270,7 +260,10 @@ describe('addresses', () => {
   });
 
   test('a temporary address becomes permanent', async () => {
-    await assignAddress(personaId, 'long.stay', rig.clock.now() + DAY_MS);
+    await assignAddress(phone, personaId, {
+      localPart: 'long.stay',
+      expiresAt: rig.clock.now() + DAY_MS,
+    });
     await phone.tap('Manage address');
 
     await phone.tap('Temporary address', 'switch');
@@ -282,7 +275,7 @@ describe('addresses', () => {
   });
 
   test('deleting the address keeps the persona', async () => {
-    await assignAddress(personaId, 'one.off');
+    await assignAddress(phone, personaId, { localPart: 'one.off' });
     await phone.tap('Manage address');
     await phone.tap('Delete address');
     await phone.tap('Delete');
@@ -311,10 +304,10 @@ describe('opening a screen from outside the navigator', () => {
   test('another persona opens above, and the covered screen keeps its persona', async () => {
     const selling = await createPersona(phone, 'Selling');
     const dating = await createPersona(phone, 'Dating');
-    await openScreen(selling.id, 'EditPersona');
+    await openScreen(phone, selling.id, 'EditPersona');
     await phone.fillField('Note (optional)', 'Bike');
 
-    await openScreen(dating.id, 'NumberPicker');
+    await openScreen(phone, dating.id, 'NumberPicker');
     await phone.waitForText('Pick a number');
     await phone.tap('Back');
     await phone.getByRole('heading', 'Dating').waitFor();
@@ -334,7 +327,7 @@ describe('opening a screen from outside the navigator', () => {
     const { id } = await createPersona(phone, 'Selling');
     await openSettings('Selling');
 
-    await openScreen(id, 'NumberPicker');
+    await openScreen(phone, id, 'NumberPicker');
     await phone.waitForText('Pick a number');
     await phone.tap('Back');
 

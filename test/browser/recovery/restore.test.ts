@@ -1,4 +1,5 @@
 import {
+  assignAddress,
   createAccount,
   createPersonaWithNumber,
 } from '../../support/browser/clientSteps';
@@ -9,7 +10,6 @@ import {
   waitForEmptyOutbox,
 } from '../../support/correspondent';
 import { addCredit, getLatestAccountId } from '../../support/credit';
-import { assignAddress } from '../../support/mailbox/browserSteps';
 import { startTestPhone } from '../../support/testPhone';
 import { waitUntil } from '../../support/waitUntil';
 

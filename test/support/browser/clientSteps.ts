@@ -1,4 +1,5 @@
 import type { Country } from '../../../common/dialling';
+import type { StagePhone } from '../../../dev/stage/types';
 import type { BrowserPhone } from './browserPhone';
 
 // These steps call the client directly, for tests whose subject is another screen.
@@ -35,4 +36,33 @@ export async function createPersonaWithNumber(
     { country, personaId: persona.id },
   );
   return { ...persona, e164 };
+}
+
+/** Resolves with the address. Its local part is a suggested one by default. */
+export function assignAddress(
+  phone: BrowserPhone,
+  personaId: string,
+  options: { localPart?: string; expiresAt?: number | null } = {},
+): Promise<string> {
+  return phone.evaluate(
+    async ({ client }, input) => {
+      const { addresses, personas } = client.modules;
+      await addresses.assignAddress(input.personaId, {
+        localPart: input.localPart ?? addresses.suggestLocalPart(),
+        expiresAt: input.expiresAt ?? null,
+      });
+      return (await personas.getPersona(input.personaId)).address!.address;
+    },
+    { personaId, ...options },
+  );
+}
+
+export function openScreen(
+  phone: BrowserPhone,
+  ...target: Parameters<StagePhone['openPersonaScreen']>
+): Promise<void> {
+  return phone.evaluate(
+    ({ openPersonaScreen }, input) => openPersonaScreen(...input),
+    target,
+  );
 }

@@ -1,25 +1,7 @@
 import type { Locator } from 'playwright';
 import type { BrowserPhone } from '../browser/browserPhone';
-import { createPersona } from '../browser/clientSteps';
+import { assignAddress, createPersona } from '../browser/clientSteps';
 import { openPersona } from '../browser/screenSteps';
-
-export function assignAddress(
-  phone: BrowserPhone,
-  personaId: string,
-  expiresAt: number | null = null,
-): Promise<string> {
-  return phone.evaluate(
-    async ({ client }, input) => {
-      const { addresses, personas } = client.modules;
-      await addresses.assignAddress(input.personaId, {
-        localPart: addresses.suggestLocalPart(),
-        expiresAt: input.expiresAt,
-      });
-      return (await personas.getPersona(input.personaId)).address!.address;
-    },
-    { personaId, expiresAt },
-  );
-}
 
 /** Goes from the persona list to the Email tab of a new persona. */
 export async function openNewMailbox(
@@ -28,7 +10,7 @@ export async function openNewMailbox(
   expiresAt: number | null = null,
 ): Promise<{ id: string; address: string }> {
   const { id } = await createPersona(phone, name);
-  const address = await assignAddress(phone, id, expiresAt);
+  const address = await assignAddress(phone, id, { expiresAt });
   await openPersona(phone, name);
   await phone.tap(/Email/, 'tab');
   return { id, address };
