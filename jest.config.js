@@ -41,12 +41,18 @@ const REACT_NATIVE_PACKAGES = [
   'standard-navigation',
 ];
 
+const BUILD_DIRECTORIES = [
+  '<rootDir>/build/',
+  '<rootDir>/server/(build|dist)/',
+];
+
 const ignorePackagesExcept = packages => [
   `/node_modules/(?!(${packages.join('|')})/)`,
 ];
 
 const createNodeProject = name => ({
   displayName: name,
+  modulePathIgnorePatterns: BUILD_DIRECTORIES,
   runtime: '<rootDir>/test/support/jest/runtime.js',
   testEnvironment: 'node',
   testMatch: [`<rootDir>/test/${name}/**/*.test.ts`],
@@ -63,6 +69,7 @@ const templateDatabaseHooks = {
 
 const screensProject = {
   displayName: 'screens',
+  modulePathIgnorePatterns: BUILD_DIRECTORIES,
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: [
