@@ -6,22 +6,21 @@ import type { Environment } from '../../server/src/config';
 import { buildTestEnvironment } from './testServer';
 
 const SERVER_ENTRY_POINT = join(__dirname, '../../server/src/main.ts');
-export const STAND_IN_ENTRY_POINT = join(__dirname, 'standInServerMain.ts');
 
 export type ServerProcess = Awaited<ReturnType<typeof spawnServerProcess>>;
 
 interface ServerProcessOptions {
-  /** The production entry point by default. */
-  entryPoint?: string;
+  /** The production entry point's source by default. */
+  nodeArguments?: string[];
   env?: Environment;
 }
 
 /** Runs a server in a process of its own, on a test server's database. */
 export async function spawnServerProcess(
   databaseUrl: string,
-  { entryPoint = SERVER_ENTRY_POINT, env }: ServerProcessOptions = {},
+  { nodeArguments = ['--import', 'tsx', SERVER_ENTRY_POINT], env }: ServerProcessOptions = {},
 ) {
-  const child = spawn(process.execPath, ['--import', 'tsx', entryPoint], {
+  const child = spawn(process.execPath, nodeArguments, {
     env: { ...process.env, ...buildTestEnvironment(databaseUrl), ...env },
     stdio: ['ignore', 'pipe', 'pipe'],
   });

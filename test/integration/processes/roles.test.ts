@@ -13,10 +13,7 @@ import { startResources } from '../../../dev/rig/resources';
 import { MAX_INLINE_CHUNK_BYTES } from '../../../server/src/modules/mail/chunks';
 import { startLossyProxy } from '../../support/lossyProxy';
 import { createMailPersona } from '../../support/mailbox/mailPersona';
-import {
-  spawnServerProcess,
-  STAND_IN_ENTRY_POINT,
-} from '../../support/serverProcess';
+import { spawnServerProcess } from '../../support/serverProcess';
 import { startTestPhone } from '../../support/testPhone';
 import { startTestServer, TEST_MAIL_DOMAIN } from '../../support/testServer';
 import { waitUntil } from '../../support/waitUntil';
@@ -25,7 +22,7 @@ const MOBILE = '+13035550142';
 let resources, outside, apiServer, jobsServer, databaseProxy;
 let firstPhone, secondPhone, selling, dating;
 
-// The first phone's API server shares no process with the other phone's, the mail role or the carrier role.
+// Five servers with one role each. The second phone's is in a process of its own.
 beforeAll(async () => {
   resources = await startResources(async track => {
     const dataDirectory = await mkdtemp(join(tmpdir(), 'selvary-roles-'));
@@ -45,15 +42,19 @@ beforeAll(async () => {
     );
     await seedRates(apiServer.context.database);
     const { databaseUrl } = apiServer;
-    const [secondApiProcess] = await Promise.all(
-      ['api', 'mail', 'carrier'].map(async role => {
-        const child = await spawnServerProcess(databaseUrl, {
-          entryPoint: STAND_IN_ENTRY_POINT,
+    const secondApiProcess = await spawnServerProcess(databaseUrl, {
+      env: { ...settings, ROLES: 'api' },
+    });
+    track({ close: () => secondApiProcess.kill('SIGKILL') });
+    for (const role of ['mail', 'carrier']) {
+      track(
+        await startTestServer({
+          databaseUrl,
           env: { ...settings, ROLES: role },
-        });
-        return track({ ...child, close: () => child.kill('SIGKILL') });
-      }),
-    );
+          gateways: outside.mail.gateways,
+        }),
+      );
+    }
     databaseProxy = track(await startLossyProxy(databaseUrl));
     jobsServer = track(
       await startTestServer({
@@ -112,7 +113,7 @@ test('a call is answered and ended across API processes', async () => {
   );
 });
 
-test("the carrier process sends a text and returns the carrier's receipt", async () => {
+test("the carrier role sends a text and returns the carrier's receipt", async () => {
   await sendText(MOBILE, 'Outgoing');
 
   await waitForMessage(firstPhone, selling, {
@@ -121,7 +122,7 @@ test("the carrier process sends a text and returns the carrier's receipt", async
   });
 });
 
-test('a text that the carrier process receives reaches the phone', async () => {
+test('a text that the carrier role receives reaches the phone', async () => {
   await outside.texts.sms.deliverText({
     from: MOBILE,
     to: dating.number.e164,
@@ -131,7 +132,7 @@ test('a text that the carrier process receives reaches the phone', async () => {
   await waitForMessage(secondPhone, dating, { text: 'Incoming' });
 });
 
-test('an API process serves an attachment that the mail process stored', async () => {
+test('an API process serves an attachment that the mail role stored', async () => {
   const { mail, media } = secondPhone.modules;
   const persona = await createMailPersona({ outside }, secondPhone);
   const content = Buffer.alloc(MAX_INLINE_CHUNK_BYTES + 1, 7);
@@ -147,7 +148,7 @@ test('an API process serves an attachment that the mail process stored', async (
   expect(content.equals(bytes)).toBe(true);
 });
 
-test('the mail process sends what an API process queued', async () => {
+test('the mail role sends what the API role queued', async () => {
   const persona = await createMailPersona({ outside }, firstPhone);
 
   const id = await persona.sendMail({ to: OUTSIDE_ADDRESS, subject: 'Bike' });
