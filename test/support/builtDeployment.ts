@@ -16,6 +16,7 @@ import { findFreePort } from '../../dev/rig/ports';
 import { startResources } from '../../dev/rig/resources';
 import { buildServer } from '../../scripts/buildServer';
 import { createTestEnvironment } from './testBackend';
+import { createTestDatabase } from './testDatabase';
 import { buildTestEnvironment, TEST_MAIL_DOMAIN } from './testServer';
 import { waitUntil } from './waitUntil';
 
@@ -45,7 +46,9 @@ function linkDependencies(buildDirectory: string) {
 /** The built server in a temporary directory, joined to the stand-in carriers by settings alone. */
 export const startBuiltDeployment = () =>
   startResources(async track => {
-    const { dataDirectory, databaseUrl } = track(await createTestEnvironment());
+    const { dataDirectory, databaseUrl } = track(
+      await createTestEnvironment(createTestDatabase),
+    );
     const buildDirectory = join(dataDirectory, 'build');
     buildServer(buildDirectory);
     linkDependencies(buildDirectory);

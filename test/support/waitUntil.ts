@@ -1,6 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-const POLL_INTERVAL_MS = 15;
+// The interval grows, because `check` shares a thread with the work that it waits for.
+const MIN_INTERVAL_MS = 10;
+const MAX_INTERVAL_MS = 100;
 
 /** Polls until `check` neither throws nor returns false, and returns its result. */
 export async function waitUntil<Result>(
@@ -8,7 +10,7 @@ export async function waitUntil<Result>(
   timeoutMs = 45_000,
 ): Promise<Result> {
   const deadline = Date.now() + timeoutMs;
-  for (;;) {
+  for (let attempt = 1; ; attempt++) {
     try {
       const result = await check();
       if (result === false) {
@@ -22,6 +24,6 @@ export async function waitUntil<Result>(
         throw error;
       }
     }
-    await sleep(POLL_INTERVAL_MS);
+    await sleep(Math.min(attempt * MIN_INTERVAL_MS, MAX_INTERVAL_MS));
   }
 }
