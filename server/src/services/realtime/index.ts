@@ -13,7 +13,11 @@ import {
   startSocketSession,
   type RegisteredHandler,
 } from './socketSession';
-import { destroyOnClose, limitSendBuffer } from './transportLimits';
+import {
+  destroyOnClose,
+  limitSendBuffer,
+  limitUnauthenticatedInput,
+} from './transportLimits';
 import type { Realtime } from './types';
 
 const AUTHENTICATION_TIMEOUT_MS = 20 * SECOND_MS;
@@ -57,6 +61,7 @@ export function createRealtime(options: RealtimeOptions): Realtime {
     allowRequest: (_request, decide) => decide(null, !isClosed),
   });
   io.engine.on('connection', limitSendBuffer);
+  io.engine.on('connection', limitUnauthenticatedInput);
   io.engine.on('connection', destroyOnClose);
   io.on('connection', socket => startSocketSession(socket, sessionOptions));
 

@@ -14,6 +14,7 @@ import {
 import type { Database } from '../database';
 import { identifyConnection, verifyChallengeResponse } from './authentication';
 import type { ConnectionRegistry } from './connectionRegistry';
+import { AUTHENTICATED_EVENT } from './transportLimits';
 import type { Connection } from './types';
 
 const CHALLENGE_BYTES = 32;
@@ -85,6 +86,7 @@ export function startSocketSession(
     const identity = await identifyConnection(database, publicKey);
     if (socket.connected) {
       clearTimeout(authenticationTimer);
+      socket.conn.emit(AUTHENTICATED_EVENT);
       // The acknowledgement precedes whatever the connect hooks emit.
       acknowledge({ ok: {} });
       connection = registry.register(socket, identity);
