@@ -8,14 +8,12 @@ export async function buildMessageInput(
   { picture, gifId, ...input }: DemoContent,
   loadPicture: (name: PictureName) => Promise<Uint8Array>,
 ): Promise<MessageInput> {
-  if (picture) {
-    const bytes = await loadPicture(picture);
-    const file = await media.importFile(personaId, { bytes });
-    return { ...input, fileId: file.id };
+  const bytes = picture
+    ? await loadPicture(picture)
+    : gifId && (await media.fetchGif(gifId));
+  if (!bytes) {
+    return input;
   }
-  if (gifId) {
-    const file = await media.importGif(personaId, gifId);
-    return { ...input, fileId: file.id };
-  }
-  return input;
+  const file = await media.importFile(personaId, { bytes });
+  return { ...input, fileId: file.id };
 }

@@ -24,10 +24,10 @@ export async function addDatingHistory(persona: DemoPersona): Promise<void> {
   await date.receiveMessage('date', { gifId: 'waving-hand' });
   const photo = await date.receiveMessage('date', {
     picture: 'coffee',
-    text: 'Found the best flat white in Paris.',
+    text: 'Best coffee in Paris.',
   });
   await persona.modules.messages.setReaction(photo.id, '❤️');
-  await date.sendMessage({ text: 'Prove it. Meet me here at 3?' });
+  await date.sendMessage({ text: 'Prove it. Here at 3?' });
   await date.sendMessage({ location: SAMPLE_POSITION });
   await date.markRead();
   await date.receiveMessage('date', { text: 'I’ll be there!' });

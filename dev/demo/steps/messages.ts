@@ -35,6 +35,7 @@ export async function openConversation(
   const { outsideApi, peerNumbers } = persona;
   const { media, messages } = persona.modules;
   const { id } = await messages.startGroup(persona.id, recipients, title);
+  await messages.acceptConversation(id);
   const listOtherMembers = (peer: PeerName): string[] =>
     [persona.e164, ...recipients].filter(e164 => e164 !== peerNumbers[peer]);
 

@@ -81,6 +81,7 @@ const useStyles = createStyles(({ colours, radii, sizes, spacing }) => ({
     minWidth: sizes.target,
     minHeight: sizes.target,
     maxWidth: '100%',
+    paddingVertical: spacing.xs,
     justifyContent: 'center',
   },
   chip: {

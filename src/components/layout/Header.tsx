@@ -1,7 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { createStyles, MAX_BAR_FONT_SCALE } from '../../theme';
 import { IconButton } from '../controls/IconButton';
 import { Text } from '../primitives/Text';
@@ -17,6 +17,8 @@ export interface HeaderProps {
 }
 
 const MIN_HEIGHT = 72;
+/** Below this window width, a phone number fits beside three buttons only in smaller type. */
+const NARROW_WIDTH = 360;
 
 export function Header({
   title,
@@ -29,8 +31,9 @@ export function Header({
   const { t } = useTranslation();
   const styles = useStyles();
   const hasDetails = Boolean(subtitle || children);
+  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, isNarrow && styles.narrow]}>
       {onBack && (
         <IconButton
           icon={ChevronLeft}
@@ -51,8 +54,8 @@ export function Header({
         {/* Muted text would fall below 4.5:1 on the glow. */}
         {subtitle ? (
           <Text
-            variant="label"
-            numberOfLines={1}
+            variant={isNarrow ? 'meta' : 'label'}
+            numberOfLines={2}
             maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           >
             {subtitle}
@@ -74,6 +77,7 @@ const useStyles = createStyles(({ spacing }) => ({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },
+  narrow: { gap: spacing.sm },
   titles: { flex: 1 },
   actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 }));

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import Animated, {
   clamp,
@@ -41,6 +42,7 @@ export function ContextMenu({
   items,
   onClose,
 }: ContextMenuProps): ReactElement {
+  const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
@@ -69,6 +71,7 @@ export function ContextMenu({
   return (
     <Overlay
       visible={visible}
+      label={t('options')}
       progress={progress}
       scrim="menu"
       onClose={onClose}

@@ -4,6 +4,8 @@ import { Keyboard, Modal, Platform } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
 interface FullScreenOverlayProps {
+  /** Names the overlay for screen readers. */
+  label: string;
   /** Called for Android's back button. */
   onRequestClose(): void;
   children: ReactNode;
@@ -11,6 +13,7 @@ interface FullScreenOverlayProps {
 
 /** Draws `children` above every screen and open sheet, and closes the keyboard. */
 export function FullScreenOverlay({
+  label,
   onRequestClose,
   children,
 }: FullScreenOverlayProps): ReactElement {
@@ -22,6 +25,7 @@ export function FullScreenOverlay({
     <Modal
       statusBarTranslucent
       navigationBarTranslucent
+      aria-label={label}
       onRequestClose={onRequestClose}
     >
       {children}

@@ -12,6 +12,9 @@ interface TextProps extends NativeTextProps {
   tabular?: boolean;
 }
 
+/** Headings stop growing here, because a single word would be wider than a phone. */
+const MAX_FONT_SIZE = 48;
+
 export function Text({
   variant = 'body',
   tone = 'primary',
@@ -23,6 +26,7 @@ export function Text({
   const { colours, typography } = useTheme();
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SIZE / typography[variant].fontSize}
       {...textProps}
       style={[
         typography[variant],

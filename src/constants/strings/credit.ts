@@ -33,6 +33,7 @@ export const creditStrings = defineStrings({
     },
     rates: {
       title: 'Rates by country',
+      common: 'Rates after your free allowance',
       hint: 'Prices after your free allowance. Calls are rounded up to the minute. Premium-rate numbers are blocked.',
       search: 'Country or dialling code',
       perText: '{{price}} a text',
@@ -94,10 +95,11 @@ export const creditStrings = defineStrings({
     },
     rates: {
       title: 'Tarifs par pays',
+      common: 'Tarifs au-delà du forfait gratuit',
       hint: 'Prix au-delà de votre forfait gratuit. Toute minute entamée est due. Les numéros surtaxés sont bloqués.',
       search: 'Pays ou indicatif',
-      perText: '{{price}} le SMS',
-      perMinute: '{{price}} la minute',
+      perText: '{{price}}/SMS',
+      perMinute: '{{price}}/min',
       noTexts: 'Pas de SMS',
       noCalls: 'Pas d’appels',
       noMatch: 'Aucun pays trouvé',

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { FullScreenOverlay } from '../../components/overlays/FullScreenOverlay';
 import { useLiveCall } from '../../modules/calls/hooks';
 import { useCallUiStore } from '../../store/callUi.store';
@@ -6,6 +7,7 @@ import { CallScreen } from './CallScreen';
 
 /** Draws the Call screen above everything. It needs no navigator. */
 export function CallManager(): ReactElement | null {
+  const { t } = useTranslation('calls');
   const call = useLiveCall();
   const minimisedCallId = useCallUiStore(state => state.minimisedCallId);
   const isVisible = call !== null && call.id !== minimisedCallId;
@@ -16,7 +18,7 @@ export function CallManager(): ReactElement | null {
   const minimiseCall = (): void =>
     useCallUiStore.setState({ minimisedCallId: call.id });
   return (
-    <FullScreenOverlay onRequestClose={minimiseCall}>
+    <FullScreenOverlay label={t('call')} onRequestClose={minimiseCall}>
       <CallScreen key={call.id} call={call} onMinimise={minimiseCall} />
     </FullScreenOverlay>
   );

@@ -1,5 +1,6 @@
 import { useLayoutEffect, useState } from 'react';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { BackHandler } from 'react-native';
 import { Concealable } from '../../components/layout/Concealable';
 import { FullScreenOverlay } from '../../components/overlays/FullScreenOverlay';
@@ -12,6 +13,7 @@ import { LockScreen } from './LockScreen';
 
 /** Mounts `children` at the first unlock. Later locks only conceal them, so typed input is kept. */
 export function LockGate({ children }: PropsWithChildren): ReactElement {
+  const { t } = useTranslation('lock');
   const { status } = useLockState();
   const call = useLiveCall();
   const minimisedCallId = useCallUiStore(state => state.minimisedCallId);
@@ -32,7 +34,10 @@ export function LockGate({ children }: PropsWithChildren): ReactElement {
       {hasBeenUnlocked && <Concealable>{children}</Concealable>}
       {!isUnlocked && <SplashScreen />}
       {status === 'locked' && !isCallOnScreen && (
-        <FullScreenOverlay onRequestClose={BackHandler.exitApp}>
+        <FullScreenOverlay
+          label={t('title')}
+          onRequestClose={BackHandler.exitApp}
+        >
           <LockScreen hasCall={call !== null} />
         </FullScreenOverlay>
       )}

@@ -7,7 +7,7 @@ import type {
 } from '../../../src/navigation/types';
 import type { BrowserPhone } from './browserPhone';
 
-/** Every screen of an open account. The compiler requires an entry for a new route. */
+/** Every screen of an open account. */
 export type RouteName = Exclude<
   keyof (HomeTabParamList &
     HubTabParamList &

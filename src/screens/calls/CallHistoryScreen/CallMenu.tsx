@@ -82,6 +82,7 @@ export function CallMenu({ call, ...menuProps }: CallMenuProps): ReactElement {
     {
       icon: Ban,
       label: t(isBlocked ? 'contacts:unblock.action' : 'contacts:block.action'),
+      destructive: !isBlocked,
       onPress: () =>
         isBlocked ? unblockParty.mutate(e164) : setSheet('block'),
     },

@@ -109,6 +109,7 @@ export function ContactMenu({
       : {
           icon: Ban,
           label: t('block.action'),
+          destructive: true,
           onPress: () => setConfirmation('block'),
         },
     {

@@ -7,12 +7,13 @@ import { Header, Notice, QueryBoundary, Screen } from '../../../components';
 import { useUsage } from '../../../modules/credit/hooks';
 import { AllowanceCard } from './components/AllowanceCard';
 import { BalanceHero } from './components/BalanceHero';
+import { CommonRates } from './components/CommonRates';
 import { DetailLinks } from './components/DetailLinks';
 import { TopUpSection } from './components/TopUpSection';
 import { useStyles } from './styles';
 
 export function CreditScreen(): ReactElement {
-  const { t } = useTranslation('credit');
+  const { t } = useTranslation(['credit', 'common']);
   const styles = useStyles();
   const navigation = useNavigation();
   const isPushed = useRoute().name === 'TopUp';
@@ -34,7 +35,7 @@ export function CreditScreen(): ReactElement {
           <View
             accessible
             role="progressbar"
-            aria-label={t('balance')}
+            aria-label={t('common:loading')}
             style={styles.sections}
           >
             <View style={styles.skeleton} />
@@ -47,6 +48,7 @@ export function CreditScreen(): ReactElement {
             <BalanceHero usage={usage} />
             <TopUpSection />
             <AllowanceCard usage={usage} />
+            <CommonRates />
             <DetailLinks />
             <Notice icon={Gift} message={t('alwaysFree')} />
           </View>

@@ -15,8 +15,8 @@ import {
 } from '../../../components';
 import { useRates } from '../../../modules/credit/hooks';
 import { useListStyles } from '../listStyles';
-import { RateCard } from './components/RateCard';
-import { searchRates } from './searchRates';
+import { RateCard } from '../components/RateCard';
+import { searchRates } from '../searchRates';
 
 export function RatesScreen(): ReactElement {
   const { t, i18n } = useTranslation('credit');

@@ -1,3 +1,4 @@
+import { useIsFocused, usePreventRemove } from '@react-navigation/native';
 import Search from 'lucide-react-native/icons/search';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import X from 'lucide-react-native/icons/x';
@@ -47,6 +48,11 @@ export function MailboxScreen({
   const mailsQuery = useMails(persona.id, listName, query);
   const selection = useMailSelection(mailsQuery.data ?? []);
   const { mutate: syncMail } = useSyncMail({ suppressErrorToast: true });
+  // The system's back action leaves the selection before it leaves the persona.
+  usePreventRemove(
+    useIsFocused() && selection.mails.length > 0,
+    selection.clearSelection,
+  );
   useVisibleTarget({ kind: 'mail', personaId: persona.id });
   // Deleting another persona frees storage without an event.
   useEffect(() => syncMail(), [syncMail]);

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { formatNumber, isFullNumber } from '../../../../common/dialling';
 import { QueryBoundary, Screen, Text } from '../../../components';
 import { useConversation } from '../../../modules/messages/hooks';
 import type { Conversation } from '../../../modules/messages/types';
@@ -22,14 +23,24 @@ export function ConversationDetailsScreen({
   const query = useConversation(route.params.conversationId);
 
   function renderDetails(conversation: Conversation): ReactElement {
-    const { closedReason, isGroup, transport } = conversation;
+    const { closedReason, isGroup, members, transport } = conversation;
+    const title = formatTitle(conversation, context);
+    const number =
+      !isGroup &&
+      isFullNumber(members[0].party) &&
+      formatNumber(members[0].party);
     return (
       <View style={styles.rows}>
         <View style={styles.summary}>
           <ConversationAvatar conversation={conversation} size={80} />
           <Text variant="heading3" align="center" numberOfLines={3}>
-            {formatTitle(conversation, context)}
+            {title}
           </Text>
+          {number && number !== title && (
+            <Text selectable tabular align="center">
+              {number}
+            </Text>
+          )}
           {transport && (
             <Text variant="label" align="center">
               {context.t(`details.${transport}`)}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GradientFill, Text } from '../../../../components';
+import { MAX_BAR_FONT_SCALE } from '../../../../theme';
 import type { Usage } from '../../../../modules/credit/types';
 import { formatMoney } from '../../../../utils';
 import { useStyles } from '../styles';
@@ -15,7 +16,12 @@ export function BalanceHero({ usage }: { usage: Usage }): ReactElement {
       <Text variant="labelStrong" tone="onAccent">
         {t('balance')}
       </Text>
-      <Text variant="question" tone="onAccent" tabular>
+      <Text
+        variant="question"
+        tone="onAccent"
+        tabular
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      >
         {formatMoney(usage.creditCents, usage.currency)}
       </Text>
       <Text variant="label" tone="onAccent">

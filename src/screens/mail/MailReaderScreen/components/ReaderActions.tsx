@@ -112,6 +112,7 @@ export function ReaderActions({ mail }: { mail: Mail }): ReactElement {
         label: t(
           isSenderBlocked ? 'actions.unblockSender' : 'actions.blockSender',
         ),
+        destructive: !isSenderBlocked,
         onPress: () => toggleBlock(address, isSenderBlocked),
       },
     hasSender && {
@@ -120,6 +121,7 @@ export function ReaderActions({ mail }: { mail: Mail }): ReactElement {
         isDomainBlocked ? 'actions.unblockDomain' : 'actions.blockDomain',
         { domain },
       ),
+      destructive: !isDomainBlocked,
       onPress: () => toggleBlock(domain, isDomainBlocked),
     },
     isTrashed && {

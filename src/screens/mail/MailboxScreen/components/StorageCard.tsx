@@ -17,6 +17,7 @@ import { useActivePersona } from '../../../../modules/personas/hooks';
 import { createStyles } from '../../../../theme';
 import type { StatusTone } from '../../../../theme';
 import { formatByteSize } from '../../../../utils';
+import { formatAddress } from '../../../personas/formatAddress';
 
 function getStorageTone({
   isFull,
@@ -68,7 +69,7 @@ export function StorageCard({
             style={styles.addressRow}
           >
             <Text variant="row" tone="accent" style={styles.address}>
-              {address}
+              {formatAddress(address)}
             </Text>
             <Icon icon={Copy} size={18} tone="accent" />
           </Touchable>

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { GestureResponderEvent } from 'react-native';
 import { ListCard } from '../../../../components';
+import { useIsBlocked } from '../../../../modules/contacts/hooks';
 import type {
   ConversationSummary,
   Message,
@@ -56,6 +57,12 @@ export function ConversationCard({
 }: ConversationCardProps): ReactElement {
   const context = useFormatContext();
   const navigation = useNavigation<PersonaNavigation>();
+  const { isGroup, members, personaId } = conversation;
+  const isBlocked = useIsBlocked(personaId, isGroup ? '' : members[0].party);
+  // A blocked sender's last words stay out of sight until the conversation is opened.
+  const preview = isBlocked
+    ? context.t('list.blockedPreview')
+    : formatSubtitle(conversation, context);
   const message = match?.message ?? conversation.lastMessage;
   const target = match && {
     sequence: match.message.sequence,
@@ -67,7 +74,7 @@ export function ConversationCard({
       subtitle={
         match
           ? getExcerpt(formatPreview(match.message, context), match.query)
-          : formatSubtitle(conversation, context)
+          : preview
       }
       subtitleTone={message?.status === 'failed' ? 'danger' : undefined}
       meta={message ? formatListTimestamp(message.sentAt) : undefined}

@@ -45,7 +45,7 @@ export function SearchResults({
       <CardList cards={cards} />
     ) : (
       <EmptyState
-        illustration="messages"
+        illustration="search"
         title={context.t('search.emptyTitle')}
         message={context.t('search.emptyMessage')}
       />

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, Text } from '../../../../components';
-import { useFormatMoney } from '../../../../modules/credit/hooks';
-import { createStyles } from '../../../../theme';
+import { Card, Text } from '../../../components';
+import { useFormatMoney } from '../../../modules/credit/hooks';
+import { createStyles } from '../../../theme';
 import type { RateRow } from '../searchRates';
 
 export function RateCard({ rate }: { rate: RateRow }): ReactElement {

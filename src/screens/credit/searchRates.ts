@@ -2,8 +2,8 @@ import {
   getCountryCallingCode,
   isSupportedCountry,
 } from 'libphonenumber-js/max';
-import { foldText } from '../../../../common/foldText';
-import type { NamedRate } from '../../../modules/credit/types';
+import { foldText } from '../../../common/foldText';
+import type { NamedRate } from '../../modules/credit/types';
 
 export interface RateRow extends NamedRate {
   name: string;
