@@ -45,6 +45,7 @@ export function createNotificationsModule(
   // A withdrawal must never overtake the display that it undoes.
   const mutex = new Mutex();
   const visibleTargets = new Set<{ key: string }>();
+  const latestRequests = new Map<string, NotificationRequest>();
   const wakeUps = createBufferedEmitter<WakeUp>();
 
   const enqueueTask = (task: () => Promise<void>): void =>
@@ -101,6 +102,18 @@ export function createNotificationsModule(
     }
   }
 
+  /** Skips a request that a waiting one would replace, so that a backlog is not announced message by message. */
+  function showNotification(request: NotificationRequest): void {
+    const key = `${getTargetKey(request.target)} ${request.sender}`;
+    latestRequests.set(key, request);
+    enqueueTask(async () => {
+      if (latestRequests.get(key) === request) {
+        latestRequests.delete(key);
+        await displayNotification(request);
+      }
+    });
+  }
+
   async function cancelMatching(
     isMatch: (
       notification: Pick<LocalNotification, 'itemId' | 'target'>,
@@ -150,8 +163,7 @@ export function createNotificationsModule(
   }
 
   return {
-    showNotification: request =>
-      enqueueTask(() => displayNotification(request)),
+    showNotification,
     withdrawNotifications: ids =>
       enqueueTask(() => cancelMatching(({ itemId }) => ids.includes(itemId))),
     withdrawTarget: target =>

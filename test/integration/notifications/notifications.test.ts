@@ -80,6 +80,13 @@ describe('content', () => {
 });
 
 describe('suppression', () => {
+  test('displays only the last of a burst from one sender', async () => {
+    const display = jest.spyOn(phone.device.notifier, 'display');
+    phone.modules.notifications.showNotification(request);
+    await showAndList({ id: 'message-2' });
+    expect(display.mock.calls).toMatchObject([[{ itemId: 'message-2' }]]);
+  });
+
   test('shows nothing under Do not disturb', async () => {
     await phone.modules.contacts.setSwitches(owner.persona.id, {
       doNotDisturb: true,
