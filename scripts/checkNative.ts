@@ -14,7 +14,7 @@ interface LinkedLibrary {
 
 interface PackageManifest {
   dependencies: Record<string, string>;
-  codegenConfig?: { name: string; includesGeneratedCode?: boolean };
+  codegenConfig?: { name?: string; includesGeneratedCode?: boolean };
 }
 
 const readText = (filePath: string): string => readFileSync(filePath, 'utf8');
@@ -75,7 +75,7 @@ function checkCodegen(libraries: LinkedLibrary[]): string[] {
   const specNames = ['.', ...libraries.map(({ root }) => root)]
     .flatMap(directory => readPackage(directory).codegenConfig ?? [])
     .filter(({ includesGeneratedCode }) => !includesGeneratedCode)
-    .map(({ name }) => name);
+    .flatMap(({ name }) => name ?? []);
   return ['ios', 'android'].flatMap(platform => {
     const outputDirectory = path.join(CODEGEN_DIRECTORY, platform);
     runNode(
