@@ -1,5 +1,5 @@
 import { createCorrespondent } from './correspondent';
-import { startTestPhone } from './testPhone';
+import { closePhones, startTestPhone } from './testPhone';
 import { startTestServer } from './testServer';
 
 /** Registers Jest hooks for one server a file, and closes each test's phones. */
@@ -35,12 +35,10 @@ export function setUpMessagingFixture() {
   beforeAll(async () => {
     fixture.server = await startTestServer();
   });
-  afterEach(async () => {
-    const usedPhones = phones.splice(0);
-    await Promise.all(usedPhones.map(phone => phone.close()));
-    await Promise.all(resources.splice(0).map(resource => resource.close()));
-    expect(usedPhones.flatMap(phone => phone.reportedErrors)).toEqual([]);
-  });
+  afterEach(() => closePhones(phones.splice(0)));
+  afterEach(() =>
+    Promise.all(resources.splice(0).map(resource => resource.close())),
+  );
   afterAll(() => fixture.server.close());
 
   return fixture;

@@ -1,7 +1,7 @@
 import { executeLine } from '../../dev/phone/executeLine';
 import { listPersonaMessages } from '../../dev/phone/listPersonaMessages';
 import { createCorrespondent, exchangeGreetings } from './correspondent';
-import { createTestPhone, startTestPhone } from './testPhone';
+import { closePhones, createTestPhone, startTestPhone } from './testPhone';
 import { startTestServer } from './testServer';
 import { waitUntil } from './waitUntil';
 
@@ -69,9 +69,7 @@ export function setUpRecoveryFixture() {
   });
   afterEach(async () => {
     jest.restoreAllMocks();
-    const closedPhones = phones.splice(0);
-    await Promise.all(closedPhones.map(phone => phone.close()));
-    expect(closedPhones.flatMap(phone => phone.reportedErrors)).toEqual([]);
+    await closePhones(phones.splice(0));
   });
   afterAll(() => fixture.server.close());
   return fixture;

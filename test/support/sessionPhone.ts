@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
-import { startTestPhone } from './testPhone';
+import { closePhones, startTestPhone } from './testPhone';
 import { startTestServer } from './testServer';
 import { waitUntil } from './waitUntil';
 
@@ -93,11 +93,7 @@ export function setUpSessionPhones() {
     fixture.seller = await startSessionPhone(fixture.server.url);
     fixture.buyer = await startSessionPhone(fixture.server.url);
   });
-  afterEach(async () => {
-    const phones = [fixture.seller.phone, fixture.buyer.phone];
-    await Promise.all(phones.map(phone => phone.close()));
-    expect(phones.flatMap(phone => phone.reportedErrors)).toEqual([]);
-  });
+  afterEach(() => closePhones([fixture.seller.phone, fixture.buyer.phone]));
 
   return fixture;
 }

@@ -75,3 +75,9 @@ export async function startTestPhone(serverUrl, deviceOverrides = {}) {
   await phone.waitUntilConnected();
   return phone;
 }
+
+/** Closes `phones`, and fails the current test if one of them reported an error. */
+export async function closePhones(phones) {
+  await Promise.all(phones.map(phone => phone.close()));
+  expect(phones.flatMap(phone => phone.reportedErrors)).toEqual([]);
+}

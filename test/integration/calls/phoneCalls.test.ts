@@ -2,7 +2,7 @@ import { HOUR_MS, MINUTE_MS } from '../../../common/clock';
 import { callCommands } from '../../../dev/phone/commands/calls';
 import { exhaustAllowance, getLatestAccountId } from '../../support/credit';
 import { startTestBackend } from '../../support/testBackend';
-import { startTestPhone } from '../../support/testPhone';
+import { closePhones, startTestPhone } from '../../support/testPhone';
 import { waitUntil } from '../../support/waitUntil';
 
 const OUTSIDE_NUMBER = '+13055550143';
@@ -69,10 +69,7 @@ beforeEach(async () => {
   );
 });
 
-afterEach(async () => {
-  await Promise.all([caller.close(), callee.close()]);
-  expect([...caller.reportedErrors, ...callee.reportedErrors]).toEqual([]);
-});
+afterEach(() => closePhones([caller, callee]));
 
 describe('app calls', () => {
   test('an answered call is logged on both sides, at no cost even with no allowance', async () => {

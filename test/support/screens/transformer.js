@@ -1,18 +1,38 @@
-// SWC is much faster than Babel, but compiles neither Flow nor worklets.
+// SWC is much faster than Babel, but does not compile worklets.
 const babel = require('babel-jest').createTransformer();
-const swc = require('@swc/jest').createTransformer({
-  jsc: {
-    target: 'es2022',
-    parser: { syntax: 'typescript', tsx: true },
-    transform: { react: { runtime: 'automatic' } },
-  },
+const { createTransformer } = require('@swc/jest');
+
+const createSwcTransformer = parser =>
+  createTransformer({
+    jsc: {
+      target: 'es2022',
+      parser,
+      transform: {
+        react: { runtime: 'automatic' },
+        // As in React Native's preset, a field with only a type is not initialised.
+        useDefineForClassFields: false,
+      },
+    },
+  });
+
+const swcTypeScript = createSwcTransformer({ syntax: 'typescript', tsx: true });
+const swcFlow = createSwcTransformer({
+  syntax: 'flow',
+  all: true,
+  components: true,
+  enums: true,
+  jsx: true,
 });
 
 const FLOW_PACKAGE = /\/node_modules\/@?react-native\//;
 const WORKLET_IMPORT = /^(import|\}).* from 'react-native-reanimated'/m;
 
-const selectTransformer = (source, filePath) =>
-  FLOW_PACKAGE.test(filePath) || WORKLET_IMPORT.test(source) ? babel : swc;
+function selectTransformer(source, filePath) {
+  if (WORKLET_IMPORT.test(source)) {
+    return babel;
+  }
+  return FLOW_PACKAGE.test(filePath) ? swcFlow : swcTypeScript;
+}
 
 module.exports = {
   getCacheKey: (...args) => selectTransformer(...args).getCacheKey(...args),
