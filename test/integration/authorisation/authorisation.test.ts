@@ -14,7 +14,7 @@ const UNOWNED_ROW =
   /^(request_nonces|rate_limit_windows|jobs|job_heartbeats|_private_\w+): |^numbers: .*"available_at":"/;
 
 const cases: AuthorisationCase[] = readdirSync(CASES_DIRECTORY).flatMap(
-  fileName => jest.requireActual(join(CASES_DIRECTORY, fileName)).cases,
+  fileName => require(join(CASES_DIRECTORY, fileName)).cases,
 );
 
 const getRouteName = ({ endpoint }: AuthorisationCase) =>
