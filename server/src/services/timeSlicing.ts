@@ -1,7 +1,7 @@
 import { Readable } from 'node:stream';
 import { setImmediate as waitForNextTurn } from 'node:timers/promises';
 
-export const SLICE_BYTES = 64 * 2 ** 10;
+const SLICE_BYTES = 16 * 2 ** 10;
 
 /** Module state, because the event loop that it rations belongs to the process. */
 let lastTurn = Promise.resolve();

@@ -3,7 +3,7 @@ import { MINUTE_MS, SECOND_MS } from '../../../../common/clock';
 import type { Clock } from '../../../../common/clock';
 import { getNetwork } from '../http/network';
 import { createKeyedCounter } from '../keyedCounter';
-import { SLICE_BYTES, waitForTimeSlice } from '../timeSlicing';
+import { waitForTimeSlice } from '../timeSlicing';
 import { SmtpRefusal } from './replies';
 import type { RefusalReason } from './replies';
 
@@ -11,7 +11,9 @@ import type { RefusalReason } from './replies';
 export const MAX_MESSAGE_BYTES = 40 * 2 ** 20;
 /** A refusal can only follow the end of DATA, so this much is discarded before disconnecting. */
 const MAX_DISCARDED_BYTES = 2 * MAX_MESSAGE_BYTES;
-/** For all messages in progress. Those of one slice are exempt, so large mail cannot shut out small. */
+/** Exempt from the buffer limits, so that large mail cannot shut out small. */
+const SMALL_MESSAGE_BYTES = 64 * 2 ** 10;
+/** For all messages in progress. */
 const MAX_BUFFERED_BYTES = 4 * MAX_MESSAGE_BYTES;
 const MAX_BUFFERED_BYTES_PER_NETWORK = MAX_MESSAGE_BYTES;
 const MAX_CONNECTIONS_PER_NETWORK = 20;
@@ -142,7 +144,7 @@ export function createSessionLimits({
           session,
           startedAt + Math.min(allowedMs, MAX_DATA_DURATION_MS),
         );
-        if (receivedBytes <= SLICE_BYTES) {
+        if (receivedBytes <= SMALL_MESSAGE_BYTES) {
           continue;
         }
         if (receivedBytes > MAX_DISCARDED_BYTES) {
