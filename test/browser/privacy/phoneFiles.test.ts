@@ -40,7 +40,7 @@ beforeAll(async () => {
   }
   await phone.setSwitches({ network: 'offline' });
   await steps.sendItems({ party, contact });
-});
+}, 240_000);
 
 afterAll(() => contact.phone.close());
 

@@ -1,5 +1,7 @@
 import { randomBytes } from 'node:crypto';
+import { prekeyEndpoints } from '../../../common/wire/prekeys';
 import { assignAnyNumber } from '../../../dev/phone/assignAnyNumber';
+import { createApiAccount } from '../../support/apiAccount';
 import { findPlaintexts } from '../../support/findPlaintexts';
 import { interceptSends } from '../../support/messages/sendFaults';
 import {
@@ -19,7 +21,7 @@ const OBSERVERS = ['appUser', 'carrier', 'mailRecipient'];
 
 const scenario = setUpScenario();
 const transcripts = {};
-let contact, proxy, stopRecording, currentTranscript, firstParty;
+let contact, stranger, proxy, stopRecording, currentTranscript, firstParty;
 
 /** The contact's decrypted mail. Messages are recorded as they are encrypted. */
 async function listContactMailRows() {
@@ -44,6 +46,9 @@ async function recordTranscript(party) {
     return send(outgoing);
   });
 
+  await stranger.request(prekeyEndpoints.claimBundle, {
+    params: { lineId: party.lineId },
+  });
   await exchangeItems({ backend, party, contact });
   await scenario.waitUntilIdle();
 
@@ -89,6 +94,7 @@ beforeAll(async () => {
     currentTranscript.carrier += text;
   });
   contact = await scenario.startContact(proxy.url);
+  stranger = await createApiAccount({ url: proxy.url, clock: backend.clock });
   firstParty = await createParty(phone);
   await fillSettings({ party: firstParty });
 

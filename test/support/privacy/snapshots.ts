@@ -43,7 +43,7 @@ export async function readServerOutputs({
   );
   return {
     log: [...logLines],
-    metrics: [await (await fetch(metricsUrl)).text()],
+    metrics: [await (await fetch(`${metricsUrl}/metrics`)).text()],
     push_payloads: outside.push.sentWakeUps.map(push => JSON.stringify(push)),
   };
 }
