@@ -82,12 +82,9 @@ async function takeScreenshots(): Promise<void> {
   await buildStage();
   const rig = await startBrowserRig();
   try {
-    const page = await rig.openStage({ deviceScaleFactor: 1.5, height: 1040 });
+    const page = await rig.openStage({ deviceScaleFactor: 1.2, height: 1040 });
     page.setDefaultTimeout(STEP_TIMEOUT_MS);
-    const [, phone] = await Promise.all([
-      loadDemoAccount(page, 'Phone A'),
-      loadDemoAccount(page, 'Phone B'),
-    ]);
+    const phone = await loadDemoAccount(page, 'Phone A');
 
     const screens = await captureAppScreens(phone);
     const row = {

@@ -1,5 +1,6 @@
 import { listAccessibilityProblems } from '../../support/browser/accessibility';
 import type { BrowserPhone } from '../../support/browser/browserPhone';
+import { createAccount } from '../../support/browser/clientSteps';
 import {
   listDemoRoutes,
   showRoute,
@@ -48,6 +49,8 @@ describe('on the demo account', () => {
   }
 
   beforeAll(async () => {
+    // The demo replaces this account.
+    await createAccount(phone);
     await phone.evaluate(({ loadDemoAccount }) => loadDemoAccount());
     routes = await listDemoRoutes(phone);
   }, TIMEOUT_MS);
