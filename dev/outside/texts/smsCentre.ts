@@ -21,7 +21,10 @@ const SYSTEM_ID = 'selvary';
 export interface SmsCentre {
   settings: Record<string, string>;
   /** Resolves to the server's `command_status`. Waits for a bind, and repeats after a lost answer. */
-  deliverPdu(fields: PduFields): Promise<number>;
+  deliverPdu(
+    fields: PduFields,
+    command?: 'deliver_sm' | 'data_sm',
+  ): Promise<number>;
   /** Rejects if the server refuses a segment. */
   deliverText(message: {
     from: string;
@@ -55,7 +58,10 @@ export async function startSmsCentre(
   let isOnline = true;
   let isNextAnswerLost = false;
 
-  async function deliverPdu(fields: PduFields): Promise<number> {
+  async function deliverPdu(
+    fields: PduFields,
+    command = 'deliver_sm',
+  ): Promise<number> {
     for (;;) {
       const sendRequest = [...boundSessions][
         deliveryCount++ % boundSessions.size
@@ -64,7 +70,7 @@ export async function startSmsCentre(
         await once(events, 'bound');
         continue;
       }
-      const answer = await sendRequest('deliver_sm', fields).catch(() => null);
+      const answer = await sendRequest(command, fields).catch(() => null);
       if (isNextAnswerLost) {
         isNextAnswerLost = false;
         cutSessions();

@@ -40,8 +40,6 @@ export const creditSettings = {
   ).optional(),
 };
 
-export type CreditConfig = z.output<z.ZodObject<typeof creditSettings>>;
-
 export function findCreditProblems(values: Record<string, string>): string[] {
   return values.APP_STORE_ACCEPT_SANDBOX && !values.APP_STORE_ROOT_CERTIFICATE
     ? ['APP_STORE_ROOT_CERTIFICATE: required with APP_STORE_ACCEPT_SANDBOX']

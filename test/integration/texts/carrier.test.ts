@@ -139,6 +139,23 @@ test('a database failure after the carrier’s answer does not repeat the text',
   expect(listSentTexts()).toEqual(['Hello']);
 });
 
+test('a text that arrives as data_sm is queued for its recipient', async () => {
+  await carrier.sms.deliverPdu(
+    {
+      source_addr: MOBILE,
+      destination_addr: sender.e164,
+      message_payload: Buffer.from('Hello'),
+    },
+    'data_sm',
+  );
+
+  const envelopes = await apiServer.context.database
+    .selectFrom('envelopes')
+    .where('recipientAccountId', '=', sender.accountId)
+    .execute();
+  expect(envelopes).toHaveLength(1);
+});
+
 test('a refused submit is refunded', async () => {
   carrier.sms.refuseSubmits([smpp.errors.ESME_RINVDSTADR]);
 

@@ -10,7 +10,7 @@ import { registerCreditRoutes } from './routes';
 import { createReceiptSubmitter } from './topUps';
 import type { CreditModule } from './types';
 
-export type { CallAuthorisation, CallCharge, CreditModule } from './types';
+export type { CreditModule } from './types';
 
 export function createCreditModule(context: ServerContext): CreditModule {
   const { config, clock, database } = context;
