@@ -8,9 +8,9 @@ import {
 } from './snapshots';
 import type { Snapshot } from './snapshots';
 
-/** Their row counts follow the job schedule or an index's layout. They are still searched. */
+/** Their row counts follow background work or an index's layout. They are still searched. */
 const UNCOUNTED_STORE =
-  /\.(_private_tasks|_private_known_crontabs|sqlite_sequence|\w+_search_(data|idx))$/;
+  /\.(_private_tasks|_private_known_crontabs|sqlite_sequence|(one_time_)?prekeys|\w+_search_(data|idx))$/;
 
 const PRIVACY_PAGE = readFileSync(
   join(__dirname, '../../../docs/privacy.md'),
