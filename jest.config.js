@@ -41,6 +41,8 @@ const REACT_NATIVE_PACKAGES = [
   'standard-navigation',
 ];
 
+const RUNTIME = '<rootDir>/test/support/jest/runtime.js';
+
 const BUILD_DIRECTORIES = [
   '<rootDir>/build/',
   '<rootDir>/server/(build|dist)/',
@@ -53,7 +55,7 @@ const ignorePackagesExcept = packages => [
 const createNodeProject = name => ({
   displayName: name,
   modulePathIgnorePatterns: BUILD_DIRECTORIES,
-  runtime: '<rootDir>/test/support/jest/runtime.js',
+  runtime: RUNTIME,
   testEnvironment: 'node',
   testMatch: [`<rootDir>/test/${name}/**/*.test.ts`],
   transform: {
@@ -72,6 +74,7 @@ const screensProject = {
   modulePathIgnorePatterns: BUILD_DIRECTORIES,
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
+  runtime: RUNTIME,
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
     '@shopify/flash-list/jestSetup',

@@ -51,6 +51,10 @@ module.exports = class NodeLoaderRuntime extends JestRuntime {
 
   /** Jest loads a test file by passing its path as `from`, with no `moduleName`. */
   requireModule(from, moduleName, ...otherArguments) {
+    // Tests reach the backend over sockets, so they can share it even from the VM context.
+    if (moduleName?.endsWith('/support/testBackend')) {
+      return require('../testBackend');
+    }
     if (moduleName || !canRunOutsideSandbox(from)) {
       return super.requireModule(from, moduleName, ...otherArguments);
     }
