@@ -18,7 +18,6 @@ export { ErrorState } from './feedback/ErrorState';
 export { Notice } from './feedback/Notice';
 export { ProgressMeter } from './feedback/ProgressMeter';
 export { QueryBoundary } from './feedback/QueryBoundary';
-export { SkeletonList } from './feedback/SkeletonList';
 export { ToastHost } from './feedback/ToastHost';
 export { Header } from './layout/Header';
 export { PersonaHeader } from './layout/PersonaHeader';

@@ -8,7 +8,7 @@ export {
   useShareFile,
   useTransfer,
 } from './files';
-export type { FileSource, Transfer } from './files';
+export type { FileSource } from './files';
 export { useGifs, useGifUri, useImportGif } from './gifs';
 export { usePosition } from './position';
 export { usePlayback, useStopSound, useVoiceRecording } from './sound';
