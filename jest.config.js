@@ -2,7 +2,7 @@ const { availableParallelism } = require('node:os');
 
 const TEST_TIMEOUT_MS = 120_000;
 
-/** A file runs up to three servers of five connections each, and PostgreSQL allows 100 by default. */
+/** A test server holds up to five of PostgreSQL's default 100 connections, and some files run several. */
 const MAX_WORKER_COUNT = 4;
 
 /** Packages that ship only ES modules, which Jest must compile to CommonJS. */
@@ -91,7 +91,8 @@ const screensProject = {
 };
 
 module.exports = {
-  maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
+  // One more than the cores, because files also wait for timers and the disk.
+  maxWorkers: Math.min(availableParallelism() + 1, MAX_WORKER_COUNT),
   projects: [
     createNodeProject('unit'),
     { ...createNodeProject('integration'), ...templateDatabaseHooks },
@@ -103,5 +104,6 @@ module.exports = {
     createNodeProject('interop'),
     screensProject,
   ],
+  testSequencer: '<rootDir>/test/support/jest/sequencer.js',
   testTimeout: TEST_TIMEOUT_MS,
 };
