@@ -2,6 +2,7 @@ import { systemClock } from '../../../common/clock';
 import type { Device } from '../device';
 import { nativeAppState } from './appState';
 import { asyncStoragePreferences } from './asyncStorage';
+import { reserveAudioSessionForCalls } from './audioSession';
 import { keepTimersRunningInCalls } from './backgroundTimers';
 import { nativeClipboard } from './clipboard';
 import { logError } from './errorLog';
@@ -18,10 +19,12 @@ import { createNativeLockDevice } from './lock';
 
 export function createNativeDevice(): Device {
   const callsDevice = createNativeCallsDevice();
+  const mediaDevice = createNativeMediaDevice();
   return {
     ...createNativeNotificationsDevice(),
-    ...createNativeMediaDevice(),
+    ...mediaDevice,
     ...callsDevice,
+    ...reserveAudioSessionForCalls({ ...mediaDevice, ...callsDevice }),
     ...createNativeLockDevice(),
     appState: nativeAppState,
     clipboard: nativeClipboard,
