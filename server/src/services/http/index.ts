@@ -33,6 +33,8 @@ interface Claim<Caller> {
 }
 
 const CLAIM_DECORATOR = 'claim';
+/** Node's default of 511 overflows when every phone reconnects after a restart. */
+const LISTEN_BACKLOG = 4096;
 const EMPTY_BODY = Buffer.alloc(0);
 
 function buildSchema({ params, body, response }: Endpoint): FastifySchema {
@@ -152,7 +154,12 @@ export function createHttp(dependencies: Dependencies): Http {
     routeNames,
     server: app.server,
     registerOpenApi: () => registerOpenApi(app, config.PUBLIC_URL),
-    listen: () => app.listen({ host: config.HOST, port: config.PORT }),
+    listen: () =>
+      app.listen({
+        host: config.HOST,
+        port: config.PORT,
+        backlog: LISTEN_BACKLOG,
+      }),
     close: () => app.close(),
   };
 }
