@@ -53,5 +53,6 @@ export function getLaunchOptions(): LaunchOptions {
 }
 
 export function launchChromium(): Promise<Browser> {
-  return chromium.launch(getLaunchOptions());
+  // Playwright's handler would close Chromium but keep this process running.
+  return chromium.launch({ ...getLaunchOptions(), handleSIGTERM: false });
 }
