@@ -54,10 +54,6 @@ interface FakeSocketServerOptions {
   onWake?(publicKey: string, wakeUp: WakeUp): void;
 }
 
-export type FakeSocketServer = Awaited<
-  ReturnType<typeof startFakeSocketServer>
->;
-
 function deliverQueue({ queue, socket }: FakeAccount) {
   for (const entry of queue.slice(0, MAX_UNACKNOWLEDGED_ENVELOPES)) {
     if (socket && entry.sentTo !== socket) {

@@ -28,7 +28,6 @@ export type ReceivedEnvelope = IncomingEnvelope & {
   eventName: IncomingEventName;
 };
 export type RawSocket = Awaited<ReturnType<typeof openSocket>>;
-export type SocketAccount = Awaited<ReturnType<typeof createSocketAccount>>;
 
 export interface SocketOptions {
   /** Acknowledges each event's envelopes as they arrive. */

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '../../../common/clock';
 import { personaEndpoints } from '../../../common/wire/personas';
@@ -11,6 +12,7 @@ import { CLAIMS_PER_LINE_LIMIT } from '../../../server/src/modules/prekeys/route
 import { buildPrekeyUpload } from '../../support/prekeyUpload';
 import { createSocketAccount } from '../../support/socketAccount';
 import { startTestServer } from '../../support/testServer';
+import { waitUntil } from '../../support/waitUntil';
 
 let server;
 let owner;
@@ -159,4 +161,33 @@ describe('the directory', () => {
     });
     await expect(lookUpOwner()).rejects.toMatchObject({ code: 'RATE_LIMITED' });
   });
+});
+
+test('an upload does not deadlock with the deletion of its line', async () => {
+  const { database } = server.context;
+  const { lineId, request } = await createSocketAccount(server);
+  const sendUpload = firstId =>
+    request(prekeyEndpoints.upload, {
+      params: { lineId },
+      body: buildPrekeyUpload(1, firstId),
+    });
+  await sendUpload(1);
+
+  let outcome;
+  await database.transaction().execute(async transaction => {
+    await sql`select from lines where id = ${lineId} for update`.execute(
+      transaction,
+    );
+    outcome = sendUpload(10).catch(error => error.code);
+    await waitUntil(async () => {
+      const { rows } = await sql`
+        select from pg_stat_activity
+        where datname = current_database() and wait_event_type = 'Lock'
+      `.execute(database);
+      return rows.length > 0;
+    });
+    await sql`delete from lines where id = ${lineId}`.execute(transaction);
+  });
+
+  expect(await outcome).toBe('NOT_FOUND');
 });

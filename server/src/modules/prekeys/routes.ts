@@ -37,6 +37,21 @@ export const CLAIMS_PER_LINE_LIMIT: RateLimit = {
 const getNextMidnight = (now: number): number =>
   (Math.floor(now / DAY_MS) + 1) * DAY_MS;
 
+/** Deleting a line locks it before its prekeys, so an upload must use the same order. */
+async function lockLine(
+  transaction: Transaction,
+  lineId: string,
+): Promise<void> {
+  await transaction
+    .selectFrom('lines')
+    .select('id')
+    .where('id', '=', lineId)
+    .forKeyShare()
+    .executeTakeFirstOrThrow(
+      () => new AppError('NOT_FOUND', 'lineId was deleted'),
+    );
+}
+
 async function storeUpload(
   transaction: Transaction,
   lineId: string,
@@ -101,6 +116,7 @@ export function registerPrekeyRoutes(
     ({ accountId, params: { lineId }, body }) =>
       database.transaction().execute(async transaction => {
         await lines.requireOwned(accountId, lineId, transaction);
+        await lockLine(transaction, lineId);
         await storeUpload(transaction, lineId, body, clock.now());
         return {};
       }),
