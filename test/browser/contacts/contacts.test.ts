@@ -2,8 +2,8 @@ import {
   createAccount,
   createPersona,
   createPersonaWithNumber,
-  openScreen,
 } from '../../support/browser/clientSteps';
+import { openScreen } from '../../support/browser/openScreen';
 import { setUpBrowserRig } from '../../support/browser/setUpBrowserRig';
 import { createCorrespondent } from '../../support/correspondent';
 import { startTestPhone } from '../../support/testPhone';

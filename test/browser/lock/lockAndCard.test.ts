@@ -1,8 +1,8 @@
 import {
   createAccount,
   createPersonaWithNumber,
-  openScreen,
 } from '../../support/browser/clientSteps';
+import { openScreen } from '../../support/browser/openScreen';
 import { setUpBrowserRig } from '../../support/browser/setUpBrowserRig';
 import { createCorrespondent } from '../../support/correspondent';
 import { startTestPhone } from '../../support/testPhone';

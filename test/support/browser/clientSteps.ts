@@ -1,5 +1,4 @@
 import type { Country } from '../../../common/dialling';
-import type { StagePhone } from '../../../dev/stage/types';
 import type { BrowserPhone } from './browserPhone';
 
 // These steps call the client directly, for tests whose subject is another screen.
@@ -54,15 +53,5 @@ export function assignAddress(
       return (await personas.getPersona(input.personaId)).address!.address;
     },
     { personaId, ...options },
-  );
-}
-
-export function openScreen(
-  phone: BrowserPhone,
-  ...target: Parameters<StagePhone['openPersonaScreen']>
-): Promise<void> {
-  return phone.evaluate(
-    ({ openPersonaScreen }, input) => openPersonaScreen(...input),
-    target,
   );
 }
