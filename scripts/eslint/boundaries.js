@@ -119,7 +119,7 @@ module.exports = {
   rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] },
   overrides: [
     {
-      files: ['index.js', ...NATIVE_FILES],
+      files: ['./index.js', ...NATIVE_FILES],
       rules: restrictPaths(TOOLING_ZONE, SERVER_ZONE),
     },
     { files: NATIVE_FILES, rules: restrictPackages(NODE_PACKAGES) },

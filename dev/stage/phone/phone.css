@@ -36,6 +36,12 @@ textarea {
   field-sizing: content;
 }
 
+/* A covered screen keeps its layout on a phone. Without one, its list would render every row. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 .phone-notice {
   margin: auto 32px;
   text-align: center;

@@ -3,7 +3,6 @@ import {
   KeyboardAvoidingView,
   ScrollView,
   useWindowDimensions,
-  View,
 } from 'react-native';
 import Animated, {
   useAnimatedStyle,
