@@ -78,7 +78,7 @@ const screensProject = {
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
     '@shopify/flash-list/jestSetup',
-    '<rootDir>/test/support/screens/limitStackTraces.js',
+    '<rootDir>/test/support/screens/limitReactDebugging.js',
   ],
   testMatch: ['<rootDir>/test/screens/**/*.test.{ts,tsx}'],
   transform: {
