@@ -136,7 +136,10 @@ export async function startSmsCentre(
     const sendRequest = createRequestSender(session);
     session.on('error', () => session.destroy());
     session.on('close', () => boundSessions.delete(sendRequest));
-    session.on('enquire_link', (pdu: Pdu) => session.send(pdu.response()));
+    // Waits, so that a lost answer in the same TCP segment cuts the session first.
+    session.on('enquire_link', (pdu: Pdu) =>
+      setImmediate(() => session.send(pdu.response())),
+    );
     session.on('unbind', (pdu: Pdu) => {
       boundSessions.delete(sendRequest);
       session.send(pdu.response());

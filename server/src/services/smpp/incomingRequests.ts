@@ -14,7 +14,11 @@ const CONFIRMATION_DELAY_MS = 250;
 /** Each method commits before it resolves. A rejection makes the carrier retry. */
 export interface SmppHandlers {
   /** Resolves to a delivery id, or to null if nothing was stored. */
-  receiveSms(sms: IncomingSms, sessionId: string): Promise<string | null>;
+  receiveSms(
+    sms: IncomingSms,
+    sessionId: string,
+    closeSignal: AbortSignal,
+  ): Promise<string | null>;
   /** The carrier has read the answers to these deliveries and will not repeat them. */
   confirmDeliveries(deliveryIds: string[]): Promise<void>;
   receiveReceipt(receipt: Receipt): Promise<void>;
@@ -36,14 +40,14 @@ export function handleIncomingRequests(options: Options): () => Promise<void> {
   const unconfirmedIds: string[] = [];
   let activeCount = 0;
   let confirmationTimer: NodeJS.Timeout | undefined;
-  let isClosed = false;
+  const closure = new AbortController();
 
   /** TCP keeps order, so an answered enquire_link proves that earlier answers arrived. */
   async function confirmAnswers(): Promise<void> {
     clearTimeout(confirmationTimer);
     confirmationTimer = undefined;
     const deliveryIds = unconfirmedIds.splice(0);
-    if (deliveryIds.length === 0 || isClosed) {
+    if (deliveryIds.length === 0 || closure.signal.aborted) {
       return;
     }
     try {
@@ -63,12 +67,12 @@ export function handleIncomingRequests(options: Options): () => Promise<void> {
       return null;
     }
     const sms = parseIncomingSms(pdu);
-    return sms && handlers.receiveSms(sms, sessionId);
+    return sms && handlers.receiveSms(sms, sessionId, closure.signal);
   }
 
   async function answerDelivery(pdu: Pdu): Promise<void> {
     // The carrier repeats unanswered deliveries on its next session.
-    if (isClosed) {
+    if (closure.signal.aborted) {
       return;
     }
     try {
@@ -109,9 +113,7 @@ export function handleIncomingRequests(options: Options): () => Promise<void> {
     lastTaskByKey.set(key, task);
   }
 
-  session.once('close', () => {
-    isClosed = true;
-  });
+  session.once('close', () => closure.abort());
   session.on('deliver_sm', enqueueDelivery);
   session.on('data_sm', enqueueDelivery);
   // The response to an unknown command is a generic_nack.

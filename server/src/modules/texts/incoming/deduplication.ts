@@ -9,6 +9,8 @@ interface DeliveryIdentity {
   fields: unknown[];
   /** Equal deliveries in one session are distinct texts, unless the first was deferred. */
   sessionId: string;
+  /** Aborts when the session ends. */
+  closeSignal?: AbortSignal;
   retentionMs: number;
 }
 
@@ -38,7 +40,7 @@ export function createDeduplication({
   const deferredIds = new Map<string, string>();
 
   return {
-    async storeOnce({ fields, sessionId, retentionMs }, delivery) {
+    async storeOnce({ fields, sessionId, closeSignal, retentionMs }, delivery) {
       const fingerprint = crypto.computeKeyedHash(
         'carrier-delivery',
         JSON.stringify(fields),
@@ -48,6 +50,8 @@ export function createDeduplication({
       try {
         await database.transaction().execute(async transaction => {
           await lockByHash(transaction, fingerprint);
+          // The repeat may already be stored and confirmed, which deletes its record.
+          closeSignal?.throwIfAborted();
           const repeated = await transaction
             .deleteFrom('carrierDeliveries')
             .where('id', '=', query =>

@@ -75,12 +75,13 @@ export function createReceiver(
   return {
     confirmDeliveries: deduplication.deleteRecords,
 
-    async receiveSms(sms, sessionId) {
+    async receiveSms(sms, sessionId, closeSignal) {
       const line = await findDestinationLine(database, lines, sms.destination);
       const delivery = line && (await prepareSms(line, sms));
       const identity = {
         fields: [sms],
         sessionId,
+        closeSignal,
         retentionMs: SMS_REPEAT_WINDOW_MS,
       };
       return delivery && deduplication.storeOnce(identity, delivery);
