@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { Chips } from '../../../../components';
 import { useUnreadMailCounts } from '../../../../modules/mail/hooks';
 import type { MailListName } from '../../../../modules/mail/types';
@@ -43,14 +43,8 @@ export function FolderChips({
     }),
   );
   return (
-    <View>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.content}
-      >
-        <Chips {...chipsProps} label={t('lists.label')} options={options} />
-      </ScrollView>
+    <View style={styles.content}>
+      <Chips {...chipsProps} label={t('lists.label')} options={options} />
     </View>
   );
 }
