@@ -66,6 +66,10 @@ export async function createSystemPresenter(
       const hasChanged = (getFlag: (state: LiveCall) => boolean): boolean =>
         getFlag(call) !== (previous !== null && getFlag(previous));
 
+      // A recording can also start while a minimised call rings.
+      if (!previous || (hasChanged(usesAudio) && usesAudio(call))) {
+        context.tasks.run(dependencies.media.stopRecording);
+      }
       if (!previous) {
         systemCalls.reportCall(systemCall);
         context.tasks.run(dependencies.media.stopSound);

@@ -27,9 +27,10 @@ export function createRecording(
   device: Device,
   importer: Importer,
   stopSound: () => Promise<void>,
-): Pick<MediaModule, 'startRecording'> {
+): Pick<MediaModule, 'startRecording' | 'stopRecording'> {
   const { appState, files, permissions, sodium, soundRecorder } = device;
   const recorderMutex = new Mutex();
+  let stopActiveRecorder: (() => Promise<RecordingState>) | null = null;
 
   /**
    * Resolves to an idempotent function that stops the recorder. It also stops
@@ -39,7 +40,7 @@ export function createRecording(
     path: string,
     onChange: (state: RecordingState) => void,
   ): Promise<() => Promise<RecordingState>> {
-    const releaseRecorder = await recorderMutex.acquire();
+    const releaseMutex = await recorderMutex.acquire();
     const state: RecordingState = {
       durationMs: 0,
       levels: [],
@@ -47,6 +48,11 @@ export function createRecording(
     };
     let stopped: Promise<void> | undefined;
     let unsubscribe: (() => void) | undefined;
+
+    function releaseRecorder(): void {
+      stopActiveRecorder = null;
+      releaseMutex();
+    }
 
     async function stopRecorder(): Promise<RecordingState> {
       unsubscribe?.();
@@ -57,7 +63,7 @@ export function createRecording(
     }
 
     try {
-      await soundRecorder.start(path, (durationMs, level) => {
+      const started = soundRecorder.start(path, (durationMs, level) => {
         state.durationMs = Math.round(durationMs);
         state.levels.push(level);
         onChange({ ...state });
@@ -65,6 +71,8 @@ export function createRecording(
           stopRecorder().catch(device.reportError);
         }
       });
+      stopActiveRecorder = () => started.then(stopRecorder);
+      await started;
       unsubscribe = appState.onChange(isForeground => {
         if (!isForeground) {
           stopRecorder().catch(device.reportError);
@@ -78,6 +86,9 @@ export function createRecording(
   }
 
   return {
+    async stopRecording() {
+      await stopActiveRecorder?.();
+    },
     async startRecording(personaId, onChange) {
       await requirePermission(permissions, 'microphone');
       await stopSound();

@@ -149,6 +149,8 @@ export interface MediaModule {
     personaId: string,
     onChange: (state: RecordingState) => void,
   ): Promise<VoiceRecording>;
+  /** Closes the microphone of the running recording, which can still be finished. */
+  stopRecording(): Promise<void>;
   /** One sound plays at a time. Resumes the file if it is paused. */
   playSound(fileId: string, positionMs?: number): Promise<void>;
   pauseSound(): Promise<void>;
