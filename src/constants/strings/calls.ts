@@ -48,6 +48,12 @@ export const callsStrings = defineStrings({
       freeMinutes_other: '{{count}} free minutes',
       creditEnds: 'Your credit runs out in {{time}}',
     },
+    lineChange: {
+      keyChanged: 'This number’s encryption key has changed',
+      unencrypted: 'This number was encrypted before, but this call isn’t',
+      message:
+        'It may be someone else. Check who it is before you say anything private.',
+    },
     status: {
       dialling: 'Calling…',
       ringing: 'Ringing…',
@@ -150,6 +156,13 @@ export const callsStrings = defineStrings({
       freeMinutes_one: '{{count}} minute gratuite',
       freeMinutes_other: '{{count}} minutes gratuites',
       creditEnds: 'Votre crédit s’épuise dans {{time}}',
+    },
+    lineChange: {
+      keyChanged: 'La clé de chiffrement de ce numéro a changé',
+      unencrypted:
+        'Vos échanges avec ce numéro étaient chiffrés, mais cet appel ne l’est pas',
+      message:
+        'Il peut s’agir de quelqu’un d’autre. Vérifiez à qui vous parlez avant de confier quoi que ce soit.',
     },
     status: {
       dialling: 'Appel…',

@@ -12,13 +12,14 @@ import type { Permissions } from '../../services/device/system';
 import { generateId } from '../../services/keys/generateId';
 import type { SocketClient } from '../../services/socket/types';
 import type { Dependencies } from './dependencies';
+import { findLineChange } from './lineChange';
 import {
   createSealedCodec,
   openSealedSignal,
   PLAIN_CODEC,
 } from './signalCodec';
 import type { Signal, SignalCodec } from './signalCodec';
-import type { CallParties } from './types';
+import type { CallParties, LineChange } from './types';
 
 const CONNECT_TIMEOUT_MS = 5000;
 
@@ -26,6 +27,7 @@ const CONNECT_TIMEOUT_MS = 5000;
 export interface CallPlan {
   callId: string;
   parties: CallParties;
+  lineChange: LineChange | null;
   codec: SignalCodec;
   /** The caller's offer, on an incoming app call. */
   firstSignal?: Signal;
@@ -129,16 +131,18 @@ export function createCallPlanner(
 
       const callId = generateId(sodium);
       const line = await lines.getLine(database, number.lineId);
+      const parties: CallParties = {
+        personaId,
+        lineId: line.id,
+        direction: 'out',
+        type: peer ? 'app' : 'outside',
+        remoteE164: e164,
+        remoteLineId: peer?.id ?? null,
+      };
       return {
         callId,
-        parties: {
-          personaId,
-          lineId: line.id,
-          direction: 'out',
-          type: peer ? 'app' : 'outside',
-          remoteE164: e164,
-          remoteLineId: peer?.id ?? null,
-        },
+        parties,
+        lineChange: await findLineChange(database, parties),
         codec: peer
           ? createSealedCodec({ sodium, callId, line }, peer)
           : PLAIN_CODEC,
@@ -174,7 +178,8 @@ export function createCallPlanner(
         remoteE164: remote.e164,
         remoteLineId: remote.lineId,
       };
-      const plan = { callId, parties, remainingRingMs };
+      const lineChange = await findLineChange(database, parties);
+      const plan = { callId, parties, lineChange, remainingRingMs };
       if (type === 'outside') {
         return { ...plan, codec: PLAIN_CODEC };
       }

@@ -77,8 +77,8 @@ export function createCallStore(
     getCall: () => call,
     subscribe: changes.subscribe,
     beginCall(plan, newPresenter) {
-      const { callId, parties } = plan;
-      const event: CallEvent = { type: 'began', callId, parties };
+      const { callId, parties, lineChange } = plan;
+      const event: CallEvent = { type: 'began', callId, parties, lineChange };
       if (reduceCall(call, event) === call) {
         return false;
       }

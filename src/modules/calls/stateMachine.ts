@@ -9,9 +9,12 @@ export type CallUpdate =
   | { type: 'controlsChanged'; controls: Partial<CallControls> }
   | { type: 'failed'; failure: ErrorCode };
 
-export type CallEvent = { callId: string } & (
-  CallUpdate | { type: 'began'; parties: CallParties }
-);
+interface CallStart extends Pick<LiveCall, 'lineChange'> {
+  type: 'began';
+  parties: CallParties;
+}
+
+export type CallEvent = { callId: string } & (CallUpdate | CallStart);
 
 export const isInProgress = (call: LiveCall | null): boolean =>
   call !== null && call.phase !== 'ended';
@@ -39,9 +42,13 @@ export const canBegin = (
   parties: CallParties,
 ): boolean => !isInProgress(call) || isGlare(call, parties);
 
-const createCall = (id: string, parties: CallParties): LiveCall => ({
+const createCall = (
+  id: string,
+  { parties, lineChange }: CallStart,
+): LiveCall => ({
   ...parties,
   id,
+  lineChange,
   phase: parties.direction === 'out' ? 'dialling' : 'ringing',
   revision: 0,
   hasEarlyMedia: false,
@@ -139,7 +146,7 @@ export function reduceCall(
 ): LiveCall | null {
   if (event.type === 'began') {
     return canBegin(call, event.parties) && call?.id !== event.callId
-      ? createCall(event.callId, event.parties)
+      ? createCall(event.callId, event)
       : call;
   }
   if (call?.id !== event.callId) {

@@ -35,8 +35,12 @@ export interface CallControls {
   isSpeakerOn: boolean;
 }
 
+/** A number that the persona knew as an app user's now has another line, or none. */
+export type LineChange = 'keyChanged' | 'unencrypted';
+
 export interface LiveCall extends CallParties, CallControls {
   id: string;
+  lineChange: LineChange | null;
   phase: CallPhase;
   /** Of the last status applied. */
   revision: number;

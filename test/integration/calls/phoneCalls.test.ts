@@ -1,6 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from '../../../common/clock';
 import { callCommands } from '../../../dev/phone/commands/calls';
 import { exhaustAllowance, getLatestAccountId } from '../../support/credit';
+import { createMovie } from '../../support/mediaFixtures';
 import { startTestBackend } from '../../support/testBackend';
 import { closePhones, startTestPhone } from '../../support/testPhone';
 import { waitUntil } from '../../support/waitUntil';
@@ -267,6 +268,143 @@ describe('ringing', () => {
       displayName: null,
       showsInRecents: false,
     });
+  });
+});
+
+describe('a known number', () => {
+  async function messageSelling(persona = dating) {
+    const { messages } = callee.modules;
+    const { id } = await messages.startConversation(
+      persona.id,
+      selling.number.e164,
+    );
+    await messages.sendText(id, 'Hello');
+    await waitUntil(async () =>
+      expect(await callee.query('select status from messages')).toEqual([
+        { status: expect.stringMatching(/^(sent|delivered)$/) },
+      ]),
+    );
+  }
+
+  async function logCallFromEarlierLine() {
+    await leaveMissedCall();
+    await waitForHistory(callee, dating);
+    for (const phone of [caller, callee]) {
+      await phone.query("update calls set remote_line_id = 'earlierLine'");
+    }
+  }
+
+  async function ringFromOutside(from) {
+    backend.outside.calls.placeCall({ from, to: dating.number.e164 });
+    await waitForPhase(callee, 'ringing');
+  }
+
+  test('has no line change while it keeps its line', async () => {
+    await messageSelling();
+    await leaveMissedCall();
+    await waitForHistory(callee, dating);
+
+    await ringDating();
+
+    expect(getCall(caller).lineChange).toBeNull();
+    expect(getCall(callee).lineChange).toBeNull();
+  });
+
+  test('has a key change in both directions if an earlier call had another line', async () => {
+    await logCallFromEarlierLine();
+
+    await ringDating();
+
+    expect(getCall(caller).lineChange).toBe('keyChanged');
+    expect(getCall(callee).lineChange).toBe('keyChanged');
+  });
+
+  test('keeps its key change after a missed call from the new line', async () => {
+    await logCallFromEarlierLine();
+    await leaveMissedCall();
+    await waitUntil(async () =>
+      expect(await callee.modules.calls.listCalls(dating.id)).toHaveLength(2),
+    );
+
+    await ringDating();
+
+    expect(getCall(callee).lineChange).toBe('keyChanged');
+  });
+
+  test('has a key change if an encrypted conversation had another line', async () => {
+    await messageSelling();
+    await callee.query(
+      "update conversation_members set line_id = 'earlierLine'",
+    );
+
+    await ringDating();
+
+    expect(getCall(callee).lineChange).toBe('keyChanged');
+  });
+
+  test('has no line change from another persona’s conversation', async () => {
+    await messageSelling(await callee.createPersona({ name: 'Work' }));
+    await callee.query(
+      "update conversation_members set line_id = 'earlierLine'",
+    );
+
+    await ringDating();
+
+    expect(getCall(callee).lineChange).toBeNull();
+  });
+
+  test('is marked unencrypted on an outside call after an encrypted conversation', async () => {
+    await messageSelling();
+    await callee.query('update conversation_members set party = ?', [
+      OUTSIDE_NUMBER,
+    ]);
+
+    await ringFromOutside(OUTSIDE_NUMBER);
+
+    expect(getCall(callee).lineChange).toBe('unencrypted');
+  });
+
+  test('has no line change if its calls were all outside calls', async () => {
+    await ringFromOutside(OUTSIDE_NUMBER);
+    backend.outside.calls.calls.at(-1).hangUp();
+    await waitForHistory(callee, dating);
+
+    await ringFromOutside(OUTSIDE_NUMBER);
+
+    expect(getCall(callee).lineChange).toBeNull();
+  });
+});
+
+describe('a voice recording', () => {
+  const startRecording = () =>
+    callee.modules.media.startRecording(dating.id, jest.fn());
+  let stopRecorder;
+
+  beforeEach(() => {
+    callee.device.mediaControls.recordedBytes = createMovie({
+      handlerType: 'soun',
+    });
+    stopRecorder = jest.spyOn(callee.device.soundRecorder, 'stop');
+  });
+
+  test('stops once when a call rings, and can still be sent', async () => {
+    const recording = await startRecording();
+
+    await ringDating();
+
+    await waitUntil(() => expect(stopRecorder).toHaveBeenCalled());
+    expect(await recording.finish()).toMatchObject({ kind: 'voice' });
+    expect(stopRecorder).toHaveBeenCalledTimes(1);
+  });
+
+  test('that starts during the ring stops at the answer', async () => {
+    await ringDating();
+    await startRecording();
+
+    callee.modules.calls.answerCall();
+
+    await waitForPhase(callee, 'active');
+    expect(stopRecorder).toHaveBeenCalledTimes(1);
   });
 });
 

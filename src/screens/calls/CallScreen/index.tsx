@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBar, View } from 'react-native';
 import { formatNumber } from '../../../../common/dialling';
-import { Avatar, IconButton, Screen, Text } from '../../../components';
+import { Avatar, IconButton, Notice, Screen, Text } from '../../../components';
 import { useCallController } from '../../../modules/calls/hooks';
 import type { LiveCall } from '../../../modules/calls/types';
 import { BRAND_COLOUR, getTheme, ThemeContext } from '../../../theme';
@@ -57,6 +57,7 @@ function TopBar({ call, onMinimise }: CallScreenProps): ReactElement {
 }
 
 function CallLayout({ call, onMinimise }: CallScreenProps): ReactElement {
+  const { t } = useTranslation('calls');
   const styles = useStyles();
   const { sendDigits } = useCallController();
   const remoteName = useRemoteName(call);
@@ -85,7 +86,15 @@ function CallLayout({ call, onMinimise }: CallScreenProps): ReactElement {
       }
     >
       <View style={styles.content}>
-        {!showsKeypad && (
+        {/* Replaces the avatar, so that a small phone shows it without scrolling. */}
+        {!showsKeypad && call.lineChange && (
+          <Notice
+            tone="warning"
+            title={t(`lineChange.${call.lineChange}`)}
+            message={t('lineChange.message')}
+          />
+        )}
+        {!showsKeypad && !call.lineChange && (
           <View style={styles.halo}>
             <View style={styles.halo}>
               <Avatar
