@@ -46,6 +46,20 @@ export function listMailParties(address: string): ScreenedParty[] {
   ];
 }
 
+/** A caller is screened by its number, unless withheld, and by its line if it is an app user. */
+export function listCallerParties({
+  e164,
+  lineId,
+}: {
+  e164: string | null;
+  lineId?: string | null;
+}): ScreenedParty[] {
+  return [
+    ...(e164 ? [{ kind: 'number', value: e164 } as const] : []),
+    ...(lineId ? [{ kind: 'line', value: lineId } as const] : []),
+  ];
+}
+
 export interface ScreeningFacts extends ScreeningSwitches {
   /** Every identifier of the one sender. */
   parties: ScreenedParty[];

@@ -59,7 +59,7 @@ export const mailRecordSchema = z.object({
 export const mailStorageSchema = z.object({
   usedBytes: z.int(),
   limitBytes: z.int(),
-  /** The limit is reached, or wanted mail has bounced since space was last freed. */
+  /** The limit is reached, or unblocked mail has bounced since space was last freed. */
   isFull: z.boolean(),
 });
 

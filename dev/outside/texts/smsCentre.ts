@@ -73,7 +73,7 @@ export async function startSmsCentre(
       const answer = await sendRequest(command, fields).catch(() => null);
       if (isNextAnswerLost) {
         isNextAnswerLost = false;
-        cutSessions();
+        destroySessions();
       } else if (answer) {
         return answer.command_status;
       }
@@ -118,7 +118,7 @@ export async function startSmsCentre(
     const to = `+${sms.destination.address}`;
     const id = randomBytes(8).toString('hex');
     if (cutSubmitCounts.has(++submitCount)) {
-      cutSessions();
+      destroySessions();
     }
     session.send(pdu.response({ message_id: id }));
     collectSegment(from, to, sms);
@@ -163,14 +163,14 @@ export async function startSmsCentre(
   });
   await once(server.listen(port, LOOPBACK_HOST), 'listening');
 
-  function cutSessions(): void {
+  function destroySessions(): void {
     server.sessions.forEach(session => session.destroy());
   }
 
   function setOnline(value: boolean): void {
     isOnline = value;
     if (!isOnline) {
-      cutSessions();
+      destroySessions();
     }
   }
 

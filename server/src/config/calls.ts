@@ -1,5 +1,9 @@
 import { z } from 'zod';
-import { createListSchema, portSchema } from './primitives';
+import {
+  createListSchema,
+  findMissingSettings,
+  portSchema,
+} from './primitives';
 
 const portRangeSchema = z
   .string()
@@ -52,12 +56,7 @@ const REQUIRED_SETTINGS_BY_SETTING = {
 };
 
 export function findCallsProblems(values: Record<string, string>): string[] {
-  const problems = Object.entries(REQUIRED_SETTINGS_BY_SETTING).flatMap(
-    ([setting, requiredNames]) =>
-      requiredNames
-        .filter(name => values[setting] && !values[name])
-        .map(name => `${name}: required when ${setting} is set`),
-  );
+  const problems = findMissingSettings(values, REQUIRED_SETTINGS_BY_SETTING);
   const shouldRegister = callsSettings.SIP_REGISTER.safeParse(
     values.SIP_REGISTER,
   ).data;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { mailAddressSchema } from '../../../common/wire/mailContent';
-import { portSchema } from './primitives';
+import { findMissingSettings, portSchema } from './primitives';
 
 export const mailSettings = {
   SMTP_HOST: z.string().default('0.0.0.0'),
@@ -22,7 +22,7 @@ export const mailSettings = {
   POSTMASTER_ADDRESS: mailAddressSchema.optional(),
 };
 
-const DEPENDENT_SETTINGS = {
+const REQUIRED_SETTINGS_BY_SETTING = {
   SMTP_PORT: ['SMTP_TLS_CERT_FILE', 'SMTP_TLS_KEY_FILE'],
   MAIL_RELAY_URL: ['DKIM_KEY_FILE'],
   POSTMASTER_ADDRESS: ['MAIL_RELAY_URL'],
@@ -38,12 +38,7 @@ export const isOperatorAddress = (
   );
 
 export function findMailProblems(values: Record<string, string>): string[] {
-  const problems = Object.entries(DEPENDENT_SETTINGS).flatMap(
-    ([name, requiredNames]) =>
-      requiredNames
-        .filter(requiredName => values[name] && !values[requiredName])
-        .map(requiredName => `${requiredName}: required when ${name} is set`),
-  );
+  const problems = findMissingSettings(values, REQUIRED_SETTINGS_BY_SETTING);
   const { POSTMASTER_ADDRESS = '', MAIL_DOMAIN = '' } = values;
   if (isOperatorAddress(POSTMASTER_ADDRESS, MAIL_DOMAIN.toLowerCase())) {
     problems.push('POSTMASTER_ADDRESS: would forward mail to itself');

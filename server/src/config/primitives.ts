@@ -12,3 +12,14 @@ export const createListSchema = <Item>(
     .toLowerCase()
     .transform(text => text.split(/[\s,]+/).filter(Boolean))
     .pipe(z.array(itemSchema).min(1));
+
+/** Returns one line for each setting that is unset although a set one requires it. */
+export const findMissingSettings = (
+  values: Record<string, string>,
+  requiredNamesBySetting: Record<string, string[]>,
+): string[] =>
+  Object.entries(requiredNamesBySetting).flatMap(([setting, requiredNames]) =>
+    requiredNames
+      .filter(name => values[setting] && !values[name])
+      .map(name => `${name}: required when ${setting} is set`),
+  );

@@ -1,7 +1,7 @@
 import { requireDialledNumber } from '../../../common/dialling';
 import { decodeBase64 } from '../../../common/encoding';
 import { AppError } from '../../../common/errors';
-import type { ScreenedParty } from '../../../common/screening';
+import { listCallerParties } from '../../../common/screening';
 import { accountEndpoints } from '../../../common/wire/accounts';
 import type { IncomingCall } from '../../../common/wire/calls';
 import type { PublicLine } from '../../../common/wire/lines';
@@ -39,16 +39,6 @@ interface CallPlanner {
   planOutgoingCall(personaId: string, input: string): Promise<CallPlan>;
   /** Null if the call must not ring. Nothing is sent, so the caller sees no answer. */
   planIncomingCall(incoming: IncomingCall): Promise<CallPlan | null>;
-}
-
-export function listCallerParties({
-  e164,
-  lineId,
-}: IncomingCall['remote']): ScreenedParty[] {
-  return [
-    ...(e164 ? [{ kind: 'number', value: e164 } as const] : []),
-    ...(lineId ? [{ kind: 'line', value: lineId } as const] : []),
-  ];
 }
 
 export async function requireMicrophone(

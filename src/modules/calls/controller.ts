@@ -20,7 +20,7 @@ function ignoreEndedCall(error: unknown): null {
 }
 
 /** Returns a function that runs `task` for a call now, and at each connection until it succeeds. */
-function createRetryingTask(
+function createPendingCallTask(
   { socket, tasks }: ClientContext,
   task: (callId: string) => Promise<unknown>,
 ): (callId: string) => void {
@@ -43,7 +43,7 @@ export function createCallController(
 ): CallController {
   const { changes, database, device, socket, tasks } = context;
   const planner = createCallPlanner(context, dependencies);
-  const endOnServer = createRetryingTask(context, callId =>
+  const endOnServer = createPendingCallTask(context, callId =>
     socket.request(callRequests.end, { callId }).catch(ignoreEndedCall),
   );
   const store = createCallStore(context, endOnServer);
@@ -85,7 +85,7 @@ export function createCallController(
     }
   }
 
-  const checkWakeUp = createRetryingTask(context, async callId => {
+  const checkWakeUp = createPendingCallTask(context, async callId => {
     const status = await socket
       .request(callRequests.sync, { callId, lastSequence: 0 })
       .catch(ignoreEndedCall);

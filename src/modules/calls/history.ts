@@ -1,3 +1,4 @@
+import { listCallerParties } from '../../../common/screening';
 import { callRecordSchema } from '../../../common/wire/calls';
 import type { CallRecord } from '../../../common/wire/calls';
 import type { ClientContext } from '../../app/clientContext';
@@ -5,7 +6,6 @@ import { defineSetting } from '../../services/database/settings';
 import { toSqlBoolean } from '../../services/database/tables';
 import { runAfterCommit } from '../../services/database/transaction';
 import type { Delivery } from '../../services/inbox/types';
-import { listCallerParties } from './callPlan';
 import type { Dependencies } from './dependencies';
 import { CALLS_TOPIC } from './types';
 import type { CallHistory } from './types';

@@ -114,7 +114,6 @@ export function createContactsModule(
   }
 
   return {
-    findContact,
     screenParties,
     listContacts: async personaId =>
       (await selectContacts(database, personaId)).sort((left, right) =>

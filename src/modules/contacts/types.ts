@@ -51,12 +51,6 @@ export interface ContactsModule {
   updateContact(contactId: string, input: ContactInput): Promise<Contact>;
   /** A blocked contact's number and email stay blocked. */
   deleteContact(contactId: string): Promise<void>;
-  /** `party` is an E.164 number or a mail address. */
-  findContact(
-    database: Database,
-    personaId: string,
-    party: string,
-  ): Promise<Contact | null>;
   /** The contact's name, or else the formatted party. */
   getDisplayName(personaId: string, party: string): Promise<string>;
 

@@ -27,7 +27,7 @@ async function openMenu(phone, text) {
   await phone.page.mouse.up();
 }
 
-async function attach(phone, source) {
+async function openAttachmentSource(phone, source) {
   await phone.tap('Attach');
   await phone.getByRole('dialog').getByRole('button', { name: source }).click();
 }
@@ -78,7 +78,7 @@ test('every kind of attachment reaches the recipient', async () => {
     .jpeg()
     .toBuffer();
   const fileChooser = seller.page.waitForEvent('filechooser');
-  await attach(seller, 'Library');
+  await openAttachmentSource(seller, 'Library');
   await (
     await fileChooser
   ).setFiles([
@@ -94,12 +94,12 @@ test('every kind of attachment reaches the recipient', async () => {
   await buyer.getByRole('button', /^Video/).waitFor();
   expect(await buyer.getByText('Here it is').count()).toBe(1);
 
-  await attach(seller, 'GIF');
+  await openAttachmentSource(seller, 'GIF');
   await seller.fillField('Search GIFs', 'thanks');
   await seller.getByRole('button', /thank/i).first().click();
   await buyer.getByRole('button', /^GIF/).waitFor();
 
-  await attach(seller, 'Location');
+  await openAttachmentSource(seller, 'Location');
   await seller.tap('Send location');
   await buyer.waitForText('Tap to show the map');
 

@@ -80,7 +80,7 @@ describe('the storage limit', () => {
     });
   });
 
-  test('wanted mail evicts only as much blocked mail as it needs', async () => {
+  test('unblocked mail evicts only as much blocked mail as it needs', async () => {
     await fillStorage(2 * MAIL_BYTES);
     await deliverSizedMail({ from: BLOCKED_SENDER });
     await deliverSizedMail({ from: BLOCKED_SENDER });

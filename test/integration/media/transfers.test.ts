@@ -107,7 +107,8 @@ describe('downloads', () => {
   let recipient;
   let receivedId;
 
-  const download = () => recipient.phone.modules.media.downloadFile(receivedId);
+  const downloadFile = () =>
+    recipient.phone.modules.media.downloadFile(receivedId);
   const getState = async (fileId = receivedId) =>
     (await recipient.phone.modules.media.getFile(fileId)).state;
   const readReceived = async () =>
@@ -133,12 +134,14 @@ describe('downloads', () => {
   test('an interrupted download resumes after a restart', async () => {
     const { network } = recipient.phone.device;
     runAtHalfway(recipient.phone, receivedId, () => network.setOnline(false));
-    await expect(download()).rejects.toMatchObject({ code: 'NO_CONNECTION' });
+    await expect(downloadFile()).rejects.toMatchObject({
+      code: 'NO_CONNECTION',
+    });
     network.setOnline(true);
     await recipient.phone.restart();
     const getBlob = jest.spyOn(fixture.server.context.blobs, 'get');
 
-    await download();
+    await downloadFile();
 
     expect(getBlob).toHaveBeenCalledTimes(2);
     expect((await readReceived()).equals(await media.readBytes(file.id))).toBe(
@@ -151,7 +154,7 @@ describe('downloads', () => {
       randomBytes(32).toString('base64'),
     ]);
 
-    await expect(download()).rejects.toMatchObject({
+    await expect(downloadFile()).rejects.toMatchObject({
       code: 'ATTACHMENT_UNAVAILABLE',
     });
     expect(await getState()).toBe('unavailable');
@@ -168,7 +171,7 @@ describe('downloads', () => {
       [key, uploadId, FOUR_PART_VIDEO.length],
     );
 
-    await download();
+    await downloadFile();
 
     expect((await readReceived()).equals(FOUR_PART_VIDEO)).toBe(true);
   });
@@ -181,7 +184,7 @@ describe('downloads', () => {
       ).toEqual([]),
     );
 
-    await expect(download()).rejects.toMatchObject({
+    await expect(downloadFile()).rejects.toMatchObject({
       code: 'ATTACHMENT_UNAVAILABLE',
     });
   });
@@ -191,7 +194,7 @@ describe('downloads', () => {
 
     clock.advance(ENVELOPE_RETENTION_MS);
 
-    await expect(download()).rejects.toMatchObject({
+    await expect(downloadFile()).rejects.toMatchObject({
       code: 'ATTACHMENT_UNAVAILABLE',
     });
     const parts = await context.database

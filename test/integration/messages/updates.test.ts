@@ -22,7 +22,7 @@ beforeEach(async () => {
   await exchangeGreetings(seller, buyer);
 });
 
-const settle = () => waitUntilSettled(fixture, [seller, buyer]);
+const waitForDelivery = () => waitUntilSettled(fixture, [seller, buyer]);
 const searchTexts = async (correspondent, query) =>
   (
     await getMessages(correspondent).searchMessages(
@@ -53,7 +53,7 @@ describe('delete for everyone', () => {
     });
 
     await getMessages(seller).deleteMessage(sent.id);
-    await settle();
+    await waitForDelivery();
 
     for (const correspondent of [seller, buyer]) {
       expect(JSON.stringify(await correspondent.listMessages())).not.toContain(
@@ -76,7 +76,7 @@ describe('delete for everyone', () => {
     );
 
     await getMessages(seller).deleteMessage(sent.id);
-    await settle();
+    await waitForDelivery();
 
     expect(JSON.stringify(await buyer.listConversations())).not.toContain(
       'Door code',
@@ -90,7 +90,7 @@ describe('delete for everyone', () => {
     await getMessages(seller).deleteConversation(sent.conversationId);
 
     seller.phone.device.network.setOnline(true);
-    await settle();
+    await waitForDelivery();
 
     expect(await buyer.listTexts()).toEqual(['Hello', 'Hi', '']);
   });
@@ -101,7 +101,7 @@ describe('delete for everyone', () => {
     await getMessages(seller).deleteMessage(id);
 
     seller.phone.device.network.setOnline(true);
-    await settle();
+    await waitForDelivery();
 
     expect(await buyer.listTexts()).toEqual(['Hello', 'Hi']);
   });
@@ -158,7 +158,7 @@ test('a reaction is replaced and removed by its author', async () => {
   const { sent, received } = await sendToBuyer('Sold');
   async function setReaction(emoji) {
     await getMessages(buyer).setReaction(received.id, emoji);
-    await settle();
+    await waitForDelivery();
     return (await seller.waitForMessage({ id: sent.id })).reactions;
   }
 
@@ -174,7 +174,7 @@ test('a disappearing message expires after it is sent, and for its recipient aft
   const [{ id }] = await seller.listConversations();
   await getMessages(seller).setTimer(id, MINUTE_MS);
   const { received } = await sendToBuyer('Secret');
-  await settle();
+  await waitForDelivery();
   async function searchAfterTimer(correspondent) {
     correspondent.phone.device.clock.offsetMs += MINUTE_MS + 1;
     correspondent.phone.device.network.setOnline(false);
@@ -199,7 +199,7 @@ test('a message that was queued before its sender was blocked is dropped on the 
   );
 
   buyer.phone.device.network.setOnline(true);
-  await settle();
+  await waitForDelivery();
 
   expect(await buyer.listTexts()).toEqual(['Hello', 'Hi']);
 });
@@ -270,7 +270,7 @@ test('the scriptable phone sends a file, edits its caption, saves it and deletes
   );
   await writeFile(source, 'Receipt');
   async function runCommand({ phone, persona }, name, fields) {
-    await settle();
+    await waitForDelivery();
     return messageCommands[name](phone.client, {
       persona: persona.id,
       ...fields,

@@ -33,11 +33,13 @@ function expectOnlyTombstones(deletions, traces) {
   const tombstones = listDocumentedTombstones(['Anything', ...deletions]);
   return waitUntil(async () => {
     const stores = await readStores();
-    const leftovers = [
+    const remainingStores = [
       ...listGrownStores(baseline, stores),
       ...listStoresWith(stores, traces),
     ];
-    expect(leftovers.filter(name => !tombstones.includes(name))).toEqual([]);
+    expect(remainingStores.filter(name => !tombstones.includes(name))).toEqual(
+      [],
+    );
   });
 }
 

@@ -17,7 +17,7 @@ import { waitUntil } from '../../support/waitUntil';
 const fixture = setUpMessagingFixture();
 let owner, stalker, members;
 
-const settle = () => waitUntilSettled(fixture, members);
+const waitForDelivery = () => waitUntilSettled(fixture, members);
 
 /** Offline, a phone's envelopes stay in the server's queue, where they can be counted. */
 async function disconnectStalker() {
@@ -66,12 +66,12 @@ describe('in a group', () => {
     friend = await fixture.startCorrespondent();
     members.push(friend);
     await createGroup(members);
-    await settle();
+    await waitForDelivery();
   });
 
   test('a backdated removal deletes none of the removed member’s messages', async () => {
     await sendToGroup(owner, 'He followed me home');
-    await settle();
+    await waitForDelivery();
     const group = await readGroupState(stalker);
     group.groupState.members[owner.lineId] = { value: null, sequence: 1 };
 
@@ -99,19 +99,19 @@ describe('in a group', () => {
 
   test('a member who left and is added again sends no receipt', async () => {
     await getMessages(owner).leaveGroup(owner.groupId);
-    await settle();
+    await waitForDelivery();
     await getMessages(stalker).addMembers(stalker.groupId, [owner.e164]);
 
     const { id } = await sendToGroup(stalker, 'Come back');
     await owner.waitForMessage({ text: 'Come back' });
-    await settle();
+    await waitForDelivery();
 
     expect((await getMessages(stalker).getMessage(id)).status).toBe('sent');
   });
 
   test('a member who left requests no resend', async () => {
     await getMessages(owner).leaveGroup(owner.groupId);
-    await settle();
+    await waitForDelivery();
     await owner.phone.query('delete from peer_records');
     owner.phone.device.network.setOnline(false);
     await queueContentForOwner({ type: 'receipt' });
@@ -133,7 +133,7 @@ describe('in a group', () => {
     await getMessages(owner).removeMember(owner.groupId, stalker.lineId);
 
     await waitForGroup(stalker, { closedReason: 'notMember' });
-    await settle();
+    await waitForDelivery();
     await waitForGroup(friend, { members: [{ lineId: owner.lineId }] });
     expect(
       await getMessages(owner).getConversation(owner.groupId),
@@ -145,7 +145,7 @@ describe('in a group', () => {
 
   test('a member who was removed some time ago gets no answer', async () => {
     await getMessages(friend).removeMember(friend.groupId, stalker.lineId);
-    await settle();
+    await waitForDelivery();
     await owner.phone.query('update messages set sent_at = sent_at - ?', [
       CONCURRENT_REMOVAL_WINDOW_MS,
     ]);
@@ -170,7 +170,7 @@ describe('in a group', () => {
 
 test('a resend request that was queued before a block is not sent', async () => {
   await stalker.sendText(owner, 'First');
-  await settle();
+  await waitForDelivery();
   await owner.phone.query('delete from peer_records');
   await stalker.sendText(owner, 'Second');
   const gap = await owner.waitForMessage({ kind: 'gap' });
@@ -189,7 +189,7 @@ describe('after a change of number', () => {
 
   beforeEach(async () => {
     ({ contentId } = await stalker.sendText(owner, 'To the old number'));
-    await settle();
+    await waitForDelivery();
     const { numbers, personas } = owner.phone.modules;
     await assignAnyNumber(numbers, owner.persona.id, 'US');
     const { number } = await personas.getPersona(owner.persona.id);

@@ -55,7 +55,7 @@ const hashDecodedContent = (bytes, mimeType) =>
     bytes,
   );
 
-async function deliver(bytes, name) {
+async function deliverFile(bytes, name) {
   const [sender, recipient] = await fixture.startPair();
   const { id } = await pickFile(sender, { bytes, name });
   return transferFile(sender, recipient, id);
@@ -93,7 +93,7 @@ test.each([
     );
     const original = readFileSync(join(directory, name));
 
-    const received = await deliver(original, name);
+    const received = await deliverFile(original, name);
 
     expect(listIdentifyingTags(original)).not.toEqual([]);
     expect(
@@ -109,7 +109,7 @@ describeWithTestData('public photos and video', readDataFile => {
     async expected => {
       const original = readDataFile(`photos/${expected.file}`);
 
-      const received = await deliver(original, expected.file);
+      const received = await deliverFile(original, expected.file);
 
       expect(received).toMatchObject({
         mimeType: expected.mimeType,

@@ -51,16 +51,19 @@ export async function listDemoRoutes(
     personaName,
   );
   const { id: conversationId, ownLineId, members } = conversation;
-  const inHome = (screen: string) => ({ name: 'Home', params: { screen } });
-  const inPersona = (screen: string, params?: object) => ({
+  const toHomeRoute = (screen: string) => ({
+    name: 'Home',
+    params: { screen },
+  });
+  const toPersonaRoute = (screen: string, params?: object) => ({
     name: 'Persona',
     params: { personaId, screen, params },
   });
 
   return {
-    Personas: inHome('Personas'),
-    Credit: inHome('Credit'),
-    AppSettings: inHome('AppSettings'),
+    Personas: toHomeRoute('Personas'),
+    Credit: toHomeRoute('Credit'),
+    AppSettings: toHomeRoute('AppSettings'),
     CreatePersona: { name: 'CreatePersona' },
     TopUp: { name: 'TopUp' },
     Rates: { name: 'Rates' },
@@ -71,28 +74,30 @@ export async function listDemoRoutes(
     AppLock: { name: 'AppLock' },
     Notifications: { name: 'Notifications' },
     Privacy: { name: 'Privacy' },
-    Messages: inPersona('Hub', { screen: 'Messages' }),
-    Calls: inPersona('Hub', { screen: 'Calls' }),
-    Email: inPersona('Hub', { screen: 'Email' }),
-    PersonaSettings: inPersona('Hub', { screen: 'PersonaSettings' }),
-    EditPersona: inPersona('EditPersona'),
-    NumberPicker: inPersona('NumberPicker'),
-    Address: inPersona('Address'),
-    NewAddress: inPersona('NewAddress'),
-    CardLink: inPersona('CardLink'),
-    NewConversation: inPersona('NewConversation'),
-    Conversation: inPersona('Conversation', { conversationId }),
-    ConversationDetails: inPersona('ConversationDetails', { conversationId }),
-    AddMembers: inPersona('AddMembers', { conversationId }),
-    SafetyNumber: inPersona('SafetyNumber', { ownLineId, ...members[0] }),
-    MediaViewer: inPersona('MediaViewer', { fileId }),
-    Location: inPersona('Location', SAMPLE_POSITION),
-    Contacts: inPersona('Contacts'),
-    ContactForm: inPersona('ContactForm'),
-    BlockedList: inPersona('BlockedList'),
-    MailReader: inPersona('MailReader', { mailId }),
-    MailComposer: inPersona('MailComposer', { source: { kind: 'new' } }),
-    Dialpad: inPersona('Dialpad'),
+    Messages: toPersonaRoute('Hub', { screen: 'Messages' }),
+    Calls: toPersonaRoute('Hub', { screen: 'Calls' }),
+    Email: toPersonaRoute('Hub', { screen: 'Email' }),
+    PersonaSettings: toPersonaRoute('Hub', { screen: 'PersonaSettings' }),
+    EditPersona: toPersonaRoute('EditPersona'),
+    NumberPicker: toPersonaRoute('NumberPicker'),
+    Address: toPersonaRoute('Address'),
+    NewAddress: toPersonaRoute('NewAddress'),
+    CardLink: toPersonaRoute('CardLink'),
+    NewConversation: toPersonaRoute('NewConversation'),
+    Conversation: toPersonaRoute('Conversation', { conversationId }),
+    ConversationDetails: toPersonaRoute('ConversationDetails', {
+      conversationId,
+    }),
+    AddMembers: toPersonaRoute('AddMembers', { conversationId }),
+    SafetyNumber: toPersonaRoute('SafetyNumber', { ownLineId, ...members[0] }),
+    MediaViewer: toPersonaRoute('MediaViewer', { fileId }),
+    Location: toPersonaRoute('Location', SAMPLE_POSITION),
+    Contacts: toPersonaRoute('Contacts'),
+    ContactForm: toPersonaRoute('ContactForm'),
+    BlockedList: toPersonaRoute('BlockedList'),
+    MailReader: toPersonaRoute('MailReader', { mailId }),
+    MailComposer: toPersonaRoute('MailComposer', { source: { kind: 'new' } }),
+    Dialpad: toPersonaRoute('Dialpad'),
   };
 }
 

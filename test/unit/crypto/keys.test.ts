@@ -107,17 +107,20 @@ test.each([
 );
 
 describe('a sealed item', () => {
-  const seal = () => sealItem(sodium, PLAINTEXT, line.keys.inbox.publicKey);
+  const sealPlaintext = () =>
+    sealItem(sodium, PLAINTEXT, line.keys.inbox.publicKey);
 
   test('opens only with the keys of its line', () => {
-    expect(openSealedItem(sodium, seal(), line.keys)).toEqual(PLAINTEXT);
-    expect(() => openSealedItem(sodium, seal(), otherLine.keys)).toThrow(
-      CryptoError,
+    expect(openSealedItem(sodium, sealPlaintext(), line.keys)).toEqual(
+      PLAINTEXT,
     );
+    expect(() =>
+      openSealedItem(sodium, sealPlaintext(), otherLine.keys),
+    ).toThrow(CryptoError);
   });
 
   test('is refused when changed or truncated', () => {
-    expectCorruptionRejected(seal(), bytes =>
+    expectCorruptionRejected(sealPlaintext(), bytes =>
       openSealedItem(sodium, bytes, line.keys),
     );
   });

@@ -27,7 +27,7 @@ const fetcher = createPublicFetcher({
     return connect(mockSite.address().port, '127.0.0.1');
   },
 });
-const download = url => fetcher.download(url, MAX_BYTES);
+const downloadUrl = url => fetcher.download(url, MAX_BYTES);
 
 beforeAll(() => once(mockSite.listen(0, '127.0.0.1'), 'listening'));
 afterAll(() => once(mockSite.close(), 'close'));
@@ -41,7 +41,9 @@ beforeEach(() => {
 });
 
 test('the connection goes to the address that was checked', async () => {
-  expect(String(await download('https://public.test/a'))).toBe('public.test');
+  expect(String(await downloadUrl('https://public.test/a'))).toBe(
+    'public.test',
+  );
   expect(connectionTargets).toEqual([
     {
       address: WEBSITE_ADDRESS,
@@ -72,7 +74,7 @@ test.each([
   'a name with the answer %s is refused without a connection',
   async address => {
     addressesByName['public.test'].push(address);
-    await expect(download('http://public.test/')).rejects.toThrow(
+    await expect(downloadUrl('http://public.test/')).rejects.toThrow(
       'public address',
     );
     expect(connectionTargets).toEqual([]);
@@ -88,31 +90,31 @@ test.each([
   'http://user:secret@public.test/',
   'ftp://public.test/',
 ])('%s is refused without a connection', async url => {
-  await expect(download(url)).rejects.toThrow(/^url /);
+  await expect(downloadUrl(url)).rejects.toThrow(/^url /);
   expect(connectionTargets).toEqual([]);
 });
 
 test('a redirect to a public host is followed', async () => {
   expect(
-    String(await download('http://public.test/redirect?to=//second.test/')),
+    String(await downloadUrl('http://public.test/redirect?to=//second.test/')),
   ).toBe('second.test');
 });
 
 test('a redirect to a private host is refused', async () => {
   await expect(
-    download('http://public.test/redirect?to=//private.test/'),
+    downloadUrl('http://public.test/redirect?to=//private.test/'),
   ).rejects.toThrow('public address');
   expect(connectionTargets).toHaveLength(1);
 });
 
 test('a redirect loop ends', async () => {
-  await expect(download('http://public.test/redirect')).rejects.toThrow(
+  await expect(downloadUrl('http://public.test/redirect')).rejects.toThrow(
     'redirects',
   );
 });
 
 test('a response over maxBytes is refused', async () => {
-  await expect(download('http://public.test/large')).rejects.toThrow(
+  await expect(downloadUrl('http://public.test/large')).rejects.toThrow(
     'maxBytes',
   );
 });

@@ -6,7 +6,7 @@ import { loadGifCatalogue } from '../../../server/src/modules/media/gifCatalogue
 import { searchGifs } from '../../../src/screens/media/searchGifs';
 
 const entries = [...loadGifCatalogue(undefined).values()];
-const search = query =>
+const searchGifIds = query =>
   searchGifs(
     entries.map(entry => entry.gif),
     query,
@@ -41,7 +41,7 @@ test.each([
   ['coeur brise', 'broken-heart'],
   ["j'arrive vélo", 'bicycle'],
 ])('searching for "%s" finds %s', (query, expectedId) => {
-  expect(search(query)).toEqual([expectedId]);
+  expect(searchGifIds(query)).toEqual([expectedId]);
 });
 
 test('an operator GIF without a catalogue entry is titled by its file name', () => {

@@ -4,14 +4,14 @@ import {
   mergeGroupStates,
 } from '../../../src/modules/messages/groups/groupState';
 
-const register = (...values) =>
+const createRegisterArbitrary = (...values) =>
   fc.record({ value: fc.constantFrom(null, ...values), sequence: fc.nat(3) });
 const state = fc.record({
-  title: register('Flat share', 'null'),
-  timerMs: register(1000, 60_000),
+  title: createRegisterArbitrary('Flat share', 'null'),
+  timerMs: createRegisterArbitrary(1000, 60_000),
   members: fc.dictionary(
     fc.constantFrom('a', 'b', 'c', 'd'),
-    register('+12025550100', '+12025550101'),
+    createRegisterArbitrary('+12025550100', '+12025550101'),
   ),
 });
 const assertForStates = predicate =>

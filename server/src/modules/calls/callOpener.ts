@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { ScreenedParty } from '../../../../common/screening';
+import { listCallerParties } from '../../../../common/screening';
 import type { ServerContext } from '../../context';
 import type { LiveLine } from '../lines';
 import type { PushModule } from '../push';
@@ -34,11 +34,6 @@ interface Dependencies {
   screening: ScreeningModule;
 }
 
-const listScreenedParties = ({ id, e164 }: Party): ScreenedParty[] => [
-  ...(e164 ? [{ kind: 'number', value: e164 } as const] : []),
-  ...(id ? [{ kind: 'line', value: id } as const] : []),
-];
-
 function buildLeg(
   order: CallOrder,
   line: LiveLine,
@@ -71,7 +66,10 @@ export function createCallOpener(
     }
     const screenedVerdict = await screening.screenParty({
       personaId: order.callee.personaId,
-      parties: listScreenedParties(order.caller),
+      parties: listCallerParties({
+        e164: order.caller.e164,
+        lineId: order.caller.id,
+      }),
     });
     // A suspended number cannot answer, but keeps its missed calls and voicemail.
     const verdict =

@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { ENVELOPE_RETENTION_MS } from '../../../../common/limits';
 import { UPLOAD_PART_BYTES } from '../../../../common/wire/media';
 import type { ServerContext } from '../../context';
-import { encryptStream } from './encryptStream';
+import { toBuffer } from '../../services/crypto';
+import { encryptStream } from '../../services/streamCipher';
 import { insertPart, upsertUpload } from './repository';
 
 export interface StoredUpload {
@@ -17,20 +18,20 @@ export async function storeUpload(
   plaintext: Uint8Array,
 ): Promise<StoredUpload> {
   const uploadId = randomUUID();
-  const { key, stream } = encryptStream(plaintext);
+  const { key, encrypted } = await encryptStream(toBuffer(plaintext));
   await upsertUpload(database, {
     id: uploadId,
     personaId,
-    sizeBytes: stream.length,
+    sizeBytes: encrypted.length,
     expiresAt: new Date(clock.now() + ENVELOPE_RETENTION_MS),
     isIncoming: true,
   });
-  for (let start = 0; start < stream.length; start += UPLOAD_PART_BYTES) {
+  for (let start = 0; start < encrypted.length; start += UPLOAD_PART_BYTES) {
     await insertPart(database, {
       uploadId,
       partIndex: start / UPLOAD_PART_BYTES,
       blobId: await blobs.put(
-        stream.subarray(start, start + UPLOAD_PART_BYTES),
+        encrypted.subarray(start, start + UPLOAD_PART_BYTES),
       ),
     });
   }

@@ -52,7 +52,7 @@ async function lockLine(
     );
 }
 
-async function storeUpload(
+async function storePrekeyUpload(
   transaction: Transaction,
   lineId: string,
   upload: EndpointBody<typeof prekeyEndpoints.upload>,
@@ -117,7 +117,7 @@ export function registerPrekeyRoutes(
       database.transaction().execute(async transaction => {
         await lines.requireOwned(accountId, lineId, transaction);
         await lockLine(transaction, lineId);
-        await storeUpload(transaction, lineId, body, clock.now());
+        await storePrekeyUpload(transaction, lineId, body, clock.now());
         return {};
       }),
     { bodyLimit: UPLOAD_BODY_LIMIT_BYTES },

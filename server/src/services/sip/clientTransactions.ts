@@ -68,13 +68,16 @@ export function createClientTransactions({
     let state: 'trying' | 'proceeding' | 'completed' = 'trying';
     let isCancelled = false;
 
-    const send = (): void => sendMessage(request, target, () => fail(503));
+    const transmitRequest = (): void =>
+      sendMessage(request, target, () => failTransaction(503));
     const startTimeout = (): (() => void) =>
-      timers.schedule(() => fail(408), TRANSACTION_TIMEOUT_MS);
-    const stopRetransmitting = isReliable ? undefined : timers.retransmit(send);
+      timers.schedule(() => failTransaction(408), TRANSACTION_TIMEOUT_MS);
+    const stopRetransmitting = isReliable
+      ? undefined
+      : timers.retransmit(transmitRequest);
     let cancelTimeout = startTimeout();
 
-    function complete(response: Response): void {
+    function completeTransaction(response: Response): void {
       state = 'completed';
       stopRetransmitting?.();
       cancelTimeout();
@@ -85,9 +88,9 @@ export function createClientTransactions({
       onResponse?.(response);
     }
 
-    function fail(status: number): void {
+    function failTransaction(status: number): void {
       if (state !== 'completed') {
-        complete(buildResponse(request, status));
+        completeTransaction(buildResponse(request, status));
       }
     }
 
@@ -122,10 +125,10 @@ export function createClientTransactions({
       } else if (response.status < 200) {
         handleProvisional(response);
       } else {
-        complete(response);
+        completeTransaction(response);
       }
     });
-    send();
+    transmitRequest();
 
     return {
       cancel() {

@@ -108,7 +108,7 @@ export function createDialog(
     cancelSessionTimer?.();
   }
 
-  function abort(): void {
+  function abortDialog(): void {
     if (!isEnded) {
       hangUp();
       onEnded();
@@ -118,7 +118,7 @@ export function createDialog(
   function applyRemoteSdp(sdp: string): void {
     remoteMedia = parseRemoteMedia(sdp);
     if (!remoteMedia) {
-      abort();
+      abortDialog();
     } else if (!isEnded) {
       onRemoteMedia(remoteMedia);
     }
@@ -141,7 +141,7 @@ export function createDialog(
       const { seconds } = interval;
       setSessionTimer(() => refreshSession(seconds), (seconds * SECOND_MS) / 2);
     } else {
-      setSessionTimer(abort, interval.seconds * SECOND_MS);
+      setSessionTimer(abortDialog, interval.seconds * SECOND_MS);
     }
   }
 
@@ -166,9 +166,9 @@ export function createDialog(
         } else if (status === 491) {
           setSessionTimer(() => refreshSession(seconds), GLARE_RETRY_DELAY_MS);
         } else if (status === 408 || status === 481) {
-          abort();
+          abortDialog();
         } else if (status >= 300) {
-          setSessionTimer(abort, (seconds * SECOND_MS) / 2);
+          setSessionTimer(abortDialog, (seconds * SECOND_MS) / 2);
         }
       },
     );
@@ -188,7 +188,7 @@ export function createDialog(
           sendBye();
         }
       } else if (!ack) {
-        abort();
+        abortDialog();
       } else if (!transaction.request.content) {
         applyRemoteSdp(ack.content ?? '');
       }

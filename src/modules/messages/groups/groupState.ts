@@ -33,7 +33,7 @@ export const groupStateSchema = z.object({
   version: z.literal(1),
   title: createRegisterSchema(titleSchema),
   timerMs: createRegisterSchema(timerSchema),
-  /** Numbers by line id. A former member's is null, so newcomers never learn it. */
+  /** Numbers by line id. A former member's is null, so new members never learn it. */
   members: z
     .record(idSchema, createRegisterSchema(e164Schema.nullable()))
     .refine(members => Object.keys(members).length <= MAX_MEMBER_ENTRIES),

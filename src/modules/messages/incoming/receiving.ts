@@ -116,17 +116,17 @@ export function registerMessageHandler({
         await deleteMessageRow(transaction, stored.id);
         await refreshLastPosition(transaction, stored.conversationId);
       }
-      const store = (conversation: Conversation): Promise<void> =>
+      const storeInConversation = (conversation: Conversation): Promise<void> =>
         storeContent(arrival, conversation, content, stored);
       const { groupId } = content;
       if (groupId) {
         await groupReceiver.receiveGroupContent(
           arrival,
           { ...content, groupId },
-          store,
+          storeInConversation,
         );
       } else {
-        await store(
+        await storeInConversation(
           await routing.openIncomingConversation(arrival, getPeerRoute(peer)),
         );
       }

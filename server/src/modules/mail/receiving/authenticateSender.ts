@@ -55,7 +55,7 @@ async function isSignedByAuthor(
   );
 }
 
-function judgeWithoutDmarc(
+function classifyWithoutDmarc(
   { dkim, spf }: AuthenticateResult,
   fromDomain: string,
 ): Authentication {
@@ -114,7 +114,7 @@ async function applyDmarc(
   if (dmarcResult === 'pass') {
     return 'verified';
   }
-  const authentication = judgeWithoutDmarc(result, fromDomain);
+  const authentication = classifyWithoutDmarc(result, fromDomain);
   // This server signs everything that it sends, whatever its DNS records say.
   return fromDomain === mailDomain && authentication === 'unverified'
     ? 'forged'
