@@ -25,7 +25,7 @@ export function createSessionsModule(
   const prekeyPublisher = createPrekeyPublisher(context, lines);
   const transmitter = createTransmitter(context, lines);
   const resends = createResends(context, lines, transmitter);
-  const receiver = createReceiver(sodium, prekeyPublisher, resends);
+  const receiver = createReceiver(context.device, prekeyPublisher, resends);
 
   inbox.setPeerHandler(receiver.receiveEnvelope);
   socket.onConnected(prekeyPublisher.refreshAllLines);

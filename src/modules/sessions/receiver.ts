@@ -14,9 +14,13 @@ import type {
   Channel,
   LabelledMessage,
 } from '../../services/crypto/sessions/sessionCipher';
-import { runAfterCommit } from '../../services/database/transaction';
+import { isStorageFailure } from '../../services/database/storageFailure';
+import {
+  runAfterCommit,
+  runInSavepoint,
+} from '../../services/database/transaction';
 import type { Transaction } from '../../services/database/transaction';
-import type { Sodium } from '../../services/device/sodium';
+import type { Device } from '../../services/device';
 import type { Delivery } from '../../services/inbox/types';
 import { findPeerRecord, savePeerRecord, toChannel } from './peerRepository';
 import type { PrekeyPublisher } from './prekeyPublisher';
@@ -46,7 +50,7 @@ function parseContent(plaintext: Uint8Array): Content | null {
 }
 
 export function createReceiver(
-  sodium: Sodium,
+  { reportError, sodium }: Device,
   prekeyPublisher: PrekeyPublisher,
   resends: Resends,
 ): Receiver {
@@ -98,6 +102,30 @@ export function createReceiver(
     }
   }
 
+  async function applyMessage(
+    delivery: PeerDelivery,
+    channel: Channel,
+    labelled: LabelledMessage,
+  ): Promise<void> {
+    const { kind, contentId, resendCount } = labelled.message.label;
+    const plaintext = await decryptAndSave(
+      delivery.transaction,
+      channel,
+      labelled,
+    );
+    if (kind === 'resend-request') {
+      // The label is the whole request, so it works even if both sides lost their sessions.
+      await resends.handleRequest(delivery, { contentId, resendCount });
+    } else if (plaintext) {
+      await dispatchContent(delivery, plaintext);
+    } else {
+      await resends.handleUndecryptable(
+        { ...delivery, eventName: kind },
+        resendCount,
+      );
+    }
+  }
+
   return {
     onContent(type, schema, handler) {
       handlersByType.set(type, async (delivery, content) => {
@@ -124,19 +152,19 @@ export function createReceiver(
         await resends.recordGap(rejected);
         return;
       }
-      const { kind, contentId, resendCount } = labelled.message.label;
+      const { contentId } = labelled.message.label;
       const peerDelivery = { ...delivery, peer, contentId };
-      const plaintext = await decryptAndSave(transaction, channel, labelled);
-      if (kind === 'resend-request') {
-        // The label is the whole request, so it works even if both sides lost their sessions.
-        await resends.handleRequest(peerDelivery, { contentId, resendCount });
-      } else if (plaintext) {
-        await dispatchContent(peerDelivery, plaintext);
-      } else {
-        await resends.handleUndecryptable(
-          { ...peerDelivery, eventName: kind },
-          resendCount,
+      try {
+        await runInSavepoint(transaction, () =>
+          applyMessage(peerDelivery, channel, labelled),
         );
+      } catch (error) {
+        if (isStorageFailure(error)) {
+          throw error;
+        }
+        // The inbox acknowledges the envelope, so without a gap the message would vanish.
+        await resends.recordGap(peerDelivery);
+        reportError(error);
       }
     },
   };

@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { sql } from 'kysely';
 import { MAX_RESEND_COUNT } from '../../../src/modules/sessions/resends';
 import {
@@ -137,6 +138,20 @@ test('content of an unknown type leaves a gap and no request', async () => {
     seller.sendText(buyer, '', { content: { type: 'poll' } }),
   );
 
+  await expectNoResendRequest();
+});
+
+test('content whose handler throws leaves a gap and no request', async () => {
+  const handlerError = new Error('handler failed');
+  buyer.phone.modules.sessions.onContent('faulty', z.any(), () =>
+    Promise.reject(handlerError),
+  );
+
+  await deliverUnreadable(() =>
+    seller.sendText(buyer, '', { content: { type: 'faulty' } }),
+  );
+
+  await waitUntil(() => buyer.phone.reportedErrors.pop() === handlerError);
   await expectNoResendRequest();
 });
 
