@@ -21,6 +21,9 @@ const TEST_FUNCTION_NAMES = [
 /** Module mocks and fake timers work only in Jest's VM context. */
 const SANDBOX_API = /\bjest\.(mock|doMock|resetModules|useFakeTimers)\(/;
 
+/** These need React Native's preset, which mocks modules. */
+const SCREEN_TEST_PATH = /test[/\\]screens[/\\]/;
+
 // Jest installs a formatter that has source maps only for its own modules.
 const { prepareStackTrace } = Error;
 process.setSourceMapsEnabled(true);
@@ -38,7 +41,9 @@ addHook(
 );
 
 const canRunOutsideSandbox = path =>
-  path.endsWith('.test.ts') && !SANDBOX_API.test(readFileSync(path, 'utf8'));
+  path.endsWith('.test.ts') &&
+  !SCREEN_TEST_PATH.test(path) &&
+  !SANDBOX_API.test(readFileSync(path, 'utf8'));
 
 module.exports = class NodeLoaderRuntime extends JestRuntime {
   #mocker = new ModuleMocker(global);
