@@ -18,7 +18,10 @@ interface ServerProcessOptions {
 /** Runs a server in a process of its own, on a test server's database. */
 export async function spawnServerProcess(
   databaseUrl: string,
-  { nodeArguments = ['--import', 'tsx', SERVER_ENTRY_POINT], env }: ServerProcessOptions = {},
+  {
+    nodeArguments = ['--import', 'tsx', SERVER_ENTRY_POINT],
+    env,
+  }: ServerProcessOptions = {},
 ) {
   const child = spawn(process.execPath, nodeArguments, {
     env: { ...process.env, ...buildTestEnvironment(databaseUrl), ...env },

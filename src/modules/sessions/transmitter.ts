@@ -163,9 +163,7 @@ export function createTransmitter(
     });
 
   /** Returns an envelope or, by line id, a refusal for each peer. */
-  async function buildEnvelopes(
-    transmission: Transmission,
-  ): Promise<{
+  async function buildEnvelopes(transmission: Transmission): Promise<{
     envelopes: OutgoingEnvelope[];
     refusals: Map<string, Refusal>;
   }> {

@@ -13,7 +13,9 @@ import { waitUntil } from '../../support/waitUntil';
 
 const MOBILE = '+447700900123';
 
-const rig = setUpBrowserRig({ serviceNames: ['numbers', 'push', 'billing', 'texts'] });
+const rig = setUpBrowserRig({
+  serviceNames: ['numbers', 'push', 'billing', 'texts'],
+});
 let phone;
 let persona;
 let panel;

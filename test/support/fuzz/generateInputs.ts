@@ -21,7 +21,10 @@ const HOSTILE_STRINGS = [
   '00000000-0000-0000-0000-000000000000',
 ];
 
-const listAlternatives = schema => schema.anyOf ?? schema.oneOf ?? [schema.type].flat().map(type => ({ ...schema, type }));
+const listAlternatives = schema =>
+  schema.anyOf ??
+  schema.oneOf ??
+  [schema.type].flat().map(type => ({ ...schema, type }));
 
 const listPatterns = schema =>
   (schema.allOf ?? [schema]).flatMap(({ pattern }) =>

@@ -1,10 +1,22 @@
 import { useEffect, useImperativeHandle, useState } from 'react';
 import type { CSSProperties, ReactElement } from 'react';
-import type { MailEditorViewProps, MailReaderViewProps } from '../../../../src/services/device/mailViews';
+import type {
+  MailEditorViewProps,
+  MailReaderViewProps,
+} from '../../../../src/services/device/mailViews';
 
-const FRAME_STYLE: CSSProperties = { flex: 1, width: '100%', minHeight: 0, border: 0 };
+const FRAME_STYLE: CSSProperties = {
+  flex: 1,
+  width: '100%',
+  minHeight: 0,
+  border: 0,
+};
 
-export function MailReaderView({ accessibilityLabel, html, onLinkPress }: MailReaderViewProps): ReactElement {
+export function MailReaderView({
+  accessibilityLabel,
+  html,
+  onLinkPress,
+}: MailReaderViewProps): ReactElement {
   const [frameDocument, setFrameDocument] = useState<Document | null>(null);
 
   useEffect(() => {
@@ -30,16 +42,24 @@ export function MailReaderView({ accessibilityLabel, html, onLinkPress }: MailRe
   );
 }
 
-export function MailEditorView({ accessibilityLabel, html, onMessage, ref }: MailEditorViewProps): ReactElement {
+export function MailEditorView({
+  accessibilityLabel,
+  html,
+  onMessage,
+  ref,
+}: MailEditorViewProps): ReactElement {
   const [frameWindow, setFrameWindow] = useState<Window | null>(null);
 
   useImperativeHandle(ref, () => ({
-    postMessage: data => frameWindow?.dispatchEvent(new MessageEvent('message', { data })),
+    postMessage: data =>
+      frameWindow?.dispatchEvent(new MessageEvent('message', { data })),
   }));
 
   useEffect(() => {
     if (frameWindow) {
-      Object.assign(frameWindow, { ReactNativeWebView: { postMessage: onMessage } });
+      Object.assign(frameWindow, {
+        ReactNativeWebView: { postMessage: onMessage },
+      });
     }
   }, [frameWindow, onMessage]);
 

@@ -1,4 +1,3 @@
- 
 import { randomInt } from 'node:crypto';
 import { FRAME_SAMPLES, SAMPLES_PER_MS } from './codecs';
 

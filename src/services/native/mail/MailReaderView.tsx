@@ -3,7 +3,11 @@ import { WebView } from 'react-native-webview';
 import type { MailReaderViewProps } from '../../device/mailViews';
 import { DOCUMENT_URL, ISOLATED_WEB_VIEW_PROPS } from './isolatedWebView';
 
-export function MailReaderView({ accessibilityLabel, html, onLinkPress }: MailReaderViewProps): ReactElement {
+export function MailReaderView({
+  accessibilityLabel,
+  html,
+  onLinkPress,
+}: MailReaderViewProps): ReactElement {
   return (
     <WebView
       {...ISOLATED_WEB_VIEW_PROPS}

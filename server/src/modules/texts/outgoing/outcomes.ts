@@ -40,10 +40,7 @@ export const lockAccountTexts = (
   crypto: ServerCrypto,
   accountId: string,
 ): Promise<void> =>
-  lockByHash(
-    transaction,
-    crypto.computeKeyedHash('text-lock', accountId),
-  );
+  lockByHash(transaction, crypto.computeKeyedHash('text-lock', accountId));
 
 export function createOutcomes(
   { clock, crypto, database, logger }: ServerContext,
