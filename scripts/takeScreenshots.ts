@@ -14,6 +14,7 @@ const PHONE_GAP = 48;
 const STEP_TIMEOUT_MS = 180_000;
 /** Long enough for pictures to be decrypted and transitions to end. */
 const RENDER_DELAY_MS = 2000;
+const HIDDEN_TRAY_STYLE = '.notification-tray { display: none !important }';
 const PHONE_CUTOUT_STYLE =
   'html, body { background: none !important; color-scheme: light } .phone-frame { box-shadow: inset 0 0 0 2px #4a4757 !important }';
 
@@ -39,7 +40,10 @@ async function capturePhone({ column }: StageColumn): Promise<Buffer> {
   await column.page().waitForTimeout(RENDER_DELAY_MS);
   return column
     .locator('.phone-frame')
-    .screenshot({ omitBackground: true, style: PHONE_CUTOUT_STYLE });
+    .screenshot({
+      omitBackground: true,
+      style: PHONE_CUTOUT_STYLE + HIDDEN_TRAY_STYLE,
+    });
 }
 
 async function tapButtons(
@@ -97,7 +101,10 @@ async function takeScreenshots(): Promise<void> {
     await tapButtons(phone, 'Bike buyer');
     await page.evaluate('window.scrollTo(0, 0)');
     await page.waitForTimeout(RENDER_DELAY_MS);
-    await saveImage(sharp(await page.screenshot()), 'stage.png');
+    await saveImage(
+      sharp(await page.screenshot({ style: HIDDEN_TRAY_STYLE })),
+      'stage.png',
+    );
   } finally {
     await rig.close();
   }
