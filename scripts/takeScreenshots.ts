@@ -38,12 +38,10 @@ async function loadDemoAccount(page: Page, name: string): Promise<StageColumn> {
 
 async function capturePhone({ column }: StageColumn): Promise<Buffer> {
   await column.page().waitForTimeout(RENDER_DELAY_MS);
-  return column
-    .locator('.phone-frame')
-    .screenshot({
-      omitBackground: true,
-      style: PHONE_CUTOUT_STYLE + HIDDEN_TRAY_STYLE,
-    });
+  return column.locator('.phone-frame').screenshot({
+    omitBackground: true,
+    style: PHONE_CUTOUT_STYLE + HIDDEN_TRAY_STYLE,
+  });
 }
 
 async function tapButtons(
