@@ -77,11 +77,14 @@ export function createCallHistory(
       .execute();
     changes.publish(CALLS_TOPIC, transaction);
     if (needsAttention && record.verdict === 'allow') {
-      notifications.showNotification({
-        id,
-        target: { kind: 'call', personaId },
-        sender: remote.e164 ?? '',
-      });
+      notifications.showNotification(
+        {
+          id,
+          target: { kind: 'call', personaId },
+          sender: remote.e164 ?? '',
+        },
+        transaction,
+      );
     }
     if (voicemail) {
       runAfterCommit(transaction, () => tasks.run(fetchVoicemails));

@@ -1,7 +1,6 @@
 import { listMailParties } from '../../../common/screening';
 import type { MailRecord } from '../../../common/wire/mail';
 import { toSqlBoolean } from '../../services/database/tables';
-import { runAfterCommit } from '../../services/database/transaction';
 import type { Transaction } from '../../services/database/transaction';
 import type { OwnLine } from '../lines/types';
 import type { MailContext } from './dependencies';
@@ -52,13 +51,14 @@ async function announceArrival(
       .execute();
     await markChangesPending(transaction, [id]);
   } else if (!isPromotion) {
-    runAfterCommit(transaction, () =>
-      notifications.showNotification({
+    notifications.showNotification(
+      {
         id,
         target: { kind: 'mail', personaId },
         sender: from.address,
         text: subject,
-      }),
+      },
+      transaction,
     );
   }
 }
@@ -85,12 +85,12 @@ async function openPinnedRecord(
   const { signer, summary } = opened;
   const hasOtherKey =
     signer &&
-    !(await pinIdentityKey(
-      transaction,
-      record.line.personaId,
-      signer.address,
-      signer.identityPublicKey,
-    ));
+    !(await pinIdentityKey(transaction, {
+      mailId: record.id,
+      personaId: record.line.personaId,
+      address: signer.address,
+      identityPublicKey: signer.identityPublicKey,
+    }));
   return hasOtherKey ? { ...opened, summary: markForged(summary) } : opened;
 }
 

@@ -11,6 +11,7 @@ import type { OwnLine } from '../lines/types';
 import type { MailContext } from './dependencies';
 import { encryptReadState } from './records';
 import { toIdList } from './repositories/mails';
+import { deleteOrphanedKeys } from './repositories/pinnedKeys';
 import { storageSetting } from './storage';
 import { storeRecords } from './storeRecords';
 import { MAIL_TOPIC } from './types';
@@ -107,6 +108,9 @@ export function createMailSync(context: MailContext): MailSync {
         .deleteFrom('mails')
         .where('id', 'in', toIdList(deletedIds))
         .execute();
+      if (!isLive && !hasMore) {
+        await deleteOrphanedKeys(transaction);
+      }
       await transaction
         .updateTable('mailSyncState')
         .set({ cursor, isFilled: toSqlBoolean(isLive || !hasMore) })

@@ -25,6 +25,14 @@ interface MailsTable {
 
 export type MailRow = Selectable<MailsTable>;
 
+/** The key that `address` had in one mail. It is deleted with that mail. */
+export interface PinnedKeyRow {
+  mailId: string;
+  personaId: string;
+  address: string;
+  identityPublicKey: string;
+}
+
 declare module '../../services/database/tables' {
   interface Tables {
     mails: MailsTable;
@@ -36,11 +44,7 @@ declare module '../../services/database/tables' {
       personaId: string;
     };
     mailSyncState: { cursor: number; isFilled: SqlBoolean };
-    mailPinnedKeys: {
-      personaId: string;
-      address: string;
-      identityPublicKey: string;
-    };
+    mailPinnedKeys: PinnedKeyRow;
     mailDrafts: {
       id: string;
       personaId: string;

@@ -10,11 +10,12 @@ import type { MailPart } from '../../../common/wire/mailContent';
 import { toPublicLine, verifyPublicLine } from '../../services/crypto/lineKeys';
 import { signAndSeal } from '../../services/crypto/signedSeal';
 import { getEncryptedStreamLength } from '../../services/crypto/stream';
+import { runTransaction } from '../../services/database/transaction';
 import type { MailContext } from './dependencies';
 import { uploadPart } from './parts';
 import { loadAttachment, loadBody } from './reading';
 import { isOnDomain } from '../../../common/mailRecipients';
-import { findMail } from './repositories/mails';
+import { findMail, getMail } from './repositories/mails';
 import { pinIdentityKey } from './repositories/pinnedKeys';
 import type { Mail } from './types';
 
@@ -26,7 +27,7 @@ interface LocalRecipient {
 /** An address on the server's domain gets encrypted mail or none. */
 async function lookUpRecipients(
   { api, database, device }: MailContext,
-  personaId: string,
+  mailId: string,
   addresses: string[],
 ): Promise<LocalRecipient[]> {
   if (addresses.length === 0) {
@@ -35,26 +36,27 @@ async function lookUpRecipients(
   const lines = await api.request(mailEndpoints.lookUpAddresses, {
     body: { addresses },
   });
-  return Promise.all(
-    addresses.map(async (address, index) => {
+  return runTransaction(database, async transaction => {
+    // A mail that was deleted during the request must pin nothing.
+    const { personaId } = await getMail(transaction, mailId);
+    const recipients: LocalRecipient[] = [];
+    for (const [index, address] of addresses.entries()) {
       const line = lines[index];
       if (!line) {
         throw new AppError('MAIL_ADDRESS_UNKNOWN');
       }
+      const { identityPublicKey } = line;
+      const key = { mailId, personaId, address, identityPublicKey };
       if (
         !verifyPublicLine(device.sodium, line) ||
-        !(await pinIdentityKey(
-          database,
-          personaId,
-          address,
-          line.identityPublicKey,
-        ))
+        !(await pinIdentityKey(transaction, key))
       ) {
         throw new AppError('MAIL_KEY_CHANGED');
       }
-      return { address, line };
-    }),
-  );
+      recipients.push({ address, line });
+    }
+    return recipients;
+  });
 }
 
 /** Resolves with the ciphertext length of each part. */
@@ -111,7 +113,7 @@ export async function transmitMail(
   );
   const localRecipients = await lookUpRecipients(
     context,
-    mail.personaId,
+    mailId,
     mail.unsentRecipients.filter(address => isOnDomain(address, mailDomain)),
   );
   const partLengths = await uploadParts(context, mail, summary.body);

@@ -49,12 +49,18 @@ export function createConversationActions(
   { changes, clock, database }: ClientContext,
   { acceptance, expiry, notifications }: ConversationActionsDependencies,
 ): ConversationActions {
-  const withdrawNotifications = ({ id, personaId }: Conversation): void =>
-    notifications.withdrawTarget({
-      kind: 'message',
-      personaId,
-      conversationId: id,
-    });
+  const withdrawNotifications = (
+    transaction: Transaction,
+    { id, personaId }: Conversation,
+  ): void =>
+    notifications.withdrawTarget(
+      {
+        kind: 'message',
+        personaId,
+        conversationId: id,
+      },
+      transaction,
+    );
 
   return {
     acceptConversation: id =>
@@ -68,7 +74,10 @@ export function createConversationActions(
     markConversationRead: id =>
       runTransaction(database, async transaction => {
         if (await markMessagesRead(transaction, id, clock.now())) {
-          withdrawNotifications(await getConversation(transaction, id));
+          withdrawNotifications(
+            transaction,
+            await getConversation(transaction, id),
+          );
           expiry.scheduleDeletion(transaction);
           changes.publish(MESSAGES_TOPIC, transaction);
         }
@@ -86,7 +95,7 @@ export function createConversationActions(
         } else {
           await deleteConversation(transaction, id);
         }
-        withdrawNotifications(conversation);
+        withdrawNotifications(transaction, conversation);
         changes.publish(MESSAGES_TOPIC, transaction);
       }),
 

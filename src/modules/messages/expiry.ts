@@ -48,7 +48,10 @@ export function createExpiry(
         .where('expiresAt', '<=', now)
         .execute();
       if (expired.length > 0) {
-        notifications.withdrawNotifications(expired.map(row => row.id));
+        notifications.withdrawNotifications(
+          expired.map(row => row.id),
+          transaction,
+        );
         changes.publish(MESSAGES_TOPIC, transaction);
       }
       const nextExpiry = Math.min(

@@ -85,7 +85,7 @@ export function createPlainMessaging(
         kind: file?.kind ?? 'text',
         fileId: file?.id,
       });
-      incomingStore.notifyUser(message);
+      incomingStore.notifyUser(transaction, message);
     },
 
     async setPlainStatus(transaction, messageId, outcome) {

@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 import type { WakeUp } from '../../../common/wire/push';
 import type { ClientContext } from '../../app/clientContext';
 import { defineSetting } from '../../services/database/settings';
+import { runAfterCommit } from '../../services/database/transaction';
 import type { LocalNotification } from '../../services/device/notifications';
 import { createBufferedEmitter } from '../../services/events/createBufferedEmitter';
 import type { ContactsModule } from '../contacts/types';
@@ -103,7 +104,7 @@ export function createNotificationsModule(
   }
 
   /** Skips a request that a waiting one would replace, so that a backlog is not announced message by message. */
-  function showNotification(request: NotificationRequest): void {
+  function enqueueDisplay(request: NotificationRequest): void {
     const key = `${getTargetKey(request.target)} ${request.sender}`;
     latestRequests.set(key, request);
     enqueueTask(async () => {
@@ -163,11 +164,16 @@ export function createNotificationsModule(
   }
 
   return {
-    showNotification,
-    withdrawNotifications: ids =>
-      enqueueTask(() => cancelMatching(({ itemId }) => ids.includes(itemId))),
-    withdrawTarget: target =>
-      enqueueTask(() => notifier.cancel([getTargetKey(target)])),
+    showNotification: (request, transaction) =>
+      runAfterCommit(transaction, () => enqueueDisplay(request)),
+    withdrawNotifications: (ids, transaction) =>
+      runAfterCommit(transaction, () =>
+        enqueueTask(() => cancelMatching(({ itemId }) => ids.includes(itemId))),
+      ),
+    withdrawTarget: (target, transaction) =>
+      runAfterCommit(transaction, () =>
+        enqueueTask(() => notifier.cancel([getTargetKey(target)])),
+      ),
     registerVisibleTarget(target) {
       const registration = { key: getTargetKey(target) };
       visibleTargets.add(registration);

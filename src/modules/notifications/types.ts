@@ -1,5 +1,6 @@
 import type { Unsubscribe } from '../../../common/subscription';
 import type { WakeUp } from '../../../common/wire/push';
+import type { Transaction } from '../../services/database/transaction';
 import type { NotificationTarget } from '../../services/device/notifications';
 
 /** The change feed topic for the notification settings. */
@@ -25,16 +26,19 @@ export interface NotificationSettings {
 }
 
 /**
- * `show…` and `withdraw…` return at once, never throw, and run in the order
- * of their calls once the database is free, so they are safe in a transaction.
+ * `show…` and `withdraw…` return at once, never throw, and run in the order of their calls.
+ * Inside a transaction, pass it: they then run after its commit, and not after a rollback.
  */
 export interface NotificationsModule {
   /** Does nothing if the sender is screened out, Do not disturb is on or the target is on screen. */
-  showNotification(request: NotificationRequest): void;
+  showNotification(
+    request: NotificationRequest,
+    transaction?: Transaction,
+  ): void;
   /** For items that were edited, deleted, read or have disappeared. */
-  withdrawNotifications(ids: string[]): void;
+  withdrawNotifications(ids: string[], transaction?: Transaction): void;
   /** For a conversation, mailbox or call list that was read or deleted. */
-  withdrawTarget(target: NotificationTarget): void;
+  withdrawTarget(target: NotificationTarget, transaction?: Transaction): void;
   /** Suppresses the target's notifications while the app is in the foreground. See `useVisibleTarget`. */
   registerVisibleTarget(target: NotificationTarget): Unsubscribe;
   /** Reports tapped notifications, including one tapped before the listener was added. */

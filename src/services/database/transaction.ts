@@ -33,12 +33,19 @@ export async function runTransaction<Result>(
   return result;
 }
 
-/** Runs `callback` once after the commit, however often it is added, and not after a rollback. */
+/**
+ * Runs `callback` once after the commit, however often it is added, and not after a rollback.
+ * With no `transaction`, it runs at once.
+ */
 export function runAfterCommit(
-  transaction: Transaction,
+  transaction: Transaction | undefined,
   callback: () => void,
 ): void {
-  getCommitCallbacks(transaction).push(callback);
+  if (transaction) {
+    getCommitCallbacks(transaction).push(callback);
+  } else {
+    callback();
+  }
 }
 
 /** Undoes only the effects of `work` if it throws, and rethrows. */

@@ -21,11 +21,7 @@ export function createChangeFeed(): ChangeFeed {
     publish(topic, transaction) {
       const callback = callbacks.get(topic) ?? (() => emitter.emit(topic));
       callbacks.set(topic, callback);
-      if (transaction) {
-        runAfterCommit(transaction, callback);
-      } else {
-        callback();
-      }
+      runAfterCommit(transaction, callback);
     },
     subscribe: emitter.subscribe,
   };

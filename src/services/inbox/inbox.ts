@@ -18,6 +18,10 @@ import type { Device } from '../device';
 import type { BackgroundTasks } from '../events/backgroundTasks';
 import type { SocketClient } from '../socket/types';
 import type { Delivery, Inbox, LineSource, OwnLine } from './types';
+import {
+  keepUnappliedEnvelope,
+  retryUnappliedEnvelopes,
+} from './unappliedEnvelopes';
 
 interface InboxOptions {
   clock: Clock;
@@ -97,7 +101,13 @@ export function createInbox({
         openSealedItem(device.sodium, decodeBase64(body), delivery.line.keys),
       ),
     );
-    return sealedItemHandlers.get(item.type)?.(delivery, item);
+    const handler = sealedItemHandlers.get(item.type);
+    if (!handler) {
+      throw new Error(
+        `no sealed item handler is registered for type "${item.type}"`,
+      );
+    }
+    return handler(delivery, item);
   }
 
   async function applyDelivery(delivery: Delivery): Promise<void> {
@@ -112,6 +122,10 @@ export function createInbox({
       // A full disk leaves the batch on the server; one malformed envelope must not block the queue.
       if (isStorageFailure(error)) {
         throw error;
+      }
+      // It may be from a newer server. A peer's envelope leaves a gap instead.
+      if (!delivery.envelope.sender) {
+        await keepUnappliedEnvelope(delivery);
       }
       device.reportError(error);
     }
@@ -172,6 +186,9 @@ export function createInbox({
 
   return {
     start(lineSource) {
+      tasks.run(() =>
+        retryUnappliedEnvelopes(database, lineSource, dispatchDelivery),
+      );
       socket.onConnected(pruneProcessedEnvelopes);
       for (const name of INCOMING_EVENT_NAMES) {
         socket.subscribe(

@@ -518,7 +518,8 @@ describe('mail between Selvary addresses', () => {
   });
 
   it('fails when the directory gives another key than the pinned one', async () => {
-    await phone.query('insert into mail_pinned_keys values (?, ?, ?)', [
+    await phone.query('insert into mail_pinned_keys values (?, ?, ?, ?)', [
+      'earlier mail',
       persona.id,
       recipient.address,
       'another key',

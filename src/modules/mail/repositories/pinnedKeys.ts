@@ -1,22 +1,39 @@
-import type { Database } from '../../../services/database/transaction';
+import type { Transaction } from '../../../services/database/transaction';
+import type { PinnedKeyRow } from '../tables';
 
 /**
- * Remembers the first key seen for `address`, and returns false for any other.
+ * Returns false, and stores nothing, if the persona's other mail has another key for the address.
  * An address keeps its keys for life, so another key means an impostor.
  */
 export async function pinIdentityKey(
-  database: Database,
-  personaId: string,
-  address: string,
-  identityPublicKey: string,
+  transaction: Transaction,
+  row: PinnedKeyRow,
 ): Promise<boolean> {
-  const pinned = await database
+  const address = row.address.toLowerCase();
+  const pinned = await transaction
+    .selectFrom('mailPinnedKeys')
+    .select('identityPublicKey')
+    .where('personaId', '=', row.personaId)
+    .where('address', '=', address)
+    .limit(1)
+    .executeTakeFirst();
+  if (pinned && pinned.identityPublicKey !== row.identityPublicKey) {
+    return false;
+  }
+  await transaction
     .insertInto('mailPinnedKeys')
-    .values({ personaId, address: address.toLowerCase(), identityPublicKey })
-    .onConflict(conflict =>
-      conflict.columns(['personaId', 'address']).doUpdateSet({ personaId }),
-    )
-    .returning('identityPublicKey')
-    .executeTakeFirstOrThrow();
-  return pinned.identityPublicKey === identityPublicKey;
+    .values({ ...row, address })
+    .onConflict(conflict => conflict.doNothing())
+    .execute();
+  return true;
+}
+
+/** A backup can hold the keys of mail that the server has since deleted. */
+export async function deleteOrphanedKeys(
+  transaction: Transaction,
+): Promise<void> {
+  await transaction
+    .deleteFrom('mailPinnedKeys')
+    .where('mailId', 'not in', query => query.selectFrom('mails').select('id'))
+    .execute();
 }

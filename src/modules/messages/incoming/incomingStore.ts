@@ -1,5 +1,6 @@
 import type { Insertable } from 'kysely';
 import type { ClientContext } from '../../../app/clientContext';
+import type { Transaction } from '../../../services/database/transaction';
 import { generateId } from '../../../services/keys/generateId';
 import type { NotificationsModule } from '../../notifications/types';
 import { updateConversation } from '../repositories/conversations';
@@ -19,7 +20,7 @@ export interface IncomingStore {
     conversation: Conversation,
     values: IncomingValues,
   ): Promise<Message>;
-  notifyUser(message: Message): void;
+  notifyUser(transaction: Transaction, message: Message): void;
 }
 
 export function createIncomingStore(
@@ -50,14 +51,20 @@ export function createIncomingStore(
       });
     },
 
-    notifyUser({ id, personaId, conversationId, sender, text, isUnread }) {
+    notifyUser(
+      transaction,
+      { id, personaId, conversationId, sender, text, isUnread },
+    ) {
       if (isUnread) {
-        notifications.showNotification({
-          id,
-          target: { kind: 'message', personaId, conversationId },
-          sender,
-          text: text || undefined,
-        });
+        notifications.showNotification(
+          {
+            id,
+            target: { kind: 'message', personaId, conversationId },
+            sender,
+            text: text || undefined,
+          },
+          transaction,
+        );
       }
     },
   };

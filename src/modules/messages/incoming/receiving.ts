@@ -99,7 +99,10 @@ export function registerMessageHandler({
     await receipts.addReceipt(transaction, conversation, message);
     await dispatcher.releaseContents(arrival, getMessageDependencyKey(message));
     // A released edit or deletion may have changed it.
-    incomingStore.notifyUser(await getMessage(transaction, message.id));
+    incomingStore.notifyUser(
+      transaction,
+      await getMessage(transaction, message.id),
+    );
   }
 
   dispatcher.onContent(

@@ -80,7 +80,7 @@ export function registerUpdateHandlers(
         revision,
         editedAt,
       });
-      notifications.withdrawNotifications([message.id]);
+      notifications.withdrawNotifications([message.id], arrival.transaction);
     }
   });
 
@@ -95,7 +95,7 @@ export function registerUpdateHandlers(
           message.id,
           arrival.envelope.acceptedAt,
         );
-        notifications.withdrawNotifications([message.id]);
+        notifications.withdrawNotifications([message.id], arrival.transaction);
       }
     },
   );

@@ -193,7 +193,7 @@ export function createMessageActions(
       changeMessage(messageId, async (transaction, message) => {
         await cancelSend(transaction, message);
         await deleteMessageRow(transaction, messageId);
-        notifications.withdrawNotifications([messageId]);
+        notifications.withdrawNotifications([messageId], transaction);
       }),
 
     setReaction: (messageId, emoji) =>

@@ -97,7 +97,7 @@ export const BACKUP_TABLES: BackupTable[] = [
   defineTable('essentials', 'screening_switches', { key: ['persona_id'] }),
   defineTable('essentials', 'call_settings', { key: ['persona_id'] }),
   defineTable('essentials', 'mail_pinned_keys', {
-    key: ['persona_id', 'address'],
+    key: ['mail_id', 'address'],
   }),
   defineTable('history', 'media_files', {
     afterRestore:
@@ -127,6 +127,10 @@ export const BACKUP_TABLES: BackupTable[] = [
     personaId: selectPersonaId('lines', 'outgoing_updates.line_id'),
   }),
   calls,
+  defineTable('history', 'unapplied_envelopes', {
+    key: ['position'],
+    personaId: selectPersonaId('lines', 'unapplied_envelopes.line_id'),
+  }),
   defineTable('history', 'mail_drafts'),
   mailDraftFiles,
 ];

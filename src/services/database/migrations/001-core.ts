@@ -49,4 +49,10 @@ export const coreMigration: string[] = [
     primary key (line_id, sender_line_id, id)
   ) without rowid`,
   'create index processed_envelopes_by_age on processed_envelopes (accepted_at)',
+  `create table unapplied_envelopes (
+    position integer primary key,
+    line_id text not null references lines on delete cascade,
+    event_name text not null,
+    envelope text not null
+  )`,
 ];

@@ -52,12 +52,15 @@ export const mailMigration: string[] = [
     is_filled integer not null
   )`,
   'insert into mail_sync_state values (1, 0, 0)',
+  // mail_id has no foreign key, because a restore imports these rows before it fetches the mail.
   `create table mail_pinned_keys (
+    mail_id text not null,
     persona_id text not null references personas on delete cascade,
     address text not null,
     identity_public_key text not null,
-    primary key (persona_id, address)
+    primary key (mail_id, address)
   ) without rowid`,
+  'create index mail_pinned_keys_by_address on mail_pinned_keys (persona_id, address)',
   `create table mail_drafts (
     id text primary key,
     persona_id text not null references personas on delete cascade,
@@ -98,6 +101,7 @@ export const mailMigration: string[] = [
   `create trigger mail_deleted after delete on mails begin
     ${DISCOUNT_OLD_ROW}
     delete from mail_search where rowid = old.position;
+    delete from mail_pinned_keys where mail_id = old.id;
   end`,
   createBulkDeletionTrigger(
     { table: 'mails', searchTable: 'mail_search' },
