@@ -1,22 +1,20 @@
 import { Mutex } from 'async-mutex';
-import { MINUTE_MS } from '../../../common/clock';
 import { decodeBase64, encodeBase64 } from '../../../common/encoding';
 import { getErrorCode } from '../../../common/errors';
 import { hashParty, SCREENING_KEY_BYTES } from '../../../common/screening';
 import type { ScreenedParty } from '../../../common/screening';
-import type { Unsubscribe } from '../../../common/subscription';
 import { screeningEndpoints } from '../../../common/wire/screening';
 import type {
   ScreeningChange,
   ScreeningListChange,
 } from '../../../common/wire/screening';
 import type { ClientContext } from '../../app/clientContext';
-import { getBackoffDelayMs } from '../../services/clock/backoff';
 import {
   runAfterCommit,
   runTransaction,
 } from '../../services/database/transaction';
 import type { Transaction } from '../../services/database/transaction';
+import { createRetryingTask } from '../../services/events/retryingTask';
 import { selectContacts } from './contactRepository';
 import { listContactParties } from './parsing';
 import { selectBlockedRows, selectSwitches } from './screeningRepository';
@@ -67,8 +65,6 @@ export function createScreeningUploader({
   tasks,
 }: ClientContext): ScreeningUploader {
   const uploadMutex = new Mutex();
-  let failureCount = 0;
-  let cancelRetry: Unsubscribe | undefined;
 
   async function uploadPersona(upload: ScreeningUploadsTable): Promise<void> {
     const { personaId, revision } = upload;
@@ -92,30 +88,18 @@ export function createScreeningUploader({
 
   function flushUploads(): Promise<void> {
     return uploadMutex.runExclusive(async () => {
-      cancelRetry?.();
       const uploads = await database
         .selectFrom('screeningUploads')
         .selectAll()
         .whereRef('revision', '>', 'uploadedRevision')
         .execute();
-      try {
-        for (const upload of uploads) {
-          await uploadPersona(upload);
-        }
-        failureCount = 0;
-      } catch (error) {
-        if (device.network.isOnline()) {
-          cancelRetry = tasks.runAfter(
-            getBackoffDelayMs(failureCount++, MINUTE_MS),
-            flushUploads,
-          );
-        }
-        throw error;
+      for (const upload of uploads) {
+        await uploadPersona(upload);
       }
     });
   }
 
-  const startFlush = (): void => tasks.run(flushUploads);
+  const startFlush = createRetryingTask({ device, tasks }, flushUploads);
 
   socket.onConnected(flushUploads);
 

@@ -1,12 +1,10 @@
 import { Mutex } from 'async-mutex';
-import { MINUTE_MS } from '../../../common/clock';
-import type { Unsubscribe } from '../../../common/subscription';
 import { mailEndpoints, MAX_MAILS_PER_UPDATE } from '../../../common/wire/mail';
 import type { MailRecord } from '../../../common/wire/mail';
-import { getBackoffDelayMs } from '../../services/clock/backoff';
 import { toSqlBoolean } from '../../services/database/tables';
 import { runTransaction } from '../../services/database/transaction';
 import type { Database } from '../../services/database/transaction';
+import { createRetryingTask } from '../../services/events/retryingTask';
 import type { OwnLine } from '../lines/types';
 import type { MailContext } from './dependencies';
 import { encryptReadState } from './records';
@@ -18,25 +16,15 @@ import { MAIL_TOPIC } from './types';
 
 export interface MailSync {
   syncMail(): Promise<void>;
-  /** Syncs in the background, and retries with backoff while connected. */
+  /** Syncs in the background, and retries with backoff. */
   scheduleSync(): void;
 }
 
 export function createMailSync(context: MailContext): MailSync {
-  const {
-    api,
-    changes,
-    database,
-    lines,
-    notifications,
-    personas,
-    socket,
-    tasks,
-  } = context;
+  const { api, changes, database, lines, notifications, personas, socket } =
+    context;
   const mutex = new Mutex();
   let waitingSync: Promise<void> | null = null;
-  let cancelRetry: Unsubscribe | undefined;
-  let failureCount = 0;
 
   async function pushChanges(): Promise<void> {
     const rows = await database
@@ -136,23 +124,6 @@ export function createMailSync(context: MailContext): MailSync {
     return waitingSync;
   }
 
-  async function syncWithRetry(): Promise<void> {
-    if (socket.getStatus() !== 'connected') {
-      return;
-    }
-    try {
-      await syncMail();
-      failureCount = 0;
-    } catch (error) {
-      cancelRetry?.();
-      cancelRetry = tasks.runAfter(
-        getBackoffDelayMs(failureCount++, MINUTE_MS),
-        syncWithRetry,
-      );
-      throw error;
-    }
-  }
-
-  socket.onConnected(syncWithRetry);
-  return { syncMail, scheduleSync: () => tasks.run(syncWithRetry) };
+  socket.onConnected(syncMail);
+  return { syncMail, scheduleSync: createRetryingTask(context, syncMail) };
 }

@@ -1,5 +1,4 @@
 import { Mutex } from 'async-mutex';
-import { MINUTE_MS } from '../../../common/clock';
 import {
   AppError,
   getErrorCode,
@@ -15,6 +14,7 @@ import type { ClientContext } from '../../app/clientContext';
 import { CryptoError, requireLength } from '../../services/crypto/bytes';
 import { getEncryptedStreamLength } from '../../services/crypto/stream';
 import { runAfterCommit } from '../../services/database/transaction';
+import { createRetryingTask } from '../../services/events/retryingTask';
 import { generateId } from '../../services/keys/generateId';
 import { attachmentDescriptorSchema } from './descriptor';
 import { getStorePath, readEncryptedFile } from './fileStore';
@@ -26,8 +26,6 @@ import type { MediaFileRow } from './tables';
 import type { TransferControl, TransferRegistry } from './transferRegistry';
 import type { MediaModule } from './types';
 
-const QUEUE_RETRY_DELAY_MS = MINUTE_MS;
-
 const descriptorColumnsSchema = attachmentDescriptorSchema.omit({
   version: true,
 });
@@ -36,10 +34,9 @@ export function createDownloading(
   context: ClientContext,
   transfers: TransferRegistry,
 ): Pick<MediaModule, 'registerIncoming' | 'downloadFile'> {
-  const { api, database, device, socket, tasks } = context;
+  const { api, database, device, socket } = context;
   const { files } = device;
   const queueMutex = new Mutex();
-  let cancelQueueRetry: (() => void) | undefined;
 
   async function fetchParts(
     row: MediaFileRow,
@@ -115,7 +112,6 @@ export function createDownloading(
     transfers.run(fileId, control => runDownload(fileId, control));
 
   async function downloadQueuedFiles(): Promise<void> {
-    cancelQueueRetry?.();
     const rows = await database
       .selectFrom('mediaFiles')
       .select('id')
@@ -126,7 +122,6 @@ export function createDownloading(
         await downloadFile(id);
       } catch (error) {
         if (isRetryableError(getErrorCode(error))) {
-          cancelQueueRetry = tasks.runAfter(QUEUE_RETRY_DELAY_MS, drainQueue);
           throw error;
         }
       }
@@ -135,7 +130,7 @@ export function createDownloading(
 
   const drainQueue = (): Promise<void> =>
     queueMutex.runExclusive(downloadQueuedFiles);
-  const scheduleDrain = (): void => tasks.run(drainQueue);
+  const scheduleDrain = createRetryingTask(context, drainQueue);
   socket.onConnected(drainQueue);
 
   return {

@@ -4,6 +4,7 @@ import type { Unsubscribe } from '../../../common/subscription';
 import { personaEndpoints } from '../../../common/wire/personas';
 import type { ClientContext } from '../../app/clientContext';
 import { runTransaction } from '../../services/database/transaction';
+import { createRetryingTask } from '../../services/events/retryingTask';
 import { generateId } from '../../services/keys/generateId';
 import type { LinesModule } from '../lines/types';
 import { encryptDetails } from './encryptedDetails';
@@ -71,7 +72,7 @@ export function createPersonasModule(
   async function refreshStatuses(): Promise<void> {
     changes.publish(PERSONAS_TOPIC);
     await scheduleStatusRefresh();
-    await syncPersonas();
+    startSync();
   }
 
   function syncPersonas(): Promise<void> {
@@ -92,6 +93,8 @@ export function createPersonasModule(
       await scheduleStatusRefresh();
     });
   }
+
+  const startSync = createRetryingTask(context, syncPersonas);
 
   socket.onConnected(syncPersonas);
   tasks.run(scheduleStatusRefresh);
@@ -138,7 +141,7 @@ export function createPersonasModule(
           .execute();
         changes.publish(PERSONAS_TOPIC, transaction);
       });
-      tasks.run(syncPersonas);
+      startSync();
     },
   };
 }

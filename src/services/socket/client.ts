@@ -18,6 +18,7 @@ import type { Device } from '../device';
 import type { KeyPair } from '../device/sodium';
 import type { BackgroundTasks } from '../events/backgroundTasks';
 import { createEmitter } from '../events/createEmitter';
+import { createRetryingTask } from '../events/retryingTask';
 import type { ConnectionStatus, SocketClient } from './types';
 
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 15_000;
@@ -155,10 +156,15 @@ export function createSocketClient({
   return {
     getStatus: () => status,
     onStatusChange: statusChanges.subscribe,
-    onConnected: task =>
-      statusChanges.subscribe(
-        newStatus => newStatus === 'connected' && tasks.run(task),
-      ),
+    onConnected(task) {
+      const startTask = createRetryingTask({ device, tasks }, async () => {
+        // Otherwise the next connection starts it.
+        if (status === 'connected') {
+          await task();
+        }
+      });
+      statusChanges.subscribe(startTask);
+    },
     async request(request, payload) {
       if (status !== 'connected') {
         throw new AppError('NO_CONNECTION');

@@ -9,8 +9,8 @@ export type ConnectionStatus =
 export interface SocketClient {
   getStatus(): ConnectionStatus;
   onStatusChange(listener: (status: ConnectionStatus) => void): Unsubscribe;
-  /** Runs `task` in the background after each successful authentication. */
-  onConnected(task: () => Promise<unknown>): Unsubscribe;
+  /** Runs `task` in the background after each authentication, and retries a retryable failure with backoff. */
+  onConnected(task: () => Promise<unknown>): void;
   /** Rejects with an `AppError`: NO_CONNECTION if not connected or not acknowledged in time. */
   request<R extends SocketRequest>(
     request: R,

@@ -5,15 +5,22 @@ import { waitUntil } from '../../support/waitUntil';
 
 let server;
 let phone;
+const deletionHook = jest.fn();
 
 beforeAll(async () => {
   server = await startTestServer();
+  server.modules.personas.onPersonaDeleting(deletionHook);
 });
 beforeEach(async () => {
   phone = await startTestPhone(server.url);
 });
 afterEach(() => phone.close());
 afterAll(() => server.close());
+
+const waitForRelease = ({ e164 }) =>
+  waitUntil(async () =>
+    expect(await phone.modules.sessions.lookUpPeer(e164)).toBeNull(),
+  );
 
 test('a persona deleted offline loses its number once the phone reconnects', async () => {
   const { id, number } = await phone.createPersona();
@@ -23,9 +30,28 @@ test('a persona deleted offline loses its number once the phone reconnects', asy
   expect(await phone.modules.personas.listPersonas()).toEqual([]);
 
   phone.device.network.setOnline(true);
-  await waitUntil(async () =>
-    expect(await phone.modules.sessions.lookUpPeer(number.e164)).toBeNull(),
-  );
+  await waitForRelease(number);
+});
+
+test('a deletion that fails on the server is retried', async () => {
+  const { id, number } = await phone.createPersona();
+  deletionHook.mockRejectedValueOnce(new Error('transaction aborted'));
+
+  await phone.modules.personas.deletePersona(id);
+
+  await waitForRelease(number);
+});
+
+test('a deletion that fails on reconnecting is retried within that connection', async () => {
+  const { id, number } = await phone.createPersona();
+  phone.device.network.setOnline(false);
+  await phone.modules.personas.deletePersona(id);
+  await phone.restart();
+  deletionHook.mockRejectedValueOnce(new Error('transaction aborted'));
+
+  phone.device.network.setOnline(true);
+
+  await waitForRelease(number);
 });
 
 test('a persona is expiring during its last 24 hours', async () => {
