@@ -140,6 +140,7 @@ export function createMessagesModule(
     }),
     startConversation: routing.startConversation,
     sendMessage,
+    createMessageId: composing.createMessageId,
     sendMessages: composing.sendMessages,
     sendText: (id, text) => sendMessage(id, { text }),
     retryMessage: composing.retryMessage,

@@ -130,6 +130,8 @@ export interface ConversationSummary extends Conversation {
 
 /** At least one of `text`, `fileId` and `location`. */
 export interface MessageInput {
+  /** From `createMessageId`, for a caller that shows the message before it is stored. */
+  id?: string;
   text?: string;
   fileId?: string;
   location?: Coordinates;
@@ -246,6 +248,7 @@ export interface MessagesModule
   saveDraft(conversationId: string, draft: string): Promise<void>;
   /** Null turns disappearing messages off. Encrypted conversations only. */
   setTimer(conversationId: string, timerMs: number | null): Promise<void>;
+  createMessageId(): string;
   /** Resolves once the message is stored as `sending`. Accepts the conversation. */
   sendMessage(conversationId: string, input: MessageInput): Promise<Message>;
   /** Stores all of `inputs` or none. */

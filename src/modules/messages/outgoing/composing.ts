@@ -34,7 +34,7 @@ import type { Sending } from './sending';
 /** Stores what the user writes as `sending` messages. */
 export interface Composing extends Pick<
   MessagesModule,
-  'sendMessages' | 'retryMessage'
+  'createMessageId' | 'sendMessages' | 'retryMessage'
 > {
   queueNotice(
     transaction: Transaction,
@@ -57,6 +57,8 @@ export function createComposing(
   { clock, database, device }: ClientContext,
   { acceptance, media, sending }: ComposingDependencies,
 ): Composing {
+  const createMessageId = (): string => generateId(device.sodium);
+
   async function requeueMessage(
     transaction: Transaction,
     message: Message,
@@ -87,10 +89,10 @@ export function createComposing(
     transaction: Transaction,
     conversation: Conversation,
     body: BodyValues,
+    id: string = createMessageId(),
   ): Promise<Message> {
     await acceptance.acceptConversation(transaction, conversation);
     await requeueFailedNotices(transaction, conversation.id);
-    const id = generateId(device.sodium);
     const message = await insertMessage(transaction, {
       ...body,
       id,
@@ -147,6 +149,7 @@ export function createComposing(
   };
 
   return {
+    createMessageId,
     queueNotice,
 
     sendNotice: (conversationId, notice) =>
@@ -167,7 +170,9 @@ export function createComposing(
             conversationId,
           );
           const body = await parseBody(transaction, conversation, input);
-          messages.push(await queueMessage(transaction, conversation, body));
+          messages.push(
+            await queueMessage(transaction, conversation, body, input.id),
+          );
         }
         return messages;
       }),

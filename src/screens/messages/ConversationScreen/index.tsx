@@ -1,6 +1,8 @@
+import { useCallback } from 'react';
 import type { ReactElement } from 'react';
 import { QueryBoundary, Screen } from '../../../components';
 import { useConversation } from '../../../modules/messages/hooks';
+import type { MessageCursor } from '../../../modules/messages/types';
 import { useVisibleTarget } from '../../../modules/notifications/hooks';
 import { useActivePersona } from '../../../modules/personas/hooks';
 import type { PersonaScreenProps } from '../../../navigation/types';
@@ -15,6 +17,10 @@ export function ConversationScreen({
 }: PersonaScreenProps<'Conversation'>): ReactElement {
   const { conversationId, target } = route.params;
   const conversationQuery = useConversation(conversationId);
+  const setTarget = useCallback(
+    (newTarget?: MessageCursor) => navigation.setParams({ target: newTarget }),
+    [navigation],
+  );
   useVisibleTarget({
     kind: 'message',
     personaId: useActivePersona().id,
@@ -33,9 +39,7 @@ export function ConversationScreen({
           <ConversationBody
             conversation={conversation}
             target={target}
-            onTargetChange={newTarget =>
-              navigation.setParams({ target: newTarget })
-            }
+            onTargetChange={setTarget}
           />
         )}
       </QueryBoundary>

@@ -48,7 +48,7 @@ export function Composer({
 }: ComposerProps): ReactElement | null {
   const context = useFormatContext();
   const { t } = context;
-  const sendMessages = useSendMessages(conversation.id);
+  const sendMessages = useSendMessages(conversation);
   const { confirmSend, confirmation } = useFallbackConfirmation(conversation);
   const quoteQuery = useMessage(quotedMessageId);
   const [text, setText] = useDraft(conversation);

@@ -1,5 +1,5 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -22,6 +22,7 @@ import { MessageEditor } from './MessageEditor';
 import { MessageList } from './MessageList';
 import { MessageMenu } from './MessageMenu';
 import type { MessageSelection } from './MessageMenu';
+import type { MessageRowHandlers } from './MessageRow';
 
 interface ConversationBodyProps {
   conversation: Conversation;
@@ -43,6 +44,10 @@ export function ConversationBody({
   const [selection, setSelection] = useState<MessageSelection | null>(null);
   const [quotedMessageId, setQuotedMessageId] = useState<string>();
   const [editedMessage, setEditedMessage] = useState<Message | null>(null);
+  const selectMessage = useCallback<MessageRowHandlers['onSelect']>(
+    (message, anchor) => setSelection({ message, anchor, isMenuOpen: true }),
+    [],
+  );
 
   return (
     <>
@@ -52,9 +57,7 @@ export function ConversationBody({
           key={target?.position}
           conversation={conversation}
           target={target}
-          onSelect={(message, anchor) =>
-            setSelection({ message, anchor, isMenuOpen: true })
-          }
+          onSelect={selectMessage}
           onShowMessage={onTargetChange}
         />
         {target && (
@@ -96,7 +99,7 @@ export function ConversationBody({
           isHidden={isBlocked || editedMessage !== null}
           quotedMessageId={quotedMessageId}
           onClearQuote={() => setQuotedMessageId(undefined)}
-          onSent={() => onTargetChange(undefined)}
+          onSent={() => target && onTargetChange(undefined)}
         />
       </View>
       {selection && (

@@ -55,7 +55,9 @@ export function MessageList({
     ) : (
       <MessageRow
         {...handlers}
-        conversation={conversation}
+        isGroup={conversation.isGroup}
+        transport={conversation.transport}
+        closedReason={conversation.closedReason}
         message={message}
         startsRun={startsRun}
         isHighlighted={message.position === target?.position}

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { GestureResponderEvent } from 'react-native';
@@ -25,16 +26,20 @@ export interface MessageRowHandlers {
   onShowMessage(target: MessageCursor): void;
 }
 
-interface MessageRowProps extends MessageRowHandlers {
-  conversation: Conversation;
+interface MessageRowProps
+  extends
+    MessageRowHandlers,
+    Pick<Conversation, 'isGroup' | 'transport' | 'closedReason'> {
   message: TimelineMessage;
   /** Whether the previous row is by someone else. */
   startsRun: boolean;
   isHighlighted: boolean;
 }
 
-export function MessageRow({
-  conversation: { isGroup, transport, closedReason },
+function Row({
+  isGroup,
+  transport,
+  closedReason,
   message,
   startsRun,
   isHighlighted,
@@ -128,6 +133,9 @@ export function MessageRow({
     </View>
   );
 }
+
+/** Memoised, because the list renders again on every change to any message. */
+export const MessageRow = memo(Row);
 
 const useStyles = createStyles(({ colours, spacing }) => ({
   row: {

@@ -1,0 +1,4 @@
+export * from './conversations';
+export * from './groups';
+export * from './messages';
+export * from './timeline';
