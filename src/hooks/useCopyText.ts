@@ -4,11 +4,12 @@ import { showToast } from '../services/toast';
 import { useDevice } from './useDevice';
 
 /** Returns a function that writes `text` to the clipboard and confirms with a toast. */
-export function useCopyText(): (text: string) => void {
+export function useCopyText({ isSecret = false } = {}): (text: string) => void {
   const { clipboard } = useDevice();
   const { t } = useTranslation();
   return useMutation({
-    mutationFn: (text: string) => clipboard.writeText(text),
+    mutationFn: (text: string) =>
+      isSecret ? clipboard.writeSecret(text) : clipboard.writeText(text),
     onSuccess: () => showToast(t('copied')),
   }).mutate;
 }

@@ -244,6 +244,17 @@ test.each(Object.entries(ONBOARDING_ROUTES))(
   },
 );
 
+test('copies the recovery key as a secret', async () => {
+  const writeSecret = jest.spyOn(phone.device.clipboard, 'writeSecret');
+  await renderApp();
+  act(() => navigationRef.navigate('RecoveryKey'));
+
+  fireEvent.press(await screen.findByText('Show my key'));
+  fireEvent.press(await screen.findByText('Copy key'));
+
+  await waitFor(() => expect(writeSecret).toHaveBeenCalledTimes(1));
+});
+
 test('renders a ringing call', async () => {
   await renderApp();
   await account.ringSeller();

@@ -21,11 +21,13 @@ export function createOffsetClock(): OffsetClock {
 
 export function createMemoryClipboard(): Clipboard {
   let clipboardText = '';
+  async function writeText(text: string): Promise<void> {
+    clipboardText = text;
+  }
   return {
     readText: async () => clipboardText,
-    async writeText(text) {
-      clipboardText = text;
-    },
+    writeText,
+    writeSecret: writeText,
   };
 }
 

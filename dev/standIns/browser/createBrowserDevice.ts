@@ -55,7 +55,11 @@ export async function createBrowserDevice(
     ...createBrowserLockDevice(context),
     ...createBrowserBillingDevice(context),
     appState: createBrowserAppState(switches),
-    clipboard: navigator.clipboard,
+    clipboard: {
+      readText: () => navigator.clipboard.readText(),
+      writeText: text => navigator.clipboard.writeText(text),
+      writeSecret: text => navigator.clipboard.writeText(text),
+    },
     clock: systemClock,
     databaseFile,
     dialogs,

@@ -13,6 +13,8 @@ export interface AppStateMonitor {
 export interface Clipboard {
   readText(): Promise<string>;
   writeText(text: string): Promise<void>;
+  /** Like `writeText`, with the platform's protections for a copied password. */
+  writeSecret(text: string): Promise<void>;
 }
 
 export interface UrlOpener {

@@ -33,7 +33,7 @@ export function KeyExportFlow({
   const { t } = useTranslation('recovery');
   const styles = useStyles();
   const navigation = useNavigation();
-  const copyText = useCopyText();
+  const copyText = useCopyText({ isSecret: true });
   const {
     control,
     formState: { isValid },
