@@ -4,7 +4,7 @@ import {
   unlink,
 } from '@dr.pogodin/react-native-fs';
 import { bytesToHex } from '@noble/hashes/utils.js';
-import { isSQLCipher, open } from '@op-engineering/op-sqlite';
+import { open } from '@op-engineering/op-sqlite';
 import type { DB, Scalar } from '@op-engineering/op-sqlite';
 import type { DatabaseFile, SqlConnection, SqlValue } from '../device/storage';
 
@@ -36,15 +36,22 @@ function createConnection(database: DB): SqlConnection {
   };
 }
 
+/**
+ * Plain SQLite would store plaintext. The library's `isSQLCipher` reports only a compiler flag,
+ * and iOS also links plain SQLite, for AsyncStorage and WebRTC, under the same symbol names.
+ */
+async function assertSqlCipher(database: DB): Promise<void> {
+  const { rows } = await database.execute('pragma cipher_version');
+  if (rows.length === 0) {
+    throw new Error(
+      'pragma cipher_version is empty: op-sqlite is not linked against SQLCipher',
+    );
+  }
+}
+
 export const sqlCipherDatabaseFile: DatabaseFile = {
   exists: () => exists(`${DATABASE_DIRECTORY}/${DATABASE_NAME}`),
   async open(key) {
-    // Plain SQLite ignores encryptionKey and would store plaintext.
-    if (!isSQLCipher()) {
-      throw new Error(
-        'op-sqlite was built without SQLCipher; set "op-sqlite": {"sqlcipher": true} in package.json',
-      );
-    }
     const database = open({
       name: DATABASE_NAME,
       location: DATABASE_DIRECTORY,
@@ -52,6 +59,7 @@ export const sqlCipherDatabaseFile: DatabaseFile = {
       encryptionKey: `x'${bytesToHex(key)}'`,
     });
     try {
+      await assertSqlCipher(database);
       // SQLCipher detects a wrong key only on the first read.
       await database.execute('select count(*) from sqlite_master');
     } catch (error) {

@@ -1,28 +1,30 @@
-import { isSQLCipher, open } from '@op-engineering/op-sqlite';
+import { open } from '@op-engineering/op-sqlite';
 import { sqlCipherDatabaseFile } from '../../../src/services/native/sqlite';
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   DocumentDirectoryPath: '/documents',
 }));
 jest.mock('@op-engineering/op-sqlite', () => ({
-  isSQLCipher: jest.fn(),
   open: jest.fn(),
 }));
 
 const KEY = new Uint8Array(32).fill(0x0a);
+const CIPHER_VERSION_RESULT = {
+  rows: [{ cipher_version: '4.21.0 community' }],
+};
 const database = { execute: jest.fn(), close: jest.fn() };
 
 beforeEach(() => {
   jest.resetAllMocks();
-  isSQLCipher.mockReturnValue(true);
+  database.execute.mockResolvedValue(CIPHER_VERSION_RESULT);
   open.mockReturnValue(database);
 });
 
-test('creates no file in a build without SQLCipher', async () => {
-  isSQLCipher.mockReturnValue(false);
+test('closes the database and rejects if the engine is plain SQLite', async () => {
+  database.execute.mockResolvedValue({ rows: [] });
 
   await expect(sqlCipherDatabaseFile.open(KEY)).rejects.toThrow('SQLCipher');
-  expect(open).not.toHaveBeenCalled();
+  expect(database.close).toHaveBeenCalled();
 });
 
 test('passes the key in raw key syntax', async () => {
@@ -32,7 +34,9 @@ test('passes the key in raw key syntax', async () => {
 });
 
 test('closes the database and rejects if the first read fails', async () => {
-  database.execute.mockRejectedValue(new Error('file is not a database'));
+  database.execute
+    .mockResolvedValueOnce(CIPHER_VERSION_RESULT)
+    .mockRejectedValue(new Error('file is not a database'));
 
   await expect(sqlCipherDatabaseFile.open(KEY)).rejects.toThrow(
     'not a database',
