@@ -2,6 +2,7 @@ import { Platform } from 'react-native';
 import RNCallKeep from 'react-native-callkeep';
 import InCallManager from 'react-native-incall-manager';
 import type { CallAudio } from '../../device/calls';
+import { logError } from '../errorLog';
 
 export const nativeCallAudio: CallAudio = {
   setActive: isActive =>
@@ -15,7 +16,11 @@ export const nativeCallAudio: CallAudio = {
       : InCallManager.stopRingback(),
   setSpeaker(callId, isOn) {
     InCallManager.setForceSpeakerphoneOn(isOn);
-    // Android's Telecom owns the route of a call that it manages.
-    RNCallKeep.toggleAudioRouteSpeaker(callId, isOn);
+    if (Platform.OS === 'android') {
+      // Telecom owns the route of a call that it manages. 'Phone' is the headset or the earpiece.
+      RNCallKeep.setAudioRoute(callId, isOn ? 'Speaker' : 'Phone').catch(
+        logError,
+      );
+    }
   },
 };
