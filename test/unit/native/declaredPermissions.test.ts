@@ -79,6 +79,8 @@ test.each([
   // The app lock and the share sheet's Save Image prompt without a handler.
   'FaceID',
   'PhotoLibraryAdd',
+  // Never shown. The geolocation library links the API, and its guide requires the string.
+  'LocationAlwaysAndWhenInUse',
 ])('iOS has an English and a French purpose string for %s', name => {
   const key = `NS${name}UsageDescription`;
   const { en, fr } = JSON.parse(readText('ios/Selvary/InfoPlist.xcstrings'))
