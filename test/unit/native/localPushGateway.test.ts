@@ -1,5 +1,7 @@
 import { createLocalPushGateway } from '../../../dev/mobile/pushGateway';
 
+jest.useFakeTimers();
+
 const WAKE_UP = { kind: 'message' };
 const EVENT_TEXT = `data: ${JSON.stringify(WAKE_UP)}\n\n`;
 let gateway, request;
@@ -11,7 +13,7 @@ function receiveText(text) {
 
 beforeEach(async () => {
   request = {
-    abort: jest.fn(),
+    abort: jest.fn(() => request.onloadend()),
     open: jest.fn(),
     responseText: '',
     send: jest.fn(),
@@ -34,4 +36,18 @@ test('closes the stream on unregister', async () => {
   await gateway.unregister();
 
   expect(request.abort).toHaveBeenCalled();
+});
+
+test('reopens a stream that ends', () => {
+  request.onloadend();
+  jest.runAllTimers();
+
+  expect(request.send).toHaveBeenCalledTimes(2);
+});
+
+test('does not reopen the stream after unregister', async () => {
+  await gateway.unregister();
+  jest.runAllTimers();
+
+  expect(request.send).toHaveBeenCalledTimes(1);
 });
