@@ -18,6 +18,8 @@ export const numberOfferSchema = z.object({
 
 export type NumberOffer = z.infer<typeof numberOfferSchema>;
 
+const NUMBER_PATH = '/v1/personas/:personaId/number';
+
 export const numberEndpoints = {
   /** A random sample of available numbers whose national number starts with `prefix`. */
   search: {
@@ -32,9 +34,16 @@ export const numberEndpoints = {
   /** Releases the persona's previous number, if any. Idempotent by `line.id`. */
   assign: {
     method: 'PUT',
-    path: '/v1/personas/:personaId/number',
+    path: NUMBER_PATH,
     params: personaParamsSchema,
     body: z.object({ e164: e164Schema, line: newLineSchema }),
+    response: emptySchema,
+  },
+  /** Does nothing if the persona has no number. */
+  release: {
+    method: 'DELETE',
+    path: NUMBER_PATH,
+    params: personaParamsSchema,
     response: emptySchema,
   },
 } as const satisfies Record<string, Endpoint>;

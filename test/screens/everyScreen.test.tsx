@@ -66,7 +66,6 @@ const HUB_TABS = {
 };
 const PERSONA_ROUTES = {
   AddMembers: 'Landlord',
-  Address: /selvary\.test/,
   BlockedList: /spam\.example/,
   CardLink: 'Shopping card',
   ContactForm: 'Edit contact',

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { createStyles } from '../../theme';
@@ -18,6 +18,8 @@ interface ConfirmationSheetProps extends OverlayControlProps {
   /** `null` hides the cancel button. */
   cancelLabel?: string | null;
   destructive?: boolean;
+  /** Rendered between the message and the buttons. */
+  children?: ReactNode;
   /** Called after the sheet has closed. */
   onConfirm(): void;
 }
@@ -32,6 +34,7 @@ export function ConfirmationSheet({
   confirmLabel,
   cancelLabel,
   destructive = false,
+  children,
   onConfirm,
   onClose,
 }: ConfirmationSheetProps): ReactElement {
@@ -62,6 +65,7 @@ export function ConfirmationSheet({
           {message}
         </Text>
       </View>
+      {children}
       <View style={styles.buttons}>
         {cancelLabel !== null && (
           <Button

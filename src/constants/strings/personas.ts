@@ -3,7 +3,7 @@ import { defineStrings } from './defineStrings';
 export const personasStrings = defineStrings({
   en: {
     until: 'Until {{date}}',
-    confirmChange: 'Change',
+    change: { confirm: 'Change', replaces: 'replaces {{previous}}' },
     list: {
       title: 'Personas',
       count: '{{used}} of {{max}} personas',
@@ -74,7 +74,9 @@ export const personasStrings = defineStrings({
       noneAvailableMessage: 'Try another area code or country.',
       changeTitle: 'Change your number?',
       changeMessage:
-        'New: {{next}}\nOld: {{previous}}\nThe old number stops working at once and you can’t get it back. Nobody is told the new one.',
+        'The old number stops working at once and you can’t get it back. Nobody is told the new one.',
+      stopMessage:
+        '{{number}} stops working at once and you can’t get it back. Your conversations stay, but you can’t reply in them.',
     },
     address: {
       title: 'Email address',
@@ -83,15 +85,18 @@ export const personasStrings = defineStrings({
         'Keep this suggestion, which says nothing about you, or type your own.',
       field: 'Address',
       suggest: 'Suggest another',
-      get: 'Get an address',
+      getSuggested: 'Get a random address',
+      typeOwn: 'Type your own address',
+      ready: 'Your new address is ready',
       create: 'Create address',
-      manage: 'Manage address',
       change: 'Change address',
       copy: 'Copy address',
       delete: 'Delete address',
       deleted: 'Address deleted',
       permanent: 'Permanent',
       changeTitle: 'Change your address?',
+      changeMessage:
+        'The old address stops receiving mail at once and can never be used again. The mail you already have stays.',
       deleteTitle: 'Delete this address?',
       stopMessage:
         '{{address}} stops receiving mail at once and can never be used again. The mail you already have stays.',
@@ -109,6 +114,14 @@ export const personasStrings = defineStrings({
         taken: 'That address is taken. Try another.',
       },
     },
+    removal: {
+      titles: {
+        number: 'Remove your number?',
+        address: 'Remove your address?',
+        both: 'Remove your number and address?',
+      },
+      confirm: 'Remove',
+    },
     settings: { editHint: 'Name, colour, note, end date' },
     delete: {
       action: 'Delete persona',
@@ -121,7 +134,7 @@ export const personasStrings = defineStrings({
   },
   fr: {
     until: 'Jusqu’au {{date}}',
-    confirmChange: 'Changer',
+    change: { confirm: 'Changer', replaces: 'remplace {{previous}}' },
     list: {
       title: 'Personas',
       count: '{{used}} sur {{max}}',
@@ -192,7 +205,9 @@ export const personasStrings = defineStrings({
       noneAvailableMessage: 'Essayez un autre indicatif ou un autre pays.',
       changeTitle: 'Changer de numéro ?',
       changeMessage:
-        'Nouveau : {{next}}\nAncien : {{previous}}\nL’ancien numéro cesse aussitôt de fonctionner, définitivement. Personne n’est informé du nouveau.',
+        'L’ancien numéro cesse aussitôt de fonctionner, définitivement. Personne n’est informé du nouveau.',
+      stopMessage:
+        'Le {{number}} cesse aussitôt de fonctionner, définitivement. Vos conversations restent, mais vous ne pourrez plus y répondre.',
     },
     address: {
       title: 'Adresse e-mail',
@@ -201,15 +216,18 @@ export const personasStrings = defineStrings({
         'Gardez cette suggestion, qui ne dit rien de vous, ou saisissez la vôtre.',
       field: 'Adresse',
       suggest: 'Autre suggestion',
-      get: 'Obtenir une adresse',
+      getSuggested: 'Créer une adresse aléatoire',
+      typeOwn: 'Choisir votre adresse',
+      ready: 'Votre nouvelle adresse est prête',
       create: 'Créer l’adresse',
-      manage: 'Gérer l’adresse',
       change: 'Changer d’adresse',
       copy: 'Copier l’adresse',
       delete: 'Supprimer l’adresse',
       deleted: 'Adresse supprimée',
       permanent: 'Permanente',
       changeTitle: 'Changer d’adresse ?',
+      changeMessage:
+        'L’ancienne adresse cesse aussitôt de fonctionner, définitivement. Les e-mails déjà reçus sont conservés.',
       deleteTitle: 'Supprimer cette adresse ?',
       stopMessage:
         '{{address}} cesse aussitôt de recevoir des e-mails et ne pourra plus jamais servir. Les e-mails déjà reçus sont conservés.',
@@ -226,6 +244,14 @@ export const personasStrings = defineStrings({
         reserved: 'Cette adresse est réservée. Essayez-en une autre.',
         taken: 'Cette adresse est prise. Essayez-en une autre.',
       },
+    },
+    removal: {
+      titles: {
+        number: 'Supprimer votre numéro ?',
+        address: 'Supprimer votre adresse ?',
+        both: 'Supprimer le numéro et l’adresse ?',
+      },
+      confirm: 'Supprimer',
     },
     settings: { editHint: 'Nom, couleur, note, date de fin' },
     delete: {

@@ -79,9 +79,14 @@ export function useSetAddressExpiry(
   });
 }
 
+/** Deletion unmounts the caller, so a callback passed to `mutate` would not run; `onDeleted` does. */
 export function useDeleteAddress(
   personaId: string,
+  onDeleted: () => void,
 ): UseMutationResult<void, Error, void> {
   const { addresses } = useModules();
-  return useMutation({ mutationFn: () => addresses.deleteAddress(personaId) });
+  return useMutation({
+    mutationFn: () => addresses.deleteAddress(personaId),
+    onSuccess: onDeleted,
+  });
 }

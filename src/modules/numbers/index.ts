@@ -54,5 +54,9 @@ export function createNumbersModule(
       // The number is assigned even if this fails, and the next sync publishes again.
       await Promise.allSettled([publishNewLines()]);
     },
+    async releaseNumber(personaId) {
+      await api.request(numberEndpoints.release, { params: { personaId } });
+      await personas.syncPersonas();
+    },
   };
 }

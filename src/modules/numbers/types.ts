@@ -8,4 +8,6 @@ export interface NumbersModule {
   searchNumbers(country: Country, prefix: string): Promise<NumberOffer[]>;
   /** Releases the persona's previous number. Rejects with NUMBER_TAKEN. */
   assignNumber(personaId: string, e164: string): Promise<void>;
+  /** Keeps the persona and its history. */
+  releaseNumber(personaId: string): Promise<void>;
 }

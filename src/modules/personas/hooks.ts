@@ -2,7 +2,8 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 import { createContext, useContext, useRef } from 'react';
 import { useModules } from '../../hooks';
-import type { Persona, PersonaInput } from './types';
+import { applyEdit } from './applyEdit';
+import type { Persona, PersonaEdit, PersonaInput } from './types';
 
 const PERSONA_LIST_KEY = ['personas', 'list'];
 
@@ -55,12 +56,12 @@ export function useCreatePersona(): UseMutationResult<
   });
 }
 
-export function useUpdatePersona(
+export function useEditPersona(
   personaId: string,
-): UseMutationResult<void, Error, PersonaInput> {
-  const { personas } = useModules();
+): UseMutationResult<void, Error, PersonaEdit> {
+  const modules = useModules();
   return useMutation({
-    mutationFn: input => personas.updatePersona(personaId, input),
+    mutationFn: edit => applyEdit(modules, personaId, edit),
   });
 }
 

@@ -1,4 +1,5 @@
 import type { NumberOffer } from '../../../common/wire/numbers';
+import type { AddressInput } from '../addresses/types';
 
 /** The change topic for personas, their numbers and their addresses. */
 export const PERSONAS_TOPIC = 'personas';
@@ -12,6 +13,13 @@ export interface PersonaDetails {
 
 export interface PersonaInput extends PersonaDetails {
   expiresAt: number | null;
+}
+
+export interface PersonaEdit extends PersonaInput {
+  /** False releases the persona's number. */
+  keepsNumber: boolean;
+  /** Null deletes the persona's address. An existing address keeps its local part. */
+  address: AddressInput | null;
 }
 
 export interface PersonaNumber extends NumberOffer {

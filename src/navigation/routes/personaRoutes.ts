@@ -1,4 +1,3 @@
-import { AddressScreen } from '../../screens/personas/AddressScreen';
 import { CreatePersonaScreen } from '../../screens/personas/CreatePersonaScreen';
 import { EditPersonaScreen } from '../../screens/personas/EditPersonaScreen';
 import { NewAddressScreen } from '../../screens/personas/NewAddressScreen';
@@ -14,14 +13,12 @@ export const personaCreationScreens = {
 };
 
 export type PersonaParamList = {
-  Address: undefined;
   EditPersona: undefined;
   NewAddress: undefined;
   NumberPicker: undefined;
 };
 
 export const personaScreens = {
-  Address: AddressScreen,
   EditPersona: EditPersonaScreen,
   NewAddress: NewAddressScreen,
   NumberPicker: NumberPickerScreen,

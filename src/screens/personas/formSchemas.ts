@@ -19,11 +19,12 @@ const expirySchema = z
   .nullable()
   .refine(expiresAt => expiresAt === null || expiresAt > systemClock.now());
 
-export const personaFormSchema = z.object({
+const personaBaseSchema = z.object({
   name: createTextSchema(MAX_PERSONA_NAME_LENGTH).min(1),
   colour: z.string(),
   note: createTextSchema(MAX_PERSONA_NOTE_LENGTH),
   expiresAt: expirySchema,
+  includeNumber: z.boolean(),
 });
 
 export const addressFormSchema = z.object({
@@ -31,17 +32,13 @@ export const addressFormSchema = z.object({
   addressExpiresAt: expirySchema,
 });
 
-const newPersonaBaseSchema = personaFormSchema.extend({
-  includeNumber: z.boolean(),
-});
-
 /** The address fields are validated only while their toggle is on. */
-export const newPersonaFormSchema = z.discriminatedUnion('includeAddress', [
-  newPersonaBaseSchema.extend({
+export const personaFormSchema = z.discriminatedUnion('includeAddress', [
+  personaBaseSchema.extend({
     includeAddress: z.literal(true),
     ...addressFormSchema.shape,
   }),
-  newPersonaBaseSchema.extend({
+  personaBaseSchema.extend({
     includeAddress: z.literal(false),
     localPart: z.string(),
     addressExpiresAt: z.number().nullable(),
@@ -50,4 +47,3 @@ export const newPersonaFormSchema = z.discriminatedUnion('includeAddress', [
 
 export type PersonaFormValues = z.infer<typeof personaFormSchema>;
 export type AddressFormValues = z.infer<typeof addressFormSchema>;
-export type NewPersonaFormValues = z.infer<typeof newPersonaFormSchema>;

@@ -9,6 +9,7 @@ import {
 import { openScreen } from '../../support/browser/openScreen';
 import { setUpBrowserRig } from '../../support/browser/setUpBrowserRig';
 import { startTestPhone } from '../../support/testPhone';
+import { waitUntil } from '../../support/waitUntil';
 
 const rig = setUpBrowserRig({
   serviceNames: ['numbers', 'push', 'texts', 'mail'],
@@ -119,6 +120,14 @@ describe('editing a persona', () => {
     ]);
   });
 
+  test('turning the number on leads to the Number Picker', async () => {
+    await phone.tap('Get a number', 'switch');
+    await phone.tap('Save');
+
+    await phone.waitForText('Pick a number');
+    expect(await phone.getByRole('button', 'Save').count()).toBe(0);
+  });
+
   test('a 31-character name disables Save', async () => {
     await phone.fillField('Name', 'x'.repeat(31));
 
@@ -198,6 +207,21 @@ describe('numbers', () => {
     await phone.waitForText('Phone number');
     expect(await listPersonas()).toMatchObject([{ number: { e164 } }]);
   });
+
+  test('turning the number off releases it only after confirmation', async () => {
+    const { id, e164 } = await createPersonaWithNumber(phone, 'Selling');
+    await phone.waitForText(formatNumber(e164));
+    await openScreen(phone, id, 'EditPersona');
+    await phone.tap('Phone number', 'switch');
+    await phone.tap('Save');
+    await phone.waitForText('Remove your number?');
+    expect(await listPersonas()).toMatchObject([{ number: { e164 } }]);
+
+    await phone.tap('Remove');
+
+    await phone.waitForText('No number yet');
+    expect(await listPersonas()).toMatchObject([{ number: null }]);
+  });
 });
 
 describe('addresses', () => {
@@ -208,15 +232,29 @@ describe('addresses', () => {
     await openSettings('Selling');
   });
 
-  test('the suggested address is created in one tap', async () => {
-    await phone.tap('Get an address');
-    const localPart = await getFieldValue('Address');
-
-    await phone.tap('Create address');
+  test('a random address is created in one tap', async () => {
+    await phone.tap('Get a random address');
 
     await phone.waitForText('Permanent');
-    const [{ address }] = await listPersonas();
-    expect(address.address.split('@')[0]).toBe(localPart);
+    expect(await listPersonas()).toMatchObject([
+      { address: { status: 'active' } },
+    ]);
+  });
+
+  test('Change address assigns the address that its confirmation shows', async () => {
+    await assignAddress(phone, personaId, { localPart: 'old' });
+    await phone.tap('Change address');
+    const shownAddress = await phone
+      .getByText(/^[a-z]{6}\.[a-z]{6}/)
+      .innerText();
+
+    await phone.tap('Change');
+
+    await waitUntil(async () =>
+      expect(await listPersonas()).toMatchObject([
+        { address: { address: shownAddress.replace('\u200B', '') } },
+      ]),
+    );
   });
 
   test('an address of another account is reported while typing', async () => {
@@ -224,7 +262,7 @@ describe('addresses', () => {
       country: null,
       localPart: 'already.mine',
     });
-    await phone.tap('Get an address');
+    await phone.tap('Type your own address');
 
     await phone.fillField('Address', 'Already.Mine');
 
@@ -234,10 +272,10 @@ describe('addresses', () => {
     );
   });
 
-  test('a confirmed change stops the previous address', async () => {
+  test('a confirmed change to a typed address stops the previous address', async () => {
     await assignAddress(phone, personaId, { localPart: 'first.choice' });
-    await phone.tap('Manage address');
-    await phone.tap('Change address');
+    await phone.waitForText('Permanent');
+    await phone.tap('Type your own address');
     await phone.fillField('Address', 'second.choice');
     await phone.tap('Change address');
     await phone.tap('Change');
@@ -250,7 +288,6 @@ describe('addresses', () => {
 
   test('a permanent address becomes temporary', async () => {
     await assignAddress(phone, personaId, { localPart: 'short.stay' });
-    await phone.tap('Manage address');
 
     await phone.tap('Temporary address', 'switch');
 
@@ -264,7 +301,6 @@ describe('addresses', () => {
       localPart: 'long.stay',
       expiresAt: rig.clock.now() + DAY_MS,
     });
-    await phone.tap('Manage address');
 
     await phone.tap('Temporary address', 'switch');
 
@@ -276,11 +312,10 @@ describe('addresses', () => {
 
   test('deleting the address keeps the persona', async () => {
     await assignAddress(phone, personaId, { localPart: 'one.off' });
-    await phone.tap('Manage address');
     await phone.tap('Delete address');
     await phone.tap('Delete');
 
-    await phone.waitForText('No address yet');
+    await phone.waitForText('Get a random address');
     expect(await listPersonas()).toMatchObject([{ address: null }]);
   });
 });

@@ -80,7 +80,6 @@ export async function listDemoRoutes(
     PersonaSettings: toPersonaRoute('Hub', { screen: 'PersonaSettings' }),
     EditPersona: toPersonaRoute('EditPersona'),
     NumberPicker: toPersonaRoute('NumberPicker'),
-    Address: toPersonaRoute('Address'),
     NewAddress: toPersonaRoute('NewAddress'),
     CardLink: toPersonaRoute('CardLink'),
     NewConversation: toPersonaRoute('NewConversation'),

@@ -14,4 +14,9 @@ export function registerNumbersRoutes(
     await numbers.assignNumber({ ...params, accountId }, body);
     return {};
   });
+
+  http.route(numberEndpoints.release, async ({ accountId, params }) => {
+    await numbers.unassignNumber({ ...params, accountId });
+    return {};
+  });
 }

@@ -51,6 +51,7 @@ export interface NumbersModule {
     persona: PersonaKey,
     assignment: NumberAssignment,
   ): Promise<void>;
+  unassignNumber(persona: PersonaKey): Promise<void>;
   releaseNumber(persona: PersonaKey, transaction: Transaction): Promise<void>;
 }
 
@@ -101,5 +102,11 @@ export function createNumbersService(
     });
   }
 
-  return { searchNumbers, assignNumber, releaseNumber };
+  function unassignNumber(persona: PersonaKey): Promise<void> {
+    return personas.runWithLock(persona, transaction =>
+      releaseNumber(persona, transaction),
+    );
+  }
+
+  return { searchNumbers, assignNumber, unassignNumber, releaseNumber };
 }

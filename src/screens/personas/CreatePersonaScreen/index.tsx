@@ -1,11 +1,9 @@
-import AtSign from 'lucide-react-native/icons/at-sign';
 import KeyRound from 'lucide-react-native/icons/key-round';
-import Phone from 'lucide-react-native/icons/phone';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { FormProvider, useController, useWatch } from 'react-hook-form';
+import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, Header, Notice, Screen, SwitchRow } from '../../../components';
+import { Button, Header, Notice, Screen } from '../../../components';
 import {
   useAddressAvailability,
   useAssignAddress,
@@ -14,11 +12,11 @@ import { useCreatePersona, usePersonas } from '../../../modules/personas/hooks';
 import { DiscardConfirmation } from '../../../navigation/DiscardConfirmation';
 import type { RootScreenProps } from '../../../navigation/types';
 import { useDiscardGuard } from '../../../navigation/useDiscardGuard';
-import { AccentProvider } from '../../../theme';
-import { AddressFields } from '../components/AddressFields';
+import { AccentProvider, PERSONA_COLOURS } from '../../../theme';
 import { FieldGroup } from '../components/FieldGroup';
+import { LineFields } from '../components/LineFields';
 import { PersonaFields } from '../components/PersonaFields';
-import { useNewPersonaForm } from './useNewPersonaForm';
+import { usePersonaForm } from '../usePersonaForm';
 
 export function CreatePersonaScreen({
   navigation,
@@ -26,21 +24,24 @@ export function CreatePersonaScreen({
   const { t } = useTranslation(['personas', 'common']);
   const personas = usePersonas().data ?? [];
   const [isFirstPersona] = useState(personas.length === 0);
-  const form = useNewPersonaForm(personas);
-  const { control } = form;
-  const { dirtyFields, isValid } = form.formState;
-  const [colour, localPart] = useWatch({
-    control,
-    name: ['colour', 'localPart'],
-  });
-  const includeNumber = useController({ control, name: 'includeNumber' }).field;
-  const includeAddress = useController({
-    control,
-    name: 'includeAddress',
-  }).field;
-  const availability = useAddressAvailability(
-    includeAddress.value ? localPart : '',
+  const unusedColour = PERSONA_COLOURS.find(colour =>
+    personas.every(persona => persona.colour !== colour),
   );
+  const form = usePersonaForm({
+    name: '',
+    colour: unusedColour ?? PERSONA_COLOURS[0],
+    note: '',
+    expiresAt: null,
+    includeNumber: true,
+    includeAddress: false,
+    addressExpiresAt: null,
+  });
+  const { dirtyFields, isValid } = form.formState;
+  const [colour, localPart, includeNumber, includeAddress] = useWatch({
+    control: form.control,
+    name: ['colour', 'localPart', 'includeNumber', 'includeAddress'],
+  });
+  const availability = useAddressAvailability(includeAddress ? localPart : '');
   const createPersona = useCreatePersona();
   const assignAddress = useAssignAddress();
   const guard = useDiscardGuard(
@@ -49,7 +50,7 @@ export function CreatePersonaScreen({
 
   function leaveForm(personaId: string): void {
     guard.allowRemoval();
-    if (includeNumber.value) {
+    if (includeNumber) {
       navigation.replace('Persona', { personaId, screen: 'NumberPicker' });
     } else {
       navigation.goBack();
@@ -109,23 +110,7 @@ export function CreatePersonaScreen({
               />
             )}
             <PersonaFields>
-              <SwitchRow
-                icon={Phone}
-                label={t('form.getNumber')}
-                description={t('form.getNumberDescription')}
-                value={includeNumber.value}
-                onValueChange={includeNumber.onChange}
-              />
-              <SwitchRow
-                icon={AtSign}
-                label={t('form.getAddress')}
-                description={t('form.getAddressDescription')}
-                value={includeAddress.value}
-                onValueChange={includeAddress.onChange}
-              />
-              {includeAddress.value && (
-                <AddressFields availability={availability} />
-              )}
+              <LineFields availability={availability} />
             </PersonaFields>
           </FieldGroup>
         </FormProvider>

@@ -1,10 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, ConfirmationSheet, Screen, Text } from '../../../components';
+import { Button, Screen, Text } from '../../../components';
 import {
   useAddressAvailability,
   useAssignAddress,
@@ -15,6 +14,7 @@ import { DiscardConfirmation } from '../../../navigation/DiscardConfirmation';
 import type { PersonaScreenProps } from '../../../navigation/types';
 import { useDiscardGuard } from '../../../navigation/useDiscardGuard';
 import { ActivePersonaHeader } from '../../hub/components';
+import { AddressChangeConfirmation } from '../components/AddressChangeConfirmation';
 import { AddressFields } from '../components/AddressFields';
 import { FieldGroup } from '../components/FieldGroup';
 import { addressFormSchema } from '../formSchemas';
@@ -31,12 +31,14 @@ export function NewAddressScreen({
   const form = useForm({
     resolver: zodResolver(addressFormSchema),
     mode: 'onChange',
-    defaultValues: { localPart, addressExpiresAt: null },
+    defaultValues: {
+      localPart,
+      addressExpiresAt: persona.address?.expiresAt ?? null,
+    },
   });
   const { dirtyFields, isValid } = form.formState;
-  const availability = useAddressAvailability(
-    useWatch({ control: form.control, name: 'localPart' }),
-  );
+  const typedLocalPart = useWatch({ control: form.control, name: 'localPart' });
+  const availability = useAddressAvailability(typedLocalPart);
   const assignAddress = useAssignAddress();
   const guard = useDiscardGuard(Boolean(dirtyFields.localPart));
 
@@ -77,16 +79,15 @@ export function NewAddressScreen({
           <AddressFields availability={availability} />
         </FieldGroup>
       </FormProvider>
-      <ConfirmationSheet
-        visible={isConfirming}
-        icon={RefreshCw}
-        title={t('address.changeTitle')}
-        message={t('address.stopMessage', { address: previousAddress })}
-        confirmLabel={t('confirmChange')}
-        destructive
-        onConfirm={submitForm}
-        onClose={() => setIsConfirming(false)}
-      />
+      {previousAddress && (
+        <AddressChangeConfirmation
+          visible={isConfirming}
+          previousAddress={previousAddress}
+          nextLocalPart={typedLocalPart.trim().toLowerCase()}
+          onConfirm={submitForm}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
       <DiscardConfirmation guard={guard} />
     </Screen>
   );

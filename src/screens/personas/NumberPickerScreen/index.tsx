@@ -22,6 +22,7 @@ import { useActivePersona } from '../../../modules/personas/hooks';
 import type { PersonaScreenProps } from '../../../navigation/types';
 import { getErrorMessage } from '../../../utils';
 import { ActivePersonaHeader } from '../../hub/components';
+import { ChangeSummary } from '../components/ChangeSummary';
 import { NumberOfferList } from './components/NumberOfferList';
 import { useStyles } from './styles';
 
@@ -128,15 +129,17 @@ export function NumberPickerScreen({
           visible={isConfirming}
           icon={RefreshCw}
           title={t('number.changeTitle')}
-          message={t('number.changeMessage', {
-            previous: formatNumber(number.e164),
-            next: formatNumber(selectedE164),
-          })}
-          confirmLabel={t('confirmChange')}
+          message={t('number.changeMessage')}
+          confirmLabel={t('change.confirm')}
           destructive
           onConfirm={() => reserveNumber(selectedE164)}
           onClose={() => setIsConfirming(false)}
-        />
+        >
+          <ChangeSummary
+            previous={formatNumber(number.e164)}
+            next={formatNumber(selectedE164)}
+          />
+        </ConfirmationSheet>
       )}
     </Screen>
   );

@@ -1,4 +1,3 @@
-import AtSign from 'lucide-react-native/icons/at-sign';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Phone from 'lucide-react-native/icons/phone';
@@ -22,9 +21,9 @@ import { formatDateTime } from '../../../utils';
 import { LinkedCardRow } from '../../cards/LinkedCardRow';
 import { ScreeningRows } from '../../contacts/components/ScreeningRows';
 import { ConnectionBanner, HubHeader } from '../../hub/components';
-import { AddressCard } from '../components/AddressCard';
 import { LineCard } from '../components/LineCard';
 import { formatCapabilities } from '../formatCapabilities';
+import { AddressRows } from './components/AddressRows';
 import { DeletePersonaRow } from './components/DeletePersonaRow';
 import { useStyles } from './styles';
 
@@ -33,8 +32,7 @@ export function PersonaSettingsScreen({
 }: HubTabScreenProps<'PersonaSettings'>): ReactElement {
   const { t } = useTranslation('personas');
   const styles = useStyles();
-  const { name, colour, note, number, address, expiresAt, status } =
-    useActivePersona();
+  const { name, colour, note, number, expiresAt, status } = useActivePersona();
   return (
     <Screen
       scroll
@@ -79,16 +77,7 @@ export function PersonaSettingsScreen({
           onPress={() => navigation.navigate('NumberPicker')}
         />
 
-        <SectionTitle>{t('address.title')}</SectionTitle>
-        {address && <AddressCard address={address} />}
-        <SettingsRow
-          icon={AtSign}
-          label={t(address ? 'address.manage' : 'address.get')}
-          onPress={() =>
-            navigation.navigate(address ? 'Address' : 'NewAddress')
-          }
-        />
-
+        <AddressRows />
         <LinkedCardRow />
         <ScreeningRows />
       </View>

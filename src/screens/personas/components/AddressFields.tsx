@@ -1,4 +1,3 @@
-import Hourglass from 'lucide-react-native/icons/hourglass';
 import Shuffle from 'lucide-react-native/icons/shuffle';
 import type { ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
@@ -9,7 +8,7 @@ import { useServerInfo } from '../../../modules/account/hooks';
 import { useSuggestLocalPart } from '../../../modules/addresses/hooks';
 import type { AddressAvailability } from '../../../modules/addresses/hooks';
 import type { AddressFormValues } from '../formSchemas';
-import { ExpiryField } from './ExpiryField';
+import { AddressExpiryField } from './AddressExpiryField';
 
 interface AddressFieldsProps {
   availability: AddressAvailability;
@@ -21,7 +20,6 @@ export function AddressFields({
   const { t } = useTranslation('personas');
   const { control } = useFormContext<AddressFormValues>();
   const localPart = useController({ control, name: 'localPart' });
-  const expiry = useController({ control, name: 'addressExpiresAt' });
   const mailDomain = useServerInfo().data?.mailDomain ?? '…';
   const address = `${localPart.field.value.trim().toLowerCase()}@${mailDomain}`;
   const suggestLocalPart = useSuggestLocalPart();
@@ -55,13 +53,7 @@ export function AddressFields({
         autoCorrect={false}
         returnKeyType="done"
       />
-      <ExpiryField
-        subject="address"
-        icon={Hourglass}
-        value={expiry.field.value}
-        isInPast={expiry.fieldState.invalid}
-        onChange={expiry.field.onChange}
-      />
+      <AddressExpiryField />
     </>
   );
 }

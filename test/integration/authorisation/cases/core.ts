@@ -81,6 +81,12 @@ export const cases: AuthorisationCase[] = [
     expectedResult: 'INVALID_REQUEST',
   },
   {
+    endpoint: numberEndpoints.release,
+    attempt: ({ owner: { personaId }, other }) =>
+      other.request(numberEndpoints.release, { params: { personaId } }),
+    expectedResult: 'NOT_FOUND',
+  },
+  {
     endpoint: addressEndpoints.checkAvailability,
     attempt: ({ owner, other }) =>
       other.request(addressEndpoints.checkAvailability, {

@@ -36,7 +36,8 @@ export function AddressNotice(): ReactElement | null {
       })}
       action={{
         label: t('mailbox.manageAddress'),
-        onPress: () => navigation.navigate('Address'),
+        onPress: () =>
+          navigation.navigate('Hub', { screen: 'PersonaSettings' }),
       }}
     />
   );

@@ -1,5 +1,0 @@
-import { createStyles } from '../../../theme';
-
-export const useStyles = createStyles(theme => ({
-  rows: { gap: theme.spacing.sm },
-}));
