@@ -13,6 +13,8 @@ interface ListCardProps extends Omit<CardProps, 'children' | 'style'> {
   subtitleTone?: TextTone;
   /** Short text at the top right, usually a time. */
   meta?: string;
+  /** Rendered after the title, on its line. */
+  mark?: ReactNode;
   leading?: ReactNode;
   trailing?: ReactNode;
   unreadCount?: number;
@@ -23,6 +25,7 @@ export function ListCard({
   subtitle,
   subtitleTone = 'muted',
   meta,
+  mark,
   leading,
   trailing,
   unreadCount = 0,
@@ -37,6 +40,7 @@ export function ListCard({
           <Text variant="row" numberOfLines={1} style={styles.fill}>
             {title}
           </Text>
+          {mark}
           {meta ? (
             <Text variant="meta" tone={unreadCount > 0 ? 'accent' : 'muted'}>
               {meta}

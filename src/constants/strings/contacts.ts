@@ -5,6 +5,7 @@ export const contactsStrings = defineStrings({
     title: 'Contacts',
     add: 'Add contact',
     search: 'Search contacts',
+    appUser: { mark: 'Selvary', label: 'On Selvary' },
     emptyTitle: 'No contacts yet',
     emptyMessage:
       'Contacts belong to this persona alone and stay out of your phone’s address book.',
@@ -74,6 +75,7 @@ export const contactsStrings = defineStrings({
     title: 'Contacts',
     add: 'Ajouter un contact',
     search: 'Rechercher un contact',
+    appUser: { mark: 'Selvary', label: 'Sur Selvary' },
     emptyTitle: 'Aucun contact',
     emptyMessage:
       'Les contacts n’appartiennent qu’à ce persona et restent hors du carnet d’adresses du téléphone.',

@@ -8,6 +8,7 @@ import type { PublicLine } from '../../../common/wire/lines';
 import { directoryEndpoints } from '../../../common/wire/prekeys';
 import type { ClientContext } from '../../app/clientContext';
 import { verifyPublicLine } from '../../services/crypto/lineKeys';
+import { runTransaction } from '../../services/database/transaction';
 import type { Permissions } from '../../services/device/system';
 import { generateId } from '../../services/keys/generateId';
 import type { SocketClient } from '../../services/socket/types';
@@ -106,6 +107,13 @@ export function createCallPlanner(
       if (peer && !(await verifyPeer(number.lineId, peer))) {
         throw new AppError('IDENTITY_MISMATCH');
       }
+      await runTransaction(database, transaction =>
+        contacts.recordAppUserStatus(transaction, {
+          personaId,
+          e164,
+          isAppUser: peer !== null,
+        }),
+      );
       const quote = peer ? null : await credit.getQuote('call', e164);
       if (quote?.refusal) {
         // Without a trunk, a top-up or another number would not help.

@@ -76,6 +76,13 @@ export function createCallHistory(
       )
       .execute();
     changes.publish(CALLS_TOPIC, transaction);
+    if (direction === 'in' && record.callType === 'app' && remote.e164) {
+      await contacts.recordAppUserStatus(transaction, {
+        personaId,
+        e164: remote.e164,
+        isAppUser: true,
+      });
+    }
     if (needsAttention && record.verdict === 'allow') {
       notifications.showNotification(
         {
@@ -95,13 +102,21 @@ export function createCallHistory(
   socket.onConnected(fetchVoicemails);
 
   return {
-    listCalls: personaId =>
-      database
+    listCalls(personaId, page) {
+      let query = database
         .selectFrom('calls')
         .selectAll()
         .where('personaId', '=', personaId)
         .orderBy('startedAt', 'desc')
-        .execute(),
+        .orderBy('id', 'desc');
+      if (page?.cursor) {
+        const { startedAt, id } = page.cursor;
+        query = query.where(({ eb, refTuple, tuple }) =>
+          eb(refTuple('startedAt', 'id'), '<', tuple(startedAt, id)),
+        );
+      }
+      return (page ? query.limit(page.size) : query).execute();
+    },
     async countUnseenCalls() {
       const rows = await database
         .selectFrom('calls')

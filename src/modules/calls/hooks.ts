@@ -1,5 +1,10 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
-import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import type {
+  InfiniteData,
+  UseInfiniteQueryResult,
+  UseMutationResult,
+  UseQueryResult,
+} from '@tanstack/react-query';
 import { useEffect, useState, useSyncExternalStore } from 'react';
 import { SECOND_MS } from '../../../common/clock';
 import { useClient, useDevice, useModules } from '../../hooks';
@@ -7,12 +12,15 @@ import { CALLS_TOPIC } from './types';
 import type {
   CallController,
   CallEntry,
+  CallPageRequest,
   CallWarning,
   LiveCall,
   RedialOptions,
 } from './types';
 
 export { isAwaitingAnswer } from './stateMachine';
+
+const HISTORY_PAGE_SIZE = 50;
 
 export interface DialRequest {
   personaId: string;
@@ -50,11 +58,23 @@ export function usePlaceCall(
   });
 }
 
-export function useCallHistory(personaId: string): UseQueryResult<CallEntry[]> {
+const flattenPages = ({ pages }: InfiniteData<CallEntry[]>): CallEntry[] =>
+  pages.flat();
+
+export function useCallHistory(
+  personaId: string,
+): UseInfiniteQueryResult<CallEntry[]> {
   const { calls } = useModules();
-  return useQuery({
-    queryKey: [CALLS_TOPIC, 'list', personaId],
-    queryFn: () => calls.listCalls(personaId),
+  return useInfiniteQuery({
+    queryKey: [CALLS_TOPIC, 'pages', personaId],
+    queryFn: ({ pageParam: cursor }) =>
+      calls.listCalls(personaId, { cursor, size: HISTORY_PAGE_SIZE }),
+    initialPageParam: null as CallPageRequest['cursor'],
+    getNextPageParam: page =>
+      page.length === HISTORY_PAGE_SIZE ? page[page.length - 1] : null,
+    select: flattenPages,
+    // Reopening reads one page, however far the last visit scrolled.
+    gcTime: 0,
   });
 }
 

@@ -92,9 +92,15 @@ export interface CallController {
   sendDigits(digits: string): void;
 }
 
+export interface CallPageRequest {
+  /** The last call of the previous page, or null for the first page. */
+  cursor: Pick<CallEntry, 'id' | 'startedAt'> | null;
+  size: number;
+}
+
 export interface CallHistory {
-  /** Newest first. */
-  listCalls(personaId: string): Promise<CallEntry[]>;
+  /** Newest first. Without `page`, returns every call. */
+  listCalls(personaId: string, page?: CallPageRequest): Promise<CallEntry[]>;
   /** Missed calls and voicemails that the user has not seen, by persona id. */
   countUnseenCalls(): Promise<Record<string, number>>;
   markCallsSeen(personaId: string): Promise<void>;

@@ -1,30 +1,39 @@
 import { AppError } from '../../../common/errors';
+import { toSqlBoolean } from '../../services/database/tables';
 import type { Database } from '../../services/database/transaction';
+import type { ContactsTable } from './tables';
 import { MAX_LIST_ENTRIES } from './types';
 import type { Contact } from './types';
 
-export function selectContacts(
+const toContact = (row: ContactsTable): Contact => ({
+  ...row,
+  isAppUser: row.isAppUser === 1,
+});
+
+export async function selectContacts(
   database: Database,
   personaId: string,
 ): Promise<Contact[]> {
-  return database
+  const rows = await database
     .selectFrom('contacts')
     .selectAll()
     .where('personaId', '=', personaId)
     .execute();
+  return rows.map(toContact);
 }
 
-export function getContact(
+export async function getContact(
   database: Database,
   contactId: string,
 ): Promise<Contact> {
-  return database
+  const row = await database
     .selectFrom('contacts')
     .selectAll()
     .where('id', '=', contactId)
     .executeTakeFirstOrThrow(
       () => new AppError('NOT_FOUND', 'contactId is not a contact'),
     );
+  return toContact(row);
 }
 
 export async function findContact(
@@ -32,13 +41,13 @@ export async function findContact(
   personaId: string,
   party: string,
 ): Promise<Contact | null> {
-  const contact = await database
+  const row = await database
     .selectFrom('contacts')
     .selectAll()
     .where('personaId', '=', personaId)
     .where(party.includes('@') ? 'email' : 'e164', '=', party.toLowerCase())
     .executeTakeFirst();
-  return contact ?? null;
+  return row ? toContact(row) : null;
 }
 
 export async function isOverListLimit(
@@ -65,10 +74,11 @@ export async function upsertContact(
       throw new AppError('CONTACT_EXISTS');
     }
   }
+  const row = { ...contact, isAppUser: toSqlBoolean(contact.isAppUser) };
   await transaction
     .insertInto('contacts')
-    .values(contact)
-    .onConflict(conflict => conflict.column('id').doUpdateSet(contact))
+    .values(row)
+    .onConflict(conflict => conflict.column('id').doUpdateSet(row))
     .execute();
   if (await isOverListLimit(transaction, 'contacts', contact.personaId)) {
     throw new AppError('CONTACT_LIST_FULL');

@@ -3,6 +3,7 @@ import { runTransaction } from '../../services/database/transaction';
 import type { Transaction } from '../../services/database/transaction';
 import { generateId } from '../../services/keys/generateId';
 import type { PersonasModule } from '../personas/types';
+import { isAppUserInHistory, updateAppUserStatus } from './appUserStatus';
 import {
   findContact,
   getContact,
@@ -85,6 +86,20 @@ export function createContactsModule(
     }
   }
 
+  async function isKnownAppUser(
+    transaction: Transaction,
+    personaId: string,
+    e164: string | null,
+  ): Promise<boolean> {
+    if (!e164) {
+      return false;
+    }
+    const stored = await findContact(transaction, personaId, e164);
+    return (
+      stored?.isAppUser ?? isAppUserInHistory(transaction, personaId, e164)
+    );
+  }
+
   async function saveContact(
     personaId: string,
     input: ContactInput,
@@ -92,8 +107,14 @@ export function createContactsModule(
   ): Promise<Contact> {
     const { number } = await personas.getPersona(personaId);
     const id = previous?.id ?? generateId(device.sodium);
-    const contact = { id, personaId, ...parseContactInput(input, number) };
+    const fields = parseContactInput(input, number);
     await commitChange(personaId, async transaction => {
+      const isAppUser = await isKnownAppUser(
+        transaction,
+        personaId,
+        fields.e164,
+      );
+      const contact = { id, personaId, ...fields, isAppUser };
       await upsertContact(transaction, contact);
       // A block follows the person to any number or address added later.
       if (
@@ -110,7 +131,7 @@ export function createContactsModule(
         );
       }
     });
-    return contact;
+    return getContact(database, id);
   }
 
   return {
@@ -136,6 +157,11 @@ export function createContactsModule(
     getDisplayName: async (personaId, party) =>
       (await findContact(database, personaId, party))?.name ??
       formatParty(party),
+    async recordAppUserStatus(transaction, status) {
+      if (await updateAppUserStatus(transaction, status)) {
+        changes.publish(CONTACTS_TOPIC, transaction);
+      }
+    },
     listBlockedParties: personaId => selectBlockedParties(database, personaId),
     async blockParty(personaId, input, lineId) {
       const parties = await resolveParties(personaId, input);

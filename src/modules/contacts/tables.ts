@@ -1,6 +1,10 @@
 import type { SqlBoolean } from '../../services/database/tables';
 import type { Contact, Party } from './types';
 
+export interface ContactsTable extends Omit<Contact, 'isAppUser'> {
+  isAppUser: SqlBoolean;
+}
+
 export interface BlockedPartiesTable extends Party {
   id: string;
   personaId: string;
@@ -18,7 +22,7 @@ export interface ScreeningUploadsTable {
 
 declare module '../../services/database/tables' {
   interface Tables {
-    contacts: Contact;
+    contacts: ContactsTable;
     blockedParties: BlockedPartiesTable;
     screeningSwitches: {
       personaId: string;

@@ -3,7 +3,10 @@ import type {
   ScreeningSwitches,
   ScreeningVerdict,
 } from '../../../common/screening';
-import type { Database } from '../../services/database/transaction';
+import type {
+  Database,
+  Transaction,
+} from '../../services/database/transaction';
 
 /** The change feed topic for contacts, blocked parties and screening switches. */
 export const CONTACTS_TOPIC = 'contacts';
@@ -26,6 +29,15 @@ export interface Contact {
   e164: string | null;
   /** Lower case. */
   email: string | null;
+  /** As last learnt from a message or a call. False while unknown. */
+  isAppUser: boolean;
+}
+
+/** What a persona has just learnt about a number. */
+export interface AppUserStatus {
+  personaId: string;
+  e164: string;
+  isAppUser: boolean;
 }
 
 /** A party as the user knows it: any identifier but a line id. */
@@ -53,6 +65,11 @@ export interface ContactsModule {
   deleteContact(contactId: string): Promise<void>;
   /** The contact's name, or else the formatted party. */
   getDisplayName(personaId: string, party: string): Promise<string>;
+  /** Stores nothing unless the number is a contact's. */
+  recordAppUserStatus(
+    transaction: Transaction,
+    status: AppUserStatus,
+  ): Promise<void>;
 
   listBlockedParties(personaId: string): Promise<BlockedParty[]>;
   /**

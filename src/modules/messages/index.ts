@@ -67,7 +67,12 @@ export function createMessagesModule(
 ): MessagesModule {
   const expiry = createExpiry(context, notifications);
   const keyChanges = createKeyChanges(context);
-  const routing = createRouting(context, { keyChanges, personas, sessions });
+  const routing = createRouting(context, {
+    contacts,
+    keyChanges,
+    personas,
+    sessions,
+  });
   const receipts = createReceipts(context, contacts, sessions);
   const acceptance = createAcceptance(context, sessions, receipts);
 
@@ -101,6 +106,7 @@ export function createMessagesModule(
   );
   const sending = createSending(context, {
     backlogGuard,
+    contacts,
     encryptedTransport,
     expiry,
     media,

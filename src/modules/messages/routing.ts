@@ -7,6 +7,7 @@ import { runTransaction } from '../../services/database/transaction';
 import type { Transaction } from '../../services/database/transaction';
 import type { Delivery } from '../../services/inbox/types';
 import { generateId } from '../../services/keys/generateId';
+import type { ContactsModule } from '../contacts/types';
 import type { PersonasModule } from '../personas/types';
 import type { Peer, SessionsModule } from '../sessions/types';
 import {
@@ -39,7 +40,7 @@ export interface Routing extends Pick<MessagesModule, 'startConversation'> {
     inputs: string[],
   ): Promise<{ ownLineId: string; parties: string[] }>;
   /** Null if any of `parties` is not an app user. */
-  lookUpPeers(parties: string[]): Promise<Peer[] | null>;
+  lookUpPeers(personaId: string, parties: string[]): Promise<Peer[] | null>;
   /** Gives an unresolved conversation its transport. */
   resolveConversation(conversation: Conversation): Promise<void>;
   /** Finds or creates the conversation for an item that arrived by `route`. */
@@ -52,6 +53,7 @@ export interface Routing extends Pick<MessagesModule, 'startConversation'> {
 }
 
 interface RoutingDependencies {
+  contacts: ContactsModule;
   keyChanges: KeyChanges;
   personas: PersonasModule;
   sessions: SessionsModule;
@@ -59,7 +61,7 @@ interface RoutingDependencies {
 
 export function createRouting(
   { changes, database, device, socket, tasks }: ClientContext,
-  { keyChanges, personas, sessions }: RoutingDependencies,
+  { contacts, keyChanges, personas, sessions }: RoutingDependencies,
 ): Routing {
   async function applyRoute(
     transaction: Transaction,
@@ -113,15 +115,28 @@ export function createRouting(
     });
   }
 
-  async function lookUpPeers(parties: string[]): Promise<Peer[] | null> {
+  async function lookUpPeers(
+    personaId: string,
+    parties: string[],
+  ): Promise<Peer[] | null> {
     const peers = await Promise.all(
       parties.map(party => sessions.lookUpPeer(party)),
     );
+    await runTransaction(database, async transaction => {
+      for (const [index, e164] of parties.entries()) {
+        await contacts.recordAppUserStatus(transaction, {
+          personaId,
+          e164,
+          isAppUser: peers[index] !== null,
+        });
+      }
+    });
     return peers.every(peer => peer !== null) ? peers : null;
   }
 
   async function resolveConversation({
     id,
+    personaId,
     transport,
     members,
   }: Conversation): Promise<void> {
@@ -129,7 +144,7 @@ export function createRouting(
       return;
     }
     const parties = members.map(member => member.party);
-    const peers = await lookUpPeers(parties);
+    const peers = await lookUpPeers(personaId, parties);
     await runTransaction(database, async transaction => {
       // It may have been resolved or deleted during the look-up.
       const current = await findConversation(transaction, { id });
@@ -213,6 +228,13 @@ export function createRouting(
       });
       if (existing) {
         return existing;
+      }
+      if (transport === 'encrypted') {
+        await contacts.recordAppUserStatus(transaction, {
+          personaId: line.personaId,
+          e164: members[0].party,
+          isAppUser: true,
+        });
       }
       // Only the directory may turn an unresolved conversation plain.
       const unresolved =

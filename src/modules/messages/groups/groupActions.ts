@@ -99,7 +99,7 @@ export function createGroupActions(
         party => !members.some(member => member.party === party),
       );
       assertGroupSize(members.length + newParties.length);
-      const peers = await routing.lookUpPeers(newParties);
+      const peers = await routing.lookUpPeers(personaId, newParties);
       if (!peers) {
         throw new AppError('NOT_AN_APP_USER');
       }

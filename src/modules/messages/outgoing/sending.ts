@@ -2,6 +2,7 @@ import { reserveSequenceRequest } from '../../../../common/wire/envelopes';
 import type { ClientContext } from '../../../app/clientContext';
 import { runTransaction } from '../../../services/database/transaction';
 import type { Transaction } from '../../../services/database/transaction';
+import type { ContactsModule } from '../../contacts/types';
 import type { MediaModule } from '../../media/types';
 import {
   assertNotPlain,
@@ -36,6 +37,7 @@ export interface Sending {
 
 interface SendingDependencies {
   backlogGuard: BacklogGuard;
+  contacts: ContactsModule;
   encryptedTransport: EncryptedTransport;
   expiry: Expiry;
   media: MediaModule;
@@ -47,6 +49,7 @@ export function createSending(
   { changes, clock, database, outbox, socket }: ClientContext,
   {
     backlogGuard,
+    contacts,
     encryptedTransport,
     expiry,
     media,
@@ -152,7 +155,7 @@ export function createSending(
           sequence: await getLocalSequence(transaction, conversationId),
         });
       }
-      const { isGroup, transport } = await getConversation(
+      const { isGroup, members, personaId, transport } = await getConversation(
         transaction,
         conversationId,
       );
@@ -163,6 +166,11 @@ export function createSending(
       ) {
         await updateConversation(transaction, conversationId, {
           closedReason: 'peerUnavailable',
+        });
+        await contacts.recordAppUserStatus(transaction, {
+          personaId,
+          e164: members[0].party,
+          isAppUser: false,
         });
       }
       changes.publish(MESSAGES_TOPIC, transaction);

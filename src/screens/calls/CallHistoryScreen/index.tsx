@@ -66,6 +66,9 @@ export function CallHistoryScreen({
         ItemSeparatorComponent={ListSeparator}
         contentContainerStyle={styles.listContent}
         maintainVisibleContentPosition={{ disabled: true }}
+        onEndReached={() =>
+          history.hasNextPage && history.fetchNextPage({ cancelRefetch: false })
+        }
       />
     );
   }

@@ -4,6 +4,7 @@ import type { GestureResponderEvent } from 'react-native';
 import { Avatar, ListCard } from '../../../components';
 import { useIsBlocked } from '../../../modules/contacts/hooks';
 import type { Contact } from '../../../modules/contacts/types';
+import { AppUserMark } from '../components/AppUserMark';
 import { formatContactDetails } from '../formatContactDetails';
 
 interface ContactCardProps {
@@ -24,6 +25,7 @@ export function ContactCard({
     <ListCard
       title={contact.name}
       subtitle={formatContactDetails(contact)}
+      mark={contact.isAppUser && !isBlocked && <AppUserMark />}
       meta={isBlocked ? t('block.status') : undefined}
       leading={<Avatar name={contact.name} />}
       onPress={onPress}

@@ -7,6 +7,7 @@ import { useContacts } from '../../../modules/contacts/hooks';
 import type { Contact } from '../../../modules/contacts/types';
 import { useActivePersona } from '../../../modules/personas/hooks';
 import { useStyles } from '../styles';
+import { AppUserMark } from './AppUserMark';
 
 interface ContactPickerProps {
   field: 'number' | 'email';
@@ -46,6 +47,7 @@ export function ContactPicker({
           key={contact.id}
           title={contact.name}
           subtitle={field === 'number' ? formatNumber(value) : value}
+          mark={field === 'number' && contact.isAppUser && <AppUserMark />}
           leading={<Avatar name={contact.name} />}
           onPress={() => onSelect(value, contact)}
         />

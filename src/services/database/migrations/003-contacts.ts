@@ -5,6 +5,7 @@ export const contactsMigration: string[] = [
     name text not null,
     e164 text,
     email text,
+    is_app_user integer not null default 0,
     unique (persona_id, e164),
     unique (persona_id, email)
   )`,

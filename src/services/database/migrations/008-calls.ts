@@ -19,7 +19,7 @@ export const callsMigration: string[] = [
     voicemail_seconds integer,
     voicemail_file_id text
   )`,
-  'create index calls_by_persona on calls (persona_id, started_at)',
+  'create index calls_by_persona on calls (persona_id, started_at, id)',
   'create index calls_by_remote_number on calls (remote_e164)',
   'create index unseen_calls on calls (is_seen, persona_id)',
   'create index pending_voicemails on calls (server_voicemail_id) where server_voicemail_id is not null',
