@@ -13,6 +13,8 @@ import type { EnvelopeKey, QueuedEnvelope } from './types';
 
 const MAX_WINDOWS_PER_READ = 200;
 const MAX_ENVELOPES_PER_DELETE = 5000;
+/** Nobody waits for a deletion, so many share one commit. */
+const MIN_DELETE_INTERVAL_MS = 25;
 
 export interface Delivery {
   /** Hands just-committed envelopes to this process's connections, without a read where possible. */
@@ -27,6 +29,7 @@ export function createDelivery(context: ServerContext): Delivery {
 
   const deletions = createBatcher<EnvelopeKey[]>({
     maxWeight: MAX_ENVELOPES_PER_DELETE,
+    minIntervalMs: MIN_DELETE_INTERVAL_MS,
     getWeight: keys => keys.length,
     runBatch: batch => deleteEnvelopes(database, batch.flat()),
   });
