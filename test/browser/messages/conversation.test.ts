@@ -150,6 +150,35 @@ test('both phones show the same safety number', async () => {
   expect(await readSafetyNumber(buyer)).toBe(digits);
 });
 
+describe('a text that is not stored yet', () => {
+  const TEXT = 'See you at six';
+
+  beforeAll(async () => {
+    await seller.evaluate(({ client: { modules } }) => {
+      const { sendMessages } = modules.messages;
+      modules.messages.sendMessages = () =>
+        new Promise((_resolve, reject) => {
+          modules.messages.sendMessages = sendMessages;
+          globalThis.failCommit = () => reject(new Error('disk is full'));
+        });
+    });
+    await sendText(seller, TEXT);
+  });
+
+  test('is already shown as sending', async () => {
+    expect(await getRow(seller, TEXT).innerText()).toContain('Sending');
+  });
+
+  test('returns to the composer if the commit fails', async () => {
+    await seller.evaluate(() => globalThis.failCommit());
+
+    await getRow(seller, TEXT).waitFor({ state: 'detached' });
+    expect(await seller.getByRole('textbox', 'Message').inputValue()).toBe(
+      TEXT,
+    );
+  });
+});
+
 test('a draft is kept when the conversation is left', async () => {
   await seller.fillField('Message', 'One more thing');
   await seller.tap('Back');
