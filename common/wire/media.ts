@@ -37,7 +37,11 @@ export const uploadEndpoints = {
     method: 'PUT',
     path: '/v1/personas/:personaId/uploads/:uploadId',
     params: personaParamsSchema.extend({ uploadId: idSchema }),
-    body: z.object({ sizeBytes: z.int().min(1).max(MAX_UPLOAD_BYTES) }),
+    body: z.object({
+      sizeBytes: z.int().min(1).max(MAX_UPLOAD_BYTES),
+      /** Part of the backup: it does not expire, and counts against a quota of its own. */
+      isBackup: z.boolean().optional(),
+    }),
     response: z.object({ storedPartIndexes: z.array(z.int()) }),
   },
   putPart: {

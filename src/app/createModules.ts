@@ -95,7 +95,7 @@ export function createModules(context: ClientContext): Modules {
     sessions,
   });
   const cards = createCardsModule(context);
-  const recovery = createRecoveryModule(context);
+  const recovery = createRecoveryModule(context, { media });
   const lock = createLockModule(context);
   return {
     account,

@@ -6,7 +6,7 @@ const mediaSchema = sql`
     id uuid primary key,
     persona_id uuid not null references personas on delete cascade,
     size_bytes integer not null,
-    expires_at timestamptz not null,
+    expires_at timestamptz,
     is_incoming boolean not null
   );
   create index on uploads (persona_id);

@@ -21,7 +21,12 @@ import { getStorePath, readEncryptedFile } from './fileStore';
 import { getFileType } from './fileTypes';
 import { detectFormat } from './formats';
 import { createMemorySource } from './formats/segments';
-import { insertFile, selectFile, updateFileState } from './repository';
+import {
+  insertFile,
+  insertPrivateUpload,
+  selectFile,
+  updateFileState,
+} from './repository';
 import type { MediaFileRow } from './tables';
 import type { TransferControl, TransferRegistry } from './transferRegistry';
 import type { MediaModule } from './types';
@@ -135,14 +140,24 @@ export function createDownloading(
 
   return {
     downloadFile,
-    registerIncoming(transaction, personaId, descriptor, { autoDownload }) {
+    async registerIncoming(transaction, personaId, descriptor, options) {
+      const { autoDownload, isPrivate } = options;
+      const id = generateId(device.sodium);
+      if (isPrivate) {
+        await insertPrivateUpload(transaction, {
+          fileId: id,
+          personaId,
+          uploadId: descriptor.uploadId,
+          isComplete: 1,
+        });
+      }
       if (autoDownload) {
         runAfterCommit(transaction, scheduleDrain);
       }
       return insertFile(transaction, {
         ...descriptorColumnsSchema.parse(descriptor),
         ...getFileType(descriptor.mimeType),
-        id: generateId(device.sodium),
+        id,
         personaId,
         state: autoDownload ? 'queued' : 'remote',
       });

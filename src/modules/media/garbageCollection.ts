@@ -1,22 +1,42 @@
 import type { ClientContext } from '../../app/clientContext';
+import { runTransaction } from '../../services/database/transaction';
 import { erasePlaintext, getPlaintextPath, getStorePath } from './fileStore';
 import { MEDIA_TOPIC } from './types';
+import type { MediaModule } from './types';
 
 const COLLECTION_DELAY_MS = 200;
 
+interface CollectionDependencies extends Pick<MediaModule, 'deleteUpload'> {
+  stopUsingFile(fileId: string): Promise<void>;
+}
+
 /**
- * Deletes the files whose rows are gone: at start, and after every change.
+ * Deletes the files and private uploads whose rows are gone: at start, and after every change.
  * Nothing may be written before the returned promise resolves. It doesn't
  * depend on the database, so a transaction can wait for it.
  */
 export function startGarbageCollection(
   { changes, database, device, tasks }: ClientContext,
-  stopUsingFile: (fileId: string) => Promise<void>,
+  { deleteUpload, stopUsingFile }: CollectionDependencies,
 ): Promise<unknown> {
   const { files } = device;
   const namesAtStart = files.listNames(files.storeDirectory);
   const plaintextErased = erasePlaintext(files);
   let isScheduled = false;
+
+  const deleteOrphanedUploads = (): Promise<void> =>
+    runTransaction(database, async transaction => {
+      const uploads = await transaction
+        .deleteFrom('privateUploads')
+        .where('fileId', 'not in', query =>
+          query.selectFrom('mediaFiles').select('id'),
+        )
+        .returning(['personaId', 'uploadId'])
+        .execute();
+      for (const upload of uploads) {
+        await deleteUpload(transaction, upload);
+      }
+    });
 
   async function deleteOrphans(): Promise<void> {
     await database
@@ -25,6 +45,7 @@ export function startGarbageCollection(
         query.selectFrom('mediaFileOwners').select('fileId'),
       )
       .execute();
+    await deleteOrphanedUploads();
     const rows = await database.selectFrom('mediaFiles').select('id').execute();
     const fileIds = new Set(rows.map(row => row.id));
     for (const name of await namesAtStart) {
@@ -50,6 +71,7 @@ export function startGarbageCollection(
         .execute();
     }
     if (deletions.length > 0) {
+      await deleteOrphanedUploads();
       changes.publish(MEDIA_TOPIC);
     }
   }

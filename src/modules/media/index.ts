@@ -18,7 +18,11 @@ import { createUploading } from './uploading';
 export function createMediaModule(context: ClientContext): MediaModule {
   const { api, changes, database, device, tasks } = context;
   const transfers = createTransferRegistry();
-  const storeReady = startGarbageCollection(context, stopUsingFile);
+  const uploading = createUploading(context, transfers);
+  const storeReady = startGarbageCollection(context, {
+    deleteUpload: uploading.deleteUpload,
+    stopUsingFile,
+  });
   const importer = createImporter(context, storeReady);
   const plaintext = createPlaintextAccess(context, storeReady);
   const playback = createPlayback(context, plaintext.openPlaintext);
@@ -36,7 +40,7 @@ export function createMediaModule(context: ClientContext): MediaModule {
     ...playback,
     ...createPicking(device, importer),
     ...createRecording(device, importer, playback.stopSound),
-    ...createUploading(context, transfers),
+    ...uploading,
     ...createDownloading(context, transfers),
     cancelTransfer: fileId => tasks.run(() => transfers.cancel(fileId)),
     getTransferProgress: transfers.getProgress,

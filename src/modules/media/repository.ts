@@ -5,7 +5,7 @@ import { KEY_BYTES } from '../../services/crypto/bytes';
 import type { Database } from '../../services/database/transaction';
 import type { Sodium } from '../../services/device/sodium';
 import { generateId } from '../../services/keys/generateId';
-import type { MediaFileRow } from './tables';
+import type { MediaFileRow, PrivateUploadRow } from './tables';
 import { MEDIA_TOPIC } from './types';
 import type { FileState, MediaFile } from './types';
 
@@ -58,4 +58,15 @@ export async function updateFileState(
     .where('id', '=', fileId)
     .execute();
   changes.publish(MEDIA_TOPIC);
+}
+
+export async function insertPrivateUpload(
+  database: Database,
+  row: PrivateUploadRow,
+): Promise<void> {
+  await database
+    .insertInto('privateUploads')
+    .values(row)
+    .onConflict(conflict => conflict.doNothing())
+    .execute();
 }

@@ -41,6 +41,11 @@ export interface MediaFile {
   waveform: string | null;
 }
 
+export interface UploadKey {
+  personaId: string;
+  uploadId: string;
+}
+
 export interface FileContent {
   bytes: Uint8Array;
   name?: string;
@@ -116,20 +121,29 @@ export interface MediaModule {
   /** Resolves to false if the user cancels. */
   saveFile(fileId: string): Promise<boolean>;
 
-  /** Resumes where it stopped, and is idempotent. Call it from an outbox handler. */
-  uploadFile(fileId: string): Promise<AttachmentDescriptor>;
+  /**
+   * Resumes where it stopped, and is idempotent. Until `shareUpload`, the
+   * upload is deleted with the file. With `isBackup` it does not expire.
+   */
+  uploadFile(
+    fileId: string,
+    options?: { isBackup: boolean },
+  ): Promise<AttachmentDescriptor>;
+  /** Lets the upload outlive this phone's file, for its recipients. */
+  shareUpload(transaction: Transaction, fileId: string): Promise<UploadKey>;
   /** The descriptor alone, with no request, for a resend. */
   getDescriptor(
     fileId: string,
     transaction?: Database,
   ): Promise<AttachmentDescriptor>;
   /** Queues the deletion of the server's copy of a sent file. */
-  deleteUpload(transaction: Transaction, fileId: string): Promise<void>;
+  deleteUpload(transaction: Transaction, upload: UploadKey): Promise<void>;
+  /** With `isPrivate`, the upload belongs to this persona and is deleted with the file. */
   registerIncoming(
     transaction: Transaction,
     personaId: string,
     descriptor: AttachmentDescriptor,
-    options: { autoDownload: boolean },
+    options: { autoDownload: boolean; isPrivate?: boolean },
   ): Promise<MediaFile>;
   /** Resolves at once if the file is stored. */
   downloadFile(fileId: string): Promise<void>;

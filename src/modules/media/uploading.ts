@@ -14,7 +14,7 @@ import { generateId } from '../../services/keys/generateId';
 import { attachmentDescriptorSchema } from './descriptor';
 import { getStorePath } from './fileStore';
 import { selectStoredFile } from './plaintext';
-import { selectFile } from './repository';
+import { insertPrivateUpload, selectFile } from './repository';
 import type { MediaFileRow } from './tables';
 import type { TransferControl, TransferRegistry } from './transferRegistry';
 import type { MediaModule } from './types';
@@ -22,7 +22,10 @@ import type { MediaModule } from './types';
 export function createUploading(
   context: ClientContext,
   transfers: TransferRegistry,
-): Pick<MediaModule, 'uploadFile' | 'getDescriptor' | 'deleteUpload'> {
+): Pick<
+  MediaModule,
+  'uploadFile' | 'getDescriptor' | 'shareUpload' | 'deleteUpload'
+> {
   const { api, database, outbox } = context;
   const { files, sodium } = context.device;
 
@@ -59,6 +62,7 @@ export function createUploading(
 
   async function uploadParts(
     fileId: string,
+    isBackup: boolean,
     { signal, setProgress }: TransferControl,
   ): Promise<void> {
     const row = await selectStoredFile(context, fileId);
@@ -68,9 +72,10 @@ export function createUploading(
     );
     const partCount = countUploadParts(sizeBytes);
     setProgress(0);
+    await insertPrivateUpload(database, { ...params, fileId, isComplete: 0 });
     const { storedPartIndexes } = await api.request(uploadEndpoints.start, {
       params,
-      body: { sizeBytes },
+      body: { sizeBytes, isBackup },
       signal,
     });
     for (let partIndex = 0; partIndex < partCount; partIndex++) {
@@ -83,6 +88,11 @@ export function createUploading(
       }
       setProgress((partIndex + 1) / partCount);
     }
+    await database
+      .updateTable('privateUploads')
+      .set({ isComplete: 1 })
+      .where('fileId', '=', fileId)
+      .execute();
   }
 
   // Parsing drops the row's other columns.
@@ -97,17 +107,25 @@ export function createUploading(
 
   return {
     getDescriptor,
-    async deleteUpload(transaction, fileId) {
+    async shareUpload(transaction, fileId) {
+      await transaction
+        .deleteFrom('privateUploads')
+        .where('fileId', '=', fileId)
+        .execute();
       const { personaId, uploadId } = await selectFile(transaction, fileId);
-      await enqueueDeletion(transaction, {
+      return { personaId, uploadId };
+    },
+    deleteUpload: (transaction, { personaId, uploadId }) =>
+      enqueueDeletion(transaction, {
         id: generateId(sodium),
         personaId,
         queueKey: `upload-deletions:${personaId}`,
         payload: { uploadId },
-      });
-    },
-    async uploadFile(fileId) {
-      await transfers.run(fileId, control => uploadParts(fileId, control));
+      }),
+    async uploadFile(fileId, { isBackup } = { isBackup: false }) {
+      await transfers.run(fileId, control =>
+        uploadParts(fileId, isBackup, control),
+      );
       return getDescriptor(fileId);
     },
   };

@@ -24,6 +24,7 @@ import { createContentSource } from './outgoing/contentSource';
 import { createEncryptedTransport } from './outgoing/encryptedTransport';
 import { createMessageActions } from './outgoing/messageActions';
 import { createSending } from './outgoing/sending';
+import { createUploadRetention } from './outgoing/uploadRetention';
 import { createPlainMessaging } from './plainMessaging';
 import { createReceipts } from './receipts';
 import {
@@ -73,7 +74,13 @@ export function createMessagesModule(
     personas,
     sessions,
   });
-  const receipts = createReceipts(context, contacts, sessions);
+  const uploadRetention = createUploadRetention(context, media);
+  const receipts = createReceipts(context, {
+    contacts,
+    media,
+    sessions,
+    uploadRetention,
+  });
   const acceptance = createAcceptance(context, sessions, receipts);
 
   const dispatcher = createDispatcher(context, { contacts, expiry, sessions });
@@ -99,6 +106,7 @@ export function createMessagesModule(
     contentSource,
     keyChanges,
     sessions,
+    uploadRetention,
   });
   const { transport: plainTransport, ...plainMessaging } = createPlainMessaging(
     context,
@@ -112,6 +120,7 @@ export function createMessagesModule(
     media,
     plainTransport,
     routing,
+    uploadRetention,
   });
   const composing = createComposing(context, { acceptance, media, sending });
   sessions.setResendPolicy(

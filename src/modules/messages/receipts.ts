@@ -1,3 +1,8 @@
+import {
+  AppError,
+  getErrorCode,
+  isRetryableError,
+} from '../../../common/errors';
 import { ENVELOPE_RETENTION_MS } from '../../../common/limits';
 import type { ClientContext } from '../../app/clientContext';
 import type {
@@ -6,10 +11,12 @@ import type {
 } from '../../services/database/transaction';
 import { generateId } from '../../services/keys/generateId';
 import type { ContactsModule } from '../contacts/types';
+import type { MediaModule } from '../media/types';
 import type { SessionsModule } from '../sessions/types';
 import { MAX_RECEIPTS_PER_BATCH, receiptContentSchema } from './content';
 import type { ReceiptContent } from './content';
 import { toScreenedParties } from './conversationRules';
+import type { UploadRetention } from './outgoing/uploadRetention';
 import { recordDeliveries } from './repositories/recipients';
 import { sendContentOrThrow } from './outgoing/encryptedTransport';
 import { MESSAGES_TOPIC } from './types';
@@ -35,15 +42,27 @@ interface ReceiptsPayload {
   authorId: string;
 }
 
+interface ReceiptsDependencies {
+  contacts: ContactsModule;
+  media: MediaModule;
+  sessions: SessionsModule;
+  uploadRetention: UploadRetention;
+}
+
+type PendingReceipt = Pick<
+  Message,
+  'id' | 'contentId' | 'sender' | 'fileId' | 'timerMs'
+>;
+
 function listPendingReceipts(
   database: Database,
   { conversationId, authorId }: Omit<ReceiptsPayload, 'ownLineId'>,
   limit: number,
-): Promise<Pick<Message, 'id' | 'contentId' | 'sender'>[]> {
+): Promise<PendingReceipt[]> {
   return database
     .selectFrom('pendingReceipts')
     .innerJoin('messages', 'messages.id', 'messageId')
-    .select(['id', 'contentId', 'sender'])
+    .select(['id', 'contentId', 'sender', 'fileId', 'timerMs'])
     .where('pendingReceipts.conversationId', '=', conversationId)
     .where('pendingReceipts.authorId', '=', authorId)
     .limit(limit)
@@ -53,9 +72,29 @@ function listPendingReceipts(
 /** Sends and applies delivery receipts. Those that fall due during one send form the next batch. */
 export function createReceipts(
   { changes, database, device, outbox }: ClientContext,
-  contacts: ContactsModule,
-  sessions: SessionsModule,
+  { contacts, media, sessions, uploadRetention }: ReceiptsDependencies,
 ): Receipts {
+  /**
+   * The author deletes a disappearing message's upload on its receipt, so the file is downloaded first.
+   * Returns the content ids to confirm, which omit a message whose download the user cancelled.
+   */
+  async function prepareReceipts(batch: PendingReceipt[]): Promise<string[]> {
+    const contentIds: string[] = [];
+    for (const { contentId, fileId, timerMs } of batch) {
+      const errorCode =
+        fileId && timerMs
+          ? await media.downloadFile(fileId).catch(getErrorCode)
+          : undefined;
+      if (errorCode && isRetryableError(errorCode)) {
+        throw new AppError(errorCode, 'the download of fileId failed');
+      }
+      if (errorCode !== 'TRANSFER_CANCELLED') {
+        contentIds.push(contentId);
+      }
+    }
+    return contentIds;
+  }
+
   async function sendPendingReceipts(
     personaId: string,
     payload: ReceiptsPayload,
@@ -70,7 +109,7 @@ export function createReceipts(
     }
     const content: ReceiptContent = {
       type: 'receipt',
-      contentIds: batch.map(receipt => receipt.contentId),
+      contentIds: await prepareReceipts(batch),
     };
     const peer = { lineId: payload.authorId, e164: batch[0].sender };
     const verdict = await contacts.screenParties(
@@ -78,7 +117,7 @@ export function createReceipts(
       personaId,
       toScreenedParties(peer),
     );
-    if (verdict !== 'blocked') {
+    if (verdict !== 'blocked' && content.contentIds.length > 0) {
       await sendContentOrThrow(sessions, {
         id: generateId(device.sodium),
         eventName: 'status',
@@ -128,6 +167,12 @@ export function createReceipts(
     receiptContentSchema,
     async ({ transaction, line, peer }, { contentIds }) => {
       await recordDeliveries(transaction, line, peer.lineId, contentIds);
+      await uploadRetention.releaseUploads(
+        transaction,
+        { personaId: line.personaId, ownLineId: line.id },
+        peer.lineId,
+        contentIds,
+      );
       changes.publish(MESSAGES_TOPIC, transaction);
     },
   );

@@ -115,6 +115,14 @@ declare module '../../services/database/tables' {
       e164: string;
       isDelivered: Generated<SqlBoolean>;
     };
+    /** The recipients that have not yet confirmed a disappearing message with a file. */
+    unconfirmedUploads: {
+      lineId: string;
+      contentId: string;
+      peerLineId: string;
+      uploadId: string;
+      createdAt: number;
+    };
     /** Incoming messages whose delivery receipt has not been sent. */
     pendingReceipts: {
       messageId: string;

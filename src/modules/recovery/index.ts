@@ -7,8 +7,10 @@ import {
   formatRecoveryKey,
   requireRecoveryKey,
 } from '../../services/keys/writtenKey';
+import type { MediaModule } from '../media/types';
 import { reconcileCapture } from './backup/changeCapture';
 import { startUploader } from './backup/uploader';
+import { createVoicemailBackup } from './backup/voicemailBackup';
 import { createKeyReplacement } from './keyReplacement';
 import { requireUnlock } from './requireUnlock';
 import {
@@ -35,9 +37,13 @@ async function readBackupState(
   return change.isRefused ? 'full' : 'pending';
 }
 
-export function createRecoveryModule(context: ClientContext): RecoveryModule {
+export function createRecoveryModule(
+  context: ClientContext,
+  { media }: { media: MediaModule },
+): RecoveryModule {
   const { changes, database, device, keyStore, tasks } = context;
-  const flushBackup = startUploader(context);
+  const voicemailBackup = createVoicemailBackup(context, media);
+  const flushBackup = startUploader(context, voicemailBackup);
   const keyReplacement = createKeyReplacement(context);
 
   function writeSetting<Value>(
@@ -65,7 +71,9 @@ export function createRecoveryModule(context: ClientContext): RecoveryModule {
       isHistoryEnabled: await historyEnabledSetting.read(database),
       isReplacementOffered: await replacementOfferedSetting.read(database),
       isReplacementPending: keyStore.getKeys().pendingReplacement !== undefined,
-      backupState: await readBackupState(database),
+      backupState: voicemailBackup.isFull()
+        ? 'full'
+        : await readBackupState(database),
       usedBytes: await usedBytesSetting.read(database),
     }),
     async revealKey(reason) {

@@ -37,7 +37,7 @@ export function registerTextHandlers(
             waveform: null,
           },
           // The sender cannot observe this download, and the upload expires.
-          { autoDownload: true },
+          { autoDownload: true, isPrivate: true },
         )
       : undefined;
     await messages.storePlainMessage(delivery, {

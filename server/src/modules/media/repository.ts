@@ -53,9 +53,10 @@ export async function deleteUpload(
     .execute();
 }
 
+/** Backups are summed apart, so that a stranger's voicemails cannot stop the account from sending files. */
 export async function sumUploadBytes(
   database: Database,
-  accountId: string,
+  { accountId, isBackup }: { accountId: string; isBackup: boolean },
   now: number,
 ): Promise<number> {
   const { totalBytes } = await database
@@ -68,6 +69,7 @@ export async function sumUploadBytes(
     )
     .where('personas.accountId', '=', accountId)
     .where('isIncoming', '=', false)
+    .where('uploads.expiresAt', isBackup ? 'is' : 'is not', null)
     .where(isUnexpired('uploads', now))
     .executeTakeFirstOrThrow();
   return Number(totalBytes);

@@ -2,7 +2,8 @@ export interface UploadsTable {
   id: string;
   personaId: string;
   sizeBytes: number;
-  expiresAt: Date;
+  /** Null for a file of the backup. */
+  expiresAt: Date | null;
   /** A file from outside. It is left out of the quota, which strangers must not be able to fill. */
   isIncoming: boolean;
 }

@@ -24,11 +24,14 @@ export function registerUploadRoutes(
 ): void {
   http.route(
     uploadEndpoints.start,
-    ({ accountId, params: { personaId, uploadId }, body: { sizeBytes } }) =>
+    ({ accountId, params: { personaId, uploadId }, body }) =>
       personas.runWithLock({ accountId, personaId }, async transaction => {
         await lockUploadQuota(transaction, accountId);
         const now = clock.now();
-        const expiresAt = new Date(now + ENVELOPE_RETENTION_MS);
+        const { sizeBytes, isBackup = false } = body;
+        const expiresAt = isBackup
+          ? null
+          : new Date(now + ENVELOPE_RETENTION_MS);
         const upload = {
           id: uploadId,
           personaId,
@@ -39,7 +42,11 @@ export function registerUploadRoutes(
         if (!(await upsertUpload(transaction, upload))) {
           throw new AppError('INVALID_REQUEST', 'uploadId is already in use');
         }
-        const usedBytes = await sumUploadBytes(transaction, accountId, now);
+        const usedBytes = await sumUploadBytes(
+          transaction,
+          { accountId, isBackup },
+          now,
+        );
         if (usedBytes > config.UPLOAD_QUOTA_MB * 2 ** 20) {
           throw new AppError(
             'UPLOAD_QUOTA_EXCEEDED',

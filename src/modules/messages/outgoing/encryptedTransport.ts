@@ -15,6 +15,7 @@ import { findConversation } from '../repositories/conversations';
 import { deleteRecipient } from '../repositories/recipients';
 import type { BacklogGuard } from './backlogGuard';
 import type { ContentKey, ContentSource } from './contentSource';
+import type { UploadRetention } from './uploadRetention';
 
 export interface EncryptedTransport {
   /**
@@ -47,11 +48,18 @@ interface TransportDependencies {
   contentSource: ContentSource;
   keyChanges: KeyChanges;
   sessions: SessionsModule;
+  uploadRetention: UploadRetention;
 }
 
 export function createEncryptedTransport(
   { database, device, outbox }: ClientContext,
-  { backlogGuard, contentSource, keyChanges, sessions }: TransportDependencies,
+  {
+    backlogGuard,
+    contentSource,
+    keyChanges,
+    sessions,
+    uploadRetention,
+  }: TransportDependencies,
 ): EncryptedTransport {
   const enqueueRedelivery = outbox.register<{ key: ContentKey; peer: Peer }>(
     'messages.redeliver',
@@ -85,6 +93,9 @@ export function createEncryptedTransport(
         }
         if (isGroup && isPermanentRefusal(result)) {
           await deleteRecipient(transaction, key.contentId, peer.lineId);
+          await uploadRetention.releaseUploads(transaction, key, peer.lineId, [
+            key.contentId,
+          ]);
         } else if (isGroup && result !== 'accepted') {
           await enqueueRedelivery(transaction, {
             id: generateId(device.sodium),

@@ -176,7 +176,9 @@ export function createMessageActions(
         await cancelSend(transaction, message);
         await updateRecipients(transaction, message, 'delete');
         if (message.fileId && transport === 'encrypted') {
-          await media.deleteUpload(transaction, message.fileId);
+          const { fileId, personaId } = message;
+          const { uploadId } = await media.getDescriptor(fileId, transaction);
+          await media.deleteUpload(transaction, { personaId, uploadId });
         }
         if (
           message.sequence === PENDING_SEQUENCE ||

@@ -29,6 +29,7 @@ import type { Message, PlainTransport } from '../types';
 import { applyNotice } from './applyNotice';
 import type { BacklogGuard } from './backlogGuard';
 import type { EncryptedTransport } from './encryptedTransport';
+import type { UploadRetention } from './uploadRetention';
 
 /** Takes stored `sending` messages through the outbox, in order for each conversation. */
 export interface Sending {
@@ -43,6 +44,7 @@ interface SendingDependencies {
   media: MediaModule;
   plainTransport: PlainTransport;
   routing: Routing;
+  uploadRetention: UploadRetention;
 }
 
 export function createSending(
@@ -55,6 +57,7 @@ export function createSending(
     media,
     plainTransport,
     routing,
+    uploadRetention,
   }: SendingDependencies,
 ): Sending {
   /** Fixes the message's order, timer and recipients, which every later attempt reuses. */
@@ -83,6 +86,10 @@ export function createSending(
         transaction,
         id,
         notice?.type === 'added' ? [...peers, ...notice.peers] : peers,
+      );
+      await uploadRetention.retainUpload(
+        transaction,
+        await getMessage(transaction, id),
       );
       changes.publish(MESSAGES_TOPIC, transaction);
     });

@@ -67,6 +67,18 @@ const mailDraftFiles = defineTable('history', 'mail_draft_files', {
   personaId: selectPersonaId('mail_drafts', 'mail_draft_files.draft_id'),
 });
 
+const mediaFiles = defineTable('history', 'media_files', {
+  // Voicemail downloads by itself, and other files when they are tapped.
+  afterRestore: `update media_files
+    set state = iif(id in (select voicemail_file_id from calls), 'queued', 'remote')
+    where state = 'stored'`,
+  owners: [
+    { table: messages, column: 'file_id', ownedColumn: 'id' },
+    { table: calls, column: 'voicemail_file_id', ownedColumn: 'id' },
+    { table: mailDraftFiles, column: 'file_id', ownedColumn: 'id' },
+  ],
+});
+
 const defineConversationChild = (name: string, key: string[]): BackupTable =>
   defineTable('history', name, {
     key,
@@ -99,14 +111,10 @@ export const BACKUP_TABLES: BackupTable[] = [
   defineTable('essentials', 'mail_pinned_keys', {
     key: ['mail_id', 'address'],
   }),
-  defineTable('history', 'media_files', {
-    afterRestore:
-      "update media_files set state = 'remote' where state = 'stored'",
-    owners: [
-      { table: messages, column: 'file_id', ownedColumn: 'id' },
-      { table: calls, column: 'voicemail_file_id', ownedColumn: 'id' },
-      { table: mailDraftFiles, column: 'file_id', ownedColumn: 'id' },
-    ],
+  mediaFiles,
+  defineTable('history', 'private_uploads', {
+    key: ['file_id'],
+    owners: [{ table: mediaFiles, column: 'id', ownedColumn: 'file_id' }],
   }),
   defineTable('history', 'conversations', {
     columnOverrides: {
@@ -168,6 +176,7 @@ export const EXCLUDED_TABLES = {
     'screening_uploads',
     'push_registration',
     'media_file_deletions',
+    'unconfirmed_uploads',
     'mail_pending_changes',
     'backup_changes',
     'restore_records',

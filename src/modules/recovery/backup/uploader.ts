@@ -17,6 +17,7 @@ import { selectPendingChanges } from './pendingChanges';
 import type { PendingChange } from './pendingChanges';
 import { createRecordCodec } from './recordCodec';
 import type { RecordCodec } from './recordCodec';
+import type { VoicemailBackup } from './voicemailBackup';
 
 /** Lets a message's insertion, status changes and receipt share one request. */
 const UPLOAD_DELAY_MS = SECOND_MS;
@@ -57,7 +58,10 @@ function buildUpload(
 }
 
 /** Keeps the server's copy current. Returns a function that uploads every pending change now. */
-export function startUploader(context: ClientContext): () => Promise<void> {
+export function startUploader(
+  context: ClientContext,
+  voicemailBackup: VoicemailBackup,
+): () => Promise<void> {
   const { api, changes, database, device, socket, tasks } = context;
   const uploadMutex = new Mutex();
   let isScheduled = false;
@@ -96,7 +100,7 @@ export function startUploader(context: ClientContext): () => Promise<void> {
     });
   }
 
-  const flushBackup = (): Promise<void> =>
+  const flushRecords = (): Promise<void> =>
     uploadMutex.runExclusive(async () => {
       let pendingChanges = await runTransaction(database, selectPendingChanges);
       while (pendingChanges.length > 0) {
@@ -106,6 +110,13 @@ export function startUploader(context: ClientContext): () => Promise<void> {
         pendingChanges = await runTransaction(database, selectPendingChanges);
       }
     });
+
+  async function flushBackup(): Promise<void> {
+    await flushRecords();
+    await voicemailBackup.syncUploads();
+    // Syncing changes rows too.
+    await flushRecords();
+  }
 
   const startFlush = createRetryingTask(context, async () => {
     if (socket.getStatus() === 'connected') {

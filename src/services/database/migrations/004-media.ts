@@ -21,6 +21,13 @@ export const mediaMigration: string[] = [
     file_id text primary key,
     owner_count integer not null
   ) without rowid`,
+  // file_id has no foreign key, because the row is needed to delete the upload of a deleted file.
+  `create table private_uploads (
+    file_id text primary key,
+    persona_id text not null references personas on delete cascade,
+    upload_id text not null,
+    is_complete integer not null
+  ) without rowid`,
   'create table media_file_deletions (file_id text not null)',
   'create index media_file_deletions_by_file on media_file_deletions (file_id)',
   `create trigger queue_media_file_deletion after delete on media_files begin

@@ -181,4 +181,13 @@ export const messagesMigration: string[] = [
     author_id text not null
   ) without rowid`,
   'create index pending_receipts_by_author on pending_receipts (conversation_id, author_id)',
+  // content_id has no foreign key, because the message may disappear before it is confirmed.
+  `create table unconfirmed_uploads (
+    line_id text not null references lines on delete cascade,
+    content_id text not null,
+    peer_line_id text not null,
+    upload_id text not null,
+    created_at integer not null,
+    primary key (line_id, content_id, peer_line_id)
+  ) without rowid`,
 ];
