@@ -16,6 +16,7 @@ import {
   EMPTY_GROUP_STATE,
   getLatestSequence,
   isGroupMember,
+  isReadmitted,
   mergeGroupStates,
   wasRemovedBefore,
 } from './groupState';
@@ -47,6 +48,17 @@ interface GroupReceiverDependencies {
   groupSync: GroupSync;
 }
 
+/** The changes that a member made during its own removal were refused, so its readmission discards them. */
+function selectBaseState(
+  trusted: GroupState,
+  received: GroupState | undefined,
+  ownLineId: string,
+): GroupState {
+  return received && isReadmitted(trusted, received, ownLineId)
+    ? EMPTY_GROUP_STATE
+    : trusted;
+}
+
 export function createGroupReceiver(
   { changes, device }: ClientContext,
   { dispatcher, groupSync }: GroupReceiverDependencies,
@@ -74,10 +86,19 @@ export function createGroupReceiver(
         ? received
         : EMPTY_GROUP_STATE;
     const trusted = stored ?? invitation;
-    if (!(peer.lineId in trusted.members)) {
+    const isSenderRemoved = wasRemovedBefore(
+      trusted,
+      peer.lineId,
+      envelope.sequence,
+    );
+    // A former member's state is outdated, so it cannot refuse a sender for good.
+    if (
+      !(peer.lineId in trusted.members) ||
+      (isSenderRemoved && !isGroupMember(trusted, line.id))
+    ) {
       return dispatcher.deferContent(arrival, content, thread.threadKey);
     }
-    if (wasRemovedBefore(trusted, peer.lineId, envelope.sequence)) {
+    if (isSenderRemoved) {
       if (existing && content.notice?.type === 'removed') {
         await groupSync.confirmRemoval(arrival, existing);
       }
@@ -97,15 +118,17 @@ export function createGroupReceiver(
         },
         [],
       ));
-    const merged = mergeGroupStates(trusted, received ?? {});
+    const merged = mergeGroupStates(
+      selectBaseState(trusted, received, line.id),
+      received ?? {},
+    );
     if (received) {
       await saveGroup(transaction, conversation, { groupId, state: merged });
-      await groupSync.syncOutdatedMembers(
-        arrival,
-        conversation,
+      await groupSync.syncOutdatedMembers(arrival, conversation, {
+        previous: trusted,
         received,
         merged,
-      );
+      });
       changes.publish(MESSAGES_TOPIC, transaction);
     }
     if (!wasRemovedBefore(merged, line.id, content.sequence ?? 0)) {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { DAY_MS, SECOND_MS } from '../../../../common/clock';
+import { MAX_GROUP_MEMBERS } from '../../../../common/limits';
 import { e164Schema, idSchema } from '../../../../common/wire/primitives';
 import type { Peer } from '../../sessions/types';
 
@@ -104,22 +105,56 @@ export const toMemberRegisters = (
     peers.map(({ lineId, e164 }) => [lineId, { value: e164, sequence }]),
   );
 
-export const listGroupMembers = ({ members }: GroupState): Peer[] =>
-  Object.entries(members).flatMap(([lineId, { value }]) =>
-    value ? [{ lineId, e164: value }] : [],
-  );
+/** Earliest addition first. */
+const listAddedPeers = ({ members }: GroupState): Peer[] =>
+  Object.entries(members)
+    .sort(
+      ([leftId, left], [rightId, right]) =>
+        left.sequence - right.sequence || (leftId < rightId ? -1 : 1),
+    )
+    .flatMap(([lineId, { value }]) => (value ? [{ lineId, e164: value }] : []));
+
+/** Concurrent additions can exceed the limit. The earliest stand. */
+export const listGroupMembers = (state: GroupState): Peer[] =>
+  listAddedPeers(state).slice(0, MAX_GROUP_MEMBERS);
+
+export const listExcessMembers = (state: GroupState): Peer[] =>
+  listAddedPeers(state).slice(MAX_GROUP_MEMBERS);
+
+/** Keeps an addition beyond the limit from taking effect, unannounced, when a member leaves. */
+export const removeExcessMembers = (
+  state: GroupState,
+  sequence: number,
+): GroupState =>
+  mergeGroupStates(state, {
+    members: Object.fromEntries(
+      listExcessMembers(state).map(({ lineId }) => [
+        lineId,
+        { value: null, sequence },
+      ]),
+    ),
+  });
 
 export const isGroupMember = (state: GroupState, lineId: string): boolean =>
-  Boolean(state.members[lineId]?.value);
+  listGroupMembers(state).some(member => member.lineId === lineId);
 
-export function wasRemovedBefore(
+export const wasRemovedBefore = (
   state: GroupState,
   lineId: string,
   sequence: number,
-): boolean {
-  const register = state.members[lineId];
-  return register?.value === null && register.sequence < sequence;
-}
+): boolean =>
+  lineId in state.members &&
+  !isGroupMember(state, lineId) &&
+  state.members[lineId].sequence < sequence;
+
+/** Whether `later` adds a line again that is a former member in `earlier`. */
+export const isReadmitted = (
+  earlier: GroupState,
+  later: GroupState,
+  lineId: string,
+): boolean =>
+  isGroupMember(later, lineId) &&
+  wasRemovedBefore(earlier, lineId, later.members[lineId].sequence);
 
 export const getLatestSequence = ({
   title,
@@ -132,9 +167,9 @@ export const getLatestSequence = ({
     ),
   );
 
-/** A former member learns of its removal, and of nothing since. */
+/** A former member learns of its removal, and of nothing since. One added beyond the limit needs the whole state to see that. */
 export function getVisibleState(state: GroupState, reader?: Peer): GroupState {
-  return !reader || isGroupMember(state, reader.lineId)
+  return !reader || state.members[reader.lineId]?.value
     ? state
     : {
         ...EMPTY_GROUP_STATE,

@@ -15,6 +15,8 @@ import {
   getVisibleState,
   includesGroupState,
   isGroupMember,
+  isReadmitted,
+  listExcessMembers,
   listGroupMembers,
 } from './groupState';
 import type { GroupState } from './groupState';
@@ -22,14 +24,19 @@ import type { GroupState } from './groupState';
 /** After this, a removed member gets no answer, whose timing would show when the phone is online. */
 export const CONCURRENT_REMOVAL_WINDOW_MS = 5 * MINUTE_MS;
 
+interface GroupMerge {
+  previous: GroupState;
+  received: GroupState;
+  merged: GroupState;
+}
+
 /** Sends the group's state, with no notice, after concurrent changes. */
 export interface GroupSync {
   /** Updates the sender of an outdated state, and the members whom that sender could not tell. */
   syncOutdatedMembers(
     arrival: Arrival,
     conversation: Conversation,
-    received: GroupState,
-    merged: GroupState,
+    merge: GroupMerge,
   ): Promise<void>;
   /** Two members who remove each other reject each other's notice, so a third tells the later one. */
   confirmRemoval(arrival: Arrival, conversation: Conversation): Promise<void>;
@@ -39,6 +46,23 @@ interface SyncPayload {
   conversationId: string;
   ownLineId: string;
   peer: Peer;
+}
+
+function listOutdatedPeers(
+  { previous, received, merged }: GroupMerge,
+  sender: Peer,
+): Peer[] {
+  const isReceivedOutdated = !includesGroupState(received, merged);
+  const members = listGroupMembers(merged).filter(
+    ({ lineId }) =>
+      // A former member trusts only the members that it knew, which may not include its inviter.
+      isReadmitted(previous, merged, lineId) ||
+      (isReceivedOutdated &&
+        (lineId === sender.lineId || !isGroupMember(received, lineId))),
+  );
+  return isReceivedOutdated
+    ? [...members, ...listExcessMembers(merged)]
+    : members;
 }
 
 export function createGroupSync(
@@ -82,7 +106,7 @@ export function createGroupSync(
     if (!isAccepted) {
       return;
     }
-    for (const peer of peers) {
+    for (const peer of peers.filter(({ lineId }) => lineId !== ownLineId)) {
       await enqueueItem(transaction, {
         id: generateId(device.sodium),
         personaId,
@@ -93,20 +117,14 @@ export function createGroupSync(
   }
 
   return {
-    async syncOutdatedMembers(arrival, conversation, received, merged) {
-      const { ownLineId } = conversation;
-      if (
-        !isGroupMember(merged, ownLineId) ||
-        includesGroupState(received, merged)
-      ) {
-        return;
+    async syncOutdatedMembers(arrival, conversation, merge) {
+      if (isGroupMember(merge.merged, conversation.ownLineId)) {
+        await enqueueSyncs(
+          arrival,
+          conversation,
+          listOutdatedPeers(merge, arrival.peer),
+        );
       }
-      const peers = listGroupMembers(merged).filter(
-        ({ lineId }) =>
-          lineId !== ownLineId &&
-          (lineId === arrival.peer.lineId || !isGroupMember(received, lineId)),
-      );
-      await enqueueSyncs(arrival, conversation, peers);
     },
 
     async confirmRemoval(arrival, conversation) {

@@ -1,6 +1,10 @@
 import type { Transaction } from '../../../services/database/transaction';
 import { findGroup, saveGroup } from '../groups/groupRepository';
-import { mergeGroupStates, toMemberRegisters } from '../groups/groupState';
+import {
+  mergeGroupStates,
+  removeExcessMembers,
+  toMemberRegisters,
+} from '../groups/groupState';
 import type { GroupState } from '../groups/groupState';
 import { applyTimer } from '../repositories/conversations';
 import type { Conversation, MessageNotice } from '../types';
@@ -38,7 +42,10 @@ export async function applyNotice(
     const change = toGroupChange(notice, conversation.ownLineId, sequence);
     await saveGroup(transaction, conversation, {
       ...group,
-      state: mergeGroupStates(group.state, change),
+      state: mergeGroupStates(
+        removeExcessMembers(group.state, sequence),
+        change,
+      ),
     });
   } else if (notice.type === 'timer') {
     await applyTimer(transaction, conversation.id, notice.timerMs, sequence);
