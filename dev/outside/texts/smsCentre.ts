@@ -37,8 +37,8 @@ export interface SmsCentre {
   refuseSubmits(statuses: number[]): void;
   /** Cuts every session as the nth next submit arrives, which is accepted but never answered. */
   cutLinkAtSubmits(offsets: number[]): void;
-  /** Cuts every session in place of reading the server's next answer to a delivery. */
-  loseNextAnswer(): void;
+  /** Cuts every session in place of reading the server's next answer to a delivery, and then resolves. */
+  loseNextAnswer(): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -74,6 +74,7 @@ export async function startSmsCentre(
       if (isNextAnswerLost) {
         isNextAnswerLost = false;
         destroySessions();
+        events.emit('answerLost');
       } else if (answer) {
         return answer.command_status;
       }
@@ -186,8 +187,9 @@ export async function startSmsCentre(
     refuseSubmits: statuses => refusalStatuses.push(...statuses),
     cutLinkAtSubmits: offsets =>
       offsets.forEach(offset => cutSubmitCounts.add(submitCount + offset)),
-    loseNextAnswer() {
+    async loseNextAnswer() {
       isNextAnswerLost = true;
+      await once(events, 'answerLost');
     },
     async deliverText({ from, to, text }) {
       for (const segment of buildSegmentFields(text, nextReference++)) {
