@@ -23,6 +23,9 @@ export const textsSettings = {
   MM4_CARRIER_NETWORKS: coreSettings.TRUST_PROXY,
   MM4_HOST: z.string().optional(),
   MM4_PORT: portSchema.default(2526),
+  MM4_REQUIRE_TLS: z.stringbool().optional(),
+  MM4_TLS_CERT_FILE: z.string().optional(),
+  MM4_TLS_KEY_FILE: z.string().optional(),
 };
 
 const REQUIRED_COMPANIONS = {
@@ -33,6 +36,8 @@ const REQUIRED_COMPANIONS = {
     'MM4_DOMAIN',
     'MM4_CARRIER_NETWORKS',
   ],
+  MM4_TLS_CERT_FILE: ['MM4_TLS_KEY_FILE'],
+  MM4_TLS_KEY_FILE: ['MM4_TLS_CERT_FILE'],
 };
 
 export function findTextsProblems(values: Record<string, string>): string[] {

@@ -1,12 +1,12 @@
-import { createTransport } from 'nodemailer';
 import smpp from 'smpp';
 import type { Config } from '../../config';
+import { createCarrierClient } from '../../services/mm4/client';
 import {
   connectSession,
   createRequestSender,
   requestBind,
 } from '../../services/smpp/connection';
-import { PROBE_TIMEOUT_MS, waitForAnswer } from './timeout';
+import { waitForAnswer } from './timeout';
 
 /** A text that arrives during the bind is not acknowledged, so the carrier delivers it again. */
 export async function probeSmpp(config: Config): Promise<string> {
@@ -36,9 +36,6 @@ export async function probeSmpp(config: Config): Promise<string> {
 }
 
 export async function probeMm4(config: Config): Promise<string> {
-  const url = new URL(String(config.MM4_URL));
-  url.searchParams.set('name', config.MM4_DOMAIN);
-  url.searchParams.set('connectionTimeout', String(PROBE_TIMEOUT_MS));
-  await createTransport(url.href).verify();
+  await waitForAnswer(createCarrierClient(config).verifyConnection());
   return 'accepted a session';
 }

@@ -37,7 +37,7 @@ export function createTextsModule(
     connectSmsCarrier(context, SMPP_URL, { outcomes, receiver });
   }
   if (ROLES.includes('carrier') && MM4_URL) {
-    connectMmsCarrier(context, MM4_URL, { files, outcomes, receiver });
+    connectMmsCarrier(context, { files, outcomes, receiver });
   }
   return {};
 }

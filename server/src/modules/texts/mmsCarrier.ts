@@ -1,7 +1,7 @@
 import { getErrorCode, isRetryableError } from '../../../../common/errors';
 import type { TextOutcome } from '../../../../common/wire/texts';
 import type { ServerContext } from '../../context';
-import { createMm4Client } from '../../services/mm4/client';
+import { createCarrierClient } from '../../services/mm4/client';
 import { startMm4Listener } from '../../services/mm4/listener';
 import type { Mm4Listener } from '../../services/mm4/listener';
 import { MM4_TYPES } from '../../services/mm4/messages';
@@ -44,16 +44,12 @@ function findOutcome({
 /** Joins this process's MM4 listener and client to the shared queue. */
 export function connectMmsCarrier(
   context: ServerContext,
-  url: string,
+
   { files, outcomes, receiver }: Dependencies,
 ): void {
   const { config, crypto, lifecycle, logger } = context;
-  const domain = config.MM4_DOMAIN;
-  const client = createMm4Client({
-    url,
-    domain,
-    peerDomain: config.MM4_CARRIER_DOMAIN,
-  });
+  const { MM4_TLS_CERT_FILE: certFile, MM4_TLS_KEY_FILE: keyFile } = config;
+  const client = createCarrierClient(config);
   let listener: Mm4Listener | undefined;
 
   /** The ids are the same on a repeat, so that the carrier can drop it. */
@@ -112,7 +108,8 @@ export function connectMmsCarrier(
     listener = await startMm4Listener({
       host: config.MM4_HOST ?? config.HOST,
       port: config.MM4_PORT,
-      domain,
+      domain: config.MM4_DOMAIN,
+      certificateFiles: certFile && keyFile ? { certFile, keyFile } : undefined,
       allowedNetworks: config.MM4_CARRIER_NETWORKS,
       receiveMessage,
       onError: error => logger.warn({ err: error }, 'MM4 request failed'),

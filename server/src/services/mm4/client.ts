@@ -1,6 +1,8 @@
 import { createTransport } from 'nodemailer';
 import { SECOND_MS } from '../../../../common/clock';
 import { AppError } from '../../../../common/errors';
+import type { Config } from '../../config';
+import { isLoopbackUrl, TLS_REQUIRED_CODE } from '../smtp/tls';
 import { buildMm4Message, formatMm4Address } from './messages';
 import type { Mm4Message } from './messages';
 
@@ -10,11 +12,15 @@ interface Options {
   url: string;
   domain: string;
   peerDomain: string;
+  /** By default, true unless `url` is on loopback. If false, STARTTLS is still used where it is offered. */
+  requiresTls?: boolean;
 }
 
 export interface Mm4Client {
   /** The address at which this side takes responses. */
   systemAddress: string;
+  /** Connects, starts TLS and logs in, and sends nothing. */
+  verifyConnection(): Promise<unknown>;
   /** An `AppError` is a permanent refusal; any other error is temporary. */
   sendMessage(message: Mm4Message, recipient: string): Promise<void>;
   /** Does nothing unless `request` asks for a response. */
@@ -25,11 +31,16 @@ export function createMm4Client({
   url,
   domain,
   peerDomain,
+  requiresTls,
 }: Options): Mm4Client {
   const systemAddress = `system-user@${domain}`;
   // nodemailer reads a URL's query as its options.
   const transportUrl = new URL(url);
   transportUrl.searchParams.set('name', domain);
+  transportUrl.searchParams.set(
+    'requireTLS',
+    String(requiresTls ?? !isLoopbackUrl(transportUrl)),
+  );
   for (const option of [
     'connectionTimeout',
     'greetingTimeout',
@@ -57,9 +68,11 @@ export function createMm4Client({
         code?: string;
         responseCode?: number;
       };
-      // A refused login or greeting is the link's fault, not this message's.
+      // A refused login or greeting, or a demand for TLS, is the link's fault, not this message's.
       const isMessageRefused =
-        responseCode >= 500 && (code === 'EENVELOPE' || code === 'EMESSAGE');
+        responseCode >= 500 &&
+        responseCode !== TLS_REQUIRED_CODE &&
+        (code === 'EENVELOPE' || code === 'EMESSAGE');
       throw isMessageRefused ? new AppError('TEXT_REJECTED') : error;
     }
   }
@@ -67,6 +80,7 @@ export function createMm4Client({
   return {
     systemAddress,
     sendMessage,
+    verifyConnection: () => transport.verify(),
     async sendResponse({ type, transactionId, messageId, responseAddress }) {
       if (!responseAddress || !/\.REQ$/i.test(type)) {
         return;
@@ -83,3 +97,11 @@ export function createMm4Client({
     },
   };
 }
+
+export const createCarrierClient = (config: Config): Mm4Client =>
+  createMm4Client({
+    url: String(config.MM4_URL),
+    domain: config.MM4_DOMAIN,
+    peerDomain: config.MM4_CARRIER_DOMAIN,
+    requiresTls: config.MM4_REQUIRE_TLS,
+  });

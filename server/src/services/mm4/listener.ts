@@ -4,6 +4,12 @@ import { SMTPServer } from 'smtp-server';
 import type { SMTPServerDataStream } from 'smtp-server';
 import { SECOND_MS } from '../../../../common/clock';
 import { AppError, isRetryableError } from '../../../../common/errors';
+import {
+  readCertificate,
+  scheduleCertificateReloads,
+  TLS_REQUIRED_CODE,
+} from '../smtp/tls';
+import type { CertificateFiles } from '../smtp/tls';
 import { parseMm4Address, parseMm4Message } from './messages';
 import type { Mm4Message } from './messages';
 
@@ -17,6 +23,8 @@ interface Options {
   domain: string;
   /** IP addresses and CIDR ranges. MM4 has no other authentication. */
   allowedNetworks: string[];
+  /** If given, the listener offers STARTTLS and refuses a message without it. */
+  certificateFiles?: CertificateFiles;
   /** Commits before it resolves. `recipients` are those of the SMTP envelope. */
   receiveMessage(message: Mm4Message, recipients: string[]): Promise<void>;
   onError(error: unknown): void;
@@ -62,6 +70,7 @@ async function readMessage(stream: SMTPServerDataStream): Promise<Mm4Message> {
 }
 
 export async function startMm4Listener(options: Options): Promise<Mm4Listener> {
+  const { certificateFiles } = options;
   const allowedNetworks = buildNetworkList(options.allowedNetworks);
 
   function convertToRefusal(error: unknown): Error {
@@ -73,11 +82,12 @@ export async function startMm4Listener(options: Options): Promise<Mm4Listener> {
   }
 
   const server = new SMTPServer({
+    ...(certificateFiles && (await readCertificate(certificateFiles))),
     name: options.domain,
     size: MAX_MM4_MESSAGE_BYTES,
     maxClients: MAX_CONNECTIONS,
     closeTimeout: CLOSE_TIMEOUT_MS,
-    disabledCommands: ['AUTH', 'STARTTLS'],
+    disabledCommands: certificateFiles ? ['AUTH'] : ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     greetingDelay: 0,
     onConnect({ remoteAddress }, callback) {
@@ -86,6 +96,16 @@ export async function startMm4Listener(options: Options): Promise<Mm4Listener> {
         getFamily(remoteAddress),
       );
       callback(isAllowed ? null : buildRefusal(554, 'Access denied'));
+    },
+    onMailFrom(_address, { secure }, callback) {
+      callback(
+        certificateFiles && !secure
+          ? buildRefusal(
+              TLS_REQUIRED_CODE,
+              'Must issue a STARTTLS command first',
+            )
+          : null,
+      );
     },
     onData(stream, { envelope }, callback) {
       const recipients = envelope.rcptTo.map(({ address }) =>
@@ -101,5 +121,13 @@ export async function startMm4Listener(options: Options): Promise<Mm4Listener> {
   });
   server.on('error', options.onError);
   await once(server.listen(options.port, options.host), 'listening');
-  return { close: () => new Promise(resolve => server.close(resolve)) };
+  const reloadTimer =
+    certificateFiles &&
+    scheduleCertificateReloads(server, certificateFiles, options.onError);
+  return {
+    close() {
+      clearInterval(reloadTimer);
+      return new Promise(resolve => server.close(resolve));
+    },
+  };
 }

@@ -1,13 +1,13 @@
 import { once } from 'node:events';
-import { readFile } from 'node:fs/promises';
 import type { Logger } from 'pino';
 import { SMTPServer } from 'smtp-server';
 import type { SMTPServerAddress, SMTPServerSession } from 'smtp-server';
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../../common/clock';
+import { MINUTE_MS, SECOND_MS } from '../../../../common/clock';
 import type { Clock } from '../../../../common/clock';
 import type { Config } from '../../config';
 import { SmtpRefusal } from './replies';
 import { createSessionLimits, MAX_MESSAGE_BYTES } from './sessionLimits';
+import { readCertificate, scheduleCertificateReloads } from './tls';
 
 const MAX_CONNECTIONS = 1000;
 /** The minimum that RFC 5321 requires. */
@@ -48,13 +48,6 @@ const toTransaction = (session: SMTPServerSession): SmtpTransaction => ({
   sender: session.envelope.mailFrom ? session.envelope.mailFrom.address : '',
   remoteAddress: session.remoteAddress,
   heloName: session.hostNameAppearsAs,
-});
-
-const readCertificate = async (
-  config: Config,
-): Promise<{ cert: Buffer; key: Buffer }> => ({
-  cert: await readFile(config.SMTP_TLS_CERT_FILE!),
-  key: await readFile(config.SMTP_TLS_KEY_FILE!),
 });
 
 export async function startSmtpListener<Recipient>(
@@ -104,8 +97,12 @@ export async function startSmtpListener<Recipient>(
     );
   }
 
+  const certificateFiles = {
+    certFile: config.SMTP_TLS_CERT_FILE!,
+    keyFile: config.SMTP_TLS_KEY_FILE!,
+  };
   const server: SMTPServer = new SMTPServer({
-    ...(await readCertificate(config)),
+    ...(await readCertificate(certificateFiles)),
     name: config.MAIL_HOSTNAME ?? config.MAIL_DOMAIN,
     size: MAX_MESSAGE_BYTES,
     maxClients: MAX_CONNECTIONS,
@@ -138,13 +135,11 @@ export async function startSmtpListener<Recipient>(
   );
   await once(server.listen(config.SMTP_PORT, config.SMTP_HOST), 'listening');
 
-  const reloadCertificate = (): Promise<void> =>
-    readCertificate(config)
-      .then(certificate => server.updateSecureContext(certificate))
-      .catch(error => logger.warn({ err: error }, 'certificate reload failed'));
   const timers = [
     setInterval(limits.disconnectSlowSessions, SECOND_MS),
-    setInterval(reloadCertificate, HOUR_MS),
+    scheduleCertificateReloads(server, certificateFiles, error =>
+      logger.warn({ err: error }, 'certificate reload failed'),
+    ),
   ];
 
   return {

@@ -4,8 +4,8 @@ import type { NodemailerError } from 'nodemailer';
 import { MINUTE_MS, SECOND_MS } from '../../../../common/clock';
 import type { Config } from '../../config';
 import { toTimeSlicedInput } from '../timeSlicing';
+import { isLoopbackUrl } from './tls';
 
-const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '::1'];
 /** "Authentication required" is the operator's to fix, so the mail waits. */
 const AUTHENTICATION_REQUIRED_CODE = 530;
 
@@ -59,7 +59,7 @@ export function createRelayClient(config: Config): RelayClient | null {
   }
   const url = new URL(config.MAIL_RELAY_URL);
   const host = url.hostname.replace(/^\[|\]$/g, '');
-  const isLoopback = LOOPBACK_HOSTS.includes(host);
+  const isLoopback = isLoopbackUrl(url);
   const transport = createTransport({
     host,
     port: Number(url.port) || undefined,
