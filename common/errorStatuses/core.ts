@@ -1,5 +1,6 @@
 /** The HTTP status for each error code that every feature shares. */
 export const CORE_ERROR_STATUSES = {
+  ACCOUNT_RESTRICTED: 403,
   ADDRESS_SUSPENDED: 403,
   ADDRESS_TAKEN: 409,
   CLOCK_SKEW: 401,

@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { parseEnv } from 'node:util';
 import { Client } from 'pg';
 import { CARRIER_TONE_HZ } from '../../../dev/outside/calls/types';
+import { assignAnyNumber } from '../../../dev/phone/assignAnyNumber';
 import { loadConfig } from '../../../server/src/config';
 import { startBuiltDeployment } from '../../support/builtDeployment';
 import {
@@ -244,6 +245,39 @@ describe('a suspension', () => {
 
     expect(await waitForRecords(callee)).toMatchObject([{ state: 'missed' }]);
     expect(callee.incomingCalls).toEqual([]);
+  });
+
+  test('keeps its owner from changing the number', async () => {
+    const { e164, persona, phone } = await startCorrespondent();
+
+    await suspendLine(e164);
+
+    await expect(
+      assignAnyNumber(phone.modules.numbers, persona.id, 'US'),
+    ).rejects.toMatchObject({ code: 'ACCOUNT_RESTRICTED' });
+  });
+
+  describe('whose persona is deleted', () => {
+    let seller;
+
+    beforeEach(async () => {
+      seller = await startCorrespondent();
+      await suspendLine(seller.e164);
+      await seller.phone.modules.personas.deletePersona(seller.persona.id);
+      await seller.phone.modules.personas.syncPersonas();
+    });
+
+    test('keeps a new persona from taking an address', async () => {
+      await expect(
+        seller.phone.createPersona({ country: null, localPart: 'fresh.start' }),
+      ).rejects.toMatchObject({ code: 'ACCOUNT_RESTRICTED' });
+    });
+
+    test('can be lifted', async () => {
+      await deployment.runCli(['unsuspend', seller.e164]);
+
+      expect((await seller.phone.createPersona()).number).not.toBeNull();
+    });
   });
 
   test('of a number that no persona has is refused', async () => {

@@ -1,5 +1,8 @@
 import { Command } from 'commander';
+import { sql } from 'kysely';
+import type { RawBuilder, SqlBool } from 'kysely';
 import { COUNTRIES, parseDialledNumber } from '../../../../common/dialling';
+import type { Database, Transaction } from '../../services/database';
 import { printLine } from '../output';
 import { runWithDatabase } from '../runWithDatabase';
 
@@ -16,50 +19,99 @@ function listReadings(input: string): string[] {
   });
 }
 
-async function setSuspension(
+const LINE_NAME = sql<string>`coalesce(e164, address)`.as('lineName');
+
+const hasLineName = (names: string[]): RawBuilder<SqlBool> =>
+  sql`(e164 = any(${names}) or address = any(${names}))`;
+
+/** The one number or address that `input` names, among those that are held or suspended. */
+async function resolveLineName(
+  database: Database,
   input: string,
-  isSuspended: boolean,
-): Promise<void> {
+): Promise<string> {
   const readings = listReadings(input);
   if (readings.length === 0) {
     throw new Error(`"${input}" is not a phone number or an email address`);
   }
-  await runWithDatabase(async database => {
-    const lines = await database
-      .selectFrom('lines')
-      .select(({ fn }) => ['id', fn.coalesce('e164', 'address').as('name')])
-      .where(where =>
-        where('e164', 'in', readings).or('address', 'in', readings),
-      )
-      .execute();
-    const names = lines.map(line => line.name);
-    if (lines.length === 0) {
-      throw new Error(`No persona has "${input}"`);
-    }
-    if (lines.length > 1) {
-      throw new Error(
-        `"${input}" matches ${names.join(' and ')}; give one of these`,
-      );
-    }
-    await database
-      .updateTable('lines')
-      .set({ isSuspended })
-      .where('id', '=', lines[0].id)
-      .execute();
-    printLine(`${names[0]} is ${isSuspended ? 'suspended' : 'not suspended'}.`);
-  });
+  const matches = await database
+    .selectFrom('lines')
+    .select(LINE_NAME)
+    .where(hasLineName(readings))
+    .union(
+      database
+        .selectFrom('suspensions')
+        .select('lineName')
+        .where('lineName', 'in', readings),
+    )
+    .execute();
+  const names = matches.map(match => match.lineName);
+  if (names.length === 0) {
+    throw new Error(`No persona has "${input}"`);
+  }
+  if (names.length > 1) {
+    throw new Error(
+      `"${input}" matches ${names.join(' and ')}; give one of these`,
+    );
+  }
+  return names[0];
 }
 
+async function storeSuspension(
+  transaction: Transaction,
+  lineName: string,
+  isSuspended: boolean,
+): Promise<void> {
+  const holder = transaction
+    .selectFrom('personas')
+    .innerJoin('lines', 'lines.personaId', 'personas.id')
+    .select(['accountId', LINE_NAME])
+    .where(hasLineName([lineName]));
+  if (isSuspended) {
+    await transaction
+      .insertInto('suspensions')
+      .columns(['accountId', 'lineName'])
+      .expression(holder)
+      .onConflict(conflict => conflict.doNothing())
+      .execute();
+  } else {
+    await transaction
+      .deleteFrom('suspensions')
+      .where('lineName', '=', lineName)
+      .execute();
+  }
+  // A line's trigger updates its persona, and a change of number locks the persona first.
+  await holder.forNoKeyUpdate('personas').execute();
+  await transaction
+    .updateTable('lines')
+    .set({ isSuspended })
+    .where(hasLineName([lineName]))
+    .execute();
+}
+
+const setSuspension = (input: string, isSuspended: boolean): Promise<void> =>
+  runWithDatabase(async database => {
+    const lineName = await resolveLineName(database, input);
+    await database
+      .transaction()
+      .execute(transaction =>
+        storeSuspension(transaction, lineName, isSuspended),
+      );
+    printLine(`${lineName} is ${isSuspended ? 'suspended' : 'not suspended'}.`);
+  });
+
 async function printSuspensions(): Promise<void> {
-  const lines = await runWithDatabase(database =>
+  const suspensions = await runWithDatabase(database =>
     database
-      .selectFrom('lines')
-      .select(({ fn }) => fn.coalesce('e164', 'address').as('name'))
-      .where('isSuspended', '=', true)
-      .orderBy('name')
+      .selectFrom('suspensions')
+      .select('lineName')
+      .distinct()
+      .orderBy('lineName')
       .execute(),
   );
-  printLine(lines.map(line => line.name).join('\n') || 'Nothing is suspended.');
+  printLine(
+    suspensions.map(({ lineName }) => lineName).join('\n') ||
+      'Nothing is suspended.',
+  );
 }
 
 /** The argument is variadic, so that a number with spaces needs no quotes. */
@@ -70,7 +122,7 @@ const createSetterCommand = (name: string, isSuspended: boolean): Command =>
 
 export const createSuspendCommand = (): Command =>
   createSetterCommand('suspend', true).description(
-    'stop one number or address from sending and calling',
+    'stop one number or address from sending and calling, and its owner from taking another',
   );
 
 export const createUnsuspendCommand = (): Command =>

@@ -2,7 +2,7 @@ import type { Insertable } from 'kysely';
 import { AppError } from '../../../../common/errors';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../services/database';
-import { insertLine, selectLiveLines } from './repository';
+import { insertLine, isAccountRestricted, selectLiveLines } from './repository';
 import type { LineColumn, LiveLine } from './repository';
 import type { LinesTable } from './tables';
 
@@ -32,6 +32,7 @@ export interface LinesModule {
     lineId: string,
     transaction?: Database,
   ): Promise<LiveLine>;
+  /** Throws ACCOUNT_RESTRICTED while the account has a suspension. */
   createLine(
     line: Insertable<LinesTable>,
     transaction: Database,
@@ -75,6 +76,9 @@ export function createLinesModule({
     line: Insertable<LinesTable>,
     transaction: Database,
   ): Promise<void> {
+    if (await isAccountRestricted(transaction, line.personaId)) {
+      throw new AppError('ACCOUNT_RESTRICTED', 'the account has a suspension');
+    }
     // libsodium rejects low-order keys, which would fail every later delivery.
     try {
       crypto.sealToInbox(line.inboxPublicKey, new Uint8Array());

@@ -52,6 +52,20 @@ export function selectLiveLines(
     .execute();
 }
 
+/** Whether the persona's account has a suspension, of any persona's line. */
+export async function isAccountRestricted(
+  database: Database,
+  personaId: string,
+): Promise<boolean> {
+  const suspension = await database
+    .selectFrom('suspensions')
+    .innerJoin('personas', 'personas.accountId', 'suspensions.accountId')
+    .select('lineName')
+    .where('personas.id', '=', personaId)
+    .executeTakeFirst();
+  return suspension !== undefined;
+}
+
 export async function insertLine(
   database: Database,
   line: Insertable<LinesTable>,

@@ -14,8 +14,16 @@ export interface LinesTable extends NewLine {
   isSuspended: Generated<boolean>;
 }
 
+/** Outlives its line, and keeps the account from taking a new one. */
+interface SuspensionsTable {
+  accountId: string;
+  /** The suspended number or address. */
+  lineName: string;
+}
+
 declare module '../../services/database/tables' {
   interface Tables {
     lines: LinesTable;
+    suspensions: SuspensionsTable;
   }
 }

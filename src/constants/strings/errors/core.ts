@@ -6,6 +6,8 @@ export const coreErrorStrings = defineStrings<
   Record<keyof typeof CORE_ERROR_STATUSES, string>
 >({
   en: {
+    ACCOUNT_RESTRICTED:
+      'Your server’s operator has suspended one of your numbers or addresses. You can’t get a new one until they lift the suspension.',
     ADDRESS_SUSPENDED:
       'Your server’s operator has suspended this address, so it can’t send. Your mail is safe, and new mail still arrives.',
     ADDRESS_TAKEN: 'That address is taken. Try another.',
@@ -39,6 +41,8 @@ export const coreErrorStrings = defineStrings<
     UNKNOWN_DEVICE: 'This phone is no longer linked to your account.',
   },
   fr: {
+    ACCOUNT_RESTRICTED:
+      'L’opérateur du serveur a suspendu un de vos numéros ou une de vos adresses. Vous ne pouvez pas en obtenir d’autres avant la levée de la suspension.',
     ADDRESS_SUSPENDED:
       'L’opérateur du serveur a suspendu cette adresse, qui ne peut plus rien envoyer. Vos e-mails sont conservés et les nouveaux arrivent toujours.',
     ADDRESS_TAKEN: 'Cette adresse est déjà prise. Essayez-en une autre.',
