@@ -26,8 +26,8 @@ const kemPrekeySchema = signedCurvePrekeySchema.extend({
 
 export const prekeyBundleSchema = z.object({
   identityPublicKey: publicKeySchema,
+  /** Like `kemPrekey`, a one-time key while any remain, and then the reusable key. */
   signedPrekey: signedCurvePrekeySchema,
-  /** A one-time key while any remain, and then the last-resort key. */
   kemPrekey: kemPrekeySchema,
   oneTimePrekey: curvePrekeySchema.nullable(),
 });
@@ -46,6 +46,11 @@ export const prekeyEndpoints = {
       signedPrekey: signedCurvePrekeySchema,
       lastResortKemPrekey: kemPrekeySchema,
       oneTimePrekeys: z.array(curvePrekeySchema).max(MAX_ONE_TIME_PREKEYS),
+      /** Served in place of `signedPrekey`, whose replacement on all of an account's lines at once would link them. */
+      oneTimeSignedPrekeys: z
+        .array(signedCurvePrekeySchema)
+        .max(MAX_ONE_TIME_PREKEYS)
+        .optional(),
       oneTimeKemPrekeys: z.array(kemPrekeySchema).max(MAX_ONE_TIME_PREKEYS),
     }),
     response: emptySchema,

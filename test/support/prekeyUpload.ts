@@ -23,6 +23,7 @@ export function buildPrekeyUpload(oneTimeCount: number, firstId = 1) {
     signedPrekey: buildSignedPrekey(firstId),
     lastResortKemPrekey: buildKemPrekey(firstId + oneTimeCount),
     oneTimePrekeys: ids.map(id => buildPrekey(id)),
+    oneTimeSignedPrekeys: ids.map(id => buildSignedPrekey(id)),
     oneTimeKemPrekeys: ids.map(buildKemPrekey),
   };
 }

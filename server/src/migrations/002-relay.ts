@@ -42,12 +42,15 @@ const prekeySchema = sql`
   create table signed_prekeys (
     line_id uuid primary key references lines on delete cascade,
     signed_prekey jsonb not null,
-    last_resort_kem_prekey jsonb not null
+    last_resort_kem_prekey jsonb not null,
+    served_prekeys jsonb,
+    served_until timestamptz not null default 'epoch',
+    vacancy_count integer not null default 0
   );
 
   create table one_time_prekeys (
     line_id uuid not null references lines on delete cascade,
-    kind text not null check (kind in ('curve', 'kem')),
+    kind text not null check (kind in ('curve', 'signed', 'kem')),
     id integer not null,
     public_key text not null,
     signature text,

@@ -33,9 +33,9 @@ export const MIN_ONE_TIME_PREKEYS = 30;
 export const MIN_ROTATION_INTERVAL_MS = 4 * DAY_MS;
 /** Lines that always rotated together could be linked by polling their bundles. */
 export const ROTATION_JITTER_MS = 6 * DAY_MS;
-/** An envelope can wait in its sender's outbox and then in the server's queue. */
+/** The server can serve a replaced key until midnight. An envelope can then wait in its sender's outbox and in the server's queue. */
 export const REPLACED_PREKEY_RETENTION_MS =
-  OUTBOX_TIMEOUT_MS + ENVELOPE_RETENTION_MS;
+  DAY_MS + OUTBOX_TIMEOUT_MS + ENVELOPE_RETENTION_MS;
 
 /** ML-KEM key generation blocks the JavaScript thread, so each upload makes only a few keys. */
 const PREKEYS_PER_UPLOAD = 6;
@@ -79,8 +79,11 @@ export function createPrekeyPublisher(
   ): Promise<Prekey[]> {
     const batch = { length: PREKEYS_PER_UPLOAD };
     const curvePrekeys = Array.from(batch, () => generateCurvePrekey(sodium));
+    const signedCurvePrekeys = Array.from(batch, () =>
+      generateCurvePrekey(sodium),
+    );
     const kemPrekeys = Array.from(batch, () => generateKemPrekey(sodium));
-    const oneTime = [...curvePrekeys, ...kemPrekeys];
+    const oneTime = [...curvePrekeys, ...signedCurvePrekeys, ...kemPrekeys];
     await writeForLine(line.id, transaction =>
       insertPrekeys(transaction, line.id, {
         reusable: newReusablePrekeys,
@@ -93,6 +96,9 @@ export function createPrekeyPublisher(
         ...signedPrekeys,
         replaceExisting: newReusablePrekeys.length > 0,
         oneTimePrekeys: curvePrekeys.map(toPublicPrekey),
+        oneTimeSignedPrekeys: signedCurvePrekeys.map(prekey =>
+          signPrekey(sodium, prekey, line.keys.identity),
+        ),
         oneTimeKemPrekeys: kemPrekeys.map(prekey =>
           signPrekey(sodium, prekey, line.keys.identity),
         ),

@@ -49,7 +49,7 @@ describe('prekeys', () => {
     const upload = await uploadPrekeys(buildPrekeyUpload(3));
     expect(await claimBundle()).toEqual({
       identityPublicKey: owner.line.identityPublicKey,
-      signedPrekey: upload.signedPrekey,
+      signedPrekey: upload.oneTimeSignedPrekeys[0],
       kemPrekey: upload.oneTimeKemPrekeys[0],
       oneTimePrekey: upload.oneTimePrekeys[0],
     });
@@ -70,6 +70,7 @@ describe('prekeys', () => {
   test('the last-resort key is served when no one-time key remains', async () => {
     const upload = await uploadPrekeys(buildPrekeyUpload(0));
     expect(await claimBundle()).toMatchObject({
+      signedPrekey: upload.signedPrekey,
       kemPrekey: upload.lastResortKemPrekey,
       oneTimePrekey: null,
     });
@@ -133,6 +134,61 @@ describe('prekeys', () => {
     await uploadPrekeys(buildPrekeyUpload(0));
     await claimBundles(CLAIMS_PER_LINE_LIMIT.maxCount);
     await expect(claimBundle()).rejects.toMatchObject({ code: 'RATE_LIMITED' });
+  });
+});
+
+describe('a replacement of the prekeys, as after a restore', () => {
+  const replacePrekeys = oneTimeCount =>
+    uploadPrekeys({
+      ...buildPrekeyUpload(oneTimeCount, 100),
+      replaceExisting: true,
+    });
+
+  beforeEach(() =>
+    server.clock.advance(DAY_MS - (server.clock.now() % DAY_MS)),
+  );
+
+  test('cannot be seen as a change, because no two bundles share a prekey', async () => {
+    await uploadPrekeys(buildPrekeyUpload(2));
+
+    const bundles = await claimBundles(2);
+
+    const publicKeys = bundles.flatMap(
+      ({ signedPrekey, kemPrekey, oneTimePrekey }) =>
+        [signedPrekey, kemPrekey, oneTimePrekey].map(
+          prekey => prekey.publicKey,
+        ),
+    );
+    expect(new Set(publicKeys).size).toBe(6);
+  });
+
+  test("leaves the number of the day's one-time bundles unchanged", async () => {
+    await uploadPrekeys(buildPrekeyUpload(3));
+
+    await replacePrekeys(2);
+    await uploadPrekeys(buildPrekeyUpload(2, 200));
+
+    const bundles = await claimBundles(5);
+    expect(bundles.filter(bundle => bundle.oneTimePrekey)).toHaveLength(3);
+  });
+
+  test('leaves the bundle of a drained line unchanged that day', async () => {
+    await uploadPrekeys(buildPrekeyUpload(0));
+    const bundle = await claimBundle();
+
+    await replacePrekeys(2);
+
+    expect(await claimBundle()).toEqual(bundle);
+  });
+
+  test('reaches the bundle of a drained line at the next UTC midnight', async () => {
+    await uploadPrekeys(buildPrekeyUpload(0));
+    await claimBundle();
+    const { signedPrekey } = await replacePrekeys(0);
+
+    server.clock.advance(DAY_MS);
+
+    expect(await claimBundle()).toMatchObject({ signedPrekey });
   });
 });
 

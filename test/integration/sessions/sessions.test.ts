@@ -21,7 +21,7 @@ const waitForTopUp = ({ peer }) =>
     const prekeys = await queryServer(
       sql`select 1 from one_time_prekeys where line_id = ${peer.lineId} and not is_claimed`,
     );
-    return prekeys.length >= 2 * MIN_ONE_TIME_PREKEYS;
+    return prekeys.length >= 3 * MIN_ONE_TIME_PREKEYS;
   });
 
 describe('sending', () => {
@@ -95,9 +95,9 @@ describe('sending', () => {
     const { seller, buyer } = fixture;
     await waitForTopUp(buyer);
     await queryServer(sql`
-      update signed_prekeys
-      set signed_prekey = (select signed_prekey from signed_prekeys where line_id = ${seller.peer.lineId})
-      where line_id = ${buyer.peer.lineId}`);
+      update one_time_prekeys
+      set public_key = (select signed_prekey ->> 'publicKey' from signed_prekeys where line_id = ${seller.peer.lineId})
+      where line_id = ${buyer.peer.lineId} and kind = 'signed'`);
 
     const { results } = await seller.sendText(buyer, 'For sale');
 
@@ -172,7 +172,7 @@ describe('prekeys', () => {
     await waitForTopUp(buyer);
 
     const currentIds = await listPrekeyIds(buyer, 'is_one_time');
-    expect(initialIds.filter(id => !currentIds.includes(id))).toHaveLength(2);
+    expect(initialIds.filter(id => !currentIds.includes(id))).toHaveLength(3);
   });
 
   test('a handshake made before a rotation decrypts after it', async () => {

@@ -1,7 +1,6 @@
 import { sql } from 'kysely';
-import type { PrekeyBundle } from '../../../../common/wire/prekeys';
 import type { Database } from '../../services/database';
-import type { OneTimePrekeysTable } from './tables';
+import type { OneTimePrekeysTable, ReusablePrekeys } from './tables';
 
 /** One line's one-time keys of one kind. */
 export type PrekeyPool = Pick<OneTimePrekeysTable, 'lineId' | 'kind'>;
@@ -12,20 +11,30 @@ export interface OneTimePrekey {
   signature?: string | null;
 }
 
-interface SignedPrekeys {
-  signedPrekey: PrekeyBundle['signedPrekey'];
-  lastResortKemPrekey: PrekeyBundle['kemPrekey'];
+/** The row lock serialises concurrent uploads. Undefined before the line's first. */
+export async function lockVacancyCount(
+  database: Database,
+  lineId: string,
+): Promise<number | undefined> {
+  const row = await database
+    .selectFrom('signedPrekeys')
+    .select('vacancyCount')
+    .where('lineId', '=', lineId)
+    .forUpdate()
+    .executeTakeFirst();
+  return row?.vacancyCount;
 }
 
-/** Its row lock also serialises concurrent uploads for the line. */
 export async function upsertSignedPrekeys(
   database: Database,
   lineId: string,
-  prekeys: SignedPrekeys,
+  { signedPrekey, kemPrekey }: ReusablePrekeys,
+  vacancyCount: number,
 ): Promise<void> {
   const columns = {
-    signedPrekey: JSON.stringify(prekeys.signedPrekey),
-    lastResortKemPrekey: JSON.stringify(prekeys.lastResortKemPrekey),
+    signedPrekey: JSON.stringify(signedPrekey),
+    lastResortKemPrekey: JSON.stringify(kemPrekey),
+    vacancyCount,
   };
   await database
     .insertInto('signedPrekeys')
@@ -34,26 +43,33 @@ export async function upsertSignedPrekeys(
     .execute();
 }
 
-export function findSignedPrekeys(
+/** Returns the same keys until `servedUntil`, even if they are replaced meanwhile. */
+export async function serveReusablePrekeys(
   database: Database,
   lineId: string,
-): Promise<SignedPrekeys | undefined> {
-  return database
-    .selectFrom('signedPrekeys')
-    .select(['signedPrekey', 'lastResortKemPrekey'])
+  servedUntil: Date,
+): Promise<ReusablePrekeys | null> {
+  const row = await database
+    .updateTable('signedPrekeys')
+    .set({
+      servedUntil,
+      servedPrekeys: sql`case
+        when served_until >= ${servedUntil} then served_prekeys
+        else jsonb_build_object('signedPrekey', signed_prekey, 'kemPrekey', last_resort_kem_prekey)
+      end`,
+    })
     .where('lineId', '=', lineId)
+    .returning('servedPrekeys')
     .executeTakeFirst();
+  return row?.servedPrekeys ?? null;
 }
 
 /** Of the stored keys that `prekeys` does not repeat, drops the claimed ones, or all with `replaceExisting`. */
 export async function storeOneTimePrekeys(
   database: Database,
   pool: PrekeyPool,
-  prekeys: OneTimePrekey[],
-  {
-    replaceExisting,
-    claimableAt,
-  }: { replaceExisting: boolean; claimableAt: Date },
+  prekeys: (OneTimePrekey & { claimableAt: Date })[],
+  replaceExisting: boolean,
 ): Promise<void> {
   const publicKeys = prekeys.map(prekey => prekey.publicKey);
   await database
@@ -65,20 +81,25 @@ export async function storeOneTimePrekeys(
   if (prekeys.length > 0) {
     await database
       .insertInto('oneTimePrekeys')
-      .values(prekeys.map(prekey => ({ ...pool, ...prekey, claimableAt })))
+      .values(prekeys.map(prekey => ({ ...pool, ...prekey })))
       .onConflict(conflict => conflict.doNothing())
       .execute();
   }
 }
 
+/** With `claimableBy`, omits the keys that cannot be claimed until after that time. */
 export async function countUnclaimedPrekeys(
   database: Database,
   pool: PrekeyPool,
+  claimableBy?: number,
 ): Promise<number> {
   const { prekeyCount } = await database
     .selectFrom('oneTimePrekeys')
     .select(({ fn }) => fn.countAll<number>().as('prekeyCount'))
     .where(where => where.and({ ...pool, isClaimed: false }))
+    .$if(claimableBy !== undefined, query =>
+      query.where('claimableAt', '<=', new Date(claimableBy!)),
+    )
     .executeTakeFirstOrThrow();
   return prekeyCount;
 }
