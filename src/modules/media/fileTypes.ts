@@ -14,6 +14,11 @@ const FILE_TYPES = new Map<string, FileType>([
   ['audio/mp4', { kind: 'voice', name: 'audio.m4a' }],
   ['audio/mpeg', { kind: 'voice', name: 'audio.mp3' }],
   ['audio/wav', { kind: 'voice', name: 'audio.wav' }],
+  // A message carries no file name, and iOS picks a viewer by extension alone.
+  ['application/pdf', { kind: 'document', name: 'document.pdf' }],
+  ['text/vcard', { kind: 'document', name: 'contact.vcf' }],
+  ['text/x-vcard', { kind: 'document', name: 'contact.vcf' }],
+  ['text/calendar', { kind: 'document', name: 'invitation.ics' }],
 ]);
 
 const DOCUMENT_TYPE: FileType = { kind: 'document', name: 'file' };

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import {
   createAccount,
@@ -99,5 +101,37 @@ test('a photo from a number without MMS goes, once confirmed, as a link that a b
   const picture = (await popup).getByRole('img');
   await waitUntil(async () =>
     expect(await picture.evaluate(image => image.naturalWidth)).toBe(320),
+  );
+});
+
+test('a received document opens in another app with its extension and content', async () => {
+  const bytes = Buffer.from('%PDF-1.4 receipt');
+  await rig.outside.texts.mms.deliverMms(
+    {
+      from: MOBILE,
+      to: [persona.e164],
+      text: '',
+      files: [{ contentType: 'application/pdf', bytes }],
+    },
+    persona.e164,
+  );
+
+  await phone.tap(`document.pdf, ${bytes.length} B`);
+  const [download] = await Promise.all([
+    phone.page.waitForEvent('download'),
+    phone.tap('Download'),
+  ]);
+
+  expect(download.suggestedFilename()).toBe('document.pdf');
+  expect(await readFile(await download.path())).toEqual(bytes);
+});
+
+test('the page of a link whose file is gone says that it has expired', async () => {
+  const page = await panel.page().context().newPage();
+
+  await page.goto(`${rig.serverUrl}/f/${randomUUID()}#key/image/jpeg`);
+
+  expect(await page.getByRole('heading').innerText()).toBe(
+    'This link has expired',
   );
 });

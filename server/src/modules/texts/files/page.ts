@@ -6,6 +6,9 @@ const STYLE = `
 :root { color-scheme: light dark; font: 17px/1.5 system-ui, sans-serif; }
 body { margin: 0; min-height: 100vh; display: grid; place-items: center; }
 main { display: grid; gap: 20px; justify-items: center; padding: 20px; text-align: center; }
+h1, p { margin: 0; max-width: 22em; text-wrap: balance; }
+h1 { font-size: 24px; line-height: 1.3; }
+p { margin-top: -12px; opacity: 0.75; }
 img, video { max-width: 100%; max-height: 78vh; border-radius: 16px; }
 a { padding: 14px 36px; border-radius: 27px; background: #2563d9; color: #fff; text-decoration: none; }
 `;
@@ -15,19 +18,23 @@ const SCRIPT = `
 const main = document.querySelector('main');
 const isFrench = navigator.language.startsWith('fr');
 const strings = isFrench
-  ? { opening: 'Ouverture…', title: 'Fichier partagé', save: 'Enregistrer', expired: 'Ce lien a expiré. Demandez-en un nouveau.', failed: 'Impossible d’ouvrir le fichier. Vérifiez votre connexion et que le lien est complet.' }
-  : { opening: 'Opening…', title: 'Shared file', save: 'Save', expired: 'This link has expired. Ask the sender for a new one.', failed: 'The file couldn’t be opened. Check your connection and that the link is complete.' };
+  ? { opening: 'Ouverture…', title: 'Fichier partagé', save: 'Enregistrer', expired: ['Ce lien a expiré', 'Demandez à la personne qui l’a envoyé de partager à nouveau le fichier.'], failed: ['Impossible d’ouvrir le fichier', 'Vérifiez votre connexion et que le lien est complet, puis rechargez la page.'] }
+  : { opening: 'Opening…', title: 'Shared file', save: 'Save', expired: ['This link has expired', 'Ask the person who sent it to share the file again.'], failed: ['The file couldn’t be opened', 'Check your connection and that the link is complete, then reload the page.'] };
 document.documentElement.lang = isFrench ? 'fr' : 'en';
 document.title = strings.title;
 main.textContent = strings.opening;
 
 const createElement = (name, properties) => Object.assign(document.createElement(name), properties);
 
+function showError([title, message]) {
+  main.replaceChildren(createElement('h1', { textContent: title }), createElement('p', { textContent: message }));
+}
+
 async function showFile() {
   const [encodedKey, type, subtype] = location.hash.slice(1).split('/');
   const response = await fetch(location.pathname + '/data');
   if (response.status === 404) {
-    main.textContent = strings.expired;
+    showError(strings.expired);
     return;
   }
   const algorithm = { name: 'AES-GCM', iv: new Uint8Array(12) };
@@ -45,7 +52,7 @@ async function showFile() {
 }
 
 showFile().catch(() => {
-  main.textContent = strings.failed;
+  showError(strings.failed);
 });
 `;
 
