@@ -4,6 +4,7 @@ export { Card } from './content/Card';
 export { IconTile } from './content/IconTile';
 export { ListCard, ListSeparator } from './content/ListCard';
 export { SectionTitle } from './content/SectionTitle';
+export { SelectionMark } from './content/SelectionMark';
 export { SettingsRow } from './content/SettingsRow';
 export { Button } from './controls/Button';
 export { Chip, Chips } from './controls/Chips';

@@ -6,3 +6,5 @@ export { useDebouncedValue } from './useDebouncedValue';
 export { useDevice } from './useDevice';
 export { useDeviceViews } from './useDeviceViews';
 export { useModules } from './useModules';
+export { useSelection } from './useSelection';
+export type { Selection } from './useSelection';

@@ -8,4 +8,5 @@ export {
 } from './dates';
 export { getErrorMessage } from './getErrorMessage';
 export { getInitials } from './getInitials';
+export { findForeignNumber, formatInlineNumber } from './phoneNumbers';
 export { formatByteSize, formatDuration, formatMoney } from './quantities';

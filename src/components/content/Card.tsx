@@ -10,6 +10,8 @@ export interface CardProps {
   disabled?: boolean;
   /** Applies to a pressable card, and defaults to its text. */
   accessibilityLabel?: string;
+  /** When defined, a pressable card is a checkbox. */
+  checked?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
@@ -17,6 +19,7 @@ export interface CardProps {
 export function Card({
   style,
   children,
+  checked,
   ...touchableProps
 }: CardProps): ReactElement {
   const styles = useStyles();
@@ -24,7 +27,12 @@ export function Card({
     return <View style={[styles.card, style]}>{children}</View>;
   }
   return (
-    <Touchable {...touchableProps} style={[styles.card, style]}>
+    <Touchable
+      {...touchableProps}
+      role={checked === undefined ? 'button' : 'checkbox'}
+      aria-checked={checked}
+      style={[styles.card, style]}
+    >
       {children}
     </Touchable>
   );

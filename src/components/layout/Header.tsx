@@ -3,11 +3,14 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { createStyles, MAX_BAR_FONT_SCALE } from '../../theme';
+import type { TextVariant } from '../../theme';
 import { IconButton } from '../controls/IconButton';
 import { Text } from '../primitives/Text';
 
 export interface HeaderProps {
   title: string;
+  /** The title is a phone number, whose last digits must not be truncated. */
+  isNumberTitle?: boolean;
   subtitle?: string;
   onBack?(): void;
   leading?: ReactNode;
@@ -19,9 +22,19 @@ export interface HeaderProps {
 const MIN_HEIGHT = 72;
 /** Below this window width, a phone number fits beside three buttons only in smaller type. */
 const NARROW_WIDTH = 360;
+/** From this window width, it fits in the usual type. */
+const WIDE_WIDTH = 390;
+
+function getNumberVariant(windowWidth: number): TextVariant {
+  if (windowWidth < NARROW_WIDTH) {
+    return 'labelStrong';
+  }
+  return windowWidth < WIDE_WIDTH ? 'row' : 'subhead';
+}
 
 export function Header({
   title,
+  isNumberTitle = false,
   subtitle,
   onBack,
   leading,
@@ -31,7 +44,9 @@ export function Header({
   const { t } = useTranslation();
   const styles = useStyles();
   const hasDetails = Boolean(subtitle || children);
-  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
+  const { width } = useWindowDimensions();
+  const isNarrow = width < NARROW_WIDTH;
+  const titleVariant = onBack && hasDetails ? 'subhead' : 'heading3';
   return (
     <View style={[styles.header, isNarrow && styles.narrow]}>
       {onBack && (
@@ -45,7 +60,8 @@ export function Header({
       <View style={styles.titles}>
         <Text
           role="heading"
-          variant={onBack && hasDetails ? 'subhead' : 'heading3'}
+          variant={isNumberTitle ? getNumberVariant(width) : titleVariant}
+          ellipsizeMode={isNumberTitle ? 'head' : 'tail'}
           numberOfLines={hasDetails ? 1 : 2}
           maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         >

@@ -19,6 +19,9 @@ export const callsStrings = defineStrings({
       message: 'Message',
       addContact: 'Add to this persona',
       saveToContacts: 'Save to contacts',
+      revealTitle: 'Show your new number?',
+      revealMessage:
+        'This call used a number that you no longer have. If you call, {{name}} will see {{number}}.',
       deleteTitle: 'Delete this voicemail?',
       deleteMessage: 'This phone holds the only copy.',
     },
@@ -128,6 +131,9 @@ export const callsStrings = defineStrings({
       message: 'Écrire',
       addContact: 'Ajouter à ce persona',
       saveToContacts: 'Enregistrer dans les contacts',
+      revealTitle: 'Révéler votre nouveau numéro ?',
+      revealMessage:
+        'Cet appel utilisait un numéro que vous n’avez plus. Si vous appelez, {{name}} verra le {{number}}.',
       deleteTitle: 'Supprimer ce message vocal ?',
       deleteMessage: 'Ce téléphone en détient la seule copie.',
     },

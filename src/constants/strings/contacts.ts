@@ -6,6 +6,7 @@ export const contactsStrings = defineStrings({
     add: 'Add contact',
     search: 'Search contacts',
     appUser: { mark: 'Selvary', label: 'On Selvary' },
+    foreignNumber: 'Did you mean {{number}}?',
     emptyTitle: 'No contacts yet',
     emptyMessage:
       'Contacts belong to this persona alone and stay out of your phone’s address book.',
@@ -76,6 +77,7 @@ export const contactsStrings = defineStrings({
     add: 'Ajouter un contact',
     search: 'Rechercher un contact',
     appUser: { mark: 'Selvary', label: 'Sur Selvary' },
+    foreignNumber: 'Plutôt le {{number}} ?',
     emptyTitle: 'Aucun contact',
     emptyMessage:
       'Les contacts n’appartiennent qu’à ce persona et restent hors du carnet d’adresses du téléphone.',
@@ -124,7 +126,7 @@ export const contactsStrings = defineStrings({
       emptyTitle: 'Personne n’est bloqué',
       emptyMessage: 'Le blocage est silencieux et ne concerne que ce persona.',
       kinds: {
-        number: 'Numéro de téléphone',
+        number: 'Numéro',
         senderName: 'Expéditeur de SMS',
         mailAddress: 'Expéditeur d’e-mails',
         mailDomain: 'Tous les e-mails de ce domaine',

@@ -351,12 +351,12 @@ export const mailStrings = defineStrings({
     },
     composer: {
       titles: {
-        new: 'Nouvel e-mail',
+        new: 'Rédiger',
         saved: 'Brouillon',
         reply: 'Répondre',
         replyAll: 'Répondre à tous',
         forward: 'Transférer',
-        copy: 'Nouvel e-mail',
+        copy: 'Rédiger',
       },
       from: 'De {{address}}',
       to: 'À',

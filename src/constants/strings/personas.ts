@@ -253,7 +253,7 @@ export const personasStrings = defineStrings({
       },
       confirm: 'Supprimer',
     },
-    settings: { editHint: 'Nom, couleur, note, date de fin' },
+    settings: { editHint: 'Nom, couleur, note, fin' },
     delete: {
       action: 'Supprimer le persona',
       title: 'Supprimer « {{name}} » ?',

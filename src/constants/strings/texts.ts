@@ -7,17 +7,19 @@ export const textsStrings = defineStrings({
       'This applies only if someone here isn’t on Selvary, which is checked once you’re online.',
     banner: {
       mayBeCharged: 'Texts to outside numbers may be charged.',
+      noCredit:
+        'You’ve used this month’s free texts, and your credit doesn’t cover another.',
       topUp: 'Top up',
       direct: {
         title: 'Outside number, not encrypted',
         free_one:
-          '{{count}} free text left this month. After that, texts are charged at {{price}}.',
+          '{{count}} free text left this month. After that, they’re charged at {{price}} each.',
         free_other:
-          '{{count}} free texts left this month. After that, texts are charged at {{price}}.',
+          '{{count}} free texts left this month. After that, they’re charged at {{price}} each.',
         paid_one:
-          'Texts are charged at {{price}}. Your credit covers {{count}} more.',
+          'Texts are charged at {{price}} each. Your credit covers {{count}} more.',
         paid_other:
-          'Texts are charged at {{price}}. Your credit covers {{count}} more.',
+          'Texts are charged at {{price}} each. Your credit covers {{count}} more.',
       },
       group: {
         title: 'Has an outside number, so it’s plain for everyone',
@@ -51,6 +53,8 @@ export const textsStrings = defineStrings({
       'Ceci ne vaut que si quelqu’un ici n’utilise pas Selvary, ce qui sera vérifié une fois en ligne.',
     banner: {
       mayBeCharged: 'Les SMS vers des numéros externes peuvent être facturés.',
+      noCredit:
+        'Vos SMS gratuits du mois sont épuisés et votre crédit ne suffit pas.',
       topUp: 'Recharger',
       direct: {
         title: 'Numéro externe, non chiffré',

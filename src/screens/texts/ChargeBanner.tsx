@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppError } from '../../../common/errors';
 import { Notice } from '../../components';
-import { useServerInfo } from '../../modules/account/hooks';
 import { useFormatMoney, useQuote } from '../../modules/credit/hooks';
 import type { Conversation } from '../../modules/messages/types';
 import type { RootNavigation } from '../../navigation/types';
@@ -20,21 +19,14 @@ function ChargeNotice({ conversation }: ChargeBannerProps): ReactElement {
   const { t } = useTranslation('texts');
   const navigation = useNavigation<RootNavigation>();
   const formatMoney = useFormatMoney();
-  const serverInfo = useServerInfo().data;
   const quote = useQuote('text', conversation.members[0]!.party).data;
-
-  if (serverInfo && !serverInfo.features.outsideTexts) {
-    return (
-      <Notice
-        tone="warning"
-        message={getErrorMessage(new AppError('TEXTING_UNAVAILABLE'))}
-      />
-    );
-  }
 
   function describeCharge(): string {
     if (!quote) {
       return t('banner.mayBeCharged');
+    }
+    if (quote.refusal === 'NO_CREDIT_FOR_TEXT') {
+      return t('banner.noCredit');
     }
     if (quote.refusal !== null) {
       return getErrorMessage(new AppError(quote.refusal));

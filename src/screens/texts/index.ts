@@ -1,3 +1,4 @@
 export { ChargeBanner } from './ChargeBanner';
 export { CopyCodeButton } from './CopyCodeButton';
 export { useFallbackConfirmation } from './useFallbackConfirmation';
+export { useIsTextingUnavailable } from './useIsTextingUnavailable';

@@ -1,3 +1,4 @@
+import { formatNumber } from '../../../common/dialling';
 import { listAccessibilityProblems } from '../../support/browser/accessibility';
 import type { BrowserPhone } from '../../support/browser/browserPhone';
 import { createAccount } from '../../support/browser/clientSteps';
@@ -7,6 +8,7 @@ import {
   waitForRender,
 } from '../../support/browser/demoRoutes';
 import { setUpBrowserRig } from '../../support/browser/setUpBrowserRig';
+import { waitUntil } from '../../support/waitUntil';
 
 const TIMEOUT_MS = 240_000;
 const LONG_PRESS_MS = 900;
@@ -40,6 +42,7 @@ describe('before an account exists', () => {
 describe('on the demo account', () => {
   let routes;
 
+  const getPersonaId = () => routes.Messages.params.personaId;
   const getCard = (name: string) => phone.page.getByRole('button', { name });
 
   async function selectMenuItem(cardName: string, itemName: string) {
@@ -109,5 +112,59 @@ describe('on the demo account', () => {
     await phone.waitForText('+1 305 555 0112');
 
     expect(await phone.getByText('Bike buyer').count()).toBe(0);
+  });
+
+  test('deleting a selection removes only the selected conversations', async () => {
+    await selectMenuItem('Bike buyer', 'Select');
+    await phone.tap('Select all');
+    await phone.tap(/Bike buyer/, 'checkbox');
+
+    await phone.tap('Delete selected');
+    await phone.tap('Delete');
+
+    await waitUntil(async () =>
+      expect(
+        await phone.evaluate(
+          ({ client }, id) => client.modules.messages.listConversations(id),
+          getPersonaId(),
+        ),
+      ).toMatchObject([
+        { id: routes.Conversation.params.params.conversationId },
+      ]),
+    );
+  });
+
+  test('the call history has no call button for a blocked number', async () => {
+    await phone.evaluate(
+      ({ client }, id) =>
+        client.modules.contacts.blockParty(id, '+15035550177'),
+      getPersonaId(),
+    );
+
+    await showRoute(phone, routes.Calls);
+    await phone.waitForText('+1 503 555 0177');
+
+    await waitUntil(async () =>
+      expect(
+        await phone.getByRole('button', 'Call +1 503 555 0177').count(),
+      ).toBe(0),
+    );
+  });
+
+  test('calling back after a change of number asks before it reveals the new one', async () => {
+    const e164 = await phone.evaluate(async ({ client }, id) => {
+      const [offer] = await client.modules.numbers.searchNumbers('US', '');
+      await client.modules.numbers.assignNumber(id, offer.e164);
+      return offer.e164;
+    }, getPersonaId());
+    await showRoute(phone, routes.Calls);
+    await phone.waitForText(formatNumber(e164));
+
+    await phone.tap('Call Courier');
+
+    await phone.waitForText('Show your new number?');
+    expect(
+      await phone.evaluate(({ client }) => client.modules.calls.getCall()),
+    ).toBeNull();
   });
 });

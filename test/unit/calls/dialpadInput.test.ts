@@ -26,3 +26,7 @@ test.each([
 test('a backspace in the formatted text deletes one digit', () => {
   expect(applyEdit('2025550143', '(202) 555-014', 'US')).toBe('202555014');
 });
+
+test('a pasted national number of another country gets no calling code', () => {
+  expect(parsePastedText('06 12 34 56 78', 'GB')).toBe('0612345678');
+});

@@ -187,7 +187,7 @@ export const conversationDetailsStrings = defineStrings({
       title: 'Numéro de sécurité',
       explanation:
         'Comparez ces chiffres avec ceux de son téléphone, en personne ou par appel. S’ils sont identiques, personne ne s’interpose.',
-      copy: 'Copier le numéro de sécurité',
+      copy: 'Copier les chiffres',
       emptyTitle: 'Pas encore de numéro de sécurité',
       emptyMessage: 'Il apparaîtra après votre premier message.',
     },

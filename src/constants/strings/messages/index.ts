@@ -22,6 +22,16 @@ export const messagesStrings = defineStrings({
       allReadTitle: 'You’re all caught up',
       allReadMessage: 'Conversations with new messages appear here.',
       markRead: 'Mark as read',
+      closedPreview: 'Closed · {{text}}',
+      select: 'Select',
+      selectAll: 'Select all',
+      selected_one: '{{count}} selected',
+      selected_other: '{{count}} selected',
+      deleteSelected: 'Delete selected',
+      deleteTitle_one: 'Delete this conversation?',
+      deleteTitle_other: 'Delete {{count}} conversations?',
+      deleteMessage:
+        'The messages are removed from this phone for good. Others keep their copy.',
       held: 'Held',
       heldExplanation: 'These came from strangers while Contacts only was on.',
     },
@@ -49,6 +59,7 @@ export const messagesStrings = defineStrings({
       emptyMessage: 'Write the first message below.',
       emptyEncryptedMessage:
         'Messages here are end-to-end encrypted. Only the people in this conversation can read them.',
+      emptyUnreachableMessage: 'This number isn’t on Selvary.',
       emptyGroup: 'Empty group',
       details: 'Conversation details',
       showLatest: 'Latest messages',
@@ -145,6 +156,16 @@ export const messagesStrings = defineStrings({
       allReadMessage:
         'Les conversations avec de nouveaux messages s’affichent ici.',
       markRead: 'Marquer comme lue',
+      closedPreview: 'Fermée · {{text}}',
+      select: 'Sélectionner',
+      selectAll: 'Tout sélectionner',
+      selected_one: '{{count}} cochée',
+      selected_other: '{{count}} cochées',
+      deleteSelected: 'Supprimer la sélection',
+      deleteTitle_one: 'Supprimer cette conversation ?',
+      deleteTitle_other: 'Supprimer {{count}} conversations ?',
+      deleteMessage:
+        'Les messages seront définitivement effacés de ce téléphone. Les autres gardent leur copie.',
       held: 'En attente',
       heldExplanation:
         'Ces messages d’inconnus sont arrivés en mode Contacts uniquement.',
@@ -170,9 +191,10 @@ export const messagesStrings = defineStrings({
     },
     conversation: {
       emptyTitle: 'Aucun message',
-      emptyMessage: 'Écrivez le premier message ci-dessous.',
+      emptyMessage: 'Écrivez le premier message.',
       emptyEncryptedMessage:
         'Ici, les messages sont chiffrés de bout en bout. Seuls les participants peuvent les lire.',
+      emptyUnreachableMessage: 'Ce numéro n’est pas sur Selvary.',
       emptyGroup: 'Groupe vide',
       details: 'Détails de la conversation',
       showLatest: 'Derniers messages',

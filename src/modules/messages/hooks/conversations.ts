@@ -109,6 +109,18 @@ export function useDeleteConversation(
   });
 }
 
+/** Applies `action` to each conversation. The variable is their ids. */
+export function useConversationBatch(
+  action: 'deleteConversation' | 'markConversationRead',
+): UseMutationResult<void, Error, string[]> {
+  const { messages } = useModules();
+  return useMutation({
+    async mutationFn(conversationIds) {
+      await Promise.all(conversationIds.map(id => messages[action](id)));
+    },
+  });
+}
+
 /** Offers the text that `formatMessages` makes of every message, oldest first, as a file. False if the user cancels. */
 export function useExportConversation(
   { id, personaId }: Conversation,

@@ -1,13 +1,16 @@
 import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import Ban from 'lucide-react-native/icons/ban';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { GestureResponderEvent } from 'react-native';
 import { Avatar, Card, Icon, Text, Touchable } from '../../../components';
 import type { CallEntry } from '../../../modules/calls/types';
+import { useIsBlocked } from '../../../modules/contacts/hooks';
 import { useFormatMoney } from '../../../modules/credit/hooks';
 import { useMediaFile } from '../../../modules/media/hooks';
+import { useActivePersona } from '../../../modules/personas/hooks';
 import { formatDuration, formatListTimestamp } from '../../../utils';
 import { VoicePlayer } from '../../media';
 import { CallButton } from '../components/CallButton';
@@ -17,6 +20,8 @@ import { useStyles } from './styles';
 interface CallCardProps {
   call: CallEntry;
   onPress(event: GestureResponderEvent): void;
+  /** Called in place of dialling if `call` used a number that the persona no longer has. */
+  onConfirmCallBack(remoteE164: string): void;
 }
 
 type Outcome =
@@ -56,11 +61,18 @@ function VoicemailPlayer({ fileId }: { fileId: string }): ReactElement | null {
   return file ? <VoicePlayer file={file} /> : null;
 }
 
-export function CallCard({ call, onPress }: CallCardProps): ReactElement {
-  const { t } = useTranslation('calls');
+export function CallCard({
+  call,
+  onPress,
+  onConfirmCallBack,
+}: CallCardProps): ReactElement {
+  const { t } = useTranslation(['calls', 'contacts']);
   const styles = useStyles();
   const formatMoney = useFormatMoney();
   const name = useRemoteName(call);
+  const { remoteE164 } = call;
+  const usesCurrentNumber = useActivePersona().number?.lineId === call.lineId;
+  const isBlocked = useIsBlocked(call.personaId, remoteE164 ?? '');
   const outcome = getOutcome(call);
   const tone =
     outcome === 'missed' || outcome === 'voicemail' ? 'danger' : 'muted';
@@ -98,11 +110,24 @@ export function CallCard({ call, onPress }: CallCardProps): ReactElement {
             {formatListTimestamp(call.startedAt)}
           </Text>
         </Touchable>
-        {call.remoteE164 ? (
-          <CallButton e164={call.remoteE164} variant="plain" />
-        ) : (
-          <View style={styles.endPadding} />
-        )}
+        <View style={styles.action}>
+          {isBlocked && (
+            <View accessible role="img" aria-label={t('contacts:block.status')}>
+              <Icon icon={Ban} size={20} tone="muted" />
+            </View>
+          )}
+          {remoteE164 ? (
+            <CallButton
+              e164={remoteE164}
+              variant="plain"
+              onPress={
+                usesCurrentNumber
+                  ? undefined
+                  : () => onConfirmCallBack(remoteE164)
+              }
+            />
+          ) : null}
+        </View>
       </View>
       {outcome === 'voicemail' && (
         <View style={styles.endPadding}>

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import Grip from 'lucide-react-native/icons/grip';
 import PhoneIncoming from 'lucide-react-native/icons/phone-incoming';
+import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -24,8 +25,10 @@ import {
   ConnectionBanner,
   ContactsButton,
   HubHeader,
+  NoNumberNotice,
   NoNumberState,
 } from '../../hub/components';
+import { CallBackConfirmation } from './CallBackConfirmation';
 import { CallCard } from './CallCard';
 import { CallMenu } from './CallMenu';
 import { useStyles } from './styles';
@@ -40,6 +43,7 @@ export function CallHistoryScreen({
   const history = useCallHistory(personaId);
   const systemAccess = useSystemCallAccess();
   const { menuProps, selectedItem, openMenu } = useAnchoredMenu<CallEntry>();
+  const [callBack, setCallBack] = useState({ visible: false, remoteE164: '' });
   const openDialpad = (): void => navigation.navigate('Dialpad');
   useMarkSeenWhileVisible(personaId);
 
@@ -61,7 +65,13 @@ export function CallHistoryScreen({
         data={calls}
         keyExtractor={call => call.id}
         renderItem={({ item: call }) => (
-          <CallCard call={call} onPress={event => openMenu(event, call)} />
+          <CallCard
+            call={call}
+            onPress={event => openMenu(event, call)}
+            onConfirmCallBack={remoteE164 =>
+              setCallBack({ visible: true, remoteE164 })
+            }
+          />
         )}
         ItemSeparatorComponent={ListSeparator}
         contentContainerStyle={styles.listContent}
@@ -108,8 +118,18 @@ export function CallHistoryScreen({
           />
         </View>
       )}
+      {!number && Boolean(history.data?.length) && (
+        <NoNumberNotice purpose="calls" />
+      )}
       <QueryBoundary query={history}>{renderCalls}</QueryBoundary>
       {selectedItem && <CallMenu {...menuProps} call={selectedItem} />}
+      {number && (
+        <CallBackConfirmation
+          {...callBack}
+          ownE164={number.e164}
+          onClose={() => setCallBack({ ...callBack, visible: false })}
+        />
+      )}
     </Screen>
   );
 }

@@ -13,5 +13,6 @@ export const useStyles = createStyles(({ spacing }) => ({
   row: { flexDirection: 'row', alignItems: 'center' },
   summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  action: { width: 48, alignItems: 'center' },
   endPadding: { paddingRight: 12 },
 }));

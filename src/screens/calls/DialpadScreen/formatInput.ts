@@ -1,6 +1,7 @@
 import { AsYouType } from 'libphonenumber-js/max';
 import { parseDialledNumber } from '../../../../common/dialling';
 import type { Country } from '../../../../common/dialling';
+import { findForeignNumber } from '../../../utils/phoneNumbers';
 
 /** The shortest input that gets separators, so that 911 is not shown as an area code. */
 const MIN_FORMATTED_LENGTH = 5;
@@ -14,10 +15,12 @@ export function formatInput(input: string, country: Country): string {
     : input;
 }
 
-/** Anything that is not a number keeps its letters, so that it is refused instead of misdialled. */
+/** Text that is not a number, or is another country's national one, gets no calling code, so that it is not misdialled. */
 export function parsePastedText(text: string, country: Country): string {
   const dialled = parseDialledNumber(text, country);
-  return dialled.kind === 'number' ? dialled.e164 : removeSeparators(text);
+  return dialled.kind === 'number' && !findForeignNumber(text, country)
+    ? dialled.e164
+    : removeSeparators(text);
 }
 
 /** The input after the user edited its formatted form into `text`. */

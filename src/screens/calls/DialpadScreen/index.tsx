@@ -14,6 +14,7 @@ import { useContactLookup } from '../../../modules/contacts/hooks';
 import { useActivePersona } from '../../../modules/personas/hooks';
 import type { PersonaScreenProps } from '../../../navigation/types';
 import { useTheme } from '../../../theme';
+import { ForeignNumberSuggestion } from '../../contacts/components/ForeignNumberSuggestion';
 import { ActivePersonaHeader } from '../../hub/components';
 import { Keypad, useKeySize } from '../components/Keypad';
 import { useDial } from '../hooks';
@@ -76,14 +77,21 @@ export function DialpadScreen({
           onChangeText={text => updateInput(applyEdit(input, text, country))}
           style={styles.input}
         />
-        <Text
-          variant="label"
-          tone={isOffline ? 'warning' : 'accent'}
-          align="center"
-          style={styles.caption}
-        >
-          {isOffline ? t('noConnection') : caption}
-        </Text>
+        <View style={styles.caption}>
+          <ForeignNumberSuggestion
+            input={input}
+            onSelect={updateInput}
+            fallback={
+              <Text
+                variant="label"
+                tone={isOffline ? 'warning' : 'accent'}
+                align="center"
+              >
+                {isOffline ? t('noConnection') : caption}
+              </Text>
+            }
+          />
+        </View>
       </View>
       <Keypad allowsPlus onPressKey={key => updateInput(input + key)} />
       <View style={styles.actions}>

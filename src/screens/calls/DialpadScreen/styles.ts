@@ -14,9 +14,11 @@ export const useStyles = createStyles(
       outlineStyle: 'solid',
       outlineWidth: 0,
     },
+    // As high as a suggestion, so that the keys never move.
     caption: {
-      minHeight: typography.label.lineHeight,
-      marginBottom: spacing.sm,
+      minHeight: sizes.target,
+      alignItems: 'center',
+      justifyContent: 'center',
     },
     actions: {
       flexDirection: 'row',

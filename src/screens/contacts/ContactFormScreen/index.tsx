@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { formatNumber } from '../../../../common/dialling';
 import { Button, FormField, Screen } from '../../../components';
@@ -15,6 +15,7 @@ import type { PersonaScreenProps } from '../../../navigation/types';
 import { useDiscardGuard } from '../../../navigation/useDiscardGuard';
 import { ActivePersonaHeader } from '../../hub/components';
 import { FieldGroup } from '../../personas/components/FieldGroup';
+import { ForeignNumberSuggestion } from '../components/ForeignNumberSuggestion';
 
 /** Every number and address is invalid until it is complete. */
 const ERROR_DELAY_MS = 1200;
@@ -28,7 +29,7 @@ export function ContactFormScreen({
   const contact = useContacts(persona.id).data?.find(
     ({ id }) => id === params.contactId,
   );
-  const { control, formState, handleSubmit } = useForm({
+  const { control, formState, handleSubmit, setValue } = useForm({
     resolver: zodResolver(useContactSchema(persona.number)),
     mode: 'onChange',
     delayError: ERROR_DELAY_MS,
@@ -38,6 +39,7 @@ export function ContactFormScreen({
       email: contact?.email ?? params.email ?? '',
     },
   });
+  const numberInput = useWatch({ control, name: 'number' });
   const saveContact = useSaveContact(persona.id, params.contactId);
   const guard = useDiscardGuard(formState.isDirty);
 
@@ -84,6 +86,12 @@ export function ContactFormScreen({
           label={t('form.number')}
           keyboardType="phone-pad"
           autoComplete="off"
+        />
+        <ForeignNumberSuggestion
+          input={numberInput}
+          onSelect={e164 =>
+            setValue('number', formatNumber(e164), { shouldValidate: true })
+          }
         />
         <FormField
           control={control}

@@ -3,4 +3,5 @@ export { ConnectionBanner } from './ConnectionBanner';
 export { ContactsButton } from './ContactsButton';
 export { HubHeader } from './HubHeader';
 export { NoAddressState } from './NoAddressState';
+export { NoNumberNotice } from './NoNumberNotice';
 export { NoNumberState } from './NoNumberState';

@@ -1,4 +1,3 @@
-import { useIsFocused, usePreventRemove } from '@react-navigation/native';
 import Search from 'lucide-react-native/icons/search';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import X from 'lucide-react-native/icons/x';
@@ -12,7 +11,7 @@ import {
   Screen,
   SearchField,
 } from '../../../components';
-import { useDebouncedValue } from '../../../hooks';
+import { useDebouncedValue, useSelection } from '../../../hooks';
 import { useDrafts, useMails, useSyncMail } from '../../../modules/mail/hooks';
 import { useVisibleTarget } from '../../../modules/notifications/hooks';
 import { useActivePersona } from '../../../modules/personas/hooks';
@@ -28,7 +27,6 @@ import type { MailboxView } from './components/FolderChips';
 import { MailList } from './components/MailList';
 import { SelectionHeader } from './components/SelectionHeader';
 import { useStyles } from './styles';
-import { useMailSelection } from './useMailSelection';
 
 const SEARCH_DEBOUNCE_MS = 150;
 
@@ -46,13 +44,8 @@ export function MailboxScreen({
   const showsDrafts = view === 'drafts' && drafts.length > 0 && !query;
   const listName = view === 'drafts' ? 'inbox' : view;
   const mailsQuery = useMails(persona.id, listName, query);
-  const selection = useMailSelection(mailsQuery.data ?? []);
+  const selection = useSelection(mailsQuery.data ?? []);
   const { mutate: syncMail } = useSyncMail({ suppressErrorToast: true });
-  // The system's back action leaves the selection before it leaves the persona.
-  usePreventRemove(
-    useIsFocused() && selection.mails.length > 0,
-    selection.clearSelection,
-  );
   useVisibleTarget({ kind: 'mail', personaId: persona.id });
   // Deleting another persona frees storage without an event.
   useEffect(() => syncMail(), [syncMail]);
@@ -89,7 +82,7 @@ export function MailboxScreen({
   return (
     <Screen
       header={
-        selection.mails.length > 0 ? (
+        selection.items.length > 0 ? (
           <SelectionHeader selection={selection} />
         ) : (
           <HubHeader actions={actions} />

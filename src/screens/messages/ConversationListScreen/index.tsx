@@ -18,11 +18,14 @@ import {
   ConnectionBanner,
   ContactsButton,
   HubHeader,
+  NoNumberNotice,
   NoNumberState,
 } from '../../hub/components';
 import { ConversationList } from './components/ConversationList';
 import { SearchResults } from './components/SearchResults';
+import { SelectionHeader } from './components/SelectionHeader';
 import { useStyles } from './styles';
+import { useListState } from './useListState';
 
 export function ConversationListScreen({
   navigation,
@@ -32,10 +35,17 @@ export function ConversationListScreen({
   const persona = useActivePersona();
   const conversationsQuery = useConversations(persona.id);
   const [query, setQuery] = useState('');
+  const listState = useListState(conversationsQuery.data ?? []);
+  const { selection } = listState;
   const newConversationAction = {
     label: t('newConversation.title'),
     onPress: () => navigation.navigate('NewConversation'),
   };
+
+  function changeQuery(text: string): void {
+    selection.clearSelection();
+    setQuery(text);
+  }
 
   function renderConversations(
     conversations: ConversationSummary[],
@@ -43,17 +53,18 @@ export function ConversationListScreen({
     if (conversations.length > 0) {
       return (
         <>
+          {!persona.number && <NoNumberNotice purpose="messages" />}
           <View style={styles.toolbar}>
             <SearchField
               label={t('search.label')}
               value={query}
-              onChangeText={setQuery}
+              onChangeText={changeQuery}
             />
           </View>
           {query.trim() ? (
             <SearchResults conversations={conversations} query={query} />
           ) : (
-            <ConversationList conversations={conversations} />
+            <ConversationList {...listState} />
           )}
         </>
       );
@@ -74,20 +85,24 @@ export function ConversationListScreen({
   return (
     <Screen
       header={
-        <HubHeader
-          actions={
-            <>
-              <ContactsButton />
-              {persona.number && (
-                <IconButton
-                  icon={SquarePen}
-                  variant="accent"
-                  {...newConversationAction}
-                />
-              )}
-            </>
-          }
-        />
+        selection.items.length > 0 ? (
+          <SelectionHeader selection={selection} />
+        ) : (
+          <HubHeader
+            actions={
+              <>
+                <ContactsButton />
+                {persona.number && (
+                  <IconButton
+                    icon={SquarePen}
+                    variant="accent"
+                    {...newConversationAction}
+                  />
+                )}
+              </>
+            }
+          />
+        )
       }
     >
       <ConnectionBanner />

@@ -6,6 +6,7 @@ export const useStyles = createStyles(theme => ({
     paddingTop: theme.spacing.sm,
     paddingBottom: theme.spacing.xs,
   },
+  chipRow: { flexDirection: 'row' },
   listContent: {
     paddingHorizontal: theme.spacing.md,
     paddingTop: theme.spacing.sm,

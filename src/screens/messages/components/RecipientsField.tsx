@@ -10,7 +10,9 @@ import { Chip, IconButton, Text, TextField } from '../../../components';
 import { useContacts } from '../../../modules/contacts/hooks';
 import { useActivePersona } from '../../../modules/personas/hooks';
 import { createStyles } from '../../../theme';
+import { formatInlineNumber } from '../../../utils';
 import { ContactPicker } from '../../contacts/components/ContactPicker';
+import { ForeignNumberSuggestion } from '../../contacts/components/ForeignNumberSuggestion';
 import { useFormatContext } from '../hooks/useFormatContext';
 import type { Recipients } from '../hooks/useRecipients';
 
@@ -87,6 +89,10 @@ export function RecipientsField({
           </View>
         }
       />
+      <ForeignNumberSuggestion
+        input={input}
+        onSelect={e164 => recipients.changeInput(formatNumber(e164))}
+      />
       {typedNumber && persona.number && (
         <View style={styles.preview} aria-live="polite">
           <Text variant="label">{t('newConversation.recipient')}</Text>
@@ -95,7 +101,7 @@ export function RecipientsField({
           </Text>
           <Text variant="label">
             {t('newConversation.sender', {
-              number: formatNumber(persona.number.e164),
+              number: formatInlineNumber(persona.number.e164),
             })}
           </Text>
           <Chip

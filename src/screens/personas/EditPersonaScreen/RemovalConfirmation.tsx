@@ -1,9 +1,9 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatNumber } from '../../../../common/dialling';
 import { ConfirmationSheet } from '../../../components';
 import type { Persona } from '../../../modules/personas/types';
+import { formatInlineNumber } from '../../../utils';
 
 interface RemovalConfirmationProps extends Pick<Persona, 'address' | 'number'> {
   visible: boolean;
@@ -21,7 +21,8 @@ export function RemovalConfirmation({
   const singleSubject = number ? 'number' : 'address';
   const subject = number && address ? 'both' : singleSubject;
   const consequences = [
-    number && t('number.stopMessage', { number: formatNumber(number.e164) }),
+    number &&
+      t('number.stopMessage', { number: formatInlineNumber(number.e164) }),
     address && t('address.stopMessage', { address: address.address }),
   ];
   return (

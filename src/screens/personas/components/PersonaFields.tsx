@@ -60,5 +60,5 @@ export function PersonaFields({ children }: PropsWithChildren): ReactElement {
 
 const styles = StyleSheet.create({
   // Starts as one line, which keeps the toggles on the first screenful.
-  note: { minHeight: 0 },
+  note: { minHeight: 0, paddingVertical: 16 },
 });

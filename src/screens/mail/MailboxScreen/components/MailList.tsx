@@ -3,20 +3,20 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, ListSeparator } from '../../../../components';
+import type { Selection } from '../../../../hooks';
 import { useSyncMail } from '../../../../modules/mail/hooks';
 import type { Mail, MailListName } from '../../../../modules/mail/types';
 import { useActivePersona } from '../../../../modules/personas/hooks';
 import type { PersonaNavigation } from '../../../../navigation/types';
 import { useMoveWithUndo } from '../../hooks/useMoveWithUndo';
 import { useStyles } from '../styles';
-import type { MailSelection } from '../useMailSelection';
 import { MailListHeader } from './MailListHeader';
 import { MailRow } from './MailRow';
 
 interface MailListProps {
   mails: Mail[];
   listName: MailListName | 'search';
-  selection: MailSelection;
+  selection: Selection<Mail>;
   onEndReached(): void;
   onOpenList(listName: MailListName): void;
 }
@@ -34,7 +34,6 @@ export function MailList({
   const { address } = useActivePersona();
   const moveWithUndo = useMoveWithUndo();
   const syncMail = useSyncMail();
-  const isSelecting = selection.mails.length > 0;
   return (
     <FlashList
       data={mails}
@@ -42,9 +41,9 @@ export function MailList({
       renderItem={({ item }) => (
         <MailRow
           mail={item}
-          isSelected={isSelecting ? selection.mails.includes(item) : undefined}
+          isSelected={selection.isSelected(item.id)}
           onOpen={() => navigation.navigate('MailReader', { mailId: item.id })}
-          onToggle={() => selection.toggleMail(item.id)}
+          onToggle={() => selection.toggleItem(item.id)}
           onMove={target => moveWithUndo([item], target)}
         />
       )}

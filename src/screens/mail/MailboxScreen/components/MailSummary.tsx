@@ -1,12 +1,10 @@
-import Check from 'lucide-react-native/icons/check';
-import Circle from 'lucide-react-native/icons/circle';
 import Lock from 'lucide-react-native/icons/lock';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Avatar, Icon, IconTile, Text } from '../../../../components';
+import { Avatar, Icon, SelectionMark, Text } from '../../../../components';
 import type { Mail } from '../../../../modules/mail/types';
 import { createStyles, fonts } from '../../../../theme';
 import { formatListTimestamp } from '../../../../utils';
@@ -16,14 +14,6 @@ import { useSenderName } from '../../hooks/useSenderName';
 interface MailSummaryProps {
   mail: Mail;
   isSelected: boolean | undefined;
-}
-
-function SelectionMark({ isSelected }: { isSelected: boolean }): ReactElement {
-  return isSelected ? (
-    <Avatar icon={Check} />
-  ) : (
-    <IconTile round icon={Circle} size={44} />
-  );
 }
 
 function DateOrStatus({

@@ -1,4 +1,3 @@
-import { usePreventRemove } from '@react-navigation/native';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import MailIcon from 'lucide-react-native/icons/mail';
 import MailOpen from 'lucide-react-native/icons/mail-open';
@@ -7,19 +6,20 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Header, IconButton } from '../../../../components';
+import type { Selection } from '../../../../hooks';
 import {
   useDeleteMails,
   useSetMailsRead,
 } from '../../../../modules/mail/hooks';
+import type { Mail } from '../../../../modules/mail/types';
 import { useActivePersona } from '../../../../modules/personas/hooks';
 import { DeleteConfirmation } from '../../components/DeleteConfirmation';
 import { useMoveWithUndo } from '../../hooks/useMoveWithUndo';
-import type { MailSelection } from '../useMailSelection';
 
 export function SelectionHeader({
-  selection: { mails, clearSelection },
+  selection: { items: mails, clearSelection },
 }: {
-  selection: MailSelection;
+  selection: Selection<Mail>;
 }): ReactElement {
   const { t } = useTranslation('mail');
   const persona = useActivePersona();
@@ -32,8 +32,6 @@ export function SelectionHeader({
   const areTrashed = mails.every(mail => mail.folder === 'trash');
   const areRestorable =
     areTrashed || mails.every(mail => mail.folder === 'blocked');
-  // The system's back action ends the selection instead of leaving the persona.
-  usePreventRemove(true, clearSelection);
 
   function moveSelection(target: 'origin' | 'trash'): void {
     moveWithUndo(mails, target);

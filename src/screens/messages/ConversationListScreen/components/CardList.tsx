@@ -2,6 +2,8 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { ListSeparator } from '../../../../components';
 import { useAnchoredMenu } from '../../../../hooks';
+import type { Selection } from '../../../../hooks';
+import type { ConversationSummary } from '../../../../modules/messages/types';
 import { useStyles } from '../styles';
 import { ConversationCard } from './ConversationCard';
 import type { ConversationEntry } from './ConversationCard';
@@ -9,8 +11,11 @@ import { ConversationMenu } from './ConversationMenu';
 
 export function CardList({
   cards,
+  selection,
 }: {
   cards: ConversationEntry[];
+  /** Absent for search results. */
+  selection?: Selection<ConversationSummary>;
 }): ReactElement {
   const styles = useStyles();
   const { menuProps, selectedItem, openMenu } =
@@ -25,6 +30,8 @@ export function CardList({
         renderItem={({ item }) => (
           <ConversationCard
             {...item}
+            isSelected={selection?.isSelected(item.conversation.id)}
+            onToggle={() => selection?.toggleItem(item.conversation.id)}
             onLongPress={event => openMenu(event, item)}
           />
         )}
@@ -39,6 +46,7 @@ export function CardList({
         <ConversationMenu
           {...menuProps}
           conversation={selectedItem.conversation}
+          onSelect={selection?.toggleItem}
         />
       )}
     </>

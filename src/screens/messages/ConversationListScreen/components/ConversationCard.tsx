@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { GestureResponderEvent } from 'react-native';
-import { ListCard } from '../../../../components';
+import { ListCard, SelectionMark } from '../../../../components';
 import { useIsBlocked } from '../../../../modules/contacts/hooks';
 import type {
   ConversationSummary,
   Message,
 } from '../../../../modules/messages/types';
+import { useActivePersona } from '../../../../modules/personas/hooks';
 import type { PersonaNavigation } from '../../../../navigation/types';
 import { formatListTimestamp } from '../../../../utils';
 import { ConversationAvatar } from '../../components/ConversationAvatar';
@@ -22,6 +23,9 @@ export interface ConversationEntry {
 }
 
 interface ConversationCardProps extends ConversationEntry {
+  /** Undefined unless a selection is under way. */
+  isSelected: boolean | undefined;
+  onToggle(): void;
   onLongPress(event: GestureResponderEvent): void;
 }
 
@@ -53,21 +57,33 @@ function formatSubtitle(
 export function ConversationCard({
   conversation,
   match,
+  isSelected,
+  onToggle,
   onLongPress,
 }: ConversationCardProps): ReactElement {
   const context = useFormatContext();
   const navigation = useNavigation<PersonaNavigation>();
   const { isGroup, members, personaId } = conversation;
   const isBlocked = useIsBlocked(personaId, isGroup ? '' : members[0].party);
+  const usesCurrentNumber =
+    useActivePersona().number?.lineId === conversation.ownLineId;
+  const text = formatSubtitle(conversation, context);
+  const subtitle = usesCurrentNumber
+    ? text
+    : context.t('list.closedPreview', { text });
   // A blocked sender's last words stay out of sight until the conversation is opened.
-  const preview = isBlocked
-    ? context.t('list.blockedPreview')
-    : formatSubtitle(conversation, context);
+  const preview = isBlocked ? context.t('list.blockedPreview') : subtitle;
   const message = match?.message ?? conversation.lastMessage;
   const target = match && {
     sequence: match.message.sequence,
     position: match.message.position,
   };
+  const isSelecting = isSelected !== undefined;
+  const openConversation = (): void =>
+    navigation.navigate('Conversation', {
+      conversationId: conversation.id,
+      target,
+    });
   return (
     <ListCard
       title={formatTitle(conversation, context)}
@@ -78,15 +94,17 @@ export function ConversationCard({
       }
       subtitleTone={message?.status === 'failed' ? 'danger' : undefined}
       meta={message ? formatListTimestamp(message.sentAt) : undefined}
-      leading={<ConversationAvatar conversation={conversation} />}
-      unreadCount={match ? 0 : conversation.unreadCount}
-      onLongPress={onLongPress}
-      onPress={() =>
-        navigation.navigate('Conversation', {
-          conversationId: conversation.id,
-          target,
-        })
+      leading={
+        isSelecting ? (
+          <SelectionMark isSelected={isSelected} />
+        ) : (
+          <ConversationAvatar conversation={conversation} />
+        )
       }
+      unreadCount={match ? 0 : conversation.unreadCount}
+      checked={isSelected}
+      onLongPress={isSelecting ? onToggle : onLongPress}
+      onPress={isSelecting ? onToggle : openConversation}
     />
   );
 }

@@ -1,4 +1,5 @@
 import CheckCheck from 'lucide-react-native/icons/check-check';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
@@ -13,11 +14,13 @@ import { useMemberActions } from '../../hooks/useMemberActions';
 
 interface ConversationMenuProps extends AnchoredMenuProps {
   conversation: ConversationSummary;
+  onSelect?(conversationId: string): void;
 }
 
 function BaseMenu({
   conversation,
   memberActions = [],
+  onSelect,
   ...menuProps
 }: ConversationMenuProps & {
   memberActions?: ContextMenuItem[];
@@ -32,6 +35,13 @@ function BaseMenu({
       icon: CheckCheck,
       label: t('list.markRead'),
       onPress: () => markRead.mutate(),
+    });
+  }
+  if (onSelect) {
+    items.push({
+      icon: CircleCheck,
+      label: t('list.select'),
+      onPress: () => onSelect(conversation.id),
     });
   }
   items.push(...memberActions, {

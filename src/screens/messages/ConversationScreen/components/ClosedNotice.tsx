@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../../components';
 import { useStartGroup } from '../../../../modules/messages/hooks';
 import type { Conversation } from '../../../../modules/messages/types';
+import { useActivePersona } from '../../../../modules/personas/hooks';
 import type { PersonaNavigation } from '../../../../navigation/types';
 
 interface ClosedNoticeProps {
@@ -13,9 +14,10 @@ interface ClosedNoticeProps {
 export function ClosedNotice({
   conversation: { personaId, members, closedReason },
 }: ClosedNoticeProps): ReactElement | null {
-  const { t } = useTranslation('messages');
+  const { t } = useTranslation(['messages', 'hub']);
   const navigation = useNavigation<PersonaNavigation>();
   const startGroup = useStartGroup(personaId);
+  const { number } = useActivePersona();
   if (!closedReason) {
     return null;
   }
@@ -38,7 +40,14 @@ export function ClosedNotice({
     <Notice
       tone="warning"
       message={message}
-      action={{ label: t('closed.restart'), onPress: restartConversation }}
+      action={
+        number
+          ? { label: t('closed.restart'), onPress: restartConversation }
+          : {
+              label: t('hub:noNumber.action'),
+              onPress: () => navigation.navigate('NumberPicker'),
+            }
+      }
     />
   );
 }

@@ -3,6 +3,7 @@ import { useCallback, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AppError } from '../../../../../common/errors';
 import { Chip, Notice } from '../../../../components';
 import {
   useIsBlocked,
@@ -13,7 +14,8 @@ import type {
   Message,
   MessageCursor,
 } from '../../../../modules/messages/types';
-import { ChargeBanner } from '../../../texts';
+import { getErrorMessage } from '../../../../utils';
+import { ChargeBanner, useIsTextingUnavailable } from '../../../texts';
 import { useStyles } from '../styles';
 import { AcceptBar } from './AcceptBar';
 import { ClosedNotice } from './ClosedNotice';
@@ -40,6 +42,7 @@ export function ConversationBody({
   const { personaId, isGroup, members } = conversation;
   const party = members[0]?.party ?? '';
   const isBlocked = useIsBlocked(personaId, party) && !isGroup;
+  const isTextingUnavailable = useIsTextingUnavailable(conversation);
   const unblockParty = useUnblockParty(personaId);
   const [selection, setSelection] = useState<MessageSelection | null>(null);
   const [quotedMessageId, setQuotedMessageId] = useState<string>();
@@ -51,7 +54,7 @@ export function ConversationBody({
 
   return (
     <>
-      <ChargeBanner conversation={conversation} />
+      {!isTextingUnavailable && <ChargeBanner conversation={conversation} />}
       <View style={styles.timeline}>
         <MessageList
           key={target?.position}
@@ -83,6 +86,12 @@ export function ConversationBody({
         ) : (
           <>
             <ClosedNotice conversation={conversation} />
+            {isTextingUnavailable && (
+              <Notice
+                tone="warning"
+                message={getErrorMessage(new AppError('TEXTING_UNAVAILABLE'))}
+              />
+            )}
             <AcceptBar conversation={conversation} />
           </>
         )}
@@ -96,7 +105,7 @@ export function ConversationBody({
         )}
         <Composer
           conversation={conversation}
-          isHidden={isBlocked || editedMessage !== null}
+          isHidden={isBlocked || isTextingUnavailable || editedMessage !== null}
           quotedMessageId={quotedMessageId}
           onClearQuote={() => setQuotedMessageId(undefined)}
           onSent={() => target && onTargetChange(undefined)}

@@ -29,9 +29,11 @@ export function ConversationHeader({
   const { name, number } = useActivePersona();
   const usesCurrentNumber =
     number !== null && number.lineId === conversation?.ownLineId;
+  const title = conversation ? formatTitle(conversation, context) : '';
   return (
     <PersonaHeader
-      title={conversation ? formatTitle(conversation, context) : ''}
+      title={title}
+      isNumberTitle={!conversation?.isGroup && title.startsWith('+')}
       personaName={name}
       personaNumber={usesCurrentNumber ? formatNumber(number.e164) : undefined}
       onBack={navigation.goBack}

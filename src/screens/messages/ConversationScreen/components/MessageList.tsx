@@ -1,8 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { EmptyState, QueryBoundary } from '../../../../components';
+import { QueryBoundary } from '../../../../components';
 import { useMessages } from '../../../../modules/messages/hooks';
 import type {
   Conversation,
@@ -14,6 +13,7 @@ import { useFollowLatestMessage } from '../hooks/useFollowLatestMessage';
 import { useMarkReadWhileVisible } from '../hooks/useMarkReadWhileVisible';
 import { usePageRequest } from '../hooks/usePageRequest';
 import { DatePill } from './DatePill';
+import { EmptyConversation } from './EmptyConversation';
 import { MessageRow } from './MessageRow';
 import type { MessageRowHandlers } from './MessageRow';
 import { MessagesSkeleton } from './MessagesSkeleton';
@@ -30,7 +30,6 @@ export function MessageList({
   target,
   ...handlers
 }: MessageListProps): ReactElement {
-  const { t } = useTranslation('messages');
   const query = useMessages(conversation.id, target);
   // The list holds its place by its first row, and a leading date goes when an older page loads.
   const timeline = useMemo(
@@ -69,15 +68,7 @@ export function MessageList({
     <QueryBoundary query={query} skeleton={<MessagesSkeleton />}>
       {messages =>
         messages.length === 0 ? (
-          <EmptyState
-            illustration="messages"
-            title={t('conversation.emptyTitle')}
-            message={t(
-              conversation.transport === 'encrypted'
-                ? 'conversation.emptyEncryptedMessage'
-                : 'conversation.emptyMessage',
-            )}
-          />
+          <EmptyConversation conversation={conversation} />
         ) : (
           <FlashList
             {...scrollProps}
