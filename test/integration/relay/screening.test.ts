@@ -200,6 +200,19 @@ describe('push', () => {
     expect(await waitForWakeUp()).toEqual([{ kind: 'message' }]);
   });
 
+  test('wakes a phone when the check of its acknowledgement fails', async () => {
+    const { schema } = server.context.database;
+    await sendText('hello');
+    await schema.alterTable('envelopes').renameTo('unreadable').execute();
+
+    server.clock.advance(ACKNOWLEDGEMENT_TIMEOUT_MS);
+
+    const wakeUps = await waitForWakeUp().finally(() =>
+      schema.alterTable('unreadable').renameTo('envelopes').execute(),
+    );
+    expect(wakeUps).toEqual([{ kind: 'message' }]);
+  });
+
   test('wakes a phone for a sealed item', async () => {
     await server.context.database.transaction().execute(transaction =>
       server.modules.relay.enqueueSealedItem(transaction, {

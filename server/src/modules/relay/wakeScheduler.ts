@@ -32,13 +32,15 @@ export function createWakeScheduler(
     if (newestKeys.size === 0) {
       return;
     }
-    try {
-      const keys = [...newestKeys.values()];
-      for (const accountId of await listWaitingAccountIds(database, keys)) {
-        push.wakeAccount(accountId, { kind: 'message' });
-      }
-    } catch (error) {
+    const accountIds = await listWaitingAccountIds(database, [
+      ...newestKeys.values(),
+    ]).catch(error => {
       logger.warn({ err: error }, 'checking for undelivered envelopes failed');
+      // A redundant wake-up is harmless, but a missed one is never repeated.
+      return newestKeys.keys();
+    });
+    for (const accountId of accountIds) {
+      push.wakeAccount(accountId, { kind: 'message' });
     }
   }
 
