@@ -32,6 +32,10 @@ export async function createTextSender(server, country = 'US') {
       mimeType,
       sizeBytes: body.length,
     }),
+    changeNumber: async () =>
+      account.assignNumber(personaId, {
+        e164: await account.findAvailableNumber(country),
+      }),
     getUsage: () => server.modules.credit.getUsage(accountId),
     async listStates() {
       const rows = await database

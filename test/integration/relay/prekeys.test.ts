@@ -9,10 +9,10 @@ import {
 } from '../../../common/wire/prekeys';
 import { NUMBER_LOOKUP_LIMIT } from '../../../server/src/modules/prekeys/directoryRoutes';
 import { CLAIMS_PER_LINE_LIMIT } from '../../../server/src/modules/prekeys/routes';
+import { waitForBlockedSessions } from '../../support/databaseLocks';
 import { buildPrekeyUpload } from '../../support/prekeyUpload';
 import { createSocketAccount } from '../../support/socketAccount';
 import { startTestServer } from '../../support/testServer';
-import { waitUntil } from '../../support/waitUntil';
 
 let server;
 let owner;
@@ -235,13 +235,7 @@ test('an upload does not deadlock with the deletion of its line', async () => {
       transaction,
     );
     outcome = sendUpload(10).catch(error => error.code);
-    await waitUntil(async () => {
-      const { rows } = await sql`
-        select from pg_stat_activity
-        where datname = current_database() and wait_event_type = 'Lock'
-      `.execute(database);
-      return rows.length > 0;
-    });
+    await waitForBlockedSessions(database);
     await sql`delete from lines where id = ${lineId}`.execute(transaction);
   });
 

@@ -11,6 +11,7 @@ import {
   LEASE_MS,
 } from '../../../server/src/modules/texts/outgoing/queue';
 import { TEXTS_LIMIT } from '../../../server/src/modules/texts/outgoing/submission';
+import { waitForBlockedSessions } from '../../support/databaseLocks';
 import { dumpRows } from '../../support/databaseRows';
 import { findPlaintexts } from '../../support/findPlaintexts';
 import { startTestServer } from '../../support/testServer';
@@ -163,6 +164,34 @@ test('a refused submit is refunded', async () => {
 
   await waitForStates(['failed']);
   expect(await countUsedTexts()).toBe(0);
+});
+
+test('retrying a text does not deadlock with a change of its number', async () => {
+  const { database } = carrierServers[0].context;
+  const overrides = { id: randomUUID() };
+  carrier.sms.refuseSubmits([smpp.errors.ESME_RINVDSTADR]);
+  await sender.sendText(MOBILE, 'Hello', overrides);
+  await waitForStates(['failed']);
+
+  // Both requests wait for the failed text's row, and the retry gets it first.
+  const requests = await database.transaction().execute(async transaction => {
+    await transaction
+      .selectFrom('outgoingTexts')
+      .select('id')
+      .where('messageId', '=', overrides.id)
+      .forUpdate()
+      .execute();
+    const retry = sender.sendText(MOBILE, 'Hello', overrides);
+    await waitForBlockedSessions(database, 1);
+    const change = sender.changeNumber();
+    await waitForBlockedSessions(database, 2);
+    return [retry, change];
+  });
+
+  expect(await Promise.allSettled(requests)).toMatchObject([
+    { status: 'fulfilled' },
+    { status: 'fulfilled' },
+  ]);
 });
 
 test('a throttled text is repeated before the next in its thread', async () => {

@@ -1,8 +1,13 @@
 import type { Insertable } from 'kysely';
 import { AppError } from '../../../../common/errors';
 import type { ServerContext } from '../../context';
-import type { Database } from '../../services/database';
-import { insertLine, isAccountRestricted, selectLiveLines } from './repository';
+import type { Database, Transaction } from '../../services/database';
+import {
+  insertLine,
+  isAccountRestricted,
+  lockLine,
+  selectLiveLines,
+} from './repository';
 import type { LineColumn, LiveLine } from './repository';
 import type { LinesTable } from './tables';
 
@@ -32,6 +37,11 @@ export interface LinesModule {
     lineId: string,
     transaction?: Database,
   ): Promise<LiveLine>;
+  /**
+   * Delays the line's deletion until `transaction` ends, or resolves to false if it is gone. The deletion
+   * locks the line before the rows that reference it, so call this before changing several of those.
+   */
+  lockLine(transaction: Transaction, lineId: string): Promise<boolean>;
   /** Throws ACCOUNT_RESTRICTED while the account has a suspension. */
   createLine(
     line: Insertable<LinesTable>,
@@ -105,6 +115,7 @@ export function createLinesModule({
     listByAccount: (accountId, transaction) =>
       listLines('personas.accountId', [accountId], transaction),
     requireOwned,
+    lockLine,
     createLine,
   };
 }

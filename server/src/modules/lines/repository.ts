@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { Insertable } from 'kysely';
 import { AppError } from '../../../../common/errors';
 import type { PublicLine } from '../../../../common/wire/lines';
-import type { Database } from '../../services/database';
+import type { Database, Transaction } from '../../services/database';
 import { isUnexpired } from '../../services/database/expiry';
 import type { LinesTable } from './tables';
 
@@ -50,6 +50,19 @@ export function selectLiveLines(
     .where(isUnexpired('lines', now))
     .where(isUnexpired('personas', now))
     .execute();
+}
+
+export async function lockLine(
+  transaction: Transaction,
+  lineId: string,
+): Promise<boolean> {
+  const line = await transaction
+    .selectFrom('lines')
+    .select('id')
+    .where('id', '=', lineId)
+    .forKeyShare()
+    .executeTakeFirst();
+  return line !== undefined;
 }
 
 /** Whether the persona's account has a suspension, of any persona's line. */

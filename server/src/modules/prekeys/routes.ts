@@ -2,7 +2,6 @@ import { HOUR_MS } from '../../../../common/clock';
 import { AppError } from '../../../../common/errors';
 import { prekeyEndpoints } from '../../../../common/wire/prekeys';
 import type { ServerContext } from '../../context';
-import type { Transaction } from '../../services/database';
 import type { RateLimit } from '../../services/rateLimits';
 import type { LinesModule } from '../lines';
 import { claimBundle, storePrekeyUpload } from './bundles';
@@ -23,21 +22,6 @@ export const CLAIMS_PER_LINE_LIMIT: RateLimit = {
   windowMs: HOUR_MS,
 };
 
-/** Deleting a line locks it before its prekeys, so an upload must use the same order. */
-async function lockLine(
-  transaction: Transaction,
-  lineId: string,
-): Promise<void> {
-  await transaction
-    .selectFrom('lines')
-    .select('id')
-    .where('id', '=', lineId)
-    .forKeyShare()
-    .executeTakeFirstOrThrow(
-      () => new AppError('NOT_FOUND', 'lineId was deleted'),
-    );
-}
-
 export function registerPrekeyRoutes(
   { clock, database, http, rateLimits }: ServerContext,
   lines: LinesModule,
@@ -47,7 +31,9 @@ export function registerPrekeyRoutes(
     ({ accountId, params: { lineId }, body }) =>
       database.transaction().execute(async transaction => {
         await lines.requireOwned(accountId, lineId, transaction);
-        await lockLine(transaction, lineId);
+        if (!(await lines.lockLine(transaction, lineId))) {
+          throw new AppError('NOT_FOUND', 'lineId was deleted');
+        }
         await storePrekeyUpload(transaction, lineId, body, clock.now());
         return {};
       }),

@@ -44,7 +44,7 @@ export const lockAccountTexts = (
 
 export function createOutcomes(
   { clock, crypto, database, logger }: ServerContext,
-  { credit, relay }: TextsDependencies,
+  { credit, lines, relay }: TextsDependencies,
 ): Outcomes {
   const runWithLock = <Result>(
     text: MessageKey,
@@ -52,6 +52,9 @@ export function createOutcomes(
   ): Promise<Result> =>
     database.transaction().execute(async transaction => {
       await lockAccountTexts(transaction, crypto, text.accountId);
+      if (text.lineId) {
+        await lines.lockLine(transaction, text.lineId);
+      }
       return operation(transaction);
     });
 

@@ -174,6 +174,9 @@ export function createSubmission(
     const key = { accountId, lineId, messageId: request.id };
     await database.transaction().execute(async transaction => {
       await lockAccountTexts(transaction, crypto, accountId);
+      if (!(await lines.lockLine(transaction, lineId))) {
+        throw new AppError('NOT_FOUND', 'lineId was deleted');
+      }
       await transaction
         .deleteFrom('outgoingTexts')
         .where('lineId', '=', lineId)
