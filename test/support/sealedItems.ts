@@ -3,16 +3,14 @@ import { randomUUID } from 'node:crypto';
 export const OUTSIDE_CALLER = '+13035550142';
 
 export function enqueueSealedItem({ context, modules }, { lineId }, item) {
-  return context.database
-    .transaction()
-    .execute(transaction =>
-      modules.relay.enqueueSealedItem(transaction, {
-        lineId,
-        id: randomUUID(),
-        eventName: 'message.new',
-        item,
-      }),
-    );
+  return context.database.transaction().execute(transaction =>
+    modules.relay.enqueueSealedItem(transaction, {
+      lineId,
+      id: randomUUID(),
+      eventName: 'message.new',
+      item,
+    }),
+  );
 }
 
 export const buildIncomingText = (fields = {}) => ({
@@ -41,3 +39,21 @@ export const buildMissedCall = (fields = {}) => ({
   voicemail: null,
   ...fields,
 });
+
+/** Stores `audio` as the answering machine does, and resolves to the id of the call and its voicemail. */
+export async function leaveVoicemail(server, { lineId }, audio) {
+  const { blobs, crypto, database } = server.context;
+  const { inboxPublicKey } = await server.modules.lines.findById(lineId);
+  const id = randomUUID();
+  const blobId = await blobs.put(crypto.sealToInbox(inboxPublicKey, audio));
+  await database
+    .insertInto('voicemails')
+    .values({ id, lineId, blobId })
+    .execute();
+  await enqueueSealedItem(
+    server,
+    { lineId },
+    buildMissedCall({ recordId: id, voicemail: { id, seconds: 1 } }),
+  );
+  return id;
+}

@@ -4,12 +4,16 @@ import type { CallRecord } from '../../../common/wire/calls';
 import type { ClientContext } from '../../app/clientContext';
 import { defineSetting } from '../../services/database/settings';
 import { toSqlBoolean } from '../../services/database/tables';
-import { runAfterCommit } from '../../services/database/transaction';
+import {
+  runAfterCommit,
+  runTransaction,
+} from '../../services/database/transaction';
+import { createRetryingTask } from '../../services/events/retryingTask';
 import type { Delivery } from '../../services/inbox/types';
 import type { Dependencies } from './dependencies';
 import { CALLS_TOPIC } from './types';
 import type { CallHistory } from './types';
-import { createVoicemailFetcher } from './voicemail';
+import { createVoicemails } from './voicemail';
 
 /** Set by a trigger, also when a persona's deletion takes its calls. */
 const hasDeletedCallsSetting = defineSetting('calls.hasDeletedCalls', false);
@@ -18,9 +22,13 @@ export function createCallHistory(
   context: ClientContext,
   dependencies: Dependencies,
 ): CallHistory {
-  const { changes, database, inbox, socket, tasks } = context;
+  const { changes, database, inbox, socket } = context;
   const { contacts, notifications, personas } = dependencies;
-  const fetchVoicemails = createVoicemailFetcher(context, dependencies);
+  const { deleteServerCopy, fetchVoicemails } = createVoicemails(
+    context,
+    dependencies,
+  );
+  const startVoicemailFetch = createRetryingTask(context, fetchVoicemails);
 
   async function storeRecord(
     { transaction, line }: Delivery,
@@ -42,6 +50,9 @@ export function createCallHistory(
       listCallerParties(remote),
     );
     if (isUnanswered && verdict === 'blocked') {
+      if (voicemail) {
+        await deleteServerCopy(transaction, personaId, voicemail.id);
+      }
       return;
     }
     const needsAttention =
@@ -94,7 +105,7 @@ export function createCallHistory(
       );
     }
     if (voicemail) {
-      runAfterCommit(transaction, () => tasks.run(fetchVoicemails));
+      runAfterCommit(transaction, startVoicemailFetch);
     }
   }
 
@@ -136,11 +147,23 @@ export function createCallHistory(
       notifications.withdrawTarget({ kind: 'call', personaId });
       changes.publish(CALLS_TOPIC);
     },
-    async deleteCall(id) {
-      await database.deleteFrom('calls').where('id', '=', id).execute();
-      notifications.withdrawNotifications([id]);
-      changes.publish(CALLS_TOPIC);
-    },
+    deleteCall: id =>
+      runTransaction(database, async transaction => {
+        const call = await transaction
+          .deleteFrom('calls')
+          .where('id', '=', id)
+          .returningAll()
+          .executeTakeFirst();
+        if (call?.serverVoicemailId) {
+          await deleteServerCopy(
+            transaction,
+            call.personaId,
+            call.serverVoicemailId,
+          );
+        }
+        notifications.withdrawNotifications([id], transaction);
+        changes.publish(CALLS_TOPIC, transaction);
+      }),
     async getRedialOptions(number) {
       const rows = await database
         .selectFrom('calls')

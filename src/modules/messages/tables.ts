@@ -67,6 +67,8 @@ export interface OutgoingUpdatesTable {
   id: string;
   lineId: string;
   type: UpdateContent['type'];
+  /** The target, with which the row is deleted. Null for a deletion, which must outlive it. */
+  messageId: string | null;
   targetAuthorId: string;
   targetContentId: string;
   /** The JSON of the peers that it is for. */

@@ -1,10 +1,10 @@
-import { randomBytes, randomUUID } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 import { DAY_MS } from '../../../common/clock';
 import { encodeWav } from '../../../server/src/services/media/wav';
 import { pickFile } from '../../support/attachments';
 import { createCorrespondent } from '../../support/correspondent';
 import { exportKey, setUpRecoveryFixture } from '../../support/recoveryFixture';
-import { buildMissedCall, enqueueSealedItem } from '../../support/sealedItems';
+import { leaveVoicemail } from '../../support/sealedItems';
 import { waitUntil } from '../../support/waitUntil';
 
 const AUDIO = encodeWav(Int16Array.from(randomBytes(100)));
@@ -31,21 +31,8 @@ const setUploadQuota = megabytes =>
 
 /** Resolves to the call, once the phone has its audio and has updated the backup. */
 async function receiveVoicemail() {
-  const { blobs, crypto, database } = fixture.server.context;
-  const { lineId, persona, phone } = owner;
-  const { inboxPublicKey } =
-    await fixture.server.modules.lines.findById(lineId);
-  const id = randomUUID();
-  const blobId = await blobs.put(crypto.sealToInbox(inboxPublicKey, AUDIO));
-  await database
-    .insertInto('voicemails')
-    .values({ id, lineId, blobId })
-    .execute();
-  await enqueueSealedItem(
-    fixture.server,
-    owner,
-    buildMissedCall({ recordId: id, voicemail: { id, seconds: 1 } }),
-  );
+  const { persona, phone } = owner;
+  const id = await leaveVoicemail(fixture.server, owner, AUDIO);
   const storedCall = await waitUntil(async () => {
     const calls = await phone.modules.calls.listCalls(persona.id);
     return (

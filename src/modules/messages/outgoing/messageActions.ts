@@ -95,6 +95,7 @@ export function createMessageActions(
         id,
         lineId: ownLineId,
         type,
+        messageId: type === 'delete' ? null : target.id,
         targetAuthorId: target.authorId,
         targetContentId: target.contentId,
         peers: JSON.stringify(peers),

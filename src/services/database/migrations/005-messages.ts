@@ -150,11 +150,13 @@ export const messagesMigration: string[] = [
     id text primary key,
     line_id text not null references lines on delete cascade,
     type text not null,
+    message_id text references messages (id) on delete cascade,
     target_author_id text not null,
     target_content_id text not null,
     peers text not null,
     created_at integer not null
   )`,
+  'create index outgoing_updates_by_message on outgoing_updates (message_id)',
   `create table deferred_contents (
     line_id text not null references lines on delete cascade,
     dependency_key text not null,
