@@ -35,6 +35,20 @@ test('the notification preview follows the switches', async () => {
   await phone.tap('Message text and email subject', 'switch');
 });
 
+test('without a carrier, an outside conversation has a notice and no composer', async () => {
+  const { id } = await phone.evaluate(
+    ({ client }, personaId) =>
+      client.modules.messages.startConversation(personaId, '+13055550123'),
+    persona.id,
+  );
+
+  await openScreen(phone, persona.id, 'Conversation', { conversationId: id });
+
+  await phone.waitForText(/isn’t connected to a mobile network/);
+  expect(await phone.getByRole('textbox', 'Message').count()).toBe(0);
+  await phone.tap('Back');
+});
+
 test('a contact is added, found, renamed and deleted', async () => {
   await openScreen(phone, persona.id, 'Hub', { screen: 'PersonaSettings' });
   await phone.tap(/^Contacts.*0/);

@@ -128,6 +128,17 @@ describe('editing a persona', () => {
     expect(await phone.getByRole('button', 'Save').count()).toBe(0);
   });
 
+  test('turning a temporary address on assigns one', async () => {
+    await phone.tap('Get an email address', 'switch');
+    await phone.tap('Temporary address', 'switch');
+    await phone.tap('Save');
+
+    await phone.waitForText(/^Until /);
+    expect(await listPersonas()).toMatchObject([
+      { address: { expiresAt: expect.any(Number) } },
+    ]);
+  });
+
   test('a 31-character name disables Save', async () => {
     await phone.fillField('Name', 'x'.repeat(31));
 
