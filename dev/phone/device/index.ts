@@ -1,5 +1,5 @@
-import sodium from 'libsodium-wrappers';
 import type { Device } from '../../../src/services/device';
+import { loadSodium } from '../../standIns/sodium';
 import {
   createSwitchableAppState,
   createSwitchableNetwork,
@@ -51,7 +51,7 @@ export type NodeDevice = Device &
 export async function createNodeDevice(
   reportError: Device['reportError'],
 ): Promise<NodeDevice> {
-  await sodium.ready;
+  const sodium = await loadSodium();
   const urlOpener = createRecordingUrlOpener();
   return {
     ...createNodeNotificationsDevice(),

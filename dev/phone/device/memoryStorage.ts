@@ -4,7 +4,7 @@ import type {
   DatabaseFile,
   KeyValueStore,
 } from '../../../src/services/device/storage';
-import { executeStatement } from '../../standIns/sqliteConnection';
+import { createStatementExecutor } from '../../standIns/sqliteConnection';
 
 export interface MemoryStore extends KeyValueStore {
   items: Map<string, string>;
@@ -38,17 +38,18 @@ export function createMemoryDatabaseFile(): DatabaseFile {
       if (Buffer.compare(file.key, key) !== 0) {
         throw new Error('key does not decrypt the database');
       }
-      const { database } = file;
+      const executor = createStatementExecutor(file.database);
       let isOpen = true;
       return {
         async execute(sql, parameters) {
           if (!isOpen) {
             throw new Error('execute was called on a closed connection');
           }
-          return executeStatement(database, sql, parameters);
+          return executor.execute(sql, parameters);
         },
         async close() {
           isOpen = false;
+          executor.finalizeStatements();
         },
       };
     },

@@ -1,6 +1,6 @@
-import sodium from 'libsodium-wrappers';
 import { systemClock } from '../../../common/clock';
 import type { Device } from '../../../src/services/device';
+import { loadSodium } from '../sodium';
 import { createBrowserDatabaseFile } from './databaseFile';
 import type { BrowserDatabaseFile } from './databaseFile';
 import { createLocalStore, getStorageKey } from './phoneStorage';
@@ -39,9 +39,9 @@ export type BrowserDevice = Device &
 export async function createBrowserDevice(
   phoneName: string,
 ): Promise<BrowserDevice> {
-  const [databaseFile] = await Promise.all([
+  const [databaseFile, sodium] = await Promise.all([
     createBrowserDatabaseFile(phoneName),
-    sodium.ready,
+    loadSodium(),
   ]);
   const dialogs = createSystemDialogs();
   const switches = createSwitchStore(getStorageKey(phoneName, 'switches'));

@@ -3,7 +3,8 @@ import type { Database, SAHPoolUtil } from '@evolu/sqlite-wasm';
 import { toHex } from '@exodus/bytes/hex.js';
 import { expose } from 'comlink';
 import type { SqlResult, SqlValue } from '../../../src/services/device/storage';
-import { executeStatement } from '../sqliteConnection';
+import { createStatementExecutor } from '../sqliteConnection';
+import type { StatementExecutor } from '../sqliteConnection';
 
 /** Exported by the build, but missing from its type declarations. */
 interface CipherApi {
@@ -15,6 +16,7 @@ const FILE_NAME = '/selvary.db';
 let pool: SAHPoolUtil;
 let openFile: () => Database;
 let database: Database;
+let executor: StatementExecutor;
 
 const databaseWorker = {
   async mount(directory: string): Promise<void> {
@@ -28,6 +30,7 @@ const databaseWorker = {
   exists: (): boolean => pool.getFileNames().includes(FILE_NAME),
   open(key: Uint8Array): void {
     database = openFile();
+    executor = createStatementExecutor(database);
     try {
       database.exec(`pragma key = 'raw:${toHex(key)}'`);
       // File access is slow in a browser, and these modes need the least of it.
@@ -41,8 +44,11 @@ const databaseWorker = {
     }
   },
   execute: (sql: string, parameters: readonly SqlValue[]): SqlResult =>
-    executeStatement(database, sql, parameters),
-  close: (): void => database.close(),
+    executor.execute(sql, parameters),
+  close(): void {
+    executor.finalizeStatements();
+    database.close();
+  },
   delete(): void {
     pool.unlink(FILE_NAME);
   },
