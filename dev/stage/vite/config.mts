@@ -46,7 +46,6 @@ export default defineConfig(({ command }) => ({
   build: {
     chunkSizeWarningLimit: Infinity,
     emptyOutDir: true,
-    minify: false,
     reportCompressedSize: false,
     target: 'esnext',
     rolldownOptions: {

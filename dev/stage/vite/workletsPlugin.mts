@@ -12,6 +12,9 @@ const { version } = require('react-native-worklets/package.json');
 const WORKLET_PATTERN =
   /['"]worklet['"]|\bGesture\.[A-Z]|\b(useAnimated\w+|useDerivedValue|useFrameCallback|use\w+Gesture|with(Timing|Spring|Decay|Repeat|Callback)|(run|schedule)On(UI|Runtime)\w*)[(<]/;
 
+/** On the web, Reanimated calls its own worklets as plain functions. */
+const EXCLUDED_PATHS = [/\/\.vite\//, /\/node_modules\/react-native-reanimated\//];
+
 async function compileWorklets(
   code: string,
   filename: string,
@@ -39,7 +42,7 @@ export function createWorkletsPlugin(cacheDirectory: string): Plugin {
     name: 'selvary:worklets',
     transform: {
       filter: {
-        id: { include: /\.(m?js|jsx|tsx?)$/, exclude: /\/\.vite\// },
+        id: { include: /\.(m?js|jsx|tsx?)$/, exclude: EXCLUDED_PATHS },
         code: WORKLET_PATTERN,
       },
       async handler(code, filename) {

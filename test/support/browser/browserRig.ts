@@ -1,4 +1,4 @@
-import type { Page } from 'playwright';
+import type { BrowserContext, Page } from 'playwright';
 import { loadBuiltPages } from '../../../dev/rig/builtPages';
 import { startResources } from '../../../dev/rig/resources';
 import { startRig } from '../../../dev/rig/startRig';
@@ -21,7 +21,7 @@ export interface PageOptions {
 }
 
 export interface BrowserRig extends Rig, TestBackend {
-  /** Opens a freshly installed phone, with storage of its own. */
+  /** Opens a freshly installed phone, in a Chromium of its own. */
   openPhone(name: string, options?: PageOptions): Promise<BrowserPhone>;
   openStage(options?: PageOptions): Promise<Page>;
   closePages(): Promise<void>;
@@ -29,7 +29,7 @@ export interface BrowserRig extends Rig, TestBackend {
   assertNoPageErrors(): void;
 }
 
-/** Starts Chromium and a rig on a throwaway database. `buildStage` must have run. */
+/** Starts a rig on a throwaway database. `buildStage` must have run. */
 export function startBrowserRig(
   options: TestBackendOptions = {},
 ): Promise<BrowserRig> {
@@ -38,8 +38,13 @@ export function startBrowserRig(
     const rig = track(
       await startRig({ ...environment, ...options, loadPages: loadBuiltPages }),
     );
-    const browser = track(await launchChromium());
+    const contexts: BrowserContext[] = [];
     const pageErrors: string[] = [];
+
+    async function closePages(): Promise<void> {
+      await Promise.all(contexts.splice(0).map(context => context.close()));
+    }
+    track({ close: closePages });
 
     function assertNoPageErrors(): void {
       if (pageErrors.length > 0) {
@@ -51,7 +56,7 @@ export function startBrowserRig(
       path: string,
       { width = 375, height = 812, ...contextOptions }: PageOptions = {},
     ): Promise<Page> {
-      const context = await browser.newContext({
+      const context = await launchChromium({
         baseURL: rig.stageUrl,
         locale: 'en-US',
         permissions: ['clipboard-read', 'clipboard-write', 'microphone'],
@@ -59,7 +64,8 @@ export function startBrowserRig(
         viewport: { width, height },
         ...contextOptions,
       });
-      const page = await context.newPage();
+      contexts.push(context);
+      const [page] = context.pages();
       page.on('pageerror', error =>
         pageErrors.push(`${path}: ${error.stack || error.message}`),
       );
@@ -79,9 +85,7 @@ export function startBrowserRig(
       },
       openStage: (pageOptions?: PageOptions) =>
         openPage('/', { width: 1360, height: 1200, ...pageOptions }),
-      async closePages() {
-        await Promise.all(browser.contexts().map(context => context.close()));
-      },
+      closePages,
     };
   });
 }

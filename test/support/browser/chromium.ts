@@ -1,5 +1,5 @@
 import { chromium } from 'playwright';
-import type { Browser, LaunchOptions } from 'playwright';
+import type { BrowserContext, BrowserContextOptions, LaunchOptions } from 'playwright';
 import which from 'which';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
@@ -34,6 +34,16 @@ const LAUNCH_ARGUMENTS = [
   '--use-fake-ui-for-media-stream',
 ];
 
+/** A test's page closes before eager optimisation and garbage collection repay their CPU time. */
+const V8_FLAGS = [
+  '--initial-old-space-size=256',
+  '--invocation-count-for-maglev=5000',
+  '--min-semi-space-size=16',
+  '--no-turbofan',
+  '--no-wasm-dynamic-tiering',
+  '--no-wasm-tier-up',
+];
+
 function findChromium(): string {
   const path =
     process.env.CHROMIUM_PATH ||
@@ -52,7 +62,18 @@ export function getLaunchOptions(): LaunchOptions {
   return { args: LAUNCH_ARGUMENTS, executablePath: findChromium() };
 }
 
-export function launchChromium(): Promise<Browser> {
-  // Playwright's handler would close Chromium but keep this process running.
-  return chromium.launch({ ...getLaunchOptions(), handleSIGTERM: false });
+/**
+ * Starts Chromium on a temporary profile, with one blank page. Playwright's other
+ * contexts are incognito, where each database write crosses to another process.
+ */
+export function launchChromium(
+  options: BrowserContextOptions = {},
+): Promise<BrowserContext> {
+  return chromium.launchPersistentContext('', {
+    args: [...LAUNCH_ARGUMENTS, `--js-flags=${V8_FLAGS.join(' ')}`],
+    executablePath: findChromium(),
+    // Playwright's handler would close Chromium but keep this process running.
+    handleSIGTERM: false,
+    ...options,
+  });
 }
