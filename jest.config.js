@@ -64,9 +64,9 @@ const createNodeProject = name => ({
   transformIgnorePatterns: ignorePackagesExcept(ESM_PACKAGES),
 });
 
-const templateDatabaseHooks = {
-  globalSetup: '<rootDir>/test/support/jest/createTemplateDatabase.ts',
-  globalTeardown: '<rootDir>/test/support/jest/dropTemplateDatabase.ts',
+const serverHooks = {
+  globalSetup: '<rootDir>/test/support/jest/prepareServerTests.ts',
+  globalTeardown: '<rootDir>/test/support/jest/cleanUpServerTests.ts',
 };
 
 const screensProject = {
@@ -95,10 +95,10 @@ module.exports = {
   maxWorkers: Math.min(availableParallelism() + 1, MAX_WORKER_COUNT),
   projects: [
     createNodeProject('unit'),
-    { ...createNodeProject('integration'), ...templateDatabaseHooks },
+    { ...createNodeProject('integration'), ...serverHooks },
     {
       ...createNodeProject('browser'),
-      ...templateDatabaseHooks,
+      ...serverHooks,
       globalSetup: '<rootDir>/test/support/jest/prepareBrowserTests.ts',
     },
     createNodeProject('interop'),

@@ -1,12 +1,6 @@
 import { execFile } from 'node:child_process';
-import {
-  existsSync,
-  mkdirSync,
-  readFileSync,
-  symlinkSync,
-  writeFileSync,
-} from 'node:fs';
-import { dirname, join } from 'node:path';
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { systemClock } from '../../common/clock';
 import { startVoiceCarrier } from '../../dev/outside/calls';
@@ -14,34 +8,16 @@ import { startMailNetwork } from '../../dev/outside/mail';
 import { startTextCarrier } from '../../dev/outside/texts';
 import { findFreePort } from '../../dev/rig/ports';
 import { startResources } from '../../dev/rig/resources';
-import { buildServer } from '../../scripts/buildServer';
+import { getServerBuildPath } from './serverBuild';
 import { createTestEnvironment } from './testBackend';
 import { createTestDatabase } from './testDatabase';
 import { buildTestEnvironment, TEST_MAIL_DOMAIN } from './testServer';
 import { waitUntil } from './waitUntil';
 
-const PACKAGE_DIRECTORIES = ['server/node_modules', 'node_modules'].map(path =>
-  join(__dirname, '../..', path),
-);
 const NUMBER_ROWS = Array.from(
   { length: 40 },
   (_, index) => `+${12025550100 + index},yes,yes`,
 );
-
-/** Stands in for `npm install`: only the packages that the build declares resolve from it. */
-function linkDependencies(buildDirectory: string) {
-  const manifest = JSON.parse(
-    readFileSync(join(buildDirectory, 'package.json'), 'utf8'),
-  );
-  for (const name of Object.keys(manifest.dependencies)) {
-    const linkPath = join(buildDirectory, 'node_modules', name);
-    const packagePath = PACKAGE_DIRECTORIES.map(directory =>
-      join(directory, name),
-    ).find(existsSync);
-    mkdirSync(dirname(linkPath), { recursive: true });
-    symlinkSync(packagePath, linkPath);
-  }
-}
 
 /** The built server in a temporary directory, joined to the stand-in carriers by settings alone. */
 export const startBuiltDeployment = () =>
@@ -49,10 +25,6 @@ export const startBuiltDeployment = () =>
     const { dataDirectory, databaseUrl } = track(
       await createTestEnvironment(createTestDatabase),
     );
-    const buildDirectory = join(dataDirectory, 'build');
-    buildServer(buildDirectory);
-    linkDependencies(buildDirectory);
-
     const context = {
       allocatePort: findFreePort,
       clock: systemClock,
@@ -74,7 +46,7 @@ export const startBuiltDeployment = () =>
     };
     const runNode = (commandArguments: string[], overrides = {}) =>
       promisify(execFile)(process.execPath, commandArguments, {
-        cwd: buildDirectory,
+        cwd: getServerBuildPath(),
         env: { ...settings, ...overrides },
       });
     const runCli = (commandArguments: string[], overrides = {}) =>

@@ -11,6 +11,16 @@ function listEncodings(text: string): Buffer[] {
   );
 }
 
+const encodingsByText = new Map<string, Buffer[]>();
+
+/** Cached, because a walk searches every table for the same texts. */
+function getEncodings(text: string): Buffer[] {
+  if (!encodingsByText.has(text)) {
+    encodingsByText.set(text, listEncodings(text));
+  }
+  return encodingsByText.get(text)!;
+}
+
 /** Returns the `texts` that occur in `data`. Short texts can match ciphertext by chance. */
 export function findPlaintexts(
   data: string | Buffer,
@@ -18,6 +28,6 @@ export function findPlaintexts(
 ): string[] {
   const bytes = Buffer.from(data);
   return texts.filter(text =>
-    listEncodings(text).some(encoded => bytes.includes(encoded)),
+    getEncodings(text).some(encoded => bytes.includes(encoded)),
   );
 }

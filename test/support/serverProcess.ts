@@ -1,16 +1,14 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import type { Environment } from '../../server/src/config';
+import { getServerBuildPath } from './serverBuild';
 import { buildTestEnvironment } from './testServer';
-
-const SERVER_ENTRY_POINT = join(__dirname, '../../server/src/main.ts');
 
 export type ServerProcess = Awaited<ReturnType<typeof spawnServerProcess>>;
 
 interface ServerProcessOptions {
-  /** The production entry point's source by default. */
+  /** The built production entry point by default. */
   nodeArguments?: string[];
   env?: Environment;
 }
@@ -19,7 +17,7 @@ interface ServerProcessOptions {
 export async function spawnServerProcess(
   databaseUrl: string,
   {
-    nodeArguments = ['--import', 'tsx', SERVER_ENTRY_POINT],
+    nodeArguments = [getServerBuildPath('main.js')],
     env,
   }: ServerProcessOptions = {},
 ) {

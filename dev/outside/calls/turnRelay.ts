@@ -16,12 +16,12 @@ export async function startTurnRelay(port: number): Promise<TurnRelay> {
     TURN_SECRET: randomBytes(32).toString('hex'),
   };
   const child = fork(
-    join(__dirname, 'turnMain.mts'),
+    join(__dirname, 'turnMain.mjs'),
     [LOOPBACK_HOST, String(port)],
     {
       cwd: __dirname,
       env: settings,
-      execArgv: ['--import', 'tsx'],
+      execArgv: [],
     },
   );
   const exit = once(child, 'exit');

@@ -13,7 +13,10 @@ const WORKLET_PATTERN =
   /['"]worklet['"]|\bGesture\.[A-Z]|\b(useAnimated\w+|useDerivedValue|useFrameCallback|use\w+Gesture|with(Timing|Spring|Decay|Repeat|Callback)|(run|schedule)On(UI|Runtime)\w*)[(<]/;
 
 /** On the web, Reanimated calls its own worklets as plain functions. */
-const EXCLUDED_PATHS = [/\/\.vite\//, /\/node_modules\/react-native-reanimated\//];
+const EXCLUDED_PATHS = [
+  /\/\.vite\//,
+  /\/node_modules\/react-native-reanimated\//,
+];
 
 async function compileWorklets(
   code: string,

@@ -24,11 +24,14 @@ const rig = setUpBrowserRig({ serviceNames: ['numbers', 'push', 'texts'] });
 describe('one phone', () => {
   let phone: BrowserPhone;
 
-  beforeEach(async () => {
+  beforeAll(async () => {
     phone = await rig.openPhone('A');
   });
 
-  afterEach(() => rig.closePages());
+  // This returns the app to Welcome, and costs far less than opening another phone.
+  afterEach(() => phone.evaluate(({ client }) => client.deleteAccount()));
+
+  afterAll(() => rig.closePages());
 
   test('Acceptance check 1: Fresh install', async () => {
     const inputs = phone.page.locator('input, textarea');

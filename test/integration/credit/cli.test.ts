@@ -4,9 +4,8 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { creditEndpoints } from '../../../common/wire/credit';
 import { createApiAccount } from '../../support/apiAccount';
+import { getServerBuildPath } from '../../support/serverBuild';
 import { startTestBackend } from '../../support/testBackend';
-
-const CLI_PATH = require.resolve('../../../server/src/cli/main');
 
 let backend;
 let account;
@@ -14,7 +13,7 @@ let account;
 const runCli = (...args) =>
   promisify(execFile)(
     process.execPath,
-    ['--import', 'tsx', CLI_PATH, ...args],
+    [getServerBuildPath('cli.js'), ...args],
     {
       env: { ...process.env, DATABASE_URL: backend.databaseUrl },
     },

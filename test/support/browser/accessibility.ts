@@ -1,4 +1,3 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from 'playwright';
 
 const MIN_TARGET_SIZE = 44;
@@ -6,11 +5,15 @@ const TARGET_SELECTOR =
   'button, input, textarea, [role=button], [role=link], [role=tab], [role=radio], [role=switch], [role=checkbox], [role=menuitem], [role=slider]';
 
 async function listSeriousViolations(page: Page): Promise<string[]> {
-  // Frames hold mail, and their sandbox keeps axe's script from running.
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ iframes: false, resultTypes: ['violations'] })
-    .analyze();
+  // Loading axe costs more than running it, so a page keeps its copy.
+  if (await page.evaluate(() => window.axe === undefined)) {
+    await page.addScriptTag({ path: require.resolve('axe-core/axe.min.js') });
+  }
+  const violations = await page.evaluate(async () => {
+    // Frames hold mail, and their sandbox keeps axe's script from running.
+    const options = { iframes: false, resultTypes: ['violations'] };
+    return (await window.axe.run(options)).violations;
+  });
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));

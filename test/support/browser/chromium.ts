@@ -1,5 +1,9 @@
 import { chromium } from 'playwright';
-import type { BrowserContext, BrowserContextOptions, LaunchOptions } from 'playwright';
+import type {
+  BrowserContext,
+  BrowserContextOptions,
+  LaunchOptions,
+} from 'playwright';
 import which from 'which';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];

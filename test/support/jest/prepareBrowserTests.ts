@@ -1,6 +1,6 @@
 import { buildStage } from '../../../dev/rig/builtPages';
-import createTemplateDatabase from './createTemplateDatabase';
+import prepareServerTests from './prepareServerTests';
 
 export default async function prepareBrowserTests() {
-  await Promise.all([buildStage(), createTemplateDatabase()]);
+  await Promise.all([buildStage(), prepareServerTests()]);
 }

@@ -13,6 +13,7 @@ const createSwcTransformer = parser =>
         useDefineForClassFields: false,
       },
     },
+    sourceMaps: true,
   });
 
 const swcTypeScript = createSwcTransformer({ syntax: 'typescript', tsx: true });
@@ -36,5 +37,10 @@ function selectTransformer(source, filePath) {
 
 module.exports = {
   getCacheKey: (...args) => selectTransformer(...args).getCacheKey(...args),
-  process: (...args) => selectTransformer(...args).process(...args),
+  process(source, filePath, options) {
+    const transformer = selectTransformer(source, filePath);
+    const { code, map } = transformer.process(source, filePath, options);
+    // Jest writes each source map to a cache file of its own.
+    return filePath.includes('/node_modules/') ? { code } : { code, map };
+  },
 };

@@ -1,3 +1,4 @@
+// JavaScript, because a TypeScript loader costs more than the relay's whole start-up.
 import { createServer } from 'turn-server';
 
 const [address, port] = process.argv.slice(2);

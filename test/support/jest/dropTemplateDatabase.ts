@@ -1,6 +1,0 @@
-import { dropDatabase } from '../../../dev/database';
-
-export default async function dropTemplateDatabase() {
-  await dropDatabase(process.env.TEMPLATE_DATABASE_URL);
-  delete process.env.TEMPLATE_DATABASE_URL;
-}
