@@ -1,6 +1,10 @@
 import { randomBytes } from 'node:crypto';
 import { createStore } from 'zustand/vanilla';
-import type { CallsDevice, WebRtc } from '../../../src/services/device/calls';
+import type {
+  CallAudio,
+  CallsDevice,
+  WebRtc,
+} from '../../../src/services/device/calls';
 import {
   createEmptySystemCallState,
   createStandInSystemCalls,
@@ -12,7 +16,12 @@ interface SilentWebRtc extends WebRtc {
   microphone: 'closed' | 'open' | 'muted';
 }
 
+interface SilentCallAudio extends CallAudio {
+  isRingbackPlaying: boolean;
+}
+
 export interface NodeCallsDevice extends CallsDevice {
+  callAudio: SilentCallAudio;
   systemCalls: StandInSystemCalls;
   webRtc: SilentWebRtc;
 }
@@ -70,14 +79,22 @@ function createSilentWebRtc(): SilentWebRtc {
   return webRtc;
 }
 
+function createSilentCallAudio(): SilentCallAudio {
+  const callAudio: SilentCallAudio = {
+    isRingbackPlaying: false,
+    setActive: () => undefined,
+    setRingback(isPlaying) {
+      callAudio.isRingbackPlaying = isPlaying;
+    },
+    setSpeaker: () => undefined,
+  };
+  return callAudio;
+}
+
 export function createNodeCallsDevice(): NodeCallsDevice {
   return {
     addressBook: { openNewContact: async () => undefined },
-    callAudio: {
-      setActive: () => undefined,
-      setRingback: () => undefined,
-      setSpeaker: () => undefined,
-    },
+    callAudio: createSilentCallAudio(),
     systemCalls: createStandInSystemCalls(
       createStore(createEmptySystemCallState),
     ),

@@ -36,7 +36,7 @@ export function createCallDriver(
 ): CallDriver {
   const { device, socket, tasks } = context;
   const { callId } = plan;
-  const timers = new Map<'media' | 'restart' | 'server', Unsubscribe>();
+  const timers = new Map<'phase' | 'restart' | 'server', Unsubscribe>();
   let phase: CallPhase | null = null;
   let lastSequence = 0;
   let isMediaConnected = false;
@@ -50,7 +50,7 @@ export function createCallDriver(
   });
 
   function startTimer(
-    name: 'media' | 'restart' | 'server',
+    name: 'phase' | 'restart' | 'server',
     delayMs: number,
     onTimeout: () => void,
   ): void {
@@ -115,14 +115,14 @@ export function createCallDriver(
   }
 
   function enterPhase(call: LiveCall): void {
-    timers.get('media')?.();
+    timers.get('phase')?.();
     timers.get('restart')?.();
     if (call.phase === 'dialling') {
       tasks.run(() => negotiator.start().catch(failCall));
     } else if (call.phase === 'ringing' && plan.remainingRingMs !== undefined) {
-      startTimer('server', plan.remainingRingMs, expireCall);
+      startTimer('phase', plan.remainingRingMs, expireCall);
     } else if (call.phase === 'connecting') {
-      startTimer('media', CONNECTION_TIMEOUT_MS, () =>
+      startTimer('phase', CONNECTION_TIMEOUT_MS, () =>
         dispatch({ type: 'failed', failure: 'CALL_MEDIA_FAILED' }),
       );
       // The network may have changed while the call rang.
@@ -131,7 +131,7 @@ export function createCallDriver(
         tasks.run(() => answerCall().catch(failCall));
       }
     } else if (call.phase === 'reconnecting') {
-      startTimer('media', CONNECTION_TIMEOUT_MS, expireCall);
+      startTimer('phase', CONNECTION_TIMEOUT_MS, expireCall);
       restartIce();
     } else if (call.phase === 'ended') {
       timers.get('server')?.();

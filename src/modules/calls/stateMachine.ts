@@ -115,7 +115,7 @@ function applyUpdate(call: LiveCall, update: CallUpdate): LiveCall {
       return {
         ...call,
         phase: 'ended',
-        endReason: call.phase === 'ringing' ? 'noAnswer' : 'connectionLost',
+        endReason: isAwaitingAnswer(call) ? 'noAnswer' : 'connectionLost',
       };
     case 'failed':
       return { ...call, phase: 'ended', failure: update.failure };

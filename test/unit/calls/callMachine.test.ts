@@ -173,3 +173,41 @@ test('a phone that dies is not billed for the wait', () => {
   );
   fc.assert(property, SETTINGS);
 });
+
+test.each([
+  ['app', 30_000],
+  ['inbound', 30_000],
+  ['outbound', 120_000],
+])('an unanswered %s call ends after exactly %i ms', (kind, timeoutMs) => {
+  const simulation = createSimulation(kind);
+
+  simulation.dispatch({ type: 'tick' }, timeoutMs - 1);
+  simulation.dispatch({ type: 'tick' }, 1);
+
+  expect(simulation.state.end).toEqual({ at: timeoutMs, reason: 'noAnswer' });
+});
+
+test('a call that is answered just before the ring timeout continues', () => {
+  const simulation = createSimulation('app');
+
+  simulation.dispatch({ type: 'answered' }, 29_999);
+  simulation.dispatch({ type: 'tick' }, 1);
+
+  expect(simulation.state.end).toBeNull();
+});
+
+test('a call ends 30 seconds after the first unanswered ping', () => {
+  const simulation = createSimulation('inbound');
+  const findEffect = type =>
+    simulation.effects.find(effect => effect.type === type);
+  simulation.dispatch({ type: 'answered' });
+
+  while (!simulation.state.end) {
+    simulation.dispatch({ type: 'tick' }, 100);
+  }
+
+  expect(findEffect('finish')).toMatchObject({
+    at: findEffect('ping').at + 30_000,
+    reason: 'connectionLost',
+  });
+});
