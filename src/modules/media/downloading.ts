@@ -21,6 +21,7 @@ import { getStorePath, readEncryptedFile } from './fileStore';
 import { getFileType } from './fileTypes';
 import { detectFormat } from './formats';
 import { createMemorySource } from './formats/segments';
+import { saveMissingMeasurements } from './measuring';
 import {
   insertFile,
   insertPrivateUpload,
@@ -96,6 +97,7 @@ export function createDownloading(
     try {
       await fetchParts(row, control);
       await verifyFile(row);
+      await saveMissingMeasurements(context, row);
     } catch (error) {
       if (
         error instanceof CryptoError ||

@@ -65,6 +65,17 @@ export async function readEncryptedFile(
   }
 }
 
+export async function readWholeFile(
+  device: StoreDevice,
+  file: StoredFile,
+): Promise<Uint8Array> {
+  const bytes = new Uint8Array(file.sizeBytes);
+  await readEncryptedFile(device, file, (chunk, offset) =>
+    bytes.set(chunk, offset),
+  );
+  return bytes;
+}
+
 export async function erasePlaintext(files: FileSystem): Promise<void> {
   await files.delete(files.plaintextDirectory);
   await files.deletePickerLeftovers();

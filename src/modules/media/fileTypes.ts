@@ -11,7 +11,9 @@ const FILE_TYPES = new Map<string, FileType>([
   ['image/gif', { kind: 'gif', name: 'animation.gif' }],
   ['video/mp4', { kind: 'video', name: 'video.mp4' }],
   ['video/quicktime', { kind: 'video', name: 'video.mov' }],
+  ['video/3gpp', { kind: 'video', name: 'video.3gp' }],
   ['audio/mp4', { kind: 'voice', name: 'audio.m4a' }],
+  ['audio/x-m4a', { kind: 'voice', name: 'audio.m4a' }],
   ['audio/mpeg', { kind: 'voice', name: 'audio.mp3' }],
   ['audio/wav', { kind: 'voice', name: 'audio.wav' }],
   // A message carries no file name, and iOS picks a viewer by extension alone.
@@ -19,6 +21,8 @@ const FILE_TYPES = new Map<string, FileType>([
   ['text/vcard', { kind: 'document', name: 'contact.vcf' }],
   ['text/x-vcard', { kind: 'document', name: 'contact.vcf' }],
   ['text/calendar', { kind: 'document', name: 'invitation.ics' }],
+  // Handsets record MMS voice notes in AMR, which not every phone's player decodes.
+  ['audio/amr', { kind: 'document', name: 'audio.amr' }],
 ]);
 
 const DOCUMENT_TYPE: FileType = { kind: 'document', name: 'file' };

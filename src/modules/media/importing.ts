@@ -4,11 +4,7 @@ import { MAX_ATTACHMENT_BYTES } from '../../../common/limits';
 import type { ClientContext } from '../../app/clientContext';
 import type { Database } from '../../services/database/transaction';
 import type { PickedFile } from '../../services/device/media';
-import {
-  MAX_DIMENSION,
-  MAX_DURATION_MS,
-  MAX_THUMBNAIL_BYTES,
-} from './descriptor';
+import { MAX_THUMBNAIL_BYTES } from './descriptor';
 import { getStorePath, writeEncryptedFile } from './fileStore';
 import { DEFAULT_MIME_TYPE, getFileType } from './fileTypes';
 import { detectFormat, stripMetadata } from './formats';
@@ -23,6 +19,7 @@ import {
   readSegments,
 } from './formats/segments';
 import type { ByteSource, StrippedMedia } from './formats/types';
+import { getMeasurements } from './measuring';
 import { generateFileSecrets, insertFile } from './repository';
 import type { MediaFileRow } from './tables';
 import type { FileContent, MediaFile, MediaModule } from './types';
@@ -38,9 +35,6 @@ export interface Importer extends Pick<MediaModule, 'storeBytes'> {
     recording?: Pick<MediaFile, 'durationMs' | 'waveform'>,
   ): Promise<MediaFile>;
 }
-
-const keepInRange = (value: number | undefined, max: number): number | null =>
-  value && value <= max ? Math.round(value) : null;
 
 const keepUnchanged = (
   source: ByteSource,
@@ -100,9 +94,7 @@ export function createImporter(
     state: 'stored',
     mimeType: media.mimeType,
     sizeBytes: getTotalLength(media.segments),
-    width: keepInRange(media.dimensions?.width, MAX_DIMENSION),
-    height: keepInRange(media.dimensions?.height, MAX_DIMENSION),
-    durationMs: keepInRange(media.durationMs, MAX_DURATION_MS),
+    ...getMeasurements(media),
     thumbnail: null,
     waveform: null,
   });

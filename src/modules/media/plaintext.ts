@@ -3,7 +3,12 @@ import { MINUTE_MS } from '../../../common/clock';
 import { AppError } from '../../../common/errors';
 import type { ClientContext } from '../../app/clientContext';
 import type { ExportedFile } from '../../services/device/media';
-import { getPlaintextPath, getStorePath, readEncryptedFile } from './fileStore';
+import {
+  getPlaintextPath,
+  getStorePath,
+  readEncryptedFile,
+  readWholeFile,
+} from './fileStore';
 import { getFileType, toPathSegment } from './fileTypes';
 import { selectFile, updateFileState } from './repository';
 import type { MediaFileRow } from './tables';
@@ -110,14 +115,8 @@ export function createPlaintextAccess(
 
   return {
     openPlaintext,
-    async readBytes(fileId) {
-      const row = await selectStoredFile(context, fileId);
-      const bytes = new Uint8Array(row.sizeBytes);
-      await readEncryptedFile(device, row, (chunk, offset) =>
-        bytes.set(chunk, offset),
-      );
-      return bytes;
-    },
+    readBytes: async fileId =>
+      readWholeFile(device, await selectStoredFile(context, fileId)),
     openFile: fileId =>
       exportFile(fileId, EXPORT_RETENTION_MS, fileExporter.open),
     shareFile: fileId =>
