@@ -37,6 +37,7 @@ module.exports = {
       files: ['./*.config.js', 'scripts/**/*.js', 'test/**/*.js'],
       env: { node: true },
     },
+    { files: ['*.mjs'], parserOptions: { ecmaVersion: 2022 } },
     { files: ['test/**'], env: { jest: true } },
   ],
 };

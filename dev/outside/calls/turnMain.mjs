@@ -12,7 +12,7 @@ createServer({
   relay: { ip: address, externalIp: address },
   allowLoopback: true,
 }).listen([{ address, port: Number(port), transport: 'udp' }], () =>
-  process.send?.('listening'),
+  process.send('listening'),
 );
 
 process.on('disconnect', () => process.exit());
