@@ -43,6 +43,15 @@ export function createMediaSession(
 ): MediaSession {
   let connection: PeerConnection | null = null;
   let onCandidate: PeerConnectionListener['onCandidate'] | null = null;
+  let abortOperation: (() => void) | null = null;
+
+  /** A closed RTCPeerConnection never settles its pending operation, which would keep the account from closing. */
+  function rejectOnClose(operation: Promise<void>): Promise<void> {
+    return new Promise((resolve, reject) => {
+      abortOperation = () => reject(new Error('the connection was closed'));
+      operation.then(resolve, reject);
+    });
+  }
 
   const reportState = (): void =>
     onConnectionChange(connection?.connectionState === 'connected');
@@ -73,7 +82,10 @@ export function createMediaSession(
   }
 
   async function createDescription(target: PeerConnection): Promise<string> {
-    await Promise.all([waitForCandidates(), target.setLocalDescription()]);
+    await Promise.all([
+      waitForCandidates(),
+      rejectOnClose(target.setLocalDescription()),
+    ]);
     if (!target.localDescription) {
       throw new Error('localDescription is null after setLocalDescription');
     }
@@ -82,6 +94,7 @@ export function createMediaSession(
 
   function closeConnection(): void {
     onCandidate?.(true);
+    abortOperation?.();
     connection?.close();
     connection = null;
   }
@@ -93,7 +106,7 @@ export function createMediaSession(
     },
     async createAnswer(configuration, sdp) {
       const target = configureConnection(configuration);
-      await target.setRemoteDescription({ type: 'offer', sdp });
+      await rejectOnClose(target.setRemoteDescription({ type: 'offer', sdp }));
       const answer = await createDescription(target);
       // A restart raises no state event if the old route still works.
       reportState();
@@ -101,7 +114,9 @@ export function createMediaSession(
     },
     async acceptAnswer(sdp) {
       if (connection?.signalingState === 'have-local-offer') {
-        await connection.setRemoteDescription({ type: 'answer', sdp });
+        await rejectOnClose(
+          connection.setRemoteDescription({ type: 'answer', sdp }),
+        );
         reportState();
       }
     },
