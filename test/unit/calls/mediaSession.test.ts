@@ -5,23 +5,33 @@ const CONFIGURATION = { iceServers: [], iceTransportPolicy: 'relay' };
 /** As the WebRTC standard specifies for a connection that closes during an operation. */
 const createPendingPromise = () => new Promise(() => undefined);
 
-const platform = {
-  track: { enabled: true },
-  createConnection: () => ({
+/** A session that has made an offer, and whose later operations stay pending. */
+async function createStalledSession() {
+  const createConnection = (_configuration, { onCandidate }) => ({
+    localDescription: { sdp: 'offer' },
     signalingState: 'have-local-offer',
-    setLocalDescription: createPendingPromise,
+    close: jest.fn(),
+    restartIce: jest.fn(),
+    setConfiguration: jest.fn(),
+    setLocalDescription: jest
+      .fn(createPendingPromise)
+      .mockImplementationOnce(async () => onCandidate(true)),
     setRemoteDescription: createPendingPromise,
-    close: () => undefined,
-  }),
-  release: () => undefined,
-};
+  });
+  const session = createMediaSession(
+    { createConnection, release: jest.fn() },
+    jest.fn(),
+  );
+  await session.createOffer(CONFIGURATION);
+  return session;
+}
 
 test.each([
   ['createOffer', [CONFIGURATION]],
   ['createAnswer', [CONFIGURATION, 'offer']],
   ['acceptAnswer', ['answer']],
 ])('closing the session rejects a pending %s', async (method, parameters) => {
-  const session = createMediaSession(platform, jest.fn());
+  const session = await createStalledSession();
   const operation = session[method](...parameters);
 
   session.close();
