@@ -1,76 +1,20 @@
-import { HOUR_MS, MINUTE_MS } from '../../../common/clock';
 import { callCommands } from '../../../dev/phone/commands/calls';
+import { OUTSIDE_NUMBER } from '../../support/calls/callFixture';
+import {
+  getCall,
+  getSystemState,
+  setUpPhonePair,
+  waitForHistory,
+  waitForPhase,
+} from '../../support/calls/phonePairFixture';
 import { exhaustAllowance, getLatestAccountId } from '../../support/credit';
 import { createMovie } from '../../support/mediaFixtures';
-import { startTestBackend } from '../../support/testBackend';
-import { closePhones, startTestPhone } from '../../support/testPhone';
 import { waitUntil } from '../../support/waitUntil';
 
-const OUTSIDE_NUMBER = '+13055550143';
 let backend, caller, callee, selling, dating;
-
-const getCall = phone => phone.modules.calls.getCall();
-const getSystemState = phone => phone.device.systemCalls.store.getState();
-const waitForPhase = (phone, phase) =>
-  waitUntil(() => expect(getCall(phone)).toMatchObject({ phase }));
-const waitForHistory = (phone, persona) =>
-  waitUntil(async () => {
-    const calls = await phone.modules.calls.listCalls(persona.id);
-    return calls.length > 0 && calls;
-  });
-const dialDating = () =>
-  caller.modules.calls.placeCall(selling.id, dating.number.e164);
-
-async function ringDating() {
-  await dialDating();
-  await waitForPhase(callee, 'ringing');
-}
-
-async function connectCall() {
-  await ringDating();
-  callee.device.systemCalls.performAction({
-    type: 'answer',
-    callId: getSystemState(callee).call.id,
-  });
-  await waitForPhase(caller, 'active');
-  await waitForPhase(callee, 'active');
-}
-
-async function leaveMissedCall() {
-  await dialDating();
-  await waitForPhase(caller, 'ringing');
-  caller.modules.calls.endCall();
-  await waitForHistory(caller, selling);
-}
-
-/** Drops the socket and announces no network afterwards, as a suspension does. */
-function suspendCallee() {
-  callee.device.network.setOnline(false);
-  callee.device.network.isOnline = () => true;
-}
-
-beforeAll(async () => {
-  backend = await startTestBackend({
-    serviceNames: ['numbers', 'push', 'billing', 'calls'],
-  });
-});
-afterAll(() => backend.close());
-
-beforeEach(async () => {
-  const { database } = backend.server.context;
-  await database.deleteFrom('pushTokens').execute();
-  callee = await startTestPhone(backend.serverUrl, {
-    pushGateway: backend.outside.push.createGateway(),
-  });
-  caller = await startTestPhone(backend.serverUrl);
-  selling = await caller.createPersona();
-  dating = await callee.createPersona({ name: 'Dating' });
-  await waitUntil(() =>
-    database.selectFrom('pushTokens').selectAll().executeTakeFirstOrThrow(),
-  );
-});
-
-afterEach(() => closePhones([caller, callee]));
+const { connectCall, dialDating, leaveMissedCall, ringDating } = setUpPhonePair(
+  state => ({ backend, caller, callee, selling, dating } = state),
+);
 
 describe('app calls', () => {
   test('an answered call is logged on both sides, at no cost even with no allowance', async () => {
@@ -184,90 +128,6 @@ describe('app calls', () => {
 
     await waitForHistory(callee, dating);
     expect(getSystemState(callee)).toEqual({ call: null, recents: [] });
-  });
-});
-
-describe('ringing', () => {
-  test.each([
-    ['5 minutes slow', -5 * MINUTE_MS],
-    ['an hour fast', HOUR_MS],
-  ])('a phone whose clock is %s rings and answers', async (_name, offsetMs) => {
-    callee.device.clock.offsetMs = offsetMs;
-
-    await connectCall();
-
-    expect(getSystemState(callee).call.isAnswered).toBe(true);
-  });
-
-  test('a push wake rings a suspended phone', async () => {
-    suspendCallee();
-
-    await ringDating();
-
-    expect(getSystemState(callee).call.e164).toBe(selling.number.e164);
-  });
-
-  test('a cancel that overtakes the wake-up leaves one missed call and no ringing', async () => {
-    callee.device.network.setOnline(false);
-    await leaveMissedCall();
-
-    callee.device.network.setOnline(true);
-
-    expect(await waitForHistory(callee, dating)).toMatchObject([
-      { state: 'missed', costCents: 0 },
-    ]);
-    expect(getSystemState(callee).call).toBeNull();
-  });
-
-  test('a missed call notifies and counts until it is seen', async () => {
-    const { calls } = callee.modules;
-    const countNotifications = async () =>
-      (await callee.device.notifier.listDisplayed()).length;
-    await leaveMissedCall();
-    await waitUntil(async () => (await countNotifications()) === 1);
-    expect(await calls.countUnseenCalls()).toEqual({ [dating.id]: 1 });
-
-    await calls.markCallsSeen(dating.id);
-
-    await waitUntil(async () => (await countNotifications()) === 0);
-    expect(await calls.countUnseenCalls()).toEqual({});
-  });
-
-  test('a block that the server lacks still stops the ring and the log entry', async () => {
-    await callee.query(
-      `insert into blocked_parties (id, persona_id, kind, value) values ('block', ?, 'number', ?)`,
-      [dating.id, selling.number.e164],
-    );
-    await leaveMissedCall();
-
-    // A later call proves that the blocked one has been processed.
-    backend.outside.calls.placeCall({
-      from: OUTSIDE_NUMBER,
-      to: dating.number.e164,
-    });
-    await waitForPhase(callee, 'ringing');
-    backend.outside.calls.calls.at(-1).hangUp();
-
-    expect(await waitForHistory(callee, dating)).toMatchObject([
-      { remoteE164: OUTSIDE_NUMBER },
-    ]);
-    await waitUntil(() =>
-      expect(getSystemState(callee).recents).toMatchObject([
-        { e164: OUTSIDE_NUMBER },
-      ]),
-    );
-  });
-
-  test('the system learns no number of a persona that opted out of Recents', async () => {
-    await callee.modules.calls.setShowsInRecents(dating.id, false);
-
-    await ringDating();
-
-    expect(getSystemState(callee).call).toMatchObject({
-      e164: null,
-      displayName: null,
-      showsInRecents: false,
-    });
   });
 });
 

@@ -1,37 +1,36 @@
 import fc from 'fast-check';
 import sharp from 'sharp';
 import { UNREACHABLE_NUMBER } from '../../../dev/outside/texts/types';
-import { listPersonaMessages } from '../../../dev/phone/listPersonaMessages';
 import { SENDER_LIMIT } from '../../../server/src/modules/texts/incoming/delivery';
 import { REASSEMBLY_TIMEOUT_MS } from '../../../server/src/modules/texts/incoming/reassembly';
 import { buildSegmentFields } from '../../../server/src/services/smpp/messages';
 import { dumpRows } from '../../support/databaseRows';
 import { findPlaintexts } from '../../support/findPlaintexts';
-import { startLossyProxy } from '../../support/lossyProxy';
-import { startTestBackend } from '../../support/testBackend';
-import { startTestPhone } from '../../support/testPhone';
+import {
+  MOBILE,
+  OTHER_MOBILE,
+  setUpTextPhone,
+} from '../../support/textPhoneFixture';
 import { waitUntil } from '../../support/waitUntil';
 
-const MOBILE = '+13035550142';
-const OTHER_MOBILE = '+13035550143';
 const LONG_TEXT = ['first ', 'second ', 'third ']
   .map(word => word.repeat(30).slice(0, 153))
   .join('');
 
-let backend;
-let carrier;
-let proxy;
-let phone;
-let persona;
-let photoBytes;
+let backend, carrier, proxy, phone, persona, photoBytes;
+const {
+  deliverMms,
+  deliverText,
+  listCarrierMessages,
+  listMessages,
+  sendMessage,
+  switchPersona,
+  waitForMessages,
+} = setUpTextPhone(
+  state => ({ backend, carrier, proxy, phone, persona } = state),
+);
 
 beforeAll(async () => {
-  backend = await startTestBackend({
-    serviceNames: ['numbers', 'billing', 'texts'],
-  });
-  carrier = backend.outside.texts;
-  proxy = await startLossyProxy(backend.serverUrl);
-  phone = await startTestPhone(proxy.url);
   photoBytes = await sharp({
     create: { width: 40, height: 30, channels: 3, background: 'green' },
   })
@@ -39,44 +38,8 @@ beforeAll(async () => {
     .toBuffer();
 });
 
-beforeEach(async () => {
-  persona = await phone.createPersona();
-});
-
-afterEach(async () => {
-  jest.restoreAllMocks();
-  const { personas } = phone.modules;
-  for (const { id } of await personas.listPersonas()) {
-    await personas.deletePersona(id);
-  }
-  expect(phone.reportedErrors.splice(0)).toEqual([]);
-});
-
-afterAll(async () => {
-  await phone.close();
-  await proxy.close();
-  await backend.close();
-});
-
-const listMessages = async ({ id } = persona) =>
-  (await listPersonaMessages(phone.modules.messages, id)).filter(
-    ({ kind }) => kind !== 'notice',
-  );
-const waitForMessages = (expected, owner = persona) =>
-  waitUntil(async () =>
-    expect(await listMessages(owner)).toMatchObject(expected),
-  );
-const listCarrierMessages = () =>
-  carrier.messages.filter(message => message.from === persona.number.e164);
 const fetchUsedCount = async () =>
   (await phone.modules.credit.fetchUsage()).textsUsed;
-const deliverText = (from, text) =>
-  carrier.sms.deliverText({ from, to: persona.number.e164, text });
-const deliverMms = content =>
-  carrier.mms.deliverMms(
-    { from: MOBILE, to: [persona.number.e164], ...content },
-    persona.number.e164,
-  );
 
 async function deliverSegments(segments) {
   for (const segment of segments) {
@@ -86,14 +49,6 @@ async function deliverSegments(segments) {
       destination_addr: persona.number.e164,
     });
   }
-}
-
-async function sendMessage(recipients, input) {
-  const { messages } = phone.modules;
-  const conversation = Array.isArray(recipients)
-    ? await messages.startGroup(persona.id, recipients)
-    : await messages.startConversation(persona.id, recipients);
-  return messages.sendMessage(conversation.id, input);
 }
 
 describe('sending', () => {
@@ -198,7 +153,7 @@ describe('sending', () => {
   });
 
   test('a number without MMS sends a group as separate texts', async () => {
-    persona = await phone.createPersona({ country: 'GB' });
+    await switchPersona({ country: 'GB' });
 
     await sendMessage([MOBILE, OTHER_MOBILE], { text: 'Hello' });
 
@@ -212,7 +167,7 @@ describe('sending', () => {
 
 describe('receiving', () => {
   test('names and short codes get a thread each, with no way to reply', async () => {
-    persona = await phone.createPersona({ country: 'GB' });
+    await switchPersona({ country: 'GB' });
     const parties = ['MyBank', 'Parcels', '8080'];
 
     for (const party of parties) {
