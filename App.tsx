@@ -5,6 +5,7 @@ import type { Client } from './src/app/client';
 import { ClientProvider } from './src/app/ClientProvider';
 import { LanguageProvider } from './src/app/LanguageProvider';
 import { QueryProvider } from './src/app/QueryProvider';
+import { RenderErrorBoundary } from './src/app/RenderErrorBoundary';
 import { ThemeProvider } from './src/app/ThemeProvider';
 import { ToastHost } from './src/components';
 import { Concealable } from './src/components/layout/Concealable';
@@ -24,7 +25,9 @@ export function App({ client, views }: AppProps): ReactElement {
           <ClientProvider client={client} views={views}>
             <QueryProvider>
               <ThemeProvider>
-                <RootNavigator />
+                <RenderErrorBoundary onError={client.device.reportError}>
+                  <RootNavigator />
+                </RenderErrorBoundary>
                 <Concealable>
                   <ToastHost />
                 </Concealable>
