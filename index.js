@@ -10,9 +10,12 @@ import {
   startCrashReports,
 } from './src/services/native/crashReports';
 import { createNativeDevice } from './src/services/native/createNativeDevice';
+import { redactUncaughtErrors } from './src/services/native/errorLog';
 import { nativeViews } from './src/services/native/nativeViews';
 import { trackSystemPrompts } from './src/services/systemPrompts';
 
+// In this order, the crash reporter's handler runs first and gets the original error.
+redactUncaughtErrors();
 startCrashReports(readSentryDsn());
 
 const config = readClientConfig();
