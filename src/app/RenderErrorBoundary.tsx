@@ -1,5 +1,6 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { Component } from 'react';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { ErrorState, Screen } from '../components';
 
 interface Props {
@@ -9,6 +10,25 @@ interface Props {
 
 interface State {
   failure: { error: unknown } | null;
+}
+
+function RenderErrorScreen({
+  error,
+  onRetry,
+}: ComponentProps<typeof ErrorState>): ReactNode {
+  const queryClient = useQueryClient();
+
+  function retryRender(): void {
+    // Screens render cached data first, which would repeat an error that the data caused.
+    queryClient.removeQueries({ type: 'inactive' });
+    onRetry();
+  }
+
+  return (
+    <Screen>
+      <ErrorState error={error} onRetry={retryRender} />
+    </Screen>
+  );
 }
 
 /** Without it, React Native exits on a render error and bypasses the crash reporter's handler. */
@@ -25,16 +45,13 @@ export class RenderErrorBoundary extends Component<Props, State> {
 
   render(): ReactNode {
     const { failure } = this.state;
-    if (!failure) {
-      return this.props.children;
-    }
-    return (
-      <Screen>
-        <ErrorState
-          error={failure.error}
-          onRetry={() => this.setState({ failure: null })}
-        />
-      </Screen>
+    return failure ? (
+      <RenderErrorScreen
+        error={failure.error}
+        onRetry={() => this.setState({ failure: null })}
+      />
+    ) : (
+      this.props.children
     );
   }
 }

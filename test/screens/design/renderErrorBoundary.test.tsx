@@ -1,3 +1,4 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { LanguageProvider } from '../../../src/app/LanguageProvider';
@@ -6,7 +7,7 @@ import { Text } from '../../../src/components';
 
 const INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 const RENDER_ERROR = new TypeError('render failed');
-let onError, shouldThrow;
+let onError, queryClient, shouldThrow;
 
 function Content() {
   if (shouldThrow) {
@@ -19,13 +20,16 @@ beforeEach(() => {
   // React logs each error that a boundary catches.
   jest.spyOn(console, 'error').mockImplementation();
   onError = jest.fn();
+  queryClient = new QueryClient();
   shouldThrow = true;
   render(
     <SafeAreaInsetsContext value={INSETS}>
       <LanguageProvider>
-        <RenderErrorBoundary onError={onError}>
-          <Content />
-        </RenderErrorBoundary>
+        <QueryClientProvider client={queryClient}>
+          <RenderErrorBoundary onError={onError}>
+            <Content />
+          </RenderErrorBoundary>
+        </QueryClientProvider>
       </LanguageProvider>
     </SafeAreaInsetsContext>,
   );
@@ -41,4 +45,12 @@ test('renders the children again on retry', () => {
   fireEvent.press(screen.getByText('Try again'));
 
   expect(screen.getByText('Content')).toBeOnTheScreen();
+});
+
+test('discards cached query data on retry', () => {
+  queryClient.setQueryData(['personas'], [null]);
+
+  fireEvent.press(screen.getByText('Try again'));
+
+  expect(queryClient.getQueryData(['personas'])).toBeUndefined();
 });
