@@ -1,4 +1,5 @@
 // Builds the release JavaScript for both phones and compiles it with hermesc.
+// Then checks that the development entry bundles too.
 import { execFileSync } from 'node:child_process';
 import { existsSync, mkdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
@@ -13,7 +14,11 @@ const HERMESC_BY_HOST: Record<string, string> = {
   win32: 'win64-bin/hermesc.exe',
 };
 
-function runMetro(platform: string, bundlePath: string): void {
+function runMetro(
+  entryPath: string,
+  platform: string,
+  bundlePath: string,
+): void {
   execFileSync(
     process.execPath,
     [
@@ -21,7 +26,7 @@ function runMetro(platform: string, bundlePath: string): void {
       'bundle',
       `--platform=${platform}`,
       '--dev=false',
-      '--entry-file=index.js',
+      `--entry-file=${entryPath}`,
       `--bundle-output=${bundlePath}`,
       `--sourcemap-output=${bundlePath}.map`,
       // As in the Xcode and Gradle builds: hermesc does its own optimisation.
@@ -61,8 +66,15 @@ mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
 for (const platform of ['ios', 'android']) {
   const bundlePath = path.join(OUTPUT_DIRECTORY, `${platform}.jsbundle`);
   const bytecodePath = path.join(OUTPUT_DIRECTORY, `${platform}.hbc`);
-  runMetro(platform, bundlePath);
+  runMetro('index.js', platform, bundlePath);
   checkSources(bundlePath);
   compileBytecode(bundlePath, bytecodePath);
   console.log(`${bytecodePath}: ${statSync(bytecodePath).size} bytes`);
 }
+
+// The options match the last release build's, so Metro transforms only the files in dev/.
+runMetro(
+  'dev/mobile/index.js',
+  'android',
+  path.join(OUTPUT_DIRECTORY, 'dev.jsbundle'),
+);

@@ -12,9 +12,14 @@ interface LinkedLibrary {
   platforms: { ios: object | null; android: { sourceDir: string } | null };
 }
 
+interface CodegenConfig {
+  name: string;
+  includesGeneratedCode?: boolean;
+}
+
 interface PackageManifest {
   dependencies: Record<string, string>;
-  codegenConfig?: { name?: string; includesGeneratedCode?: boolean };
+  codegenConfig?: CodegenConfig | { libraries: CodegenConfig[] };
 }
 
 const readText = (filePath: string): string => readFileSync(filePath, 'utf8');
@@ -74,8 +79,9 @@ function checkCodegen(libraries: LinkedLibrary[]): string[] {
   rmSync(CODEGEN_DIRECTORY, { recursive: true, force: true });
   const specNames = ['.', ...libraries.map(({ root }) => root)]
     .flatMap(directory => readPackage(directory).codegenConfig ?? [])
+    .flatMap(config => ('libraries' in config ? config.libraries : config))
     .filter(({ includesGeneratedCode }) => !includesGeneratedCode)
-    .flatMap(({ name }) => name ?? []);
+    .map(({ name }) => name);
   return ['ios', 'android'].flatMap(platform => {
     const outputDirectory = path.join(CODEGEN_DIRECTORY, platform);
     runNode(
