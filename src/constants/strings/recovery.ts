@@ -97,11 +97,12 @@ export const recoveryStrings = defineStrings({
       title: 'What comes back',
       always:
         'Personas, numbers, addresses, credit, contacts, cards, settings, and mail with its attachments.',
-      history: 'Messages, calls and mail drafts, if history backup is on.',
+      history:
+        'Messages, calls, voicemail and mail drafts, if history backup is on.',
       media:
         'Photos, videos, voice notes and files in encrypted conversations, from the last 30 days.',
       never:
-        'Not older media, voicemail recordings, or files in drafts. Never deleted or disappearing messages.',
+        'Not older media or files in drafts. Never deleted or disappearing messages.',
     },
     restore: {
       title: 'Restore',
@@ -241,11 +242,11 @@ export const recoveryStrings = defineStrings({
       always:
         'Personas, numéros, adresses, crédit, contacts, cartes, réglages, et e-mails avec leurs pièces jointes.',
       history:
-        'Messages, appels et brouillons, si l’historique est sauvegardé.',
+        'Messages, appels, enregistrements du répondeur et brouillons, si l’historique est sauvegardé.',
       media:
         'Photos, vidéos, messages vocaux et fichiers des conversations chiffrées, sur les 30 derniers jours.',
       never:
-        'Ni les médias plus anciens, ni les enregistrements du répondeur, ni les fichiers des brouillons. Jamais les messages supprimés ou éphémères.',
+        'Ni les médias plus anciens, ni les fichiers des brouillons. Jamais les messages supprimés ou éphémères.',
     },
     restore: {
       title: 'Restaurer',
