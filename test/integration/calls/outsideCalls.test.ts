@@ -221,6 +221,18 @@ describe('incoming calls', () => {
     ]);
   });
 
+  test('to a national number ring the persona that has it', async () => {
+    const e164 = await phone.findAvailableNumber('FR');
+    await phone.assignNumber(await phone.createPersona(), { e164 });
+    await fixture.carrier.placeCall({
+      from: '0199001234',
+      to: e164.replace('+33', '0'),
+    });
+    expect(await waitForRing(phone)).toMatchObject({
+      remote: { e164: '+33199001234' },
+    });
+  });
+
   test('to a number that no persona has are refused', async () => {
     const carrierCall = await fixture.carrier.placeCall({
       from: null,

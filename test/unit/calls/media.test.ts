@@ -7,7 +7,10 @@ import {
   parseRtp,
   serialiseRtp,
 } from '../../../server/src/services/media/rtp';
-import { parseUriNumber } from '../../../server/src/services/sip/numbers';
+import {
+  getUriUser,
+  parseUserNumber,
+} from '../../../server/src/services/sip/numbers';
 import {
   createSdpSession,
   parseRemoteMedia,
@@ -118,7 +121,7 @@ test.each([
   ['sip:anonymous@anonymous.invalid', 'US', null],
   ['sip:198.51.100.200', 'US', null],
 ])('%s, read in %s, is the number %s', (uri, country, expected) => {
-  expect(parseUriNumber(uri, country)).toBe(expected);
+  expect(parseUserNumber(getUriUser(uri), country)).toBe(expected);
 });
 
 test('a recording keeps the time of lost packets and drops trailing silence', () => {

@@ -13,6 +13,7 @@ let peer;
 let userAgent;
 let listener;
 let onError;
+let incomingCall;
 
 async function startPair(options = {}) {
   const port = await findFreePort();
@@ -37,6 +38,7 @@ async function startPair(options = {}) {
       ...options,
     },
     async call => {
+      incomingCall = call;
       call.setListener(listener);
       call.answer(LOCAL_MEDIA);
     },
@@ -227,4 +229,14 @@ test('malformed requests raise no error, and the user agent keeps answering', as
     await peer.receive(200, seq);
   }
   expect(onError.mock.calls).toEqual([]);
+});
+
+test('a caller that Remote-Party-ID marks as private is withheld', async () => {
+  await startPair();
+  peer.sendRequest('INVITE', {
+    content: buildSdp(),
+    'remote-party-id': '<tel:+13055550143>;party=calling;privacy=full',
+  });
+  await peer.receive(200);
+  expect(incomingCall.from).toBeNull();
 });

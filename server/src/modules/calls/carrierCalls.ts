@@ -1,8 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import type { CallEndReason } from '../../../../common/wire/calls';
+import type { Database } from '../../services/database';
 import type { Lifecycle } from '../../services/lifecycle';
+import { parseUserNumber } from '../../services/sip/numbers';
 import type { IncomingSipCall } from '../../services/sip/types';
 import type { LinesModule } from '../lines';
+import { findDestinationLine } from '../texts/numberLines';
 import type { OpenCall } from './callOpener';
 import type { Trunk } from './trunk';
 import type { Voicemail } from './voicemail';
@@ -10,6 +13,7 @@ import type { Voicemail } from './voicemail';
 const VOICEMAIL_REASONS: CallEndReason[] = ['noAnswer', 'declined', 'busy'];
 
 interface Dependencies {
+  database: Database;
   lifecycle: Lifecycle;
   lines: LinesModule;
   openCall: OpenCall;
@@ -20,14 +24,17 @@ interface Dependencies {
 /** Rings the persona that the carrier is calling, and falls back to voicemail. */
 export async function receiveCarrierCall(
   sipCall: IncomingSipCall,
-  { lifecycle, lines, openCall, trunk, voicemail }: Dependencies,
+  { database, lifecycle, lines, openCall, trunk, voicemail }: Dependencies,
 ): Promise<void> {
   if (lifecycle.isDraining()) {
     // 503 asks the carrier to try its next address.
     sipCall.reject(503);
     return;
   }
-  const line = sipCall.to ? await lines.findByNumber(sipCall.to) : null;
+  const line = await findDestinationLine(database, lines, {
+    address: sipCall.to,
+    type: 'unknown',
+  });
   if (!line) {
     sipCall.reject(404);
     return;
@@ -37,7 +44,7 @@ export async function receiveCarrierCall(
   const call = await openCall({
     kind: 'inbound',
     callId: randomUUID(),
-    caller: { e164: sipCall.from },
+    caller: { e164: parseUserNumber(sipCall.from ?? '', line.country) },
     callee: line,
     createOutsideLeg: dispatch =>
       trunk.createLeg({
@@ -52,7 +59,11 @@ export async function receiveCarrierCall(
       }),
     onEnded({ end }, calleeLeg) {
       if (end && VOICEMAIL_REASONS.includes(end.reason)) {
-        voicemail.takeMessage(sipCall, calleeLeg, end.reason);
+        voicemail.takeMessage(
+          { ...sipCall, to: line.e164 },
+          calleeLeg,
+          end.reason,
+        );
       } else {
         sipCall.hangUp();
       }

@@ -37,6 +37,7 @@ export function createCallsModule(
   // These three stop in reverse order, so calls and recordings end while the trunk is up.
   const trunk: Trunk = createTrunk(context, sipCall =>
     receiveCarrierCall(sipCall, {
+      database: context.database,
       lifecycle: context.lifecycle,
       lines,
       openCall,

@@ -1,10 +1,28 @@
+import type { Request } from 'sip';
 import { createDialog } from './dialog';
 import type { Dialog, DialogContext } from './dialog';
 import { listTokens, SDP_HEADERS } from './messages';
-import { getHomeCountry, parseUriNumber } from './numbers';
+import { getUriUser, isPhoneNumber } from './numbers';
 import { createSdpSession, parseRemoteMedia } from './sdp';
 import type { ServerTransaction } from './serverTransactions';
 import type { IncomingSipCall, SipCallListener } from './types';
+
+/** A registered trunk puts `trunkUser` in the request URI and the number in To. */
+function getCalledUser({ uri, headers }: Request, trunkUser?: string): string {
+  const user = getUriUser(uri);
+  return user !== trunkUser && isPhoneNumber(user)
+    ? user
+    : getUriUser(headers.to.uri);
+}
+
+/** Older switches mark a withheld number only in Remote-Party-ID. */
+const isCallerWithheld = (request: Request): boolean =>
+  listTokens(request, 'privacy').some(
+    level => level === 'id' || level === 'user',
+  ) ||
+  listTokens(request, 'remote-party-id').some(token =>
+    /^privacy=(full|uri)/.test(token),
+  );
 
 export function receiveCall(
   context: DialogContext,
@@ -12,17 +30,10 @@ export function receiveCall(
 ): IncomingSipCall {
   const { request, source, localTag, respond } = transaction;
   const { headers, content: offer = '' } = request;
-  // A registered trunk puts our user name in the request URI and the number in To.
-  const isAddressedToUser = String(request.uri).includes(
-    `:${context.stack.options.credentials?.user}@`,
+  const to = getCalledUser(request, context.stack.options.credentials?.user);
+  const contact = context.stack.buildContact(
+    isPhoneNumber(to) ? to : 'anonymous',
   );
-  const to =
-    (isAddressedToUser ? null : parseUriNumber(request.uri)) ??
-    parseUriNumber(headers.to.uri);
-  const isWithheld = listTokens(request, 'privacy').some(
-    level => level === 'id' || level === 'user',
-  );
-  const contact = context.stack.buildContact(to ?? 'anonymous');
   let listener: Partial<SipCallListener> = {};
   let dialog: Dialog | undefined;
   let isEnded = false;
@@ -47,10 +58,7 @@ export function receiveCall(
   respond(100);
 
   return {
-    from:
-      isWithheld || !to
-        ? null
-        : parseUriNumber(headers.from.uri, getHomeCountry(to)),
+    from: isCallerWithheld(request) ? null : getUriUser(headers.from.uri),
     to,
     offeredMedia: parseRemoteMedia(offer),
     isEnded: () => isEnded,

@@ -14,17 +14,18 @@ export function getHomeCountry(e164: string): Country {
   return COUNTRIES.find(candidate => candidate === country) ?? 'US';
 }
 
-/** The E.164 number in a sip:, sips: or tel: URI. Without `country`, bare digits are international. */
-export function parseUriNumber(
-  uri: string | Uri,
-  country?: Country,
-): string | null {
+/** The user part of a sip:, sips: or tel: URI, without its parameters. */
+export function getUriUser(uri: string | Uri): string {
   const user =
     /^(?:sips?:(?=.*@)|tel:)([^@;]+)/i.exec(stringifyUri(uri))?.[1] ?? '';
-  const party = parseCarrierAddress(
-    user.replace(/^%2B/i, '+'),
-    country ? 'unknown' : 'international',
-    country ?? 'US',
-  );
+  return user.replace(/^%2B/i, '+');
+}
+
+/** The E.164 number in a user part. National forms are read in `country`. */
+export function parseUserNumber(user: string, country: Country): string | null {
+  const party = parseCarrierAddress(user, 'unknown', country);
   return isFullNumber(party) ? party : null;
 }
+
+export const isPhoneNumber = (user: string): boolean =>
+  COUNTRIES.some(country => parseUserNumber(user, country));

@@ -38,9 +38,9 @@ export interface SipCall {
 }
 
 export interface IncomingSipCall extends SipCall {
-  /** E.164, or null when withheld or malformed. */
+  /** The user parts of the URIs, as the carrier wrote them. `from` is null when withheld. */
   from: string | null;
-  to: string | null;
+  to: string;
   /** Null when the INVITE has no offer. */
   offeredMedia: RemoteMedia | null;
   isEnded(): boolean;

@@ -36,7 +36,7 @@ export async function recordMessage(
   { clock, network, signal }: RecordOptions,
 ): Promise<Int16Array | null> {
   // The number decides the language: the owner's own would be a link between personas.
-  const greeting = GREETINGS[sipCall.to?.startsWith('+33') ? 'fr' : 'en'];
+  const greeting = GREETINGS[sipCall.to.startsWith('+33') ? 'fr' : 'en'];
   const recording = createRecording();
   const recordingStartsAt = clock.now() + greeting.length / SAMPLES_PER_MS;
   let lastSpeechAt = recordingStartsAt;
