@@ -23,7 +23,7 @@ export const callsStrings = defineStrings({
       revealMessage:
         'This call used a number that you no longer have. If you call, {{name}} will see {{number}}.',
       deleteTitle: 'Delete this voicemail?',
-      deleteMessage: 'This phone holds the only copy.',
+      deleteMessage: 'It can’t be brought back, even from your backup.',
     },
     dialpad: {
       title: 'Dialpad',
@@ -135,7 +135,7 @@ export const callsStrings = defineStrings({
       revealMessage:
         'Cet appel utilisait un numéro que vous n’avez plus. Si vous appelez, {{name}} verra le {{number}}.',
       deleteTitle: 'Supprimer ce message vocal ?',
-      deleteMessage: 'Ce téléphone en détient la seule copie.',
+      deleteMessage: 'Même votre sauvegarde ne permettra pas de le récupérer.',
     },
     dialpad: {
       title: 'Clavier',
