@@ -59,3 +59,7 @@ export const localPartSchema = z
       context.addIssue({ code: 'custom', message: problem });
     }
   });
+
+/** `name+tag@domain` is the mailbox `name@domain` (RFC 5233). */
+export const removeSubaddress = (address: string): string =>
+  address.replace(/^([^+@]+)\+[^@]*@/, '$1@');

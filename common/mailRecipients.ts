@@ -6,9 +6,18 @@ import {
   MAX_MAIL_SUBJECT_LENGTH,
 } from './wire/mailContent';
 
+const QUOTED_NAME = /"[^"]*"(?=\s*<)/g;
+const COMMENT = /\([^()@]*\)/g;
+/** `Ann (address)`, and Outlook's `Ann [mailto:address]`. */
+const ENCLOSED_ADDRESS = /[([]([^\s()[\]@]+@[^\s()[\]]+)[)\]]/g;
+/** Outlook's `Doe, John <address>; …`. With no semicolon, "Doe" could be a recipient. */
+const UNQUOTED_NAME = /(^|;)[^;@<]+(?=<)/g;
+
 /** Case in a local part is kept, because only the receiving server may ignore it. */
 const normaliseAddress = (address: string): string =>
   address
+    .replace(/(.)\.$/, '$1')
+    .replace(/^['"‘“](.+)['"’”]$/, '$1')
     .replace(/^mailto:/i, '')
     .replace(/@.*/, domain => domain.toLowerCase());
 
@@ -40,10 +49,14 @@ export function removeDuplicates(
 
 /** Accepts commas, semicolons, spaces and `Name <address>`. The results may be invalid. */
 export function parseAddressList(input: string): string[] {
-  const entries = input
+  const text = input
     .normalize('NFKC')
-    .replace(/\p{Cf}|"[^"]*"(?=\s*<)/gu, '')
-    .split(/[,;\n]/);
+    .replace(/\p{Cf}/gu, '')
+    .replace(QUOTED_NAME, '')
+    .replace(COMMENT, ' ')
+    .replace(ENCLOSED_ADDRESS, '<$1>');
+  const list = text.includes(';') ? text.replace(UNQUOTED_NAME, '$1') : text;
+  const entries = list.split(/[,;\n]/);
   return removeDuplicates(entries.flatMap(parseEntry).map(normaliseAddress));
 }
 

@@ -1,5 +1,6 @@
 import { hmac } from '@noble/hashes/hmac.js';
 import { sha256 } from '@noble/hashes/sha2.js';
+import { removeSubaddress } from './addresses';
 import { encodeBase64, encodeUtf8 } from './encoding';
 
 export const SCREENING_KEY_BYTES = 32;
@@ -30,7 +31,7 @@ export function hashParty(key: Uint8Array, party: ScreenedParty): string {
   return encodeBase64(hmac(sha256, key, input));
 }
 
-/** A mail sender is blocked by its address, its domain or any parent domain. */
+/** A mail sender is blocked by its address with or without a `+tag`, its domain or any parent domain. */
 export function listMailParties(address: string): ScreenedParty[] {
   const labels = address
     .slice(address.lastIndexOf('@') + 1)
@@ -40,8 +41,12 @@ export function listMailParties(address: string): ScreenedParty[] {
   const domains = labels
     .slice(0, -1)
     .map((_, index) => labels.slice(index).join('.'));
+  const addresses = [...new Set([address, removeSubaddress(address)])];
   return [
-    { kind: 'mailAddress', value: address },
+    ...addresses.map((value): ScreenedParty => ({
+      kind: 'mailAddress',
+      value,
+    })),
     ...domains.map((value): ScreenedParty => ({ kind: 'mailDomain', value })),
   ];
 }

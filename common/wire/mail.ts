@@ -102,6 +102,11 @@ const outgoingMailSchema = z.object({
       }),
     )
     .max(MAX_MAIL_RECIPIENTS),
+  /** Those for which it gave none. They are recorded as failures of the Sent copy. */
+  unknownRecipients: z
+    .array(mailAddressSchema)
+    .max(MAX_MAIL_RECIPIENTS)
+    .default([]),
   /** Null unless there are other recipients. The summary's key lets the server read the parts. */
   outside: z
     .object({

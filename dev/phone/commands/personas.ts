@@ -55,8 +55,14 @@ export const personaCommands: Record<string, Command> = {
     (await client.modules.personas.listPersonas()).map(summarisePersona),
   ),
 
-  deletePersona: defineCommand({ persona: z.string() }, (client, { persona }) =>
-    client.modules.personas.deletePersona(persona),
+  deletePersona: defineCommand(
+    { persona: z.string() },
+    async ({ device, modules: { personas } }, { persona }) => {
+      await personas.deletePersona(persona);
+      if (device.network.isOnline()) {
+        await personas.syncPersonas();
+      }
+    },
   ),
 
   checkNumber: defineCommand(

@@ -141,6 +141,8 @@ export const mailStrings = defineStrings({
     },
     attachment: {
       unnamed: 'Attachment',
+      invitation: 'Calendar invitation',
+      mail: 'Attached email',
       options: 'Options for {{name}}',
       save: 'Save to phone',
       share: 'Share',
@@ -164,6 +166,7 @@ export const mailStrings = defineStrings({
       from: 'From {{address}}',
       to: 'To',
       cc: 'Cc',
+      recipientList: '{{total}} recipients: {{addresses}}',
       addCc: 'Add Cc',
       subject: 'Subject',
       body: 'Mail body',
@@ -337,6 +340,8 @@ export const mailStrings = defineStrings({
     },
     attachment: {
       unnamed: 'Pièce jointe',
+      invitation: 'Invitation d’agenda',
+      mail: 'E-mail joint',
       options: 'Options pour {{name}}',
       save: 'Enregistrer sur le téléphone',
       share: 'Partager',
@@ -361,6 +366,7 @@ export const mailStrings = defineStrings({
       from: 'De {{address}}',
       to: 'À',
       cc: 'Cc',
+      recipientList: '{{total}} destinataires : {{addresses}}',
       addCc: 'Ajouter un Cc',
       subject: 'Objet',
       body: 'Corps de l’e-mail',

@@ -1,4 +1,5 @@
 import moment from 'moment';
+import { removeSubaddress } from '../../../common/addresses';
 import {
   mailAddressSchema,
   MAX_MAIL_SUBJECT_LENGTH,
@@ -54,10 +55,12 @@ function buildReply(quoted: QuotedMail, includesAll: boolean): QuotedFields {
   const to = removeDuplicates(
     listAddresses(mail.deliveryStatus ? body.to : authors),
   );
-  const others = removeDuplicates(listAddresses([...body.to, ...body.cc]), [
-    ...to,
-    ...ownAddresses,
-  ]);
+  const others = removeDuplicates(
+    listAddresses([...body.to, ...body.cc]),
+    to,
+  ).filter(
+    address => !ownAddresses.includes(removeSubaddress(address.toLowerCase())),
+  );
   const references = body.messageId
     ? [...body.references, body.messageId]
     : body.references;

@@ -1,3 +1,4 @@
+import { removeSubaddress } from '../../../common/addresses';
 import { encodeBase64, encodeJson } from '../../../common/encoding';
 import { AppError } from '../../../common/errors';
 import type { PublicLine } from '../../../common/wire/lines';
@@ -24,7 +25,7 @@ interface LocalRecipient {
   line: PublicLine;
 }
 
-/** An address on the server's domain gets encrypted mail or none. */
+/** An address on the server's domain gets encrypted mail or none. Those that don't exist are omitted. */
 async function lookUpRecipients(
   { api, database, device }: MailContext,
   mailId: string,
@@ -34,7 +35,7 @@ async function lookUpRecipients(
     return [];
   }
   const lines = await api.request(mailEndpoints.lookUpAddresses, {
-    body: { addresses },
+    body: { addresses: addresses.map(removeSubaddress) },
   });
   return runTransaction(database, async transaction => {
     // A mail that was deleted during the request must pin nothing.
@@ -43,10 +44,15 @@ async function lookUpRecipients(
     for (const [index, address] of addresses.entries()) {
       const line = lines[index];
       if (!line) {
-        throw new AppError('MAIL_ADDRESS_UNKNOWN');
+        continue;
       }
       const { identityPublicKey } = line;
-      const key = { mailId, personaId, address, identityPublicKey };
+      const key = {
+        mailId,
+        personaId,
+        address: removeSubaddress(address),
+        identityPublicKey,
+      };
       if (
         !verifyPublicLine(device.sodium, line) ||
         !(await pinIdentityKey(transaction, key))
@@ -111,11 +117,17 @@ export async function transmitMail(
   const outsideAddresses = mail.unsentRecipients.filter(
     address => !isOnDomain(address, mailDomain),
   );
+  const localAddresses = mail.unsentRecipients.filter(address =>
+    isOnDomain(address, mailDomain),
+  );
   const localRecipients = await lookUpRecipients(
     context,
     mailId,
-    mail.unsentRecipients.filter(address => isOnDomain(address, mailDomain)),
+    localAddresses,
   );
+  if (localRecipients.length === 0 && outsideAddresses.length === 0) {
+    throw new AppError('MAIL_ADDRESS_UNKNOWN');
+  }
   const partLengths = await uploadParts(context, mail, summary.body);
 
   // The mail may have been discarded during a long upload.
@@ -133,6 +145,10 @@ export async function transmitMail(
         lineId: line.id,
         sealedSummary: sealSummary(line),
       })),
+      unknownRecipients: localAddresses.filter(
+        address =>
+          !localRecipients.some(recipient => recipient.address === address),
+      ),
       outside:
         outsideAddresses.length > 0
           ? { recipients: outsideAddresses, summary }

@@ -21,6 +21,7 @@ const FILE_TYPES = new Map<string, FileType>([
   ['text/vcard', { kind: 'document', name: 'contact.vcf' }],
   ['text/x-vcard', { kind: 'document', name: 'contact.vcf' }],
   ['text/calendar', { kind: 'document', name: 'invitation.ics' }],
+  ['message/rfc822', { kind: 'document', name: 'message.eml' }],
   // Handsets record MMS voice notes in AMR, which not every phone's player decodes.
   ['audio/amr', { kind: 'document', name: 'audio.amr' }],
 ]);

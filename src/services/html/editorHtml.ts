@@ -1,4 +1,4 @@
-import type { Root } from 'hast';
+import type { Element, ElementContent, Root } from 'hast';
 import { sanitize } from 'hast-util-sanitize';
 import type { Schema } from 'hast-util-sanitize';
 import { toHtml } from 'hast-util-to-html';
@@ -17,8 +17,29 @@ const EDITOR_SCHEMA: Schema = {
   strip: [...STRIPPED_TAG_NAMES, 'style'],
 };
 
-const parseEditorHtml = (html: string): Root =>
-  sanitize(parseHtml(html), EDITOR_SCHEMA) as Root;
+const isHidden = (node: ElementContent): boolean =>
+  node.type === 'element' &&
+  (Boolean(node.properties.hidden) ||
+    /(^|[;\s])display\s*:\s*none/i.test(String(node.properties.style)));
+
+/** Drops hidden elements, which would show once their styles are removed. */
+function parseEditorHtml(html: string): Root {
+  const tree = parseHtml(html);
+  visitElements(tree, element => {
+    element.children = element.children.filter(child => !isHidden(child));
+  });
+  return sanitize(tree, EDITOR_SCHEMA) as Root;
+}
+
+function addListMarkers({ children, tagName }: Element): void {
+  children
+    .filter(child => child.type === 'element')
+    .filter(child => child.tagName === 'li')
+    .forEach((item, index) => {
+      const value = tagName === 'ol' ? `${index + 1}. ` : '- ';
+      item.children.unshift({ type: 'text', value });
+    });
+}
 
 /** For everything that enters or leaves the composer: quotations, pasted HTML and the sent body. */
 export const sanitiseEditorHtml = (html: string): string =>
@@ -32,9 +53,8 @@ export function buildTextPart(html: string): string {
   const tree = parseEditorHtml(html);
   visitElements(tree, element => {
     const { href } = element.properties;
-    if (element.tagName === 'li') {
-      element.children.unshift({ type: 'text', value: '- ' });
-    } else if (href && href !== toText(element)) {
+    addListMarkers(element);
+    if (href && href !== toText(element)) {
       element.children.push({ type: 'text', value: ` <${href}>` });
     }
   });

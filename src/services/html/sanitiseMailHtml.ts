@@ -26,7 +26,7 @@ const READER_SCHEMA: Schema = {
       ' ',
     ),
   attributes: {
-    '*': 'align bgColor border className color dir height id lang style vAlign width'.split(
+    '*': 'align bgColor border className color dir height hidden id lang style vAlign width'.split(
       ' ',
     ),
     a: ['href'],

@@ -118,3 +118,18 @@ test.each([
     );
   },
 );
+
+describe('a message with bare line feeds', () => {
+  const parseWithType = contentType =>
+    parseMessage(Buffer.from(`Content-Type: ${contentType}\n\ncafé`, 'latin1'));
+
+  test('has its 8-bit body decoded once', async () => {
+    const { body } = await parseWithType('text/plain; charset=iso-8859-1');
+    expect(body.text).toBe('café');
+  });
+
+  test('is kept whole when its boundary never appears', async () => {
+    const { attachments } = await parseWithType('multipart/mixed; boundary=b');
+    expect(attachments).toMatchObject([{ filename: 'message.eml' }]);
+  });
+});

@@ -13,6 +13,10 @@ describe('typed recipients', () => {
     'a@x.test b@x.test A@x.test',
     '"Buyer, Bike" <a@x.test>, Landlord <b@x.test>',
     'a@x.test Landlord <b@x.test>',
+    'Buyer, Bike <a@x.test>; Landlord <b@x.test>',
+    `'a@x.test'; "b@x.test"`,
+    'a@x.test (Bike buyer), b@x.test.',
+    'Buyer [mailto:a@x.test], Landlord (b@x.test)',
     '\u2068a@x.test\u2069\nmailto:b@x.test',
   ])('reads %j', input => {
     expect(parseAddressList(input)).toEqual(['a@x.test', 'b@x.test']);
@@ -57,7 +61,9 @@ describe('a reply', () => {
         ...mail,
       },
       body: {
-        to: ['Own@selvary.test', 'friend@x.test'].map(toParty),
+        to: ['Own@selvary.test', 'own+shop@selvary.test', 'friend@x.test'].map(
+          toParty,
+        ),
         cc: [],
         replyTo: [],
         messageId: '<2@x.test>',

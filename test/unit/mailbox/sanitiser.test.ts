@@ -135,6 +135,21 @@ describe('plain text', () => {
     );
   });
 
+  it('numbers an ordered list in the text part', () => {
+    expect(buildTextPart('<ol><li>Lock</li><li>Bell</li></ol>')).toBe(
+      '1. Lock\n2. Bell',
+    );
+  });
+
+  it.each(['hidden', 'style="color:red; display: none"'])(
+    'quotes nothing of an element with %s',
+    attribute => {
+      expect(
+        sanitiseEditorHtml(`<p ${attribute}>Preheader</p><p>Bike</p>`),
+      ).toBe('<p>Bike</p>');
+    },
+  );
+
   it('keeps list markers and link destinations in the text part', () => {
     expect(
       buildTextPart(

@@ -2,15 +2,17 @@ import { isUtf8 } from 'node:buffer';
 
 export const MAX_HEADER_BYTES = 128 * 2 ** 10;
 
-const HEADER_TERMINATOR = '\r\n\r\n';
 const CHARSET_PARAMETER = /charset="?([\w-]+)/i;
 const DEFAULT_CHARSET = 'windows-1252';
 
-/** With the blank line that ends it. All of `raw` if there is none. */
-export function getHeaderBlock(raw: Buffer): Buffer {
-  const offset = raw.indexOf(HEADER_TERMINATOR);
-  return offset < 0 ? raw : raw.subarray(0, offset + HEADER_TERMINATOR.length);
+function truncateAfter(bytes: Buffer, terminator: string): Buffer {
+  const offset = bytes.indexOf(terminator);
+  return offset < 0 ? bytes : bytes.subarray(0, offset + terminator.length);
 }
+
+/** With the blank line that ends it, in CRLF or bare LF. All of `raw` if there is none. */
+export const getHeaderBlock = (raw: Buffer): Buffer =>
+  truncateAfter(truncateAfter(raw, '\n\r\n'), '\n\n');
 
 function decodeText(bytes: Buffer, charset = DEFAULT_CHARSET): string {
   try {

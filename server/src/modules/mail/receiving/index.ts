@@ -1,4 +1,5 @@
 import { createHash, randomUUID } from 'node:crypto';
+import { removeSubaddress } from '../../../../../common/addresses';
 import { HOUR_MS } from '../../../../../common/clock';
 import { encodeJson } from '../../../../../common/encoding';
 import { isOperatorAddress } from '../../../config/mail';
@@ -45,8 +46,11 @@ interface Dependencies {
   relayClient: RelayClient | null;
 }
 
-const selectLines = (recipients: Recipient[]): LiveLine[] =>
-  recipients.filter(recipient => recipient !== 'operator');
+/** Each line once, although several of its subaddresses may be recipients. */
+function selectLines(recipients: Recipient[]): LiveLine[] {
+  const lines = recipients.filter(recipient => recipient !== 'operator');
+  return [...new Map(lines.map(line => [line.id, line])).values()];
+}
 
 async function hashMessage(raw: Buffer): Promise<string> {
   const hash = createHash('sha256');
@@ -107,7 +111,9 @@ export function startReceiving(
       throw new SmtpRefusal('relayDenied');
     }
     const localPart = address.slice(0, address.lastIndexOf('@'));
-    const line = await lookups.add(`${localPart.toLowerCase()}@${mailDomain}`);
+    const line = await lookups.add(
+      removeSubaddress(`${localPart.toLowerCase()}@${mailDomain}`),
+    );
     if (!line) {
       throw new SmtpRefusal('unknownRecipient');
     }

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { removeSubaddress } from '../../../../../common/addresses';
 import { encodeJson } from '../../../../../common/encoding';
 import { AppError } from '../../../../../common/errors';
 import type { OutgoingMail } from '../../../../../common/wire/mail';
@@ -56,10 +57,13 @@ export async function storeCopies(
   sentCopy.fields.id = mail.id;
   sentCopy.fields.deliveryStatus = 'sending';
   const copies: NewMail[] = [];
-  const failures: MailFailure[] = [];
+  const failures = mail.unknownRecipients.map((address): MailFailure => ({
+    address,
+    code: 'MAIL_ADDRESS_UNKNOWN',
+  }));
   for (const { address, lineId, sealedSummary } of mail.localRecipients) {
     const line = recipientLines.find(({ id }) => id === lineId);
-    if (line?.address !== address.toLowerCase()) {
+    if (line?.address !== removeSubaddress(address.toLowerCase())) {
       failures.push({ address, code: 'MAIL_ADDRESS_UNKNOWN' });
     } else if (!copies.some(copy => copy.line === line)) {
       copies.push(buildCopy(crypto, submission, line, sealedSummary));

@@ -23,6 +23,15 @@ export function RecipientField({
   const label = t(`composer.${name}`);
   const entries = field.value.split(/[,;]/).map(entry => entry.trim());
   const lastEntry = entries[entries.length - 1];
+  const addresses = parseAddressList(field.value);
+  // The field has one line, which shows little more than one address.
+  const hint =
+    addresses.length > 1
+      ? t('composer.recipientList', {
+          total: addresses.length,
+          addresses: addresses.join(', '),
+        })
+      : undefined;
   return (
     <>
       <TextField
@@ -38,6 +47,7 @@ export function RecipientField({
         value={field.value}
         onChangeText={field.onChange}
         onBlur={field.onBlur}
+        hint={hint}
         error={
           fieldState.error &&
           t('composer.invalidAddress', { address: fieldState.error.message })
@@ -51,7 +61,7 @@ export function RecipientField({
         <ContactPicker
           field="email"
           query={lastEntry}
-          excluded={parseAddressList(field.value)}
+          excluded={addresses}
           onSelect={address =>
             field.onChange([...entries.slice(0, -1), address, ''].join(', '))
           }

@@ -30,6 +30,12 @@ interface AttachmentTileProps {
   attachment: MailAttachment;
 }
 
+/** For the content types that mail programs often attach without a file name. */
+const LABEL_KEYS = new Map<string, 'invitation' | 'mail'>([
+  ['text/calendar', 'invitation'],
+  ['message/rfc822', 'mail'],
+]);
+
 function AttachmentTile({
   mailId,
   attachment,
@@ -39,7 +45,9 @@ function AttachmentTile({
   const { colours } = useTheme();
   const { isPending, mutate } = useAttachmentAction(mailId, attachment);
   const { menuProps, openMenu } = useAnchoredMenu();
-  const name = attachment.filename || t('attachment.unnamed');
+  const name =
+    attachment.filename ||
+    t(`attachment.${LABEL_KEYS.get(attachment.contentType) ?? 'unnamed'}`);
   const saveFile = (): void =>
     mutate('saveFile', {
       onSuccess: isSaved => isSaved && showToast(t('toasts.saved')),
