@@ -10,6 +10,8 @@ export function buildOptions(
   return {
     ios: {
       appName: t('common:appName'),
+      // The library reapplies its mode at each activation, over InCallManager's voice chat mode.
+      audioSession: { mode: 'AVAudioSessionModeVoiceChat' },
       supportsVideo: false,
       maximumCallGroups: '1',
       maximumCallsPerCallGroup: '1',
