@@ -6,6 +6,7 @@ const MISSING_GLOBALS = [
   'Buffer',
   'crypto',
   'document',
+  'FinalizationRegistry',
   'localStorage',
   'process',
   'structuredClone',
