@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex';
-import { DAY_MS, MINUTE_MS } from '../../../common/clock';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '../../../common/clock';
 import { getErrorCode, isRetryableError } from '../../../common/errors';
 import {
   ENVELOPE_RETENTION_MS,
@@ -37,9 +37,9 @@ export const ROTATION_JITTER_MS = 6 * DAY_MS;
 export const REPLACED_PREKEY_RETENTION_MS =
   DAY_MS + OUTBOX_TIMEOUT_MS + ENVELOPE_RETENTION_MS;
 
-/** ML-KEM key generation blocks the JavaScript thread, so each upload makes only a few keys. */
+/** ML-KEM key generation blocks the JavaScript thread, so uploads are small and spaced out. */
 const PREKEYS_PER_UPLOAD = 6;
-const UPLOAD_INTERVAL_MS = 300;
+const UPLOAD_INTERVAL_MS = SECOND_MS;
 const RETRY_INTERVAL_MS = MINUTE_MS;
 /** Bounds the storage and work that draining a line's prekeys can cause between rotations. */
 const MAX_CURRENT_PREKEYS = 1000;
