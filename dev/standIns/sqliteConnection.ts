@@ -6,6 +6,9 @@ type Rows = SqlResult['rows'];
 /** Each length of an `in (...)` list makes another statement. */
 const MAX_STATEMENT_COUNT = 500;
 
+/** Any other statement without parameters, such as a migration's, is not cached. */
+const REPEATED_STATEMENT = /^(begin|commit|release|savepoint|select)\b/;
+
 /** Runs statements on sqlite-wasm, for the stage's worker and for Node. */
 export interface StatementExecutor {
   execute(sql: string, parameters: readonly SqlValue[]): SqlResult;
@@ -26,7 +29,7 @@ function readRows(statement: PreparedStatement): Rows {
   return rows;
 }
 
-/** Caches statements that have parameters, because preparing costs more than running them. */
+/** Caches statements, because preparing costs more than running them. */
 export function createStatementExecutor(database: Database): StatementExecutor {
   const statementsBySql = new Map<string, PreparedStatement>();
 
@@ -42,7 +45,9 @@ export function createStatementExecutor(database: Database): StatementExecutor {
     const statement = statementsBySql.get(sql) ?? database.prepare(sql);
     statementsBySql.set(sql, statement);
     try {
-      return readRows(statement.bind(parameters));
+      return readRows(
+        parameters.length > 0 ? statement.bind(parameters) : statement,
+      );
     } finally {
       statement.reset(true);
     }
@@ -54,7 +59,7 @@ export function createStatementExecutor(database: Database): StatementExecutor {
   return {
     execute: (sql, parameters) => ({
       rows:
-        parameters.length > 0
+        parameters.length > 0 || REPEATED_STATEMENT.test(sql)
           ? executeCached(sql, parameters)
           : executeOnce(sql),
       rowsAffected: database.changes(),

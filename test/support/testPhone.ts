@@ -1,14 +1,28 @@
 import { assignAnyNumber } from '../../dev/phone/assignAnyNumber';
 import { createNodeDevice } from '../../dev/phone/device';
+import { createMemoryDatabaseFile } from '../../dev/phone/device/memoryStorage';
 import { createClient } from '../../src/app/createClient';
+import { openDatabase } from '../../src/services/database/openDatabase';
 import { createKeyStore } from '../../src/services/keys/keyStore';
 import { waitUntil } from './waitUntil';
 
+let migratedBytes;
+
+/** Copying a migrated database is faster than migrating one for each phone. */
+async function exportMigratedDatabase() {
+  const file = createMemoryDatabaseFile();
+  const database = await openDatabase(file, new Uint8Array(32));
+  await database.destroy();
+  return file.exportBytes();
+}
+
 /** The real client on an in-memory device, with no account yet. */
 export async function createTestPhone(serverUrl, deviceOverrides = {}) {
+  migratedBytes ??= await exportMigratedDatabase();
   const reportedErrors = [];
   const device = {
     ...(await createNodeDevice(error => reportedErrors.push(error))),
+    databaseFile: createMemoryDatabaseFile(migratedBytes),
     ...deviceOverrides,
   };
   let client = createClient({ serverUrl }, device);

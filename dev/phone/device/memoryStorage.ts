@@ -26,15 +26,47 @@ export function createMemoryStore(): MemoryStore {
 
 let sqlitePromise: Promise<Sqlite3Static> | undefined;
 
-/** Outlives its connections, as a file outlives the app's process. */
-export function createMemoryDatabaseFile(): DatabaseFile {
+const loadSqlite = (): Promise<Sqlite3Static> =>
+  (sqlitePromise ??= initSqlite());
+
+interface MemoryDatabaseFile extends DatabaseFile {
+  exportBytes(): Promise<Uint8Array>;
+}
+
+function createDatabase(
+  { capi, oo1, wasm }: Sqlite3Static,
+  bytes?: Uint8Array,
+): Database {
+  const database = new oo1.DB(':memory:');
+  if (bytes) {
+    const flags =
+      capi.SQLITE_DESERIALIZE_FREEONCLOSE | capi.SQLITE_DESERIALIZE_RESIZEABLE;
+    const pointer = wasm.allocFromTypedArray(bytes);
+    const { length } = bytes;
+    database.checkRc(
+      capi.sqlite3_deserialize(
+        database,
+        'main',
+        pointer,
+        length,
+        length,
+        flags,
+      ),
+    );
+  }
+  return database;
+}
+
+/** Outlives its connections, as a file outlives the app's process. A new file holds `initialBytes`. */
+export function createMemoryDatabaseFile(
+  initialBytes?: Uint8Array,
+): MemoryDatabaseFile {
   let file: { database: Database; key: Uint8Array } | null = null;
   return {
     exists: async () => file !== null,
     async open(key) {
-      sqlitePromise ??= initSqlite();
-      const sqlite = await sqlitePromise;
-      file ??= { database: new sqlite.oo1.DB(':memory:'), key };
+      const sqlite = await loadSqlite();
+      file ??= { database: createDatabase(sqlite, initialBytes), key };
       if (Buffer.compare(file.key, key) !== 0) {
         throw new Error('key does not decrypt the database');
       }
@@ -53,6 +85,8 @@ export function createMemoryDatabaseFile(): DatabaseFile {
         },
       };
     },
+    exportBytes: async () =>
+      (await loadSqlite()).capi.sqlite3_js_db_export(file!.database),
     async delete() {
       file?.database.close();
       file = null;
