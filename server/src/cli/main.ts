@@ -12,6 +12,13 @@ import {
 } from './commands/suspensions';
 import { describeError } from './output';
 
+// A reader such as `head` may close the pipe before the command has finished.
+process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+  if (error.code !== 'EPIPE') {
+    throw error;
+  }
+});
+
 new Command('selvary')
   .description(
     "Administer a Selvary server. Commands read the server's settings from the environment.",

@@ -301,6 +301,13 @@ describe('the command line', () => {
     expect(stdout).toContain('selvary._domainkey.selvary.test. TXT "v=DKIM1');
   });
 
+  test('a command ends cleanly when its output is no longer read', async () => {
+    const execution = deployment.runCli(['stock']);
+    execution.child.stdout.destroy();
+
+    expect((await execution).stderr).toBe('');
+  });
+
   test('check names each failure and each feature that is off', async () => {
     const { code, stdout } = await deployment
       .runCli(['check'], {

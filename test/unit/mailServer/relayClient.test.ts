@@ -14,7 +14,6 @@ afterEach(() => new Promise(resolve => relay.close(resolve)));
 async function startRelay(options = {}) {
   logins = [];
   relay = new SMTPServer({
-    ...options,
     allowInsecureAuth: true,
     closeTimeout: 1,
     disabledCommands: ['STARTTLS'],
@@ -27,11 +26,17 @@ async function startRelay(options = {}) {
       });
     },
     onData: (stream, _session, reply) => stream.resume().on('end', reply),
+    ...options,
   });
   relay.on('error', jest.fn());
   const listener = relay.listen(0, '127.0.0.1');
   await once(listener, 'listening');
   return listener.address().port;
+}
+
+async function generateCertificate() {
+  const pems = await generate([], { keyType: 'ec', algorithm: 'sha256' });
+  return { key: pems.private, cert: pems.cert };
 }
 
 const sendMessage = relayUrl =>
@@ -51,6 +56,16 @@ test('logs in with the decoded credentials of the URL', async () => {
   expect(logins).toEqual([{ username: 'selvary', password: 'p@ss:word' }]);
 });
 
+test('logs in to a loopback relay that requires STARTTLS first', async () => {
+  const port = await startRelay({
+    allowInsecureAuth: false,
+    disabledCommands: [],
+    ...(await generateCertificate()),
+  });
+  await sendMessage(`smtp://${CREDENTIALS}@127.0.0.1:${port}`);
+  expect(logins).toHaveLength(1);
+});
+
 test('a refused login is no verdict on the message', async () => {
   const port = await startRelay();
   await expect(
@@ -59,11 +74,9 @@ test('a refused login is no verdict on the message', async () => {
 });
 
 test('sends no credentials to a relay with an untrusted certificate', async () => {
-  const pems = await generate([], { keyType: 'ec', algorithm: 'sha256' });
   const port = await startRelay({
     secure: true,
-    key: pems.private,
-    cert: pems.cert,
+    ...(await generateCertificate()),
   });
   await expect(
     sendMessage(`smtps://${CREDENTIALS}@127.0.0.1:${port}`),

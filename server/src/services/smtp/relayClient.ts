@@ -60,12 +60,15 @@ export function createRelayClient(config: Config): RelayClient | null {
   const url = new URL(config.MAIL_RELAY_URL);
   const host = url.hostname.replace(/^\[|\]$/g, '');
   const isLoopback = isLoopbackUrl(url);
+  const isImplicitTls = url.protocol === 'smtps:';
   const transport = createTransport({
     host,
     port: Number(url.port) || undefined,
-    secure: url.protocol === 'smtps:',
+    secure: isImplicitTls,
     requireTLS: !isLoopback,
-    ignoreTLS: isLoopback,
+    // A relay may offer AUTH only after STARTTLS, with a certificate that does not name loopback.
+    ignoreTLS: isLoopback && !url.username,
+    tls: { rejectUnauthorized: isImplicitTls || !isLoopback },
     name: config.MAIL_HOSTNAME ?? config.MAIL_DOMAIN,
     auth: url.username
       ? {
