@@ -94,5 +94,19 @@ export function parseRecipients(fields: { to: string; cc: string }): {
   return { to, cc };
 }
 
-export const isOnDomain = (address: string, domain: string): boolean =>
-  address.toLowerCase().endsWith(`@${domain.toLowerCase()}`);
+/** Whether mail to `address` is forwarded to POSTMASTER_ADDRESS. */
+export const isOperatorAddress = (
+  address: string,
+  mailDomain: string,
+): boolean =>
+  ['postmaster', `postmaster@${mailDomain}`, `abuse@${mailDomain}`].includes(
+    address.toLowerCase(),
+  );
+
+/** Whether only a persona can hold `address`, so that mail to it is end-to-end encrypted. */
+export const isPersonaAddress = (
+  address: string,
+  mailDomain: string,
+): boolean =>
+  address.toLowerCase().endsWith(`@${mailDomain.toLowerCase()}`) &&
+  !isOperatorAddress(address, mailDomain);

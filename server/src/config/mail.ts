@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { isOperatorAddress } from '../../../common/mailRecipients';
 import { mailAddressSchema } from '../../../common/wire/mailContent';
 import { findMissingSettings, portSchema } from './primitives';
 
@@ -27,15 +28,6 @@ const REQUIRED_SETTINGS_BY_SETTING = {
   MAIL_RELAY_URL: ['DKIM_KEY_FILE'],
   POSTMASTER_ADDRESS: ['MAIL_RELAY_URL'],
 };
-
-/** Whether mail to `address` is forwarded to POSTMASTER_ADDRESS. */
-export const isOperatorAddress = (
-  address: string,
-  mailDomain: string,
-): boolean =>
-  ['postmaster', `postmaster@${mailDomain}`, `abuse@${mailDomain}`].includes(
-    address.toLowerCase(),
-  );
 
 export function findMailProblems(values: Record<string, string>): string[] {
   const problems = findMissingSettings(values, REQUIRED_SETTINGS_BY_SETTING);

@@ -21,7 +21,10 @@ import {
 } from '../../services/html/editorHtml';
 import type { MailContext } from './dependencies';
 import { describePart } from './parts';
-import { isOnDomain, parseRecipients } from '../../../common/mailRecipients';
+import {
+  isPersonaAddress,
+  parseRecipients,
+} from '../../../common/mailRecipients';
 import type { Draft, MailBody, MailParty } from './types';
 
 interface OutgoingContent {
@@ -110,7 +113,9 @@ export async function buildOutgoingMail(
     attachmentCount: draft.files.length,
     isPromotion: false,
     authentication: 'verified',
-    isEndToEnd: recipients.every(address => isOnDomain(address, mailDomain)),
+    isEndToEnd: recipients.every(address =>
+      isPersonaAddress(address, mailDomain),
+    ),
     body: describePart(sodium, 0, bodyJson),
   };
   return { id, recipients, summary, body };

@@ -15,7 +15,7 @@ import { runTransaction } from '../../services/database/transaction';
 import type { MailContext } from './dependencies';
 import { uploadPart } from './parts';
 import { loadAttachment, loadBody } from './reading';
-import { isOnDomain } from '../../../common/mailRecipients';
+import { isPersonaAddress } from '../../../common/mailRecipients';
 import { findMail, getMail } from './repositories/mails';
 import { pinIdentityKey } from './repositories/pinnedKeys';
 import type { Mail } from './types';
@@ -115,10 +115,10 @@ export async function transmitMail(
       ),
     );
   const outsideAddresses = mail.unsentRecipients.filter(
-    address => !isOnDomain(address, mailDomain),
+    address => !isPersonaAddress(address, mailDomain),
   );
   const localAddresses = mail.unsentRecipients.filter(address =>
-    isOnDomain(address, mailDomain),
+    isPersonaAddress(address, mailDomain),
   );
   const localRecipients = await lookUpRecipients(
     context,

@@ -2,6 +2,7 @@ import { executeLine } from '../../../dev/phone/executeLine';
 import { setUpMailBackend } from '../../support/mail/setUpMailBackend';
 import { createMailPersona } from '../../support/mailbox/mailPersona';
 import { startTestPhone } from '../../support/testPhone';
+import { waitUntil } from '../../support/waitUntil';
 
 const { getBackend, deliverMail } = setUpMailBackend();
 
@@ -72,6 +73,16 @@ describe('mail recipients', () => {
     expect((await phone.modules.mail.findMail(mailId)).failures).toEqual([
       { address: 'nobody@selvary.test', code: 'MAIL_ADDRESS_UNKNOWN' },
     ]);
+  });
+
+  test("mail to the operator's abuse address goes through the relay", async () => {
+    await sender.sendMail({ to: 'abuse@selvary.test' });
+
+    await waitUntil(() =>
+      expect(getBackend().outside.mail.relayedMails).toMatchObject([
+        { to: ['abuse@selvary.test'] },
+      ]),
+    );
   });
 
   test('the deletePersona command answers once the address has stopped', async () => {

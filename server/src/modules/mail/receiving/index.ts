@@ -2,7 +2,7 @@ import { createHash, randomUUID } from 'node:crypto';
 import { removeSubaddress } from '../../../../../common/addresses';
 import { HOUR_MS } from '../../../../../common/clock';
 import { encodeJson } from '../../../../../common/encoding';
-import { isOperatorAddress } from '../../../config/mail';
+import { isOperatorAddress } from '../../../../../common/mailRecipients';
 import type { ServerContext } from '../../../context';
 import { createBatcher } from '../../../services/batcher';
 import { getNetwork } from '../../../services/http/network';

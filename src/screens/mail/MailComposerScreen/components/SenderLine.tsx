@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppError } from '../../../../../common/errors';
 import {
-  isOnDomain,
+  isPersonaAddress,
   parseAddressList,
 } from '../../../../../common/mailRecipients';
 import { Notice, Text } from '../../../../components';
@@ -43,7 +43,7 @@ export function SenderLine({ draft }: { draft: Draft }): ReactElement {
         {mailDomain !== undefined && recipients.length > 0 && (
           <EncryptionMark
             isEndToEnd={recipients.every(recipient =>
-              isOnDomain(recipient, mailDomain),
+              isPersonaAddress(recipient, mailDomain),
             )}
           />
         )}
