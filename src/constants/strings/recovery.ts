@@ -87,10 +87,10 @@ export const recoveryStrings = defineStrings({
       usage: '{{used}} of {{quota}}',
       history: 'Back up history',
       historyDescription:
-        'Messages, calls and mail drafts, encrypted on this phone. Only your recovery key opens them.',
+        'Messages, calls, voicemail and mail drafts, encrypted on this phone. Only your recovery key opens them.',
       disableTitle: 'Turn off history backup?',
       disableMessage:
-        'Your messages, calls and mail drafts are deleted from the backup. They stay on this phone, and are lost if you lose it.',
+        'Your messages, calls, voicemail and mail drafts are deleted from the backup. They stay on this phone, and are lost if you lose it.',
       disable: 'Turn off',
     },
     restoredItems: {
@@ -231,10 +231,10 @@ export const recoveryStrings = defineStrings({
       usage: '{{used}} sur {{quota}}',
       history: 'Sauvegarder l’historique',
       historyDescription:
-        'Messages, appels et brouillons, chiffrés sur ce téléphone. Seule votre clé de récupération les ouvre.',
+        'Messages, appels, enregistrements du répondeur et brouillons, chiffrés sur ce téléphone. Seule votre clé de récupération les ouvre.',
       disableTitle: 'Ne plus sauvegarder l’historique ?',
       disableMessage:
-        'Vos messages, appels et brouillons sont retirés de la sauvegarde. Ils restent sur ce téléphone et seront perdus avec lui.',
+        'Vos messages, appels, enregistrements du répondeur et brouillons sont retirés de la sauvegarde. Ils restent sur ce téléphone et seront perdus avec lui.',
       disable: 'Désactiver',
     },
     restoredItems: {

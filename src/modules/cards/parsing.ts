@@ -9,6 +9,8 @@ const MAX_CARD_DIGITS = 19;
 const COMMON_CARD_DIGITS = 16;
 const MAX_LABEL_LENGTH = 40;
 const MAX_TOKEN_LENGTH = 200;
+/** Banking apps copy the digits with their mask, as in `•••• 4242`. */
+const MASKED_LAST4 = /^[•·*x. -]*\d{4}$/i;
 
 function hasLuhnChecksum(digits: string): boolean {
   const sum = [...digits].reverse().reduce((total, digit, index) => {
@@ -71,7 +73,11 @@ export const parseCardLabel = (input: string): string =>
   );
 
 export const parseLast4 = (input: string): string =>
-  parseField(input, text => /^\d{4}$/.test(text), 'CARD_LAST4_INVALID');
+  parseField(
+    input,
+    text => MASKED_LAST4.test(text),
+    'CARD_LAST4_INVALID',
+  ).slice(-4);
 
 export const parseTokenRef = (input: string): string =>
   parseField(

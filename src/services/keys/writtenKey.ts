@@ -17,7 +17,7 @@ const GROUP_LENGTH = GROUP_DATA_LENGTH + 1;
 const GROUP_COUNT = 14;
 const WRITTEN_LENGTH = GROUP_COUNT * GROUP_LENGTH;
 /** White space, punctuation, dashes, and the invisible marks that pasting adds. */
-const SEPARATOR_PATTERN = /[\s.,:;/_"'\u00ad\u200b-\u206f\u2212-]/g;
+const SEPARATOR_PATTERN = /[\s.,:;/_()"'\u00ad\u200b-\u206f\u2212-]/g;
 
 /** `groupNumber` counts from 1. */
 export type KeyProblem =
@@ -97,10 +97,20 @@ function findTypo(characters: string): KeyProblem | null {
       };
 }
 
+/** The screen numbers the groups. A key starts with 0, so a leading 1 can only be such a number. */
+function removeGroupNumbers(words: string[]): string[] {
+  const isGroupNumber = (word: string, index: number): boolean =>
+    word === String(index / 2 + 1);
+  return isGroupNumber(words[0], 0)
+    ? words.filter((word, index) => !isGroupNumber(word, index))
+    : words;
+}
+
 /** Accepts any case and spacing, and reads O as 0, and I and L as 1. */
 export function parseRecoveryKey(text: string): ParsedKey {
-  const characters = text
-    .replace(SEPARATOR_PATTERN, '')
+  const words = text.split(SEPARATOR_PATTERN).filter(Boolean);
+  const characters = removeGroupNumbers(words)
+    .join('')
     .toUpperCase()
     .replace(/O/g, '0')
     .replace(/[IL]/g, '1');

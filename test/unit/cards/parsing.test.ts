@@ -22,6 +22,13 @@ test('trims the fields and drops any other', () => {
   ).toEqual(VALID_CARD);
 });
 
+test.each(['•••• 0042', '**** **** **** 0042', 'XXXX-0042'])(
+  'reads the last 4 digits of %s',
+  last4 => {
+    expect(parseCardDetails({ ...VALID_CARD, last4 })).toEqual(VALID_CARD);
+  },
+);
+
 test('refuses a card number in any field, grouping and surrounding text', () => {
   fc.assert(
     fc.property(

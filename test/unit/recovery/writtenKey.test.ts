@@ -44,6 +44,16 @@ test('a key is accepted in any case and spacing', () => {
   );
 });
 
+test('a key is accepted with the group numbers that the screen shows', () => {
+  assertProperty(keys, fc.constantFrom(' ', '. ', ') '), (key, separator) => {
+    const text = formatRecoveryKey(key)
+      .split(' ')
+      .map((group, index) => `${index + 1}${separator}${group}`)
+      .join('\n');
+    expect([...parseRecoveryKey(text).key]).toEqual([...key]);
+  });
+});
+
 test('look-alike letters are read as digits', () => {
   assertProperty(keys, fc.constantFrom('I', 'l'), (key, letter) => {
     const text = formatRecoveryKey(key)

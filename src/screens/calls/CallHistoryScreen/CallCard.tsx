@@ -87,7 +87,7 @@ export function CallCard({
         <Touchable onPress={onPress} style={styles.summary}>
           <Avatar name={call.remoteE164 ? name : ''} />
           <View style={styles.fill}>
-            <Text variant="row" numberOfLines={1}>
+            <Text variant="row" numberOfLines={2}>
               {name}
             </Text>
             <View style={styles.line}>
@@ -96,12 +96,7 @@ export function CallCard({
                 size={16}
                 tone={tone}
               />
-              <Text
-                variant="label"
-                tone={tone}
-                numberOfLines={1}
-                style={styles.fill}
-              >
+              <Text variant="label" tone={tone} style={styles.fill}>
                 {details.filter(Boolean).join(' · ')}
               </Text>
             </View>

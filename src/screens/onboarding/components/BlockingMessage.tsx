@@ -21,7 +21,7 @@ export function BlockingMessage({
   const styles = useStyles();
   return (
     <View style={styles.container}>
-      <IconTile icon={icon} size={80} />
+      <IconTile icon={icon} size={80} round />
       <Text variant="heading3" align="center" role="heading">
         {title}
       </Text>

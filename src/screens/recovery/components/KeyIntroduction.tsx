@@ -33,7 +33,7 @@ export function KeyIntroduction({
       footer={footer}
     >
       <View style={styles.hero}>
-        <IconTile icon={icon} size={80} />
+        <IconTile icon={icon} size={80} round />
         <Text variant="heading3" align="center" role="heading">
           {headline}
         </Text>
