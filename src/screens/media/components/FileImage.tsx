@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components';
@@ -30,12 +31,15 @@ export function FileImage({
   const { uri } = usePlaintextUri(
     isPicture && file.state === 'stored' && !prefersThumbnail ? file.id : null,
   );
+  const [loadedUri, setLoadedUri] = useState<string | null>(null);
+  // The icon and the opaque thumbnail would show through a transparent picture.
+  const isLoaded = loadedUri === uri;
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.placeholder]}>
-      {(small || (isPicture && file.state === 'stored')) && (
+      {!isLoaded && (small || (isPicture && file.state === 'stored')) && (
         <Icon icon={KIND_ICONS[file.kind]} tone="accent" />
       )}
-      {file.thumbnail !== null && (
+      {!isLoaded && file.thumbnail !== null && (
         <Image
           source={{ uri: `data:image/jpeg;base64,${file.thumbnail}` }}
           blurRadius={file.state === 'stored' ? 0 : PREVIEW_BLUR_RADIUS}
@@ -46,6 +50,7 @@ export function FileImage({
         <Image
           source={{ uri }}
           resizeMethod="resize"
+          onLoad={() => setLoadedUri(uri)}
           style={StyleSheet.absoluteFill}
         />
       )}
