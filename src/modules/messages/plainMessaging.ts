@@ -59,7 +59,11 @@ export function createPlainMessaging(
         authorId: sender,
         contentId,
       };
-      const body = { text, isIncomplete: isIncomplete ? 1 : 0 } as const;
+      const body = {
+        // Some gateways end each segment with NUL, where SQLite drivers stop reading.
+        text: text.replaceAll('\0', ''),
+        isIncomplete: isIncomplete ? 1 : 0,
+      } as const;
       const stored = await findMessage(transaction, identity);
       if (stored) {
         if (stored.isIncomplete) {

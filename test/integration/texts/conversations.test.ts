@@ -185,6 +185,12 @@ describe('receiving', () => {
     );
   });
 
+  test('the text after a NUL character is kept', async () => {
+    await deliverText(MOBILE, 'Your code\0 is 4321');
+
+    await waitForMessages([{ text: 'Your code is 4321' }]);
+  });
+
   test('the same text sent twice shows twice', async () => {
     await deliverText(MOBILE, 'ok');
     await deliverText(MOBILE, 'ok');
