@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
-import { createStyles } from '../../theme';
+import { useWindowDimensions, View } from 'react-native';
+import { createStyles, MAX_BAR_FONT_SCALE } from '../../theme';
 import type { TextTone } from '../../theme';
 import { Text } from '../primitives/Text';
 import { Badge } from './Badge';
@@ -32,12 +32,18 @@ export function ListCard({
   ...cardProps
 }: ListCardProps): ReactElement {
   const styles = useListCardStyles();
+  // With large text, `mark` and `meta` would leave the title only a few characters.
+  const isStacked = useWindowDimensions().fontScale > MAX_BAR_FONT_SCALE;
   return (
     <Card {...cardProps} style={styles.card}>
       {leading}
       <View style={styles.fill}>
-        <View style={styles.line}>
-          <Text variant="row" numberOfLines={1} style={styles.fill}>
+        <View style={!isStacked && styles.line}>
+          <Text
+            variant="row"
+            numberOfLines={isStacked ? 2 : 1}
+            style={!isStacked && styles.fill}
+          >
             {title}
           </Text>
           {mark}

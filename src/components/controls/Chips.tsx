@@ -44,7 +44,7 @@ export function Chip({
         <Text
           variant="labelStrong"
           tone={tone}
-          numberOfLines={1}
+          numberOfLines={2}
           style={styles.label}
         >
           {label}

@@ -42,6 +42,10 @@ export function DateField({
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  row: { paddingVertical: spacing.xs },
-  label: { flex: 1 },
+  row: {
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    paddingVertical: spacing.xs,
+  },
+  label: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -4,7 +4,7 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { createStyles, useTheme } from '../../theme';
+import { createStyles, MAX_BAR_FONT_SCALE, useTheme } from '../../theme';
 import type { StatusTone } from '../../theme';
 import { Icon } from '../primitives/Icon';
 import type { IconComponent } from '../primitives/Icon';
@@ -18,6 +18,8 @@ interface NoticeProps {
   title?: string;
   message: string;
   action?: LabelledAction;
+  /** For a notice that does not scroll away: its text grows only as far as a bar's. */
+  pinned?: boolean;
 }
 
 const DEFAULT_ICONS: Record<StatusTone, IconComponent> = {
@@ -33,9 +35,11 @@ export function Notice({
   title,
   message,
   action,
+  pinned = false,
 }: NoticeProps): ReactElement {
   const styles = useStyles();
   const { colours } = useTheme();
+  const textProps = pinned && { maxFontSizeMultiplier: MAX_BAR_FONT_SCALE };
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}
@@ -49,14 +53,21 @@ export function Notice({
       <Icon icon={icon} size={20} tone={tone} />
       <View style={styles.content}>
         {title ? (
-          <Text variant="labelStrong" tone={tone}>
+          <Text {...textProps} variant="labelStrong" tone={tone}>
             {title}
           </Text>
         ) : null}
-        <Text variant="label">{message}</Text>
+        <Text {...textProps} variant="label">
+          {message}
+        </Text>
         {action && (
           <Touchable onPress={() => action.onPress()} style={styles.action}>
-            <Text variant="labelStrong" tone={tone} style={styles.actionLabel}>
+            <Text
+              {...textProps}
+              variant="labelStrong"
+              tone={tone}
+              style={styles.actionLabel}
+            >
               {action.label}
             </Text>
           </Touchable>

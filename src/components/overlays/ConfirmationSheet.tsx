@@ -25,6 +25,8 @@ interface ConfirmationSheetProps extends OverlayControlProps {
 }
 
 const ICON_DISC_SIZE = 80;
+/** Keeps a word of 14 letters on one line. */
+const MAX_TITLE_FONT_SCALE = 1.5;
 
 export function ConfirmationSheet({
   visible,
@@ -58,7 +60,12 @@ export function ConfirmationSheet({
         />
       </View>
       <View style={styles.texts}>
-        <Text role="heading" variant="heading3" align="center">
+        <Text
+          role="heading"
+          variant="heading3"
+          align="center"
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+        >
           {title}
         </Text>
         <Text tone="muted" align="center">

@@ -44,6 +44,7 @@ function ChargeNotice({ conversation }: ChargeBannerProps): ReactElement {
   };
   return (
     <Notice
+      pinned
       tone="warning"
       icon={LockOpen}
       title={t(

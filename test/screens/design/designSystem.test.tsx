@@ -10,6 +10,7 @@ import {
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import type { PropsWithChildren } from 'react';
+import { Dimensions } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { AppError } from '../../../common/errors';
 import type { Client } from '../../../src/app/client';
@@ -20,6 +21,7 @@ import {
   Button,
   ConfirmationSheet,
   ContextMenu,
+  ListCard,
   QueryBoundary,
   SwitchRow,
   Text,
@@ -60,6 +62,23 @@ beforeAll(async () => {
   await i18n.changeLanguage('en-GB');
   jest.useFakeTimers();
 });
+
+test.each([
+  [1, 1],
+  [2, 2],
+])(
+  'at font scale %d, a list card allows its title %d lines',
+  (fontScale, lineCount) => {
+    Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
+
+    render(<ListCard title="+44 7400 123456" meta="4:12 PM" />, OPTIONS);
+
+    expect(screen.getByText('+44 7400 123456')).toHaveProp(
+      'numberOfLines',
+      lineCount,
+    );
+  },
+);
 
 describe('queries', () => {
   function PersonaName({ loadName }: { loadName(): Promise<string> }) {

@@ -2,11 +2,10 @@ import Globe from 'lucide-react-native/icons/globe';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { formatNumber } from '../../../../common/dialling';
 import { Chip } from '../../../components';
 import { useDebouncedValue } from '../../../hooks';
 import { useActivePersona } from '../../../modules/personas/hooks';
-import { findForeignNumber } from '../../../utils';
+import { findForeignNumber, formatInlineNumber } from '../../../utils';
 
 interface ForeignNumberSuggestionProps {
   input: string;
@@ -35,7 +34,7 @@ export function ForeignNumberSuggestion({
     <View style={styles.row}>
       <Chip
         icon={Globe}
-        label={t('foreignNumber', { number: formatNumber(e164) })}
+        label={t('foreignNumber', { number: formatInlineNumber(e164) })}
         onPress={() => onSelect(e164)}
       />
     </View>

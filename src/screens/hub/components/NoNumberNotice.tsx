@@ -18,6 +18,7 @@ export function NoNumberNotice({ purpose }: NoNumberNoticeProps): ReactElement {
   return (
     <View style={useStyles().notice}>
       <Notice
+        pinned
         icon={Phone}
         message={t(`noNumber.${purpose}`)}
         action={{

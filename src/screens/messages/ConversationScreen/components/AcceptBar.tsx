@@ -8,7 +8,7 @@ import {
   useFirstMessage,
 } from '../../../../modules/messages/hooks';
 import type { Conversation } from '../../../../modules/messages/types';
-import { createStyles } from '../../../../theme';
+import { createStyles, MAX_BAR_FONT_SCALE } from '../../../../theme';
 import { BlockConfirmation } from '../../../contacts/components/BlockConfirmation';
 
 interface AcceptBarProps {
@@ -39,7 +39,12 @@ export function AcceptBar({
     : 'request.message';
   return (
     <View style={styles.bar}>
-      <Text variant="label" tone="muted" align="center">
+      <Text
+        variant="label"
+        tone="muted"
+        align="center"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      >
         {t(isPlain ? 'request.plainMessage' : encryptedMessageKey)}
       </Text>
       <View style={styles.buttons}>
