@@ -1,9 +1,8 @@
 import type { ElementContent } from 'hast';
 import { toHtml } from 'hast-util-to-html';
+import { WEB_URL } from './webUrls';
 
-/** Sentence punctuation after a URL is not part of it. */
-const URL_OR_LINE_BREAK =
-  /(https?:\/\/[^\s<>"]{0,2048}[^\s<>".,;:!?)\]']|\r?\n)/i;
+const URL_OR_LINE_BREAK = new RegExp(`(${WEB_URL.source}|\\r?\\n)`, 'i');
 
 export const escapeHtml = (text: string): string =>
   toHtml({ type: 'text', value: text });

@@ -80,6 +80,25 @@ test('a verification code can be copied', async () => {
   );
 });
 
+test('a link in a text shows its host before it is used', async () => {
+  const url = 'https://bank.example@shop.example/confirm';
+  await rig.outside.texts.sms.deliverText({
+    from: MOBILE,
+    to: persona.e164,
+    text: `Go to ${url}.`,
+  });
+
+  await phone.tap(url, 'link');
+
+  await phone.waitForText('shop.example');
+  await phone.tap('Copy link');
+  await waitUntil(async () =>
+    expect(await phone.page.evaluate('navigator.clipboard.readText()')).toBe(
+      url,
+    ),
+  );
+});
+
 test('a photo from a number without MMS goes, once confirmed, as a link that a browser opens', async () => {
   const buffer = await sharp({
     create: { width: 320, height: 240, channels: 3, background: 'teal' },

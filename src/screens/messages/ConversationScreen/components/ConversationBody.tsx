@@ -15,6 +15,7 @@ import type {
   MessageCursor,
 } from '../../../../modules/messages/types';
 import { getErrorMessage } from '../../../../utils';
+import { LinkSheet } from '../../../mail/MailReaderScreen/components/LinkSheet';
 import { ChargeBanner, useIsTextingUnavailable } from '../../../texts';
 import { useStyles } from '../styles';
 import { AcceptBar } from './AcceptBar';
@@ -51,6 +52,11 @@ export function ConversationBody({
     (message, anchor) => setSelection({ message, anchor, isMenuOpen: true }),
     [],
   );
+  const [link, setLink] = useState({ url: '', visible: false });
+  const showLink = useCallback(
+    (url: string) => setLink({ url, visible: true }),
+    [],
+  );
 
   return (
     <>
@@ -61,6 +67,7 @@ export function ConversationBody({
           conversation={conversation}
           target={target}
           onSelect={selectMessage}
+          onLinkPress={showLink}
           onShowMessage={onTargetChange}
         />
         {target && (
@@ -76,6 +83,7 @@ export function ConversationBody({
       <View style={styles.footer}>
         {isBlocked ? (
           <Notice
+            pinned
             tone="danger"
             message={t('blocked.message')}
             action={{
@@ -88,6 +96,7 @@ export function ConversationBody({
             <ClosedNotice conversation={conversation} />
             {isTextingUnavailable && (
               <Notice
+                pinned
                 tone="warning"
                 message={getErrorMessage(new AppError('TEXTING_UNAVAILABLE'))}
               />
@@ -111,6 +120,10 @@ export function ConversationBody({
           onSent={() => target && onTargetChange(undefined)}
         />
       </View>
+      <LinkSheet
+        {...link}
+        onClose={() => setLink({ ...link, visible: false })}
+      />
       {selection && (
         <MessageMenu
           conversation={conversation}

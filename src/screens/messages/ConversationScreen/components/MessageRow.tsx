@@ -8,6 +8,7 @@ import type {
   MessageCursor,
   TimelineMessage,
 } from '../../../../modules/messages/types';
+import { WEB_URL } from '../../../../services/html/webUrls';
 import { createStyles } from '../../../../theme';
 import { LocationBubble, MediaBubble } from '../../../media';
 import { CopyCodeButton } from '../../../texts';
@@ -23,6 +24,7 @@ import { TextBubble } from './TextBubble';
 
 export interface MessageRowHandlers {
   onSelect(message: TimelineMessage, anchor: MessageSelection['anchor']): void;
+  onLinkPress(url: string): void;
   onShowMessage(target: MessageCursor): void;
 }
 
@@ -44,6 +46,7 @@ function Row({
   startsRun,
   isHighlighted,
   onSelect,
+  onLinkPress,
   onShowMessage,
 }: MessageRowProps): ReactElement {
   const context = useFormatContext();
@@ -51,6 +54,8 @@ function Row({
   const { id, fileId, isOutgoing, location, quote, text, failureCode } =
     message;
   const isPlaceholder = message.deletedAt !== null || message.kind === 'gap';
+  // A screen reader activates the whole bubble, not a link inside it.
+  const firstUrl = WEB_URL.exec(text)?.[0];
 
   function selectMessage({ nativeEvent }: GestureResponderEvent): void {
     onSelect(message, { x: nativeEvent.pageX, y: nativeEvent.pageY });
@@ -111,6 +116,7 @@ function Row({
       {(isPlaceholder || text !== '') && (
         <Touchable
           accessibilityHint={context.t('bubble.hint')}
+          onPress={() => firstUrl && onLinkPress(firstUrl)}
           onLongPress={selectMessage}
           style={styles.bubble}
         >
@@ -120,7 +126,11 @@ function Row({
               text={describeMessage(message, context)}
             />
           ) : (
-            <TextBubble message={message} />
+            <TextBubble
+              message={message}
+              onLinkPress={onLinkPress}
+              onLinkLongPress={selectMessage}
+            />
           )}
         </Touchable>
       )}
