@@ -92,6 +92,12 @@ export function formatNumber(party: string): string {
   return parsePhoneNumberFromString(party)?.formatInternational() ?? party;
 }
 
+/** Whether `query` is part of the number, ignoring its separators and leading zeros. */
+export function matchesNumberQuery(e164: string, query: string): boolean {
+  const digits = query.replace(/\D/g, '').replace(/^0+(?=\d)/, '');
+  return digits !== '' && !/\p{L}/u.test(query) && e164.includes(digits);
+}
+
 /** What a carrier says an address is. Carriers mislabel, so the digits decide where they can. */
 export type CarrierAddressType = 'international' | 'national' | 'unknown';
 

@@ -1,3 +1,4 @@
+import { matchesNumberQuery } from '../../../common/dialling';
 import { foldText } from '../../../common/foldText';
 import { listContactParties } from './parsing';
 import type { Contact } from './types';
@@ -14,14 +15,11 @@ export function indexContacts(contacts: Contact[]): Map<string, Contact> {
 /** Ignores case, accents, word order, and a number's separators and leading zeros. */
 export function searchContacts(contacts: Contact[], query: string): Contact[] {
   const terms = foldText(query).split(/\s+/);
-  const digits = /\p{L}/u.test(query)
-    ? ''
-    : query.replace(/\D/g, '').replace(/^0+(?=\d)/, '');
   return contacts.filter(({ name, e164, email }) => {
     const text = foldText(`${name} ${email ?? ''} ${e164 ?? ''}`);
     return (
       terms.every(term => text.includes(term)) ||
-      (digits !== '' && e164?.includes(digits))
+      (e164 !== null && matchesNumberQuery(e164, query))
     );
   });
 }

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
+import { matchesNumberQuery } from '../../../common/dialling';
 import { createMemoryDatabaseFile } from '../../../dev/phone/device/memoryStorage';
 import {
   insertMessage,
@@ -70,6 +71,13 @@ describe('searchMessages', () => {
     },
   );
 
+  it.each(['soeur', 'SŒUR'])('finds both spellings of %s', async query => {
+    await storeText('Ma sœur');
+    await storeText('Ta soeur');
+
+    expect(await searchTexts(query)).toEqual(['Ta soeur', 'Ma sœur']);
+  });
+
   it('stays within the persona', async () => {
     await storeText('Dinner', DATING);
 
@@ -135,6 +143,15 @@ test.each([
     expect(rows).toEqual([{ v: 1 }]);
   },
 );
+
+test.each([
+  ['07400 123459', true],
+  ['0044 7400-123', true],
+  ['flat 7400', false],
+  ['()', false],
+])('the query %s matches +447400123459: %s', (query, expected) => {
+  expect(matchesNumberQuery('+447400123459', query)).toBe(expected);
+});
 
 test('an excerpt starts shortly before the match', () => {
   expect(getExcerpt('I will be there by six at the Café Central', 'cafe')).toBe(

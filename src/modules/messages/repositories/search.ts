@@ -12,6 +12,16 @@ const MAX_SEARCH_TERMS = 12;
 /** An FTS5 string, in which no character is an operator. */
 const quoteTerm = (term: string): string => `"${term.replaceAll('"', '""')}"`;
 
+/** The tokenizer does not fold the ligature, which French keyboards substitute for `oe`. */
+function buildPrefixQuery(term: string): string {
+  const spellings = new Set([
+    term.replace(/œ/gi, 'oe'),
+    term.replace(/oe/gi, 'œ'),
+  ]);
+  const prefixes = [...spellings].map(spelling => `${quoteTerm(spelling)}*`);
+  return `(${prefixes.join(' OR ')})`;
+}
+
 export async function searchMessages(
   database: Database,
   personaId: string,
@@ -23,8 +33,10 @@ export async function searchMessages(
   if (!terms) {
     return [];
   }
-  const prefixes = terms.map(term => `${quoteTerm(term)}*`).join(' ');
-  const expression = `${quoteTerm(getPersonaToken(personaId))} ${prefixes}`;
+  const expression = [
+    quoteTerm(getPersonaToken(personaId)),
+    ...terms.map(buildPrefixQuery),
+  ].join(' AND ');
   // A cross join makes SQLite read the index first.
   const { rows } = await sql<Selectable<MessagesTable>>`
     select messages.* from message_search(${expression})

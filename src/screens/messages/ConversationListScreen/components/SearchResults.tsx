@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { matchesNumberQuery } from '../../../../../common/dialling';
 import { EmptyState, QueryBoundary } from '../../../../components';
 import { useMessageSearch } from '../../../../modules/messages/hooks';
 import type {
@@ -16,7 +17,7 @@ interface SearchResultsProps {
   query: string;
 }
 
-/** The conversations whose title matches, then the messages that do. */
+/** The conversations whose title or a member's number matches, then the messages that do. */
 export function SearchResults({
   conversations,
   query,
@@ -30,8 +31,12 @@ export function SearchResults({
     );
     const cards = [
       ...conversations
-        .filter(conversation =>
-          matchesQuery(formatTitle(conversation, context), query),
+        .filter(
+          conversation =>
+            matchesQuery(formatTitle(conversation, context), query) ||
+            conversation.members.some(({ party }) =>
+              matchesNumberQuery(party, query),
+            ),
         )
         .map(conversation => ({ conversation })),
       ...messages.flatMap(message => {
