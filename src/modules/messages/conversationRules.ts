@@ -46,6 +46,16 @@ export async function findOpenConversation(
   return open.find(({ transport }) => transport !== 'plain') ?? open[0];
 }
 
+/** The encrypted conversation with `party` that closed because their line is gone. */
+export async function findUnavailablePeerConversation(
+  database: Database,
+  ownLineId: string,
+  party: string,
+): Promise<Conversation | undefined> {
+  const shared = await listSharedConversations(database, ownLineId, party);
+  return shared.find(({ closedReason }) => closedReason === 'peerUnavailable');
+}
+
 export function assertNotPlain({ transport }: Conversation): void {
   if (transport === 'plain') {
     throw new AppError('NOT_AN_APP_USER', 'conversation.transport is plain');

@@ -154,6 +154,7 @@ export function createMessagesModule(
       notifications,
     }),
     startConversation: routing.startConversation,
+    restartConversation: routing.restartConversation,
     sendMessage,
     createMessageId: composing.createMessageId,
     sendMessages: composing.sendMessages,

@@ -12,6 +12,7 @@ import type { PersonasModule } from '../personas/types';
 import type { Peer, SessionsModule } from '../sessions/types';
 import {
   findOpenConversation,
+  findUnavailablePeerConversation,
   getOwnNumber,
   toMember,
 } from './conversationRules';
@@ -33,7 +34,10 @@ import { MESSAGES_TOPIC } from './types';
 import type { Conversation, MessagesModule } from './types';
 
 /** Decides which conversation a typed number or an incoming item belongs to. */
-export interface Routing extends Pick<MessagesModule, 'startConversation'> {
+export interface Routing extends Pick<
+  MessagesModule,
+  'restartConversation' | 'startConversation'
+> {
   /** Reads typed numbers in the persona's country, and drops repeats. */
   parseRecipients(
     personaId: string,
@@ -163,16 +167,58 @@ export function createRouting(
     });
   }
 
+  /** False while offline. */
+  const isConfirmedAppUser = async (party: string): Promise<boolean> =>
+    socket.getStatus() === 'connected' &&
+    (await sessions.lookUpPeer(party)) !== null;
+
   /** Anyone can put an app user's number on a text, which must not keep the user from an encrypted thread. */
   async function isForgedThread({
     isAccepted,
     members,
   }: Conversation): Promise<boolean> {
-    return (
-      !isAccepted &&
-      socket.getStatus() === 'connected' &&
-      (await sessions.lookUpPeer(members[0].party)) !== null
+    return !isAccepted && isConfirmedAppUser(members[0].party);
+  }
+
+  /** The closed encrypted conversation that a plain one would succeed without the user's consent. */
+  async function findUnconfirmedDowngrade(
+    ownLineId: string,
+    party: string,
+  ): Promise<Conversation | undefined> {
+    const closed = await findUnavailablePeerConversation(
+      database,
+      ownLineId,
+      party,
     );
+    if (!closed || (await findOpenConversation(database, ownLineId, party))) {
+      return undefined;
+    }
+    return (await isConfirmedAppUser(party)) ? undefined : closed;
+  }
+
+  async function openConversation(
+    personaId: string,
+    ownLineId: string,
+    party: string,
+  ): Promise<Conversation> {
+    const open = await findOpenConversation(database, ownLineId, party);
+    if (open?.transport === 'plain' && !(await isForgedThread(open))) {
+      return open;
+    }
+    const conversation = await runTransaction(database, async transaction => {
+      const current = await findOpenConversation(transaction, ownLineId, party);
+      if (current && current.transport !== 'plain') {
+        return current;
+      }
+      const threadKey = getUnresolvedThreadKey(party);
+      return insertConversation(
+        transaction,
+        { id: generateId(device.sodium), personaId, ownLineId, threadKey },
+        [{ party, lineId: null }],
+      );
+    });
+    tasks.run(() => resolveConversation(conversation));
+    return conversation;
   }
 
   const parseRecipients: Routing['parseRecipients'] = async (
@@ -195,28 +241,15 @@ export function createRouting(
     async startConversation(personaId, input) {
       const { ownLineId, parties } = await parseRecipients(personaId, [input]);
       const [party] = parties;
-      const open = await findOpenConversation(database, ownLineId, party);
-      if (open?.transport === 'plain' && !(await isForgedThread(open))) {
-        return open;
-      }
-      const conversation = await runTransaction(database, async transaction => {
-        const current = await findOpenConversation(
-          transaction,
-          ownLineId,
-          party,
-        );
-        if (current && current.transport !== 'plain') {
-          return current;
-        }
-        const threadKey = getUnresolvedThreadKey(party);
-        return insertConversation(
-          transaction,
-          { id: generateId(device.sodium), personaId, ownLineId, threadKey },
-          [{ party, lineId: null }],
-        );
-      });
-      tasks.run(() => resolveConversation(conversation));
-      return conversation;
+      return (
+        (await findUnconfirmedDowngrade(ownLineId, party)) ??
+        openConversation(personaId, ownLineId, party)
+      );
+    },
+
+    async restartConversation(personaId, input) {
+      const { ownLineId, parties } = await parseRecipients(personaId, [input]);
+      return openConversation(personaId, ownLineId, parties[0]);
     },
 
     async openIncomingConversation({ transaction, line, verdict }, route) {

@@ -236,9 +236,12 @@ export interface MessagesModule
   /**
    * Returns the open conversation with a number as typed, creating it if
    * needed. Needs no connection. Rejects with EMERGENCY_NUMBER, SHORT_CODE,
-   * INVALID_NUMBER, OWN_NUMBER or PERSONA_HAS_NO_NUMBER.
+   * INVALID_NUMBER, OWN_NUMBER or PERSONA_HAS_NO_NUMBER. For a number that
+   * stopped being an app user's, returns its closed conversation instead.
    */
   startConversation(personaId: string, input: string): Promise<Conversation>;
+  /** Like `startConversation`, once the user has agreed to replace a closed conversation. */
+  restartConversation(personaId: string, input: string): Promise<Conversation>;
   /** Releases the receipts and resend requests that were withheld from a stranger. */
   acceptConversation(conversationId: string): Promise<void>;
   /** Also starts the timers of its disappearing messages. */

@@ -194,22 +194,44 @@ describe('message identity', () => {
 });
 
 describe('a line that is gone', () => {
-  it('closes the conversation when the peer deleted their persona', async () => {
+  async function sendToDeletedPeer() {
     const [seller, buyer] = await fixture.startPair();
     await exchangeGreetings(buyer, seller);
     await seller.phone.modules.personas.deletePersona(seller.persona.id);
     await waitUntil(
       async () => !(await buyer.phone.modules.sessions.lookUpPeer(seller.e164)),
     );
-
     const { conversationId } = await buyer.sendText(seller, 'Still there?');
+    const failedMessage = await buyer.waitForMessage({ status: 'failed' });
+    return { seller, buyer, conversationId, failedMessage };
+  }
 
-    expect(await buyer.waitForMessage({ status: 'failed' })).toMatchObject({
+  it('closes the conversation when the peer deleted their persona', async () => {
+    const { buyer, conversationId, failedMessage } = await sendToDeletedPeer();
+
+    expect(failedMessage).toMatchObject({
       conversation: { closedReason: 'peerUnavailable', transport: 'encrypted' },
     });
     await expect(
       buyer.phone.modules.messages.sendText(conversationId, 'Hello?'),
     ).rejects.toMatchObject({ code: 'RECIPIENT_UNAVAILABLE' });
+  });
+
+  it('replaces the closed conversation only when the user restarts it', async () => {
+    const { seller, buyer, conversationId } = await sendToDeletedPeer();
+    const { messages } = buyer.phone.modules;
+
+    const started = await messages.startConversation(
+      buyer.persona.id,
+      seller.e164,
+    );
+    const restarted = await messages.restartConversation(
+      buyer.persona.id,
+      seller.e164,
+    );
+
+    expect(started.id).toBe(conversationId);
+    expect(restarted.closedReason).toBeNull();
   });
 
   it('keeps history, read-only, after the persona changes its number', async () => {

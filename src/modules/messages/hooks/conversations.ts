@@ -54,6 +54,21 @@ export function useSafetyNumber(
   });
 }
 
+/** Starts the successor of a closed conversation. */
+export function useRestartConversation({
+  personaId,
+  members,
+}: Conversation): UseMutationResult<Conversation, Error, void> {
+  const { messages } = useModules();
+  const parties = members.map(({ party }) => party);
+  return useMutation({
+    mutationFn: () =>
+      parties.length === 1
+        ? messages.restartConversation(personaId, parties[0])
+        : messages.startGroup(personaId, parties),
+  });
+}
+
 /** Takes the number as typed. */
 export function useStartConversation(
   personaId: string,

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../../components';
-import { useStartGroup } from '../../../../modules/messages/hooks';
+import { useRestartConversation } from '../../../../modules/messages/hooks';
 import type { Conversation } from '../../../../modules/messages/types';
 import { useActivePersona } from '../../../../modules/personas/hooks';
 import type { PersonaNavigation } from '../../../../navigation/types';
@@ -12,32 +12,31 @@ interface ClosedNoticeProps {
 }
 
 export function ClosedNotice({
-  conversation: { personaId, members, closedReason },
+  conversation,
 }: ClosedNoticeProps): ReactElement | null {
   const { t } = useTranslation(['messages', 'hub']);
   const navigation = useNavigation<PersonaNavigation>();
-  const startGroup = useStartGroup(personaId);
+  const restart = useRestartConversation(conversation);
   const { number } = useActivePersona();
+  const { closedReason } = conversation;
   if (!closedReason) {
     return null;
   }
   const message = t(`closed.${closedReason}`);
   if (closedReason === 'notMember' || closedReason === 'receiveOnly') {
-    return <Notice message={message} />;
+    return <Notice pinned message={message} />;
   }
 
   function restartConversation(): void {
-    startGroup.mutate(
-      { numbers: members.map(({ party }) => party) },
-      {
-        onSuccess: ({ id }) =>
-          navigation.replace('Conversation', { conversationId: id }),
-      },
-    );
+    restart.mutate(undefined, {
+      onSuccess: ({ id }) =>
+        navigation.replace('Conversation', { conversationId: id }),
+    });
   }
 
   return (
     <Notice
+      pinned
       tone="warning"
       message={message}
       action={
