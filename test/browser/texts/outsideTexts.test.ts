@@ -34,7 +34,7 @@ async function replyFromPanel(text) {
 
 beforeAll(async () => {
   phone = await rig.openPhone('A');
-  panel = (await rig.openStage()).getByLabel('Texts', { exact: true });
+  panel = (await rig.openOutsidePanel()).getByLabel('Texts', { exact: true });
   await createAccount(phone);
   persona = await createPersonaWithNumber(phone, 'Selling', { country: 'GB' });
   await openPersona(phone, 'Selling');

@@ -1,10 +1,12 @@
 import { readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { parseEnv } from 'node:util';
-import { Client } from 'pg';
+import { pino } from 'pino';
 import { CARRIER_TONE_HZ } from '../../../dev/outside/calls/types';
 import { assignAnyNumber } from '../../../dev/phone/assignAnyNumber';
+import { storeSuspension } from '../../../server/src/cli/commands/suspensions';
 import { loadConfig } from '../../../server/src/config';
+import { openDatabase } from '../../../server/src/services/database';
 import { startBuiltDeployment } from '../../support/builtDeployment';
 import {
   OUTSIDE_NUMBER,
@@ -28,15 +30,22 @@ const MAIL_FIELDS = {
   html: '<p>Still for sale</p>',
 };
 
-let deployment;
+let database, deployment, pool;
 const phones = [];
 
 beforeAll(async () => {
   deployment = await startBuiltDeployment();
   deployment.outside.calls.setBehaviour('answer');
+  ({ database, pool } = openDatabase(
+    { DATABASE_URL: deployment.databaseUrl, DATABASE_POOL_SIZE: 1 },
+    pino({ enabled: false }),
+  ));
 });
 afterEach(() => Promise.all(phones.splice(0).map(phone => phone.close())));
-afterAll(() => deployment.close());
+afterAll(async () => {
+  await pool.end();
+  await deployment.close();
+});
 
 function closeAfterTest(phone) {
   phones.push(phone);
@@ -50,7 +59,12 @@ const startMailPersona = async () =>
   createMailPersona(deployment, await startPhone());
 const startCallPhone = async () =>
   closeAfterTest(await createCallPhone(deployment));
-const suspendLine = input => deployment.runCli(['suspend', input]);
+const runSuspend = input => deployment.runCli(['suspend', input]);
+/** What `runSuspend` stores, without the cost of a process. */
+const suspendNumber = e164 =>
+  database
+    .transaction()
+    .execute(transaction => storeSuspension(transaction, e164, true));
 const listRelayedMails = ({ address }) =>
   deployment.outside.mail.relayedMails.filter(({ from }) => from === address);
 
@@ -61,11 +75,7 @@ async function startOutsideCall() {
   return { ...call, phone };
 }
 
-async function runSql(statement) {
-  const client = new Client(deployment.databaseUrl);
-  await client.connect();
-  return client.query(statement).finally(() => client.end());
-}
+const runSql = statement => pool.query(statement);
 
 describe('the built server', () => {
   test('relays a message', async () => {
@@ -152,7 +162,7 @@ describe('a suspension', () => {
     ];
     await exchangeGreetings(seller, buyer);
 
-    await suspendLine(`(202) ${seller.e164.slice(5)}`);
+    await runSuspend(`(202) ${seller.e164.slice(5)}`);
     await seller.sendText(buyer, 'During');
     await seller.waitForMessage({
       text: 'During',
@@ -167,7 +177,7 @@ describe('a suspension', () => {
 
   test('stops outgoing texts but not incoming ones', async () => {
     const seller = await startCorrespondent();
-    await suspendLine(seller.e164);
+    await suspendNumber(seller.e164);
 
     await seller.sendText(OUTSIDE_MOBILE, 'Outgoing');
     await deployment.outside.texts.sms.deliverText({
@@ -194,7 +204,7 @@ describe('a suspension', () => {
           .rowCount === 1,
     );
 
-    await suspendLine(seller.e164);
+    await suspendNumber(seller.e164);
     sms.setOnline(true);
 
     await seller.waitForMessage({
@@ -217,7 +227,7 @@ describe('a suspension', () => {
       async () => (await runSql('select from queued_mails')).rowCount === 1,
     );
 
-    await suspendLine(`Seller <${seller.address.toUpperCase()}>`);
+    await runSuspend(`Seller <${seller.address.toUpperCase()}>`);
     const newMailId = await seller.sendMail(MAIL_FIELDS);
 
     expect(await seller.waitForFailure(newMailId)).toBe('ADDRESS_SUSPENDED');
@@ -228,7 +238,7 @@ describe('a suspension', () => {
   test('ends the active call and refuses the next', async () => {
     const { phone, callId } = await startOutsideCall();
 
-    await suspendLine(phone.e164);
+    await suspendNumber(phone.e164);
 
     await waitForState(phone, callId, 'ended');
     await expect(phone.callNumber(OUTSIDE_NUMBER)).rejects.toMatchObject({
@@ -238,7 +248,7 @@ describe('a suspension', () => {
 
   test('records an incoming call as missed without ringing', async () => {
     const [caller, callee] = [await startCallPhone(), await startCallPhone()];
-    await suspendLine(callee.e164);
+    await suspendNumber(callee.e164);
 
     const { callId } = await caller.callLine(callee);
     await caller.endCall(callId);
@@ -250,7 +260,7 @@ describe('a suspension', () => {
   test('keeps its owner from changing the number', async () => {
     const { e164, persona, phone } = await startCorrespondent();
 
-    await suspendLine(e164);
+    await suspendNumber(e164);
 
     await expect(
       assignAnyNumber(phone.modules.numbers, persona.id, 'US'),
@@ -262,7 +272,7 @@ describe('a suspension', () => {
 
     beforeEach(async () => {
       seller = await startCorrespondent();
-      await suspendLine(seller.e164);
+      await suspendNumber(seller.e164);
       await seller.phone.modules.personas.deletePersona(seller.persona.id);
       await seller.phone.modules.personas.syncPersonas();
     });
@@ -281,7 +291,7 @@ describe('a suspension', () => {
   });
 
   test('of a number that no persona has is refused', async () => {
-    await expect(suspendLine(OUTSIDE_NUMBER)).rejects.toMatchObject({
+    await expect(runSuspend(OUTSIDE_NUMBER)).rejects.toMatchObject({
       code: 1,
       stderr: expect.stringContaining('No persona has'),
     });

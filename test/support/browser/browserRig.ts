@@ -9,6 +9,8 @@ import { createBrowserPhone, waitForPhone } from './browserPhone';
 import type { BrowserPhone } from './browserPhone';
 import { launchChromium } from './chromium';
 
+const STAGE_SIZE = { width: 1360, height: 1200 };
+
 export interface PageOptions {
   colorScheme?: 'light' | 'dark';
   deviceScaleFactor?: number;
@@ -24,6 +26,8 @@ export interface BrowserRig extends Rig, TestBackend {
   /** Opens a freshly installed phone, in a Chromium of its own. */
   openPhone(name: string, options?: PageOptions): Promise<BrowserPhone>;
   openStage(options?: PageOptions): Promise<Page>;
+  /** Opens the stage with empty phone frames, which costs a fraction of `openStage`. */
+  openOutsidePanel(): Promise<Page>;
   closePages(): Promise<void>;
   /** Throws if a page raised or reported an error since the previous call. */
   assertNoPageErrors(): void;
@@ -84,7 +88,15 @@ export function startBrowserRig(
         return createBrowserPhone(page);
       },
       openStage: (pageOptions?: PageOptions) =>
-        openPage('/', { width: 1360, height: 1200, ...pageOptions }),
+        openPage('/', { ...STAGE_SIZE, ...pageOptions }),
+      async openOutsidePanel() {
+        const page = await openPage('about:blank', STAGE_SIZE);
+        await page.route(/\/phone\?/, route =>
+          route.fulfill({ contentType: 'text/html' }),
+        );
+        await page.goto('/');
+        return page;
+      },
       closePages,
     };
   });

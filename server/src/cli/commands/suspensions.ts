@@ -56,7 +56,7 @@ async function resolveLineName(
   return names[0];
 }
 
-async function storeSuspension(
+export async function storeSuspension(
   transaction: Transaction,
   lineName: string,
   isSuspended: boolean,
