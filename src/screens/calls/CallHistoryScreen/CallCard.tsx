@@ -99,11 +99,11 @@ export function CallCard({
               <Text variant="label" tone={tone} style={styles.fill}>
                 {details.filter(Boolean).join(' · ')}
               </Text>
+              <Text variant="meta" tone="muted">
+                {formatListTimestamp(call.startedAt)}
+              </Text>
             </View>
           </View>
-          <Text variant="meta" tone="muted">
-            {formatListTimestamp(call.startedAt)}
-          </Text>
         </Touchable>
         <View style={styles.action}>
           {isBlocked && (
