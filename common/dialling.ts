@@ -29,6 +29,9 @@ const ERROR_CODE_BY_KIND = {
   invalid: 'INVALID_NUMBER',
 } as const;
 
+/** libphonenumber would drop it as an extension. */
+const SECOND_NUMBER = /;[\d\s()+.-]{7}/;
+
 /** Folds full-width forms and drops the direction marks that contact apps add on copy. */
 const normaliseInput = (input: string): string =>
   input
@@ -62,7 +65,7 @@ export function parseDialledNumber(
 ): DialledNumber {
   const text = normaliseInput(input);
   const subscriberPart = text.replace(/^tel:/i, '').replace(/;.*/, '');
-  if (/[a-z@]/i.test(subscriberPart)) {
+  if (/[a-z@]/i.test(subscriberPart) || SECOND_NUMBER.test(text)) {
     return { kind: 'invalid' };
   }
   const digits = parseIncompletePhoneNumber(subscriberPart);
@@ -72,7 +75,8 @@ export function parseDialledNumber(
   if (/^[1-9]\d{2,5}$/.test(digits)) {
     return { kind: 'short-code' };
   }
-  const number = parsePhoneNumberFromString(text, country);
+  // A North American persona's owner may live where `00`, not `011`, is the international prefix.
+  const number = parsePhoneNumberFromString(text.replace(/^00/, '+'), country);
   return number?.isPossible()
     ? { kind: 'number', e164: number.number }
     : { kind: 'invalid' };

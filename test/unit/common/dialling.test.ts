@@ -11,6 +11,7 @@ describe('parseDialledNumber', () => {
     ['01 99 00 12 34', 'FR', '+33199001234'],
     ['\u2068+1 202-555-0143\u2069', 'GB', '+12025550143'],
     ['+44 (0)113 496 0001', 'US', '+441134960001'],
+    ['0044 113 496 0001', 'US', '+441134960001'],
     ['tel:312.555.0188', 'CA', '+13125550188'],
   ])('reads %j in %s as %s', (input, country, e164) => {
     expect(parseDialledNumber(input, country)).toEqual({
@@ -25,6 +26,7 @@ describe('parseDialledNumber', () => {
     ['18', 'FR', 'emergency'],
     ['+33 17', 'US', 'emergency'],
     ['8080', 'GB', 'short-code'],
+    ['2025550143;2025550144', 'US', 'invalid'],
     ['2025550143@example.com', 'US', 'invalid'],
   ])('classifies %j in %s as %s', (input, country, kind) => {
     expect(parseDialledNumber(input, country)).toEqual({ kind });
