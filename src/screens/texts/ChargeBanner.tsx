@@ -38,6 +38,10 @@ function ChargeNotice({ conversation }: ChargeBannerProps): ReactElement {
       : t(`banner.${scope}.paid`, { count: quote.affordableUnitCount, price });
   }
 
+  const needsTopUp =
+    quote?.refusal === null
+      ? quote.affordableUnitCount < conversation.members.length
+      : quote?.refusal === 'NO_CREDIT_FOR_TEXT';
   const topUpAction = {
     label: t('banner.topUp'),
     onPress: () => navigation.navigate('TopUp'),
@@ -51,7 +55,7 @@ function ChargeNotice({ conversation }: ChargeBannerProps): ReactElement {
         conversation.isGroup ? 'banner.group.title' : 'banner.direct.title',
       )}
       message={describeCharge()}
-      action={quote?.refusal === 'NO_CREDIT_FOR_TEXT' ? topUpAction : undefined}
+      action={needsTopUp ? topUpAction : undefined}
     />
   );
 }

@@ -11,6 +11,7 @@ import {
   startConversation,
 } from '../../support/browser/screenSteps';
 import { setUpBrowserRig } from '../../support/browser/setUpBrowserRig';
+import { exhaustAllowance } from '../../support/credit';
 import { waitUntil } from '../../support/waitUntil';
 
 const MOBILE = '+447700900123';
@@ -153,4 +154,22 @@ test('the page of a link whose file is gone says that it has expired', async () 
   expect(await page.getByRole('heading').innerText()).toBe(
     'This link has expired',
   );
+});
+
+test('a group with more recipients than texts left offers a top-up', async () => {
+  const { accountId } = await rig.server.context.database
+    .selectFrom('personas')
+    .select('accountId')
+    .where('id', '=', persona.id)
+    .executeTakeFirstOrThrow();
+  await exhaustAllowance(rig.server, accountId, { text: 1 });
+  await phone.reload();
+  await openPersona(phone, 'Selling');
+  await phone.tap('New conversation');
+  await phone.fillField('Phone number', '07700 900124, 07700 900125');
+
+  await phone.tap('Create group');
+
+  await phone.waitForText(/^1 free text left/);
+  expect(await phone.getByRole('button', 'Top up').count()).toBe(1);
 });
