@@ -7,6 +7,7 @@ import {
   assignAddress,
   createAccount,
 } from '../../support/browser/clientSteps';
+import { longPress } from '../../support/browser/screenSteps';
 import { setUpBrowserRig } from '../../support/browser/setUpBrowserRig';
 import { fillMailStorage } from '../../support/mail/fillMailStorage';
 import { openNewMailbox, swipeLeft } from '../../support/mailbox/browserSteps';
@@ -82,10 +83,7 @@ test('several selected mails move to Trash, and Undo brings them back', async ()
   await deliverMail({ subject: 'First' });
   await deliverMail({ subject: 'Second' });
   await getRow('Second').waitFor();
-  await getRow('First').hover();
-  await phone.page.mouse.down();
-  await phone.waitForText('1 selected');
-  await phone.page.mouse.up();
+  await longPress(getRow('First'), phone.getByText('1 selected'));
   await getRow('Second').click();
   await phone.tap('Move to Trash');
   await phone.waitForText('No mail yet');

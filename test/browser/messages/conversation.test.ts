@@ -4,12 +4,14 @@ import {
   createPersonaWithNumber,
 } from '../../support/browser/clientSteps';
 import {
+  longPress,
   openPersona,
   sendText,
   startConversation,
 } from '../../support/browser/screenSteps';
 import { setUpBrowserRig } from '../../support/browser/setUpBrowserRig';
 import { readLocatedVideo } from '../../support/mailbox/video';
+import { waitUntil } from '../../support/waitUntil';
 
 const OUTSIDE_NUMBER = '+13055550123';
 const rig = setUpBrowserRig({ serviceNames: ['numbers', 'push', 'texts'] });
@@ -20,12 +22,8 @@ let buyerNumber;
 const getRow = (phone, text) =>
   phone.page.getByTestId('message').filter({ hasText: text, visible: true });
 
-async function openMenu(phone, text) {
-  await phone.getByRole('button', text).hover();
-  await phone.page.mouse.down();
-  await phone.getByRole('menu').waitFor();
-  await phone.page.mouse.up();
-}
+const openMenu = (phone, text) =>
+  longPress(phone.getByRole('button', text), phone.getByRole('menu'));
 
 async function openAttachmentSource(phone, source) {
   await phone.tap('Attach');
@@ -173,8 +171,10 @@ describe('a text that is not stored yet', () => {
     await seller.evaluate(() => globalThis.failCommit());
 
     await getRow(seller, TEXT).waitFor({ state: 'detached' });
-    expect(await seller.getByRole('textbox', 'Message').inputValue()).toBe(
-      TEXT,
+    await waitUntil(async () =>
+      expect(await seller.getByRole('textbox', 'Message').inputValue()).toBe(
+        TEXT,
+      ),
     );
   });
 });

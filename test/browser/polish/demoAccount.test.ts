@@ -7,11 +7,11 @@ import {
   showRoute,
   waitForRender,
 } from '../../support/browser/demoRoutes';
+import { longPress } from '../../support/browser/screenSteps';
 import { setUpBrowserRig } from '../../support/browser/setUpBrowserRig';
 import { waitUntil } from '../../support/waitUntil';
 
 const TIMEOUT_MS = 240_000;
-const LONG_PRESS_MS = 900;
 
 const rig = setUpBrowserRig();
 let phone: BrowserPhone;
@@ -47,7 +47,7 @@ describe('on the demo account', () => {
 
   async function selectMenuItem(cardName: string, itemName: string) {
     await showRoute(phone, routes.Messages);
-    await getCard(cardName).click({ delay: LONG_PRESS_MS });
+    await longPress(getCard(cardName), phone.getByRole('menu'));
     await phone.tap(itemName, 'menuitem');
   }
 

@@ -1,6 +1,19 @@
+import type { Locator } from 'playwright';
 import type { BrowserPhone } from './browserPhone';
 
 // These steps use the screens, as a person would.
+
+/** Presses until `result` appears: on a busy page, a timed release can overtake the long-press timer. */
+export async function longPress(
+  target: Locator,
+  result: Locator,
+): Promise<void> {
+  const { mouse } = target.page();
+  await target.hover();
+  await mouse.down();
+  await result.waitFor();
+  await mouse.up();
+}
 
 export async function tapStart(phone: BrowserPhone): Promise<void> {
   await phone.tap('Start');
