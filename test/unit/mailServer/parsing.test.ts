@@ -42,6 +42,25 @@ test('a folded mailto keeps its plus sign and subject', async () => {
   });
 });
 
+test.each([
+  ['Windows-1252', 'caf\xe9 \xe0 5\x80', 'café à 5€'],
+  ['UTF-8', 'caf\xc3\xa9', 'café'],
+  ['UTF-8 with one invalid byte', '\xc3\xa9t\xc3\xa9 \xff', 'été \ufffd'],
+  [
+    'the charset of its meta element',
+    '<meta charset="koi8-r">\xc4\xc1',
+    '<meta charset="koi8-r">да',
+  ],
+])(
+  'a body that declares no charset is read as %s',
+  async (_name, bytes, expected) => {
+    const { body } = await parseMessage(
+      Buffer.from(`Content-Type: text/html\r\n\r\n${bytes}`, 'latin1'),
+    );
+    expect(body.html).toBe(expected);
+  },
+);
+
 test('any mixture of MIME fragments parses to a valid sender and body', async () => {
   const fragment = fc.oneof(
     fc.constantFrom(

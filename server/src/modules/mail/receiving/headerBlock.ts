@@ -2,7 +2,8 @@ import { isUtf8 } from 'node:buffer';
 
 export const MAX_HEADER_BYTES = 128 * 2 ** 10;
 
-const CHARSET_PARAMETER = /charset="?([\w-]+)/i;
+/** `=3D` is quoted-printable's equals sign. */
+const CHARSET_PARAMETER = /charset=(?:3D)?"?(?!3D|utf-?8|us-ascii)([\w-]+)/i;
 const DEFAULT_CHARSET = 'windows-1252';
 
 function truncateAfter(bytes: Buffer, terminator: string): Buffer {
@@ -14,7 +15,12 @@ function truncateAfter(bytes: Buffer, terminator: string): Buffer {
 export const getHeaderBlock = (raw: Buffer): Buffer =>
   truncateAfter(truncateAfter(raw, '\n\r\n'), '\n\n');
 
-function decodeText(bytes: Buffer, charset = DEFAULT_CHARSET): string {
+/** For text that is not UTF-8 and declares no charset: the first other one that `raw` names, as in an HTML meta element. */
+export const guessCharset = (raw: Buffer): string =>
+  CHARSET_PARAMETER.exec(raw.toString('latin1', 0, MAX_HEADER_BYTES))?.[1] ??
+  DEFAULT_CHARSET;
+
+function decodeText(bytes: Buffer, charset: string): string {
   try {
     return new TextDecoder(charset, { fatal: true }).decode(bytes);
   } catch {
@@ -28,11 +34,8 @@ export function transcodeHeaders(raw: Buffer): Buffer {
   if (headerBlock.length > MAX_HEADER_BYTES || isUtf8(headerBlock)) {
     return raw;
   }
-  const charset = CHARSET_PARAMETER.exec(
-    raw.toString('latin1', 0, MAX_HEADER_BYTES),
-  )?.[1];
   return Buffer.concat([
-    Buffer.from(decodeText(headerBlock, charset)),
+    Buffer.from(decodeText(headerBlock, guessCharset(raw))),
     raw.subarray(headerBlock.length),
   ]);
 }

@@ -17,7 +17,7 @@ import { toSingleLine } from '../singleLine';
 import { describeAttachments } from './attachments';
 import type { ParsedAttachment } from './attachments';
 import { isPromotion, parseUnsubscribe } from './bulkMail';
-import { getHeaderBlock, transcodeHeaders } from './headerBlock';
+import { getHeaderBlock, guessCharset, transcodeHeaders } from './headerBlock';
 import { parseMime } from './parseMime';
 import type { MimeHeaders } from './parseMime';
 
@@ -25,6 +25,7 @@ import type { MimeHeaders } from './parseMime';
 const MAX_TEXT_BYTES = MAX_MAIL_BODY_BYTES - 2 * 2 ** 20;
 const MAX_JSON_BYTES_PER_CHARACTER = 6;
 const MAX_CONVERTED_TEXT_LENGTH = 250_000;
+const CHARSET_SAMPLE_LENGTH = 20_000;
 /** What mailparser puts between the parts of `html`. */
 const HTML_PART_SEPARATOR = '<br/>\n';
 
@@ -95,9 +96,24 @@ function fitsInBody(text: string): boolean {
   );
 }
 
+/** Whether decoding as UTF-8 failed on most of the text's first non-ASCII characters. */
+function isInLegacyCharset(decodedText: string): boolean {
+  const characters =
+    decodedText.slice(0, CHARSET_SAMPLE_LENGTH).match(/\P{ASCII}/gu) ?? [];
+  const invalidCount = characters.filter(
+    character => character === '\ufffd',
+  ).length;
+  return invalidCount > characters.length / 2;
+}
+
 /** Null if the content does not fit the body format. */
 async function parseContent(raw: Buffer): Promise<ParsedMessage | null> {
+  let defaultTextCharset: string | undefined;
   let mime = await parseMime(raw);
+  if (isInLegacyCharset(mime.html || mime.text)) {
+    defaultTextCharset = guessCharset(raw);
+    mime = await parseMime(raw, { defaultTextCharset });
+  }
   // An empty part is plain text shown beside the HTML. Its conversion is too slow to run on all mail.
   if (
     mime.text &&
@@ -107,7 +123,10 @@ async function parseContent(raw: Buffer): Promise<ParsedMessage | null> {
     if (mime.text.length > MAX_CONVERTED_TEXT_LENGTH) {
       return null;
     }
-    mime = await parseMime(raw, { convertTextToHtml: true });
+    mime = await parseMime(raw, {
+      convertTextToHtml: true,
+      defaultTextCharset,
+    });
   }
   const { html, text, attachments } = mime;
   // A multipart message whose boundary never appears parses to nothing, without an error.

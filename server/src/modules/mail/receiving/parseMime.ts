@@ -35,10 +35,11 @@ interface MimeMessage extends MimeHeaders {
  */
 export function parseMime(
   raw: Buffer,
-  { convertTextToHtml = false } = {},
+  { convertTextToHtml = false, defaultTextCharset = 'utf-8' } = {},
 ): Promise<MimeMessage> {
   const parser = new MailParser({
     checksumAlgo: false,
+    defaultTextCharset,
     maxChildNodes: MAX_MIME_PARTS,
     maxHeadSize: MAX_HEADER_BYTES,
     skipHtmlToText: true,
