@@ -43,6 +43,8 @@ export async function openDatabase(
     await sql`pragma foreign_keys = on`.execute(database);
     // Deleted messages and used ratchet keys must not survive in free pages.
     await sql`pragma secure_delete = on`.execute(database);
+    // 32 MiB. With the default of 2, bulk writes encrypt and decrypt the same index pages many times.
+    await sql`pragma cache_size = -32768`.execute(database);
     await migrateDatabase(database);
     return database;
   } catch (error) {
