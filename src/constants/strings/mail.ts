@@ -152,6 +152,7 @@ export const mailStrings = defineStrings({
       warning: 'It opens in your browser, so the site can see your IP address.',
       open: 'Open link',
       write: 'Write to this address',
+      dial: 'Dial this number',
       copy: 'Copy link',
     },
     composer: {
@@ -352,6 +353,7 @@ export const mailStrings = defineStrings({
         'Il s’ouvre dans votre navigateur : le site peut voir votre adresse IP.',
       open: 'Ouvrir le lien',
       write: 'Écrire à cette adresse',
+      dial: 'Composer ce numéro',
       copy: 'Copier le lien',
     },
     composer: {

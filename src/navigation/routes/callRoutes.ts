@@ -1,5 +1,5 @@
 import { DialpadScreen } from '../../screens/calls/DialpadScreen';
 
-export type CallParamList = { Dialpad: undefined };
+export type CallParamList = { Dialpad: { input: string } | undefined };
 
 export const callScreens = { Dialpad: DialpadScreen };

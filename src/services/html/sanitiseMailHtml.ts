@@ -11,7 +11,7 @@ import { sanitiseCss } from './sanitiseCss';
  * so the document holds only URLs of this scheme, which load nothing.
  */
 const LINK_SCHEME = 'selvary-link';
-const OPENABLE_URL = /^(https?:\/\/|mailto:)/i;
+const OPENABLE_URL = /^(https?:\/\/|mailto:|tel:)/i;
 const REMOTE_URL = /^https?:\/\//i;
 const RASTER_DATA_URL = /^data:image\/(png|jpe?g|gif|webp|bmp);base64,/i;
 const HIDING_STYLE =

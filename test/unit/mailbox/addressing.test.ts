@@ -118,6 +118,7 @@ describe('the destination of a link', () => {
     ['https://bank.test\n.other.test', 'bank.test.other.test'],
     ['https://b\u0430nk.test', 'b\\u0430nk.test'],
     ['mailto:desk%40x.test?subject=Hi', 'desk@x.test'],
+    ['tel:%2B1-202-555-0143;ext=12', '+1-202-555-0143'],
   ])('%j is %s', (url, expected) => {
     expect(parseLink(url).target).toBe(expected);
   });

@@ -25,6 +25,7 @@ const MAX_INPUT_LENGTH = 40;
 
 export function DialpadScreen({
   navigation,
+  route,
 }: PersonaScreenProps<'Dialpad'>): ReactElement {
   const { t } = useTranslation('calls');
   const styles = useStyles();
@@ -36,7 +37,12 @@ export function DialpadScreen({
   const isOffline = useConnectionStatus() !== 'connected';
   const findContact = useContactLookup(personaId);
   const dial = useDial();
-  const [input, setInput] = useState('');
+  const [input, setInput] = useState(() =>
+    parsePastedText(route.params?.input ?? '', country).slice(
+      0,
+      MAX_INPUT_LENGTH,
+    ),
+  );
   const updateInput = (text: string): void =>
     setInput(text.slice(0, MAX_INPUT_LENGTH));
   const paste = useMutation({

@@ -20,7 +20,13 @@ interface LinkSheetProps {
   onClose(): void;
 }
 
-/** A mailto link opens our composer, because the phone's mail app would send from the owner's real address. */
+const ACTION_LABELS = {
+  mail: 'link.write',
+  phone: 'link.dial',
+  web: 'link.open',
+} as const;
+
+/** mailto and tel links stay in the app, because the phone's own apps would use the owner's real address or number. */
 export function LinkSheet({
   url,
   visible,
@@ -38,6 +44,8 @@ export function LinkSheet({
       navigation.navigate('MailComposer', {
         source: { kind: 'new', to: target },
       });
+    } else if (kind === 'phone') {
+      navigation.navigate('Dialpad', { input: target });
     } else {
       openUrl.mutate(url);
     }
@@ -60,7 +68,7 @@ export function LinkSheet({
       </View>
       {kind === 'web' && <Notice message={t('link.warning')} />}
       <Button
-        label={t(kind === 'mail' ? 'link.write' : 'link.open')}
+        label={t(ACTION_LABELS[kind])}
         onPress={() => closeWithAction(followLink)}
       />
       <Button
