@@ -3,6 +3,7 @@ import {
   parseIncompletePhoneNumber,
   parsePhoneNumberFromString,
 } from 'libphonenumber-js/max';
+import type { PhoneNumber } from 'libphonenumber-js/max';
 import { AppError } from './errors';
 
 export const COUNTRIES = ['US', 'CA', 'GB', 'FR'] as const;
@@ -28,6 +29,9 @@ const ERROR_CODE_BY_KIND = {
   'short-code': 'SHORT_CODE',
   invalid: 'INVALID_NUMBER',
 } as const;
+
+/** Each has a calling code of its own, but is dialled from France like a national number. */
+const FRENCH_OVERSEAS_REGIONS = ['RE', 'GP', 'MQ', 'GF'] as const;
 
 /** libphonenumber would drop it as an extension. */
 const SECOND_NUMBER = /;[\d\s()+.-]{7}/;
@@ -58,6 +62,21 @@ function isEmergencyNumber(digits: string, personaCountry: Country): boolean {
   );
 }
 
+function parseNumberInCountry(
+  text: string,
+  country: Country,
+): PhoneNumber | undefined {
+  // A North American persona's owner may live where `00`, not `011`, is the international prefix.
+  const number = parsePhoneNumberFromString(text.replace(/^00/, '+'), country);
+  if (country !== 'FR' || number?.isValid()) {
+    return number;
+  }
+  const overseasNumber = FRENCH_OVERSEAS_REGIONS.map(region =>
+    parsePhoneNumberFromString(text, region),
+  ).find(reading => reading?.isValid());
+  return overseasNumber ?? number;
+}
+
 /** Reads a typed or pasted number. National formats are read in the persona's `country`. */
 export function parseDialledNumber(
   input: string,
@@ -75,8 +94,7 @@ export function parseDialledNumber(
   if (/^[1-9]\d{2,5}$/.test(digits)) {
     return { kind: 'short-code' };
   }
-  // A North American persona's owner may live where `00`, not `011`, is the international prefix.
-  const number = parsePhoneNumberFromString(text.replace(/^00/, '+'), country);
+  const number = parseNumberInCountry(text, country);
   return number?.isPossible()
     ? { kind: 'number', e164: number.number }
     : { kind: 'invalid' };
@@ -132,9 +150,7 @@ export function parseCarrierAddress(
       ? international.number
       : digits || text;
   }
-  const national = hasPlus
-    ? undefined
-    : parsePhoneNumberFromString(digits.replace(/^00/, '+'), country);
+  const national = hasPlus ? undefined : parseNumberInCountry(digits, country);
   const readings = isMarkedInternational
     ? [international, national]
     : [national, international];

@@ -13,6 +13,9 @@ describe('parseDialledNumber', () => {
     ['+44 (0)113 496 0001', 'US', '+441134960001'],
     ['0044 113 496 0001', 'US', '+441134960001'],
     ['tel:312.555.0188', 'CA', '+13125550188'],
+    ['06 92 12 34 56', 'FR', '+262692123456'],
+    ['0696 20 12 34', 'FR', '+596696201234'],
+    ['06 39 98 12 34', 'FR', '+33639981234'],
   ])('reads %j in %s as %s', (input, country, e164) => {
     expect(parseDialledNumber(input, country)).toEqual({
       kind: 'number',
