@@ -37,10 +37,11 @@ const serviceSchema = sql`
     update blobs
       set owner_count = owner_count + 1, delete_after = expires_at
       where id = new.blob_id;
+    -- Skips a blob marked for collection: the collector locks it first and then waits for its owners.
     update blobs
       set owner_count = owner_count - 1,
         delete_after = case when owner_count = 1 then 'epoch' else delete_after end
-      where id = old.blob_id;
+      where id = old.blob_id and delete_after is distinct from 'epoch';
     return null;
   end $$;
 `;

@@ -13,6 +13,7 @@ import type { Jobs, Task } from '../../../server/src/services/jobs';
 import { startHeartbeat } from '../../../server/src/services/jobs/heartbeat';
 import { createApiAccount, sendRequest } from '../../support/apiAccount';
 import type { ApiAccount } from '../../support/apiAccount';
+import { waitForBlockedSessions } from '../../support/databaseLocks';
 import { dumpRows } from '../../support/databaseRows';
 import { startTestServer } from '../../support/testServer';
 import type { TestServer } from '../../support/testServer';
@@ -90,6 +91,29 @@ describe('blobs', () => {
     server.clock.advance(HOUR_MS);
 
     expect(await isStoredAfterCollection(id)).toBe(false);
+  });
+
+  test('deleting an owner does not deadlock with the collection of its blob', async () => {
+    const { blobs, database } = server.context;
+    const id = await blobs.put(bytes, {
+      expiresAt: server.clock.now() + DAY_MS,
+    });
+    await addOwner(id);
+    let collection;
+
+    await database.transaction().execute(async transaction => {
+      await sql`select from attachments where blob_id = ${id} for update`.execute(
+        transaction,
+      );
+      server.clock.advance(DAY_MS);
+      collection = isStoredAfterCollection(id);
+      await waitForBlockedSessions(database);
+      await sql`delete from attachments where blob_id = ${id}`.execute(
+        transaction,
+      );
+    });
+
+    expect(await collection).toBe(false);
   });
 
   test('an owned blob expires at the instant', async () => {

@@ -11,6 +11,8 @@ import { createS3Store } from './s3Store';
 
 const UNOWNED_RETENTION_MS = HOUR_MS;
 const COLLECTION_BATCH_SIZE = 100;
+/** The `deleteAfter` of a blob that is marked for collection; `'epoch'` in the trigger. */
+const COLLECTION_MARK = new Date(0);
 
 interface PutOptions {
   /** The blob is deleted then, with its owning rows, and needs no owner until then. */
@@ -46,13 +48,29 @@ export function createBlobs(dependencies: Dependencies): Blobs {
   const { config, clock, database, jobs } = dependencies;
   const store = createObjectStore(config);
 
+  /** Commits apart from the collection, so that the trigger sees the mark and takes no lock. */
+  async function markExpiredBlobs(): Promise<void> {
+    const expiredIds = database
+      .selectFrom('blobs')
+      .select('id')
+      .where('deleteAfter', '>', COLLECTION_MARK)
+      .where('deleteAfter', '<=', new Date(clock.now()))
+      .forNoKeyUpdate()
+      .skipLocked();
+    await database
+      .updateTable('blobs')
+      .set({ deleteAfter: COLLECTION_MARK })
+      .where('id', 'in', expiredIds)
+      .execute();
+  }
+
   /** Deletes objects before their rows, so that a failure leaves rows to retry. */
   const collectBatch = (): Promise<number> =>
     database.transaction().execute(async transaction => {
       const blobs = await transaction
         .selectFrom('blobs')
         .select('id')
-        .where('deleteAfter', '<=', new Date(clock.now()))
+        .where('deleteAfter', '=', COLLECTION_MARK)
         .limit(COLLECTION_BATCH_SIZE)
         .forUpdate()
         .skipLocked()
@@ -66,6 +84,7 @@ export function createBlobs(dependencies: Dependencies): Blobs {
     });
 
   jobs.schedule('collectBlobs', EVERY_MINUTE, async () => {
+    await markExpiredBlobs();
     let collectedCount: number;
     do {
       collectedCount = await collectBatch();
@@ -110,7 +129,7 @@ export function createBlobs(dependencies: Dependencies): Blobs {
     async delete(id: string, transaction: Database = database): Promise<void> {
       await transaction
         .updateTable('blobs')
-        .set({ deleteAfter: new Date(0) })
+        .set({ deleteAfter: COLLECTION_MARK })
         .where('id', '=', id)
         .execute();
     },
