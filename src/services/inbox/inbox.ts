@@ -37,7 +37,7 @@ type PendingEnvelope = IncomingEnvelope & Pick<Delivery, 'eventName'>;
  * Screens wait for the one connection, but each commit costs a refetch and receipts. Under a
  * time limit instead of a count, a slow phone would pay that cost for every envelope.
  */
-const MAX_ENVELOPES_PER_TRANSACTION = 20;
+const MAX_ENVELOPES_PER_TRANSACTION = 15;
 
 const sealedItemSchema = z.looseObject({ type: z.string() });
 
