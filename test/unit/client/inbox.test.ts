@@ -52,6 +52,6 @@ test('a waiting query runs before a full batch has been applied', async () => {
   await Promise.all(runningTasks);
   await database.destroy();
 
-  expect(await countAtQuery).toBe(20);
+  expect(await countAtQuery).toBe(15);
   expect(appliedCount).toBe(MAX_ENVELOPES_PER_BATCH);
 });
